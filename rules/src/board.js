@@ -1,0 +1,53 @@
+import { dayOf } from './clock.js';
+import { byTime, departureOn, nextDeparture, soonestOf } from './departures.js';
+import { cityKey } from './names.js';
+import { cityTarget, stopTarget, targetKey } from './targets.js';
+
+/** The last stop's city or, for a trip that ends in the board's own city, the last stop. */
+const destinationOf = (lastPlace, city) =>
+  cityKey(lastPlace) === cityKey(city) ? stopTarget(lastPlace) : cityTarget(lastPlace);
+
+/** A board's legs by destination, in alphabetical order: [{ key, destination, legs }]. */
+export const groupByDestination = (legs, placesById, city) => {
+  const groups = new Map();
+  const groupsByLastStop = new Map();
+  for (const leg of legs) {
+    const { placeId } = leg.route.stops.at(-1);
+    if (!groupsByLastStop.has(placeId)) {
+      const destination = destinationOf(placesById.get(placeId), city);
+      const key = targetKey(destination);
+      if (!groups.has(key)) groups.set(key, { key, destination, legs: [] });
+      groupsByLastStop.set(placeId, groups.get(key));
+    }
+    groupsByLastStop.get(placeId).legs.push(leg);
+  }
+  const sortKey = ({ key }) => key.replaceAll('|', ' ');
+  return [...groups.values()].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+};
+
+/** How many of the legs leave on a day, and the first and last of them. */
+export const summarizeDay = (legs, day) => {
+  const minutes = legs.flatMap((leg) => departureOn(leg, day)?.leavesAt ?? []);
+  minutes.sort((a, b) => a - b);
+  return { count: minutes.length, first: minutes[0], last: minutes.at(-1) };
+};
+
+/** The next few departures to anywhere. After today's last, they are tomorrow's first. */
+export const leavingSoon = (legs, now, count) => {
+  const departures = legs.map((leg) => nextDeparture(leg, now));
+  const lastDay = departures.length > 0 && dayOf(soonestOf(departures).leavesAt) + 1;
+  return departures
+    .filter(({ leavesAt }) => dayOf(leavesAt) <= lastDay)
+    .sort(byTime)
+    .slice(0, count);
+};
+
+/** The towns that a departure passes, in order. Of many, those with the most buses are kept. */
+export const townsOnTheWay = ({ route, board }, placesById, busesOf, count) => {
+  const places = route.stops.slice(board).map(({ placeId }) => placesById.get(placeId));
+  const towns = new Map(places.map((place) => [cityKey(place), place]));
+  towns.delete(cityKey(places[0]));
+  towns.delete(cityKey(places.at(-1)));
+  const busiest = [...towns.values()].sort((a, b) => busesOf(b) - busesOf(a)).slice(0, count);
+  return [...towns.values()].filter((place) => busiest.includes(place)).map(({ city }) => city);
+};

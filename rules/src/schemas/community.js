@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+import { lineField, paragraphField, uuidField } from './fields.js';
+import { LIMITS } from '../limits.js';
+
+export const REPORT_REASONS = ['wrong_time', 'wrong_stop', 'discontinued', 'duplicate', 'other'];
+
+export const voteBodySchema = z.object({
+  value: z.literal([1, -1], { error: 'A vote is 1 or -1.' }),
+  revision: z.int32({ error: 'A revision is a whole number from 1.' }).min(1).optional(),
+});
+
+/** A report without a route is feedback about the app. */
+export const reportBodySchema = z
+  .object({
+    id: uuidField.optional(),
+    routeId: uuidField.nullable().default(null),
+    reason: z.enum(REPORT_REASONS, { error: 'Choose a reason.' }),
+    note: paragraphField('the note', LIMITS.note)
+      .nullish()
+      .transform((note) => note ?? ''),
+  })
+  .refine(({ routeId, reason }) => routeId || reason === 'other', {
+    path: ['routeId'],
+    error: 'Say which route this report is about.',
+  })
+  .refine(({ routeId, note }) => routeId || note, {
+    path: ['note'],
+    error: 'Write your feedback first.',
+  });
+
+export const announcementBodySchema = z.object({
+  id: uuidField.optional(),
+  title: lineField('the title', LIMITS.noticeTitle).min(1, 'Enter the title.'),
+  body: paragraphField('the message', LIMITS.noticeBody).min(1, 'Enter the message.'),
+});

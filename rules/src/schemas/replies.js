@@ -1,0 +1,108 @@
+// What the server answers. The phone checks replies against these before it saves anything.
+
+import * as z from 'zod';
+
+import { timeField } from './fields.js';
+import { EVERY_DAY } from '../serviceDays.js';
+
+export const placeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  city: z.string(),
+  state: z.string(),
+});
+
+export const targetSchema = placeSchema
+  .partial({ id: true })
+  .extend({ kind: z.enum(['city', 'stop']) });
+
+export const suggestionSchema = targetSchema.extend({
+  buses: z.int(),
+  otherName: z.string().optional(),
+});
+
+export const suggestionsReplySchema = z.object({ suggestions: z.array(suggestionSchema) });
+
+export const routeSchema = z.object({
+  id: z.string(),
+  operatorName: z.string().nullable(),
+  daysOfService: z.int().min(1).max(EVERY_DAY),
+  status: z.enum(['pending', 'verified', 'hidden']),
+  score: z.int(),
+  upVotes: z.int(),
+  downVotes: z.int(),
+  revision: z.int(),
+  updatedAt: z.string(),
+  stops: z.array(z.object({ placeId: z.string(), time: timeField, dayOffset: z.int() })).min(2),
+});
+
+export const listSchema = z.object({ routes: z.array(routeSchema), places: z.array(placeSchema) });
+
+/** `from` and `to` are what the names were taken to mean, or null for a name with no one meaning. */
+export const searchReplySchema = listSchema.extend({
+  from: targetSchema.nullable(),
+  to: targetSchema.nullable(),
+  choices: z.array(suggestionSchema).optional(),
+  choicesFor: z.enum(['from', 'to']).optional(),
+  moreFromOtherStops: z.int().optional(),
+});
+
+/** With `parts`, the routes are only the next departures, and the parts make up the whole board. */
+export const boardReplySchema = listSchema.extend({
+  from: targetSchema.nullable(),
+  choices: z.array(suggestionSchema).optional(),
+  version: z.string().optional(),
+  parts: z.array(z.object({ name: z.string(), tag: z.string(), buses: z.int() })).optional(),
+});
+
+export const boardPartReplySchema = listSchema.extend({ version: z.string(), tag: z.string() });
+
+export const detailReplySchema = z.object({
+  route: routeSchema,
+  places: z.array(placeSchema),
+  isMine: z.boolean(),
+  myVote: z.literal([1, -1]).nullable(),
+});
+
+export const reportSchema = z.object({
+  id: z.string(),
+  routeId: z.string().nullable(),
+  reason: z.string(),
+  note: z.string(),
+  status: z.enum(['open', 'resolved', 'dismissed']),
+  createdAt: z.string(),
+});
+
+export const reportReplySchema = z.object({ report: reportSchema });
+
+export const contributionsReplySchema = listSchema.extend({ reports: z.array(reportSchema) });
+
+export const queueReplySchema = contributionsReplySchema.extend({
+  routes: z.array(
+    routeSchema.extend({ hiddenBy: z.enum(['votes', 'reports', 'moderator']).nullable() })
+  ),
+});
+
+export const announcementSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  createdAt: z.string(),
+});
+
+export const announcementReplySchema = z.object({ announcement: announcementSchema });
+
+export const announcementsReplySchema = z.object({ announcements: z.array(announcementSchema) });
+
+export const configReplySchema = z.object({
+  minVersion: z.string(),
+  latestVersion: z.string(),
+  isModerator: z.boolean(),
+  isDemo: z.boolean(),
+});
+
+export const okReplySchema = z.object({ ok: z.literal(true) });
+
+export const errorReplySchema = z.object({
+  error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }),
+});
