@@ -1,0 +1,50 @@
+import { formsOf } from './forms.js';
+import { normalizeName } from '../names.js';
+
+// Towns with several names in daily use. Each row begins with the name that is usual today.
+const TOWNS = {
+  Jharkhand: [
+    ['Jamshedpur', 'Tatanagar'],
+    ['Medininagar', 'Daltonganj', 'Palamu'],
+    ['Koderma', 'Kodarma'],
+    ['Deoghar', 'Baidyanath Dham', 'Baba Dham'],
+    ['Bokaro', 'Bokaro Steel City'],
+    ['Sahibganj', 'Sahebganj'],
+    ['Seraikela', 'Saraikela'],
+    ['Netarhat', 'Neturhat'],
+    ['Isri', 'Parasnath'],
+    ['Husainabad', 'Japla'],
+  ],
+  Bihar: [['Gaya', 'Gayaji']],
+  'West Bengal': [
+    ['Kolkata', 'Calcutta'],
+    ['Bardhaman', 'Burdwan'],
+  ],
+  'Uttar Pradesh': [
+    ['Varanasi', 'Banaras', 'Kashi'],
+    ['Prayagraj', 'Allahabad'],
+  ],
+  Haryana: [['Gurugram', 'Gurgaon']],
+  Maharashtra: [['Mumbai', 'Bombay']],
+  Karnataka: [['Bengaluru', 'Bangalore']],
+  Kerala: [
+    ['Thiruvananthapuram', 'Trivandrum'],
+    ['Kozhikode', 'Calicut'],
+  ],
+  'Tamil Nadu': [['Chennai', 'Madras']],
+};
+
+let rowsByName;
+
+// By sound, so that a town entered in Hindi has its other names too.
+const keyOf = (name, state) => `${formsOf(normalizeName(name)).sound}|${state}`;
+
+/** All the names of a town that has several, the usual one first. For any other town, none. */
+export const namesOfTown = ({ city, state }) => {
+  rowsByName ??= new Map(
+    Object.entries(TOWNS).flatMap(([rowState, rows]) =>
+      rows.flatMap((row) => row.map((name) => [keyOf(name, rowState), row]))
+    )
+  );
+  return (TOWNS[state] && rowsByName.get(keyOf(city, state))) ?? [];
+};
