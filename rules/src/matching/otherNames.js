@@ -18,20 +18,48 @@ const TOWNS = {
   Bihar: [['Gaya', 'Gayaji']],
   'West Bengal': [
     ['Kolkata', 'Calcutta'],
-    ['Bardhaman', 'Burdwan'],
+    ['Bardhaman', 'Burdwan', 'Barddhaman'],
+    ['Purulia', 'Puruliya'],
+    ['Darjeeling', 'Darjiling'],
+    ['Cooch Behar', 'Koch Bihar'],
+    ['Medinipur', 'Midnapore'],
+    ['Baharampur', 'Berhampore'],
   ],
   'Uttar Pradesh': [
     ['Varanasi', 'Banaras', 'Kashi'],
     ['Prayagraj', 'Allahabad'],
   ],
   Haryana: [['Gurugram', 'Gurgaon']],
-  Maharashtra: [['Mumbai', 'Bombay']],
-  Karnataka: [['Bengaluru', 'Bangalore']],
+  Odisha: [
+    ['Brahmapur', 'Berhampur'],
+    ['Balasore', 'Baleswar'],
+  ],
+  Maharashtra: [
+    ['Mumbai', 'Bombay'],
+    ['Ahilyanagar', 'Ahmednagar'],
+    ['Aurangabad', 'Chhatrapati Sambhajinagar'],
+  ],
+  Gujarat: [['Vadodara', 'Baroda']],
+  Puducherry: [['Puducherry', 'Pondicherry']],
+  Karnataka: [
+    ['Bengaluru', 'Bangalore'],
+    ['Mysuru', 'Mysore'],
+    ['Mangaluru', 'Mangalore'],
+    ['Belagavi', 'Belgaum'],
+    ['Kalaburagi', 'Gulbarga'],
+  ],
   Kerala: [
     ['Thiruvananthapuram', 'Trivandrum'],
     ['Kozhikode', 'Calicut'],
+    ['Kochi', 'Cochin'],
+    ['Alappuzha', 'Alleppey'],
+    ['Thalassery', 'Tellicherry'],
   ],
-  'Tamil Nadu': [['Chennai', 'Madras']],
+  'Tamil Nadu': [
+    ['Chennai', 'Madras'],
+    ['Tiruchirappalli', 'Trichy'],
+    ['Thoothukudi', 'Tuticorin'],
+  ],
 };
 
 let rowsByName;
