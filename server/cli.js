@@ -1,0 +1,59 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+
+import { CommandError } from './commands/commandError.js';
+import { VERSION } from './version.js';
+
+/** Loads a command's code only when it runs, so that small commands start quickly. */
+const run =
+  (file, name = file) =>
+  async (...args) =>
+    (await import(`./commands/${file}.js`))[name](...args);
+
+program
+  .name('local-bus-timetable')
+  .description("The server of a commuter-made timetable of India's private local buses.")
+  .version(VERSION)
+  .addHelpText(
+    'after',
+    `
+Settings, from the environment:
+  PORT                 default 3000
+  HOST                 default 127.0.0.1
+  DATABASE_URL         a SQLite file's path or postgres://…; default timetable.sqlite
+  REQUESTS_PER_MINUTE  from one address; default 6000, and 0 for no limit
+  TRUST_PROXY          true behind a proxy on a private network, or its addresses
+  EXPO_ACCESS_TOKEN    if the Expo project requires one for push`
+  );
+
+program.command('serve').description('serve the API and the web app').action(run('serve'));
+
+program
+  .command('demo')
+  .description('serve invented buses, from a database that is thrown away')
+  .action(run('serve', 'demo'));
+
+program
+  .command('load <file>')
+  .description('add pending routes from JSON Lines, each line a POST /routes body')
+  .action(run('load'));
+
+const moderator = program.command('moderator').description('add, remove or list moderators');
+moderator.command('add <install-id>').action(run('moderator', 'add'));
+moderator.command('remove <install-id>').action(run('moderator', 'remove'));
+moderator.command('list').action(run('moderator', 'list'));
+
+program
+  .command('versions')
+  .description("show or set the app's versions")
+  .option('--min <version>', 'older apps must update before they go on')
+  .option('--latest <version>', 'older apps are offered the update')
+  .action(run('versions'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // An error with a code comes from the system or the database, and its stack would tell nothing.
+  console.error(error instanceof CommandError || error.code ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,20 @@
+import { DAILY_LIMITS, dayOf, indiaMinute } from '@local-bus-timetable/rules';
+import { sql } from 'kysely';
+
+import { Refusal } from '../refusal.js';
+
+/** Counts a new route, vote or report. A refusal later in the write takes the count back. */
+export const countTowardsLimit = async (change, installId, kind) => {
+  const day = dayOf(indiaMinute(change.now));
+  const countToday = sql`case when "dailyCounts"."day" = ${day} then "dailyCounts"."count" + 1 else 1 end`;
+  const { count } = await change.db
+    .insertInto('dailyCounts')
+    .values({ installId, kind, day, count: 1 })
+    .onConflict((row) => row.columns(['installId', 'kind']).doUpdateSet({ day, count: countToday }))
+    .returning('count')
+    .executeTakeFirst();
+  if (count > DAILY_LIMITS[kind]) {
+    const message = `You have sent today's ${DAILY_LIMITS[kind]} ${kind}s. Try again tomorrow.`;
+    throw new Refusal(429, 'daily_limit', message);
+  }
+};

@@ -1,0 +1,107 @@
+// What a contributor does with her own routes. The phone repeats a write whose reply it lost, so
+// each of these recognises a repeat before anything else can refuse it.
+
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { isCreator, requireRoute, requireSightOf } from './access.js';
+import { countTowardsLimit } from './dailyLimits.js';
+import { closeOpenReports, REPORT_COLUMNS } from './reports.js';
+import { clearVotes } from './votes.js';
+import { conflict, forbidden, idTaken } from '../refusal.js';
+import { addRoutes } from '../timetable/addRoutes.js';
+import {
+  checkStops,
+  findPlaces,
+  identifyStops,
+  noteNewPlaces,
+  storeNewPlaces,
+} from '../timetable/places.js';
+import { findRoute, publicStops, updateRoute } from '../timetable/routeStore.js';
+
+const MAX_CONTRIBUTIONS = 1000;
+
+const requireOwnRoute = async (db, id, installId) => {
+  const route = await requireRoute(db, id);
+  await requireSightOf(db, route, installId);
+  if (!isCreator(route, installId)) {
+    throw forbidden('not_yours', 'Only the person who added this route can change it.');
+  }
+  return route;
+};
+
+const requirePending = ({ status }) => {
+  if (status === 'verified') {
+    throw conflict('verified', "A verified route can't be changed. Report what is wrong instead.");
+  }
+  if (status === 'hidden') {
+    throw conflict('hidden', "This route is hidden, and can't be changed until it is restored.");
+  }
+};
+
+const contentOf = ({ operatorName, daysOfService, stops }) => ({
+  operatorName,
+  daysOfService,
+  stops: publicStops(stops),
+});
+
+export const submitRoute = async (change, installId, { id = randomUUID(), ...content }) => {
+  const stored = await findRoute(change.db, id);
+  if (stored) {
+    if (!isCreator(stored, installId)) throw idTaken();
+    return { route: stored, isNew: false };
+  }
+  await countTowardsLimit(change, installId, 'route');
+  const [{ route, refusal }] = await addRoutes(change, [{ id, ...content }], installId);
+  if (refusal) throw refusal;
+  return { route, isNew: true };
+};
+
+export const editRoute = async (change, installId, id, body) => {
+  const route = await requireOwnRoute(change.db, id, installId);
+  const stops = identifyStops(body.stops);
+  const content = contentOf({ ...body, stops });
+  if (isDeepStrictEqual(content, contentOf(route))) return route;
+  requirePending(route);
+
+  const placesById = await findPlaces(change.db, stops);
+  const refusal = checkStops(stops, placesById);
+  if (refusal) throw refusal;
+  noteNewPlaces(stops, placesById);
+  await storeNewPlaces(change, placesById, installId);
+  return updateRoute(change, route, {
+    ...content,
+    ...(await clearVotes(change, route)),
+    revision: route.revision + 1,
+    updatedAt: change.time,
+  });
+};
+
+export const deleteRoute = async (change, installId, id) => {
+  const stored = await findRoute(change.db, id);
+  if (stored?.deletedAt && isCreator(stored, installId)) return;
+  const route = await requireOwnRoute(change.db, id, installId);
+  requirePending(route);
+  await closeOpenReports(change, route, { status: 'resolved' });
+  await updateRoute(change, route, {
+    ...(await clearVotes(change, route)),
+    status: 'hidden',
+    deletedAt: change.time,
+  });
+};
+
+/** An install's routes and reports, newest first. */
+export const findContributions = async (db, installId) => {
+  const newest = (query) => query.orderBy('number', 'desc').limit(MAX_CONTRIBUTIONS).execute();
+  const routes = await newest(
+    db
+      .selectFrom('routes')
+      .select('document')
+      .where('createdBy', '=', installId)
+      .where('deletedAt', 'is', null)
+  );
+  const reports = await newest(
+    db.selectFrom('reports').select(REPORT_COLUMNS).where('installId', '=', installId)
+  );
+  return { documents: routes.map(({ document }) => document), reports };
+};

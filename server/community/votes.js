@@ -1,0 +1,53 @@
+import { statusAfterVote } from '@local-bus-timetable/rules';
+
+import { isCreator, requireRoute, routeNotFound } from './access.js';
+import { countTowardsLimit } from './dailyLimits.js';
+import { conflict, forbidden } from '../refusal.js';
+import { updateRoute } from '../timetable/routeStore.js';
+
+/** 1, -1 or null. */
+export const findVote = async (db, route, installId) => {
+  if (!installId) return null;
+  const vote = await db
+    .selectFrom('votes')
+    .select('value')
+    .where('routeNumber', '=', route.number)
+    .where('installId', '=', installId)
+    .executeTakeFirst();
+  return vote?.value ?? null;
+};
+
+/** Removes a route's votes, and gives the changes that the route then needs. */
+export const clearVotes = async (change, route) => {
+  await change.db.deleteFrom('votes').where('routeNumber', '=', route.number).execute();
+  return { upVotes: 0, downVotes: 0 };
+};
+
+export const castVote = async (change, installId, routeId, { value, revision }) => {
+  const route = await requireRoute(change.db, routeId);
+  if (isCreator(route, installId)) {
+    throw forbidden('own_route', "You can't vote on a route that you added.");
+  }
+  const earlier = await findVote(change.db, route, installId);
+  const isOutdated = revision !== undefined && revision !== route.revision;
+  if (earlier === value && !isOutdated) return route;
+  if (route.status === 'hidden') throw routeNotFound();
+  if (isOutdated) {
+    throw conflict('old_revision', 'This route has been edited. Check it again, then vote.');
+  }
+
+  await countTowardsLimit(change, installId, 'vote');
+  const vote = { value, createdAt: change.time };
+  await change.db
+    .insertInto('votes')
+    .values({ routeNumber: route.number, installId, ...vote })
+    .onConflict((row) => row.columns(['routeNumber', 'installId']).doUpdateSet(vote))
+    .execute();
+
+  const gained = (side) => Number(value === side) - Number(earlier === side);
+  const upVotes = route.upVotes + gained(1);
+  const downVotes = route.downVotes + gained(-1);
+  const status = statusAfterVote(route.status, upVotes - downVotes);
+  const hiddenBy = status === 'hidden' ? 'votes' : null;
+  return updateRoute(change, route, { upVotes, downVotes, status, hiddenBy });
+};

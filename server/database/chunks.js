@@ -1,0 +1,18 @@
+// A statement takes a limited number of parameters, so long lists go in several.
+
+const CHUNK = 500;
+
+const chunksOf = (items) =>
+  Array.from({ length: Math.ceil(items.length / CHUNK) }, (_, index) =>
+    items.slice(index * CHUNK, (index + 1) * CHUNK)
+  );
+
+/** Runs `query(chunk)` for each chunk of the items, and joins the rows. */
+export const inChunks = async (items, query) => {
+  const rows = [];
+  for (const chunk of chunksOf(items)) rows.push(...(await query(chunk).execute()));
+  return rows;
+};
+
+export const insertRows = (db, table, rows) =>
+  inChunks(rows, (chunk) => db.insertInto(table).values(chunk));

@@ -1,0 +1,15 @@
+import { Migrator } from 'kysely';
+
+import createTables from './migrations/001-create-tables.js';
+
+const MIGRATIONS = { '001-create-tables': createTables };
+
+export const migrate = async (db, isPostgres) => {
+  const entries = Object.entries(MIGRATIONS).map(([name, up]) => [
+    name,
+    { up: (connection) => up(connection, isPostgres) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(entries) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+};

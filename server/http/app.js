@@ -1,0 +1,83 @@
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import { LIMITS } from '@local-bus-timetable/rules';
+import Fastify from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { existsSync } from 'node:fs';
+
+import { clientErrorHandler, errorHandler, validatorCompiler } from './errors.js';
+import boards from './handlers/boards.js';
+import contributions from './handlers/contributions.js';
+import moderation from './handlers/moderation.js';
+import notices from './handlers/notices.js';
+import routes from './handlers/routes.js';
+import service from './handlers/service.js';
+import { protect } from './protection.js';
+import { COMPRESSION } from './send.js';
+import { serveWebApp, WEB_APP_FOLDER } from './web.js';
+import { logError } from '../log.js';
+import { badInput } from '../refusal.js';
+import { createLists } from '../timetable/lists.js';
+import { VERSION } from '../version.js';
+
+const OPENAPI = {
+  openapi: '3.1.0',
+  info: { title: 'Local Bus Timetable', version: VERSION },
+  components: {
+    securitySchemes: { installId: { type: 'apiKey', in: 'header', name: 'X-Install-Id' } },
+  },
+};
+
+/** Every body is JSON, whatever its Content-Type says, and an empty one is no body. */
+const parseBody = async (request, text) => {
+  try {
+    return text.trim() ? JSON.parse(text.trim()) : undefined;
+  } catch {
+    throw badInput([], 'The body is not valid JSON.');
+  }
+};
+
+/** The API and the web app. The caller opens and closes `db`. */
+export const buildApp = async ({
+  db,
+  clock = Date.now,
+  log = logError,
+  isDemo = false,
+  requestsPerMinute = 0,
+  trustProxy = false,
+  requestTimeout = 30_000,
+  webAppFolder = WEB_APP_FOLDER,
+}) => {
+  const app = Fastify({
+    trustProxy,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout,
+    connectionTimeout: 120_000,
+    http: { headersTimeout: requestTimeout, connectionsCheckingInterval: requestTimeout / 6 },
+    // A long name gets our own message, however many bytes its letters take.
+    routerOptions: { maxParamLength: 16_384 },
+    return503OnClosing: false,
+    frameworkErrors: errorHandler(log),
+    clientErrorHandler,
+  });
+  app.decorateRequest('installId', null);
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, parseBody);
+  app.setValidatorCompiler(validatorCompiler);
+  // Reply schemas describe the API, and the tests hold replies to them.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(errorHandler(log));
+
+  await protect(app, { requestsPerMinute });
+  await app.register(compress, { ...COMPRESSION, globalDecompression: false });
+  await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+  await serveWebApp(app, webAppFolder);
+
+  const context = { db, clock, isDemo, lists: createLists(db) };
+  const subjects = [service, routes, boards, contributions, moderation, notices];
+  const suggestions = new URL('../suggestions/routes.js', import.meta.url);
+  if (existsSync(suggestions)) subjects.push((await import(suggestions)).default);
+  for (const subject of subjects) app.register(subject, context);
+  await app.ready();
+  return app;
+};

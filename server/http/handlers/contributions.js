@@ -1,0 +1,41 @@
+import {
+  contributionsReplySchema,
+  reportBodySchema,
+  reportReplySchema,
+} from '@local-bus-timetable/rules';
+
+import { fileReport } from '../../community/reports.js';
+import { findContributions } from '../../community/submissions.js';
+import { write } from '../../database/write.js';
+import { replies } from '../fields.js';
+import { forInstalls } from '../guards.js';
+import { sendJson } from '../send.js';
+
+export default async (app, context) => {
+  const { db, lists } = context;
+
+  app.post(
+    '/reports',
+    forInstalls({
+      summary: 'Report a route or, without one, send feedback',
+      body: reportBodySchema,
+      response: replies(reportReplySchema, [200, 201]),
+    }),
+    async ({ body, installId }, reply) => {
+      const { report, isNew } = await write(context, (change) =>
+        fileReport(change, installId, body)
+      );
+      return reply.code(isNew ? 201 : 200).send({ report });
+    }
+  );
+
+  app.get(
+    '/me/contributions',
+    forInstalls({
+      summary: "One's own routes and reports, newest first",
+      response: replies(contributionsReplySchema),
+    }),
+    async ({ installId }, reply) =>
+      sendJson(reply, await lists.list(await findContributions(db, installId)))
+  );
+};

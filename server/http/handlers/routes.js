@@ -1,0 +1,107 @@
+import {
+  detailReplySchema,
+  okReplySchema,
+  routeBodySchema,
+  searchReplySchema,
+  voteBodySchema,
+} from '@local-bus-timetable/rules';
+import * as z from 'zod';
+
+import { isCreator, requireRoute, requireSightOf } from '../../community/access.js';
+import { deleteRoute, editRoute, submitRoute } from '../../community/submissions.js';
+import { castVote, findVote } from '../../community/votes.js';
+import { write } from '../../database/write.js';
+import { badInput } from '../../refusal.js';
+import { searchRoutes } from '../../timetable/search.js';
+import { idParams, optionalStateField, replies, searchField } from '../fields.js';
+import { forAnyone, forInstalls } from '../guards.js';
+import { sendJson, sendTagged } from '../send.js';
+
+const searchQuerySchema = z.object({
+  from: searchField,
+  to: searchField,
+  fromState: optionalStateField,
+  toState: optionalStateField,
+});
+
+export default async (app, context) => {
+  const { db, lists } = context;
+  const oneRoute = { params: idParams, response: replies(detailReplySchema) };
+
+  const sendDetail = async (reply, route, installId, myVote = null) => {
+    const isMine = isCreator(route, installId);
+    return sendJson(reply, await lists.detail({ document: route.document, isMine, myVote }));
+  };
+
+  app.get(
+    '/routes',
+    {
+      schema: {
+        summary: 'The buses from one place to another',
+        querystring: searchQuerySchema,
+        response: replies(searchReplySchema),
+      },
+    },
+    async (request, reply) =>
+      sendTagged(request, reply, await lists.list(await searchRoutes(db, request.query)))
+  );
+
+  app.get(
+    '/routes/:id',
+    forAnyone({ summary: 'One route', ...oneRoute }),
+    async ({ params, installId }, reply) => {
+      const route = await requireRoute(db, params.id);
+      await requireSightOf(db, route, installId);
+      return sendDetail(reply, route, installId, await findVote(db, route, installId));
+    }
+  );
+
+  app.post(
+    '/routes',
+    forInstalls({
+      summary: 'Add a route',
+      body: routeBodySchema,
+      response: replies(detailReplySchema, [200, 201]),
+    }),
+    async ({ body, installId }, reply) => {
+      const { route, isNew } = await write(context, (change) =>
+        submitRoute(change, installId, body)
+      );
+      return sendDetail(reply.code(isNew ? 201 : 200), route, installId);
+    }
+  );
+
+  app.put(
+    '/routes/:id',
+    forInstalls({ summary: "Edit one's own pending route", body: routeBodySchema, ...oneRoute }),
+    async ({ params, body, installId }, reply) => {
+      if (body.id && body.id !== params.id) {
+        throw badInput(['id'], 'This must be the id of the route that is being edited.');
+      }
+      const route = await write(context, (change) => editRoute(change, installId, params.id, body));
+      return sendDetail(reply, route, installId);
+    }
+  );
+
+  app.delete(
+    '/routes/:id',
+    forInstalls({
+      summary: "Delete one's own pending route",
+      params: idParams,
+      response: replies(okReplySchema),
+    }),
+    async ({ params, installId }) => {
+      await write(context, (change) => deleteRoute(change, installId, params.id));
+      return { ok: true };
+    }
+  );
+
+  app.put(
+    '/routes/:id/vote',
+    forInstalls({ summary: 'Vote on a route', body: voteBodySchema, ...oneRoute }),
+    async ({ params, body, installId }, reply) => {
+      const route = await write(context, (change) => castVote(change, installId, params.id, body));
+      return sendDetail(reply, route, installId, body.value);
+    }
+  );
+};

@@ -1,0 +1,54 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+
+import { Refusal } from '../refusal.js';
+
+// No upgrade-insecure-requests: on a local network, the web app is opened over plain HTTP.
+const CONTENT_SECURITY_POLICY = {
+  'default-src': ["'self'"],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'font-src': ["'self'", 'data:'],
+  'object-src': ["'none'"],
+  'base-uri': ["'self'"],
+  'form-action': ["'self'"],
+  'frame-ancestors': ["'none'"],
+};
+
+const QUIET = {
+  'x-ratelimit-limit': false,
+  'x-ratelimit-remaining': false,
+  'x-ratelimit-reset': false,
+};
+
+export const protect = async (app, { requestsPerMinute }) => {
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    strictTransportSecurity: { includeSubDomains: false },
+    // Browsers ignore these two over plain HTTP, and log an error about it.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+  });
+  // There are no cookies, so another site can do no more through a browser than by itself.
+  await app.register(cors, {
+    origin: '*',
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['ETag', 'Retry-After'],
+    maxAge: 86_400,
+    strictPreflight: false,
+  });
+  if (requestsPerMinute === 0) return;
+
+  await app.register(rateLimit, {
+    global: false,
+    max: requestsPerMinute,
+    timeWindow: 60_000,
+    cache: 50_000,
+    allowList: ({ url }) => url === '/health',
+    addHeadersOnExceeding: QUIET,
+    errorResponseBuilder: () => new Refusal(429, 'busy', 'The server is busy. Try again shortly.'),
+  });
+  // As a hook of the whole app, it comes before the routes' own, and covers unknown paths.
+  app.addHook('onRequest', app.rateLimit());
+};

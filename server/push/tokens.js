@@ -1,0 +1,8 @@
+/** An install has one token, and a token one install: a reinstalled app keeps its token. */
+export const saveToken = async (change, installId, token) => {
+  await change.db
+    .deleteFrom('pushTokens')
+    .where((eb) => eb.or([eb('token', '=', token), eb('installId', '=', installId)]))
+    .execute();
+  await change.db.insertInto('pushTokens').values({ token, installId }).execute();
+};

@@ -1,0 +1,79 @@
+import { parseTime } from '@local-bus-timetable/rules';
+import { sql } from 'kysely';
+
+import { cutIntoParts, fitFirstReply, isSmallBoard, nextTrips, tagOf } from './boardParts.js';
+import { createCache } from '../cache.js';
+import { inChunks } from '../database/chunks.js';
+
+const CACHED_TRIPS = 60_000;
+
+/** Every bus that can be boarded in a city, by the time of its first boarding there. */
+const findTrips = async (db, cityNumber) => {
+  const { rows } = await sql`
+    select "number", "digest", "stopCount", "time"
+    from "routeStops" cross join "routes"
+    where "cityNumber" = ${cityNumber} and "number" = "routeNumber"
+      and "sequence" < "stopCount" - 1 and "status" <> 'hidden'
+    order by "routeNumber", "sequence"`.execute(db);
+  const trips = [];
+  for (const { number, digest, stopCount, time } of rows) {
+    if (trips.at(-1)?.number !== number) trips.push({ number, digest, stopCount, minutes: [] });
+    trips.at(-1).minutes.push(parseTime(time));
+  }
+  return trips.sort((a, b) => a.minutes[0] - b.minutes[0]);
+};
+
+/** The trips' routes as they are now, in the same order. */
+const findRoutes = async (db, trips) => {
+  const numbers = trips.map(({ number }) => number);
+  const rows = await inChunks(numbers, (chunk) =>
+    db
+      .selectFrom('routes')
+      .select(['number', 'digest', 'stopCount', 'document'])
+      .where('number', 'in', chunk)
+      .where('status', '<>', 'hidden')
+  );
+  const rowsByNumber = new Map(rows.map((row) => [row.number, row]));
+  return numbers.flatMap((number) => rowsByNumber.get(number) ?? []);
+};
+
+const documentsOf = (routes) => routes.map(({ document }) => document);
+
+/**
+ * A city's board, whole or in parts. The city's version is read before its routes, so an answer
+ * is never older than its version says. If it's newer, the next request finds a new version.
+ */
+export const createBoards = (db) => {
+  const cached = createCache(CACHED_TRIPS, ({ trips }) => trips.length + 10);
+
+  const layoutOf = ({ cityNumber, version }) =>
+    cached(`${cityNumber} ${version}`, async () => {
+      const trips = await findTrips(db, cityNumber);
+      const parts = isSmallBoard(trips) ? [] : cutIntoParts(trips);
+      return { trips, parts: parts.map((part) => ({ ...part, tag: tagOf(part.trips) })) };
+    });
+
+  const whole = async (city) => {
+    const { trips } = await layoutOf(city);
+    return { documents: documentsOf(await findRoutes(db, trips)) };
+  };
+
+  const startingAt = async (city, time) => {
+    const { trips, parts } = await layoutOf(city);
+    if (parts.length === 0) return whole(city);
+    const routes = await findRoutes(db, nextTrips(trips, parseTime(time)));
+    return {
+      documents: documentsOf(fitFirstReply(routes)),
+      parts: parts.map(({ name, tag, trips: inPart }) => ({ name, tag, buses: inPart.length })),
+    };
+  };
+
+  /** A part that the board no longer has is empty. */
+  const part = async (city, partName) => {
+    const { parts } = await layoutOf(city);
+    const routes = await findRoutes(db, parts.find(({ name }) => name === partName)?.trips ?? []);
+    return { documents: documentsOf(routes), tag: tagOf(routes) };
+  };
+
+  return { whole, startingAt, part };
+};

@@ -1,0 +1,86 @@
+// The only code that writes routes and routeStops, so that a route's row, its document, its stops
+// and the counts always agree. Here a route is its row, with `stops` as replies give them.
+
+import { updateCounts } from './counts.js';
+import { findPlaces } from './places.js';
+import { insertRows } from '../database/chunks.js';
+import { nextNumber } from '../database/write.js';
+import { shortHash } from '../hash.js';
+
+export const publicStops = (stops) =>
+  stops.map(({ placeId, time, dayOffset }) => ({ placeId, time, dayOffset }));
+
+/** The route with all that follows from its other fields. */
+const completed = (route) => {
+  const { id, operatorName, daysOfService, status, upVotes, downVotes, revision } = route;
+  const score = upVotes - downVotes;
+  const document = JSON.stringify({
+    id,
+    operatorName,
+    daysOfService,
+    status,
+    score,
+    upVotes,
+    downVotes,
+    revision,
+    updatedAt: route.updatedAt,
+    stops: publicStops(route.stops),
+  });
+  return { ...route, score, stopCount: route.stops.length, document, digest: shortHash(document) };
+};
+
+const rowOf = ({ stops, ...row }) => row;
+
+const stopRowsOf = (route, placesById) =>
+  route.stops.map(({ placeId, time, dayOffset }, sequence) => {
+    const { number: placeNumber, cityNumber } = placesById.get(placeId);
+    return { cityNumber, routeNumber: route.number, sequence, placeNumber, time, dayOffset };
+  });
+
+/** Finds hidden and deleted routes too. */
+export const findRoute = async (db, id) => {
+  const row = await db.selectFrom('routes').selectAll().where('id', '=', id).executeTakeFirst();
+  return row && { ...row, stops: JSON.parse(row.document).stops };
+};
+
+export const insertRoutes = async (change, drafts, placesById) => {
+  const firstNumber = await nextNumber(change, 'routes');
+  const routes = drafts.map((draft, index) =>
+    completed({
+      number: firstNumber + index,
+      status: 'pending',
+      hiddenBy: null,
+      upVotes: 0,
+      downVotes: 0,
+      revision: 1,
+      createdAt: change.time,
+      updatedAt: change.time,
+      ...draft,
+    })
+  );
+  await insertRows(change.db, 'routes', routes.map(rowOf));
+  const stopRows = routes.flatMap((route) => stopRowsOf(route, placesById));
+  await insertRows(change.db, 'routeStops', stopRows);
+  await updateCounts(change, { added: routes }, placesById);
+  return routes;
+};
+
+export const updateRoute = async (change, before, changes) => {
+  const { db } = change;
+  const after = completed({ ...before, ...changes });
+  const placesById = await findPlaces(db, [...before.stops, ...after.stops]);
+  const { number, id, ...columns } = rowOf(after);
+  await db.updateTable('routes').set(columns).where('number', '=', number).execute();
+
+  if (changes.stops || changes.deletedAt) {
+    const cityNumbers = stopRowsOf(before, placesById).map(({ cityNumber }) => cityNumber);
+    await db
+      .deleteFrom('routeStops')
+      .where('cityNumber', 'in', cityNumbers)
+      .where('routeNumber', '=', number)
+      .execute();
+  }
+  if (changes.stops) await insertRows(db, 'routeStops', stopRowsOf(after, placesById));
+  await updateCounts(change, { removed: [before], added: [after] }, placesById);
+  return after;
+};

@@ -1,0 +1,24 @@
+import { routeBodySchema, statusAfterVote } from '@local-bus-timetable/rules';
+import { randomUUID } from 'node:crypto';
+
+import { addRoutes } from './addRoutes.js';
+import { write } from '../database/write.js';
+import { refusalOfIssues } from '../refusal.js';
+
+const draftOf = ({ body, upVotes = 0, downVotes = 0, status }) => {
+  const { data, error } = routeBodySchema.safeParse(body);
+  if (error) throw refusalOfIssues(error);
+  const byVotes = statusAfterVote('pending', upVotes - downVotes);
+  const draft = { id: randomUUID(), ...data, upVotes, downVotes, status: status ?? byVotes };
+  if (draft.status === 'hidden') draft.hiddenBy = byVotes === 'hidden' ? 'votes' : 'moderator';
+  return draft;
+};
+
+/** Stores samples, [{ body, upVotes?, downVotes?, status? }], as if riders had voted on them. */
+export const seedRoutes = (store, samples) =>
+  write(store, async (change) => {
+    const drafts = samples.map(draftOf);
+    const refused = (await addRoutes(change, drafts)).find(({ refusal }) => refusal);
+    if (refused) throw refused.refusal;
+    return drafts.map(({ id }) => id);
+  });
