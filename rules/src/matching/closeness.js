@@ -2,30 +2,35 @@
 
 import { distance } from 'fastest-levenshtein';
 
-export const EXACT = 0;
-export const FIRST_LETTERS = 1;
+import { skeletonOf } from './forms.js';
 
-const SLIP = 1;
+export const EXACT = 0;
+const RESPELLED = 0.5;
+const FIRST_LETTERS = 1;
+const FIRST_SOUNDS = 2;
+const FIRST_SOUNDS_WITH_A_SLIP = 3;
+
+// A slip costs the sum of the forms that it shows in: "Deogar" little, and "Deopar" much more.
+const PER_EDIT = { spelling: 0.15, sound: 0.3, skeleton: 0.45, anagram: 0.2 };
 
 const isLatin = ({ written, spelling }) => written === spelling;
 
-const sorted = (text) => [...text].sort().join('');
+const anagramOf = ({ sound }) => [...sound].sort().join('');
 
-const countBits = (bits) => {
-  let count = 0;
-  for (let rest = bits; rest !== 0; rest &= rest - 1) count += 1;
-  return count;
-};
+const slipsAllowed = ({ sound }) => Math.min(sound.length >> 1, 4);
 
-const slipsAllowed = ({ sound }) => Math.min(Math.floor(sound.length / 2.5), 3);
+export const slipsInFirstLetters = ({ sound }) => (sound.length >= 5 ? 1 : 0);
+
+const costAllowed = ({ sound }) => 1.2 + 0.35 * sound.length;
 
 /** Matches with no guess in them: the word itself or its first letters, in either script. */
 export const plainCost = (typed, word) => {
   if (typed.written === word.written) return EXACT;
-  const begins = (form) => word[form].startsWith(typed[form]);
-  const isPlain =
-    isLatin(typed) === isLatin(word) ? begins('written') : begins('spelling') || begins('sound');
-  return isPlain ? FIRST_LETTERS : Infinity;
+  const begins =
+    isLatin(typed) === isLatin(word)
+      ? word.written.startsWith(typed.written)
+      : word.spelling.startsWith(typed.spelling) || word.sound.startsWith(typed.sound);
+  return begins ? FIRST_LETTERS : Infinity;
 };
 
 const wholeWordCost = (typed, word) => {
@@ -33,28 +38,26 @@ const wholeWordCost = (typed, word) => {
   if (Math.abs(typed.sound.length - word.sound.length) > allowed) return Infinity;
   const slips = distance(typed.sound, word.sound);
   if (slips > allowed) return Infinity;
-  return (
-    0.6 +
-    0.2 * distance(typed.spelling, word.spelling) +
-    0.3 * slips +
-    0.5 * distance(typed.skeleton, word.skeleton) +
-    0.15 * distance(sorted(typed.sound), sorted(word.sound))
-  );
+  const cost =
+    RESPELLED +
+    PER_EDIT.spelling * distance(typed.spelling, word.spelling) +
+    PER_EDIT.sound * slips +
+    PER_EDIT.skeleton * distance(skeletonOf(typed), skeletonOf(word)) +
+    // Two letters swapped are two edits in every other form, and none in this one.
+    PER_EDIT.anagram * distance(anagramOf(typed), anagramOf(word));
+  return cost <= costAllowed(typed) ? cost : Infinity;
 };
 
-const firstLettersCost = ({ sound }, word) => {
-  if (word.sound.startsWith(sound)) return FIRST_LETTERS + SLIP;
-  if (sound.length < 4 || sound[0] !== word.sound[0]) return Infinity;
+const firstSoundsCost = (typed, word) => {
+  const { sound } = typed;
+  if (sound[0] !== word.sound[0]) return Infinity;
+  if (word.sound.startsWith(sound)) return FIRST_SOUNDS;
   const isNear = (length) => distance(sound, word.sound.slice(0, length)) === 1;
-  return isNear(sound.length) || isNear(sound.length + 1) ? FIRST_LETTERS + 2 * SLIP : Infinity;
+  const hasOneSlip =
+    slipsInFirstLetters(typed) > 0 && (isNear(sound.length) || isNear(sound.length + 1));
+  return hasOneSlip ? FIRST_SOUNDS_WITH_A_SLIP : Infinity;
 };
 
 /** Matches that allow for another spelling and a slip or two. */
 export const looseCost = (typed, word) =>
-  Math.min(plainCost(typed, word), wholeWordCost(typed, word), firstLettersCost(typed, word));
-
-/** False for most of the words that can't match, judging by their `letters` alone. */
-export const mayMatch = (typed) => {
-  const allowed = Math.max(1, Math.min(slipsAllowed(typed), 2));
-  return (letters) => countBits(typed.letters & ~letters) <= allowed;
-};
+  Math.min(plainCost(typed, word), wholeWordCost(typed, word), firstSoundsCost(typed, word));

@@ -12,7 +12,6 @@ const SAME_SOUND = {
   x: 'ks',
   f: 'p',
   z: 'j',
-  zh: 'l',
   w: 'v',
   eo: 'ev',
   ee: 'i',
@@ -24,26 +23,21 @@ const SAME_SOUND = {
 
 const soundOf = (spelling) =>
   spelling
-    .replace(/c[hei]?|zh?|[qxfwy]|e[eo]|o[ou]|ore$/g, (letters) => SAME_SOUND[letters])
+    .replace(/c[hei]?|[qxfzwy]|e[eo]|o[ou]|ore$/g, (letters) => SAME_SOUND[letters])
     .replace(/([^aeiou])h+/g, '$1')
     .replace(/(\D)\1+/g, '$1');
 
-const SAME_KIND = { b: 'v', m: 'n' };
+// Vowels and breaths differ most between spellings; then b for v, m for n, and v for a vowel.
+export const skeletonOf = ({ sound }) =>
+  sound
+    .replace(/b/g, 'v')
+    .replace(/m/g, 'n')
+    .replace(/(?!^)v|[aeiouh]/g, '');
 
-const skeletonOf = (sound) => sound.replace(/[aeiouhbm]/g, (letter) => SAME_KIND[letter] ?? '');
-
-/** A bit for each letter that the text has, so that most words can be ruled out without a look. */
-const lettersOf = (text) => {
-  let letters = 0;
-  for (let at = 0; at < text.length; at += 1) letters |= 1 << (text.charCodeAt(at) % 30);
-  return letters;
-};
-
-/** For देवघर or Deoghar: `spelling` is devghar or deoghar, `sound` devgar and `skeleton` dvgr. */
+/** For देवघर or Deoghar: `spelling` is devghar or deoghar, and `sound` is devgar. */
 export const formsOf = (written) => {
   const spelling = romanize(written);
-  const sound = soundOf(spelling);
-  return { written, spelling, sound, skeleton: skeletonOf(sound), letters: lettersOf(sound) };
+  return { written, spelling, sound: soundOf(spelling) };
 };
 
 /** The normalized words of a text. Joiners, which shape Hindi's letters, don't part words. */

@@ -1,99 +1,110 @@
-import { EXACT, looseCost, plainCost } from './closeness.js';
-import { wordsOf } from './forms.js';
+import { EXACT } from './closeness.js';
+import { LOOSELY, PLAINLY } from './nameCost.js';
+import { createNameIndex } from './nameIndex.js';
 import { namesOfTown } from './otherNames.js';
-import { createVocabulary } from './vocabulary.js';
 import { DEFAULT_STATE } from '../states.js';
 import { targetKey } from '../targets.js';
 
-const MAX_WORDS = 6;
-const PART_OF_NAME = 0.9;
-const STRAY_WORD = 2;
-const OTHER_NAME = 0.1;
-const HAS_BUSES = 1;
-const IN_HOME_STATE = 0.2;
+// What a place is worth beside the cost of its match, where one slip costs about 1.
+const IS_EXACT = -100;
+const HAS_BUSES = -1;
+const IN_HOME_STATE = -0.2;
+const BY_OTHER_NAME = 0.3;
 
+/** How much worse than the best a loose match can be and still be listed. */
+const SUGGEST_WITHIN = 3;
+const FILTER_WITHIN = 0.3;
+
+// A twin town, "Gobindpur (Dhanbad)", is also known without its district.
+const namesOf = (suggestion) => {
+  const { kind, name } = suggestion;
+  const own = [...new Set([name, name.replace(/(?<=\S)\s*\(.*\)$/, '')])];
+  const others = kind === 'city' ? namesOfTown(suggestion).filter((other) => other !== name) : [];
+  return [...own.map((text) => ({ text })), ...others.map((text) => ({ text, otherName: text }))];
+};
+
+const rankOf = ({ buses, state }, otherName, cost) =>
+  cost +
+  (cost === EXACT ? IS_EXACT : 0) +
+  (buses > 0 ? HAS_BUSES : 0) +
+  (state === DEFAULT_STATE ? IN_HOME_STATE : 0) +
+  (otherName ? BY_OTHER_NAME : 0);
+
+// The last resort makes the order the same however the matcher was filled.
+const byRank = (a, b) =>
+  a.rank - b.rank ||
+  b.suggestion.buses - a.suggestion.buses ||
+  a.suggestion.name.length - b.suggestion.name.length ||
+  (a.key < b.key ? -1 : 1);
+
+/** Keeps the best `limit` matches, one for each place, without sorting all that are offered. */
+const createPodium = (limit) => {
+  let kept = [];
+  let worst = null;
+  const settle = () => {
+    const seen = new Set();
+    kept = kept
+      .sort(byRank)
+      .filter(({ key }) => !seen.has(key) && seen.add(key))
+      .slice(0, limit);
+    worst = kept[limit - 1];
+    return kept;
+  };
+  const offer = (match) => {
+    if (worst && byRank(match, worst) > 0) return;
+    if (kept.push(match) > 4 * limit) settle();
+  };
+  return { offer, settle };
+};
+
+const closest = (matches, within) => {
+  const best = matches.reduce((least, { cost }) => Math.min(least, cost), Infinity);
+  return matches.filter(({ cost }) => cost <= best + within);
+};
+
+const shown = ({ suggestion, otherName }) =>
+  otherName ? { ...suggestion, otherName } : suggestion;
+
+/** Finds suggestions, { kind, id?, name, city, state, buses }, however their names are typed. */
 export const createMatcher = (suggestions = []) => {
-  const vocabulary = createVocabulary();
+  const index = createNameIndex();
   const entries = new Map();
 
-  const addName = (entry, text, otherName) => {
-    const written = wordsOf(text);
-    const whole = vocabulary.intern(written.join(''));
-    const words = written.map(vocabulary.intern);
-    const around =
-      entry.suggestion.kind === 'stop' ? wordsOf(entry.suggestion.city).map(vocabulary.intern) : [];
-    const name = { entry, otherName, whole, words, around };
-    for (const word of new Set([whole, ...words])) word.names.push(name);
-  };
-
+  /** Adds a suggestion, or replaces the one with the same `targetKey`. */
   const put = (suggestion) => {
     const key = targetKey(suggestion);
-    if (entries.has(key)) {
-      entries.get(key).suggestion = suggestion;
-      return;
+    if (!entries.has(key)) {
+      entries.set(key, { key, suggestion });
+      const city = suggestion.kind === 'stop' ? suggestion.city : '';
+      for (const name of namesOf(suggestion))
+        index.add(entries.get(key), name, city, suggestion.state);
     }
-    const entry = { suggestion };
-    entries.set(key, entry);
-    addName(entry, suggestion.name);
-    if (suggestion.kind === 'city')
-      for (const name of namesOfTown(suggestion)) addName(entry, name, name);
+    entries.get(key).suggestion = suggestion;
   };
 
-  const remove = (key) => {
-    if (entries.has(key)) entries.get(key).suggestion = null;
+  /** Its words stay in the index, for when a hidden route is restored. */
+  const remove = (suggestion) => {
+    const entry = entries.get(targetKey(suggestion));
+    if (entry) entry.suggestion = null;
   };
 
-  const search = (text, costOf, stray) => {
-    const typed = wordsOf(text).slice(0, MAX_WORDS);
-    if (typed.length === 0) return [];
-    const wholeCosts = vocabulary.lookUp(typed.join(''), costOf);
-    const wordCosts =
-      typed.length === 1 ? [wholeCosts] : typed.map((w) => vocabulary.lookUp(w, costOf));
-    const best = new Map();
-    for (const costs of new Set([wholeCosts, ...wordCosts]))
-      for (const word of costs.keys())
-        for (const name of word.names) {
-          if (!name.entry.suggestion) continue;
-          let sum = PART_OF_NAME;
-          for (const c of wordCosts)
-            sum += Math.min(
-              stray,
-              ...[...name.words, ...name.around].map((w) => c.get(w) ?? Infinity)
-            );
-          let cost = Math.min(wholeCosts.get(name.whole) ?? Infinity, sum);
-          const isExact = cost === EXACT;
-          if (name.otherName) cost += OTHER_NAME;
-          if (cost < (best.get(name.entry)?.cost ?? Infinity))
-            best.set(name.entry, {
-              cost,
-              isExact,
-              otherName: name.otherName,
-              suggestion: name.entry.suggestion,
-            });
-        }
-    const rank = ({ cost, isExact, suggestion: { buses, state } }) =>
-      cost -
-      (isExact ? 10 : 0) -
-      (buses > 0 ? HAS_BUSES : 0) -
-      (state === DEFAULT_STATE ? IN_HOME_STATE : 0);
-    return [...best.values()].sort(
-      (a, b) => rank(a) - rank(b) || b.suggestion.buses - a.suggestion.buses
-    );
+  const find = (text, manner, limit = Infinity, isWanted = () => true) => {
+    const podium = createPodium(limit);
+    index.find(text, manner, ({ entry: { key, suggestion }, otherName }, cost) => {
+      if (!suggestion || !isWanted(suggestion)) return;
+      podium.offer({ key, suggestion, otherName, cost, rank: rankOf(suggestion, otherName, cost) });
+    });
+    return podium.settle();
   };
 
-  const shown = ({ suggestion, otherName }) =>
-    otherName ? { ...suggestion, otherName } : suggestion;
+  /** Exact names first; among close ones, places that have buses, then Jharkhand's. */
+  const suggest = (text, limit, isWanted) =>
+    closest(find(text, LOOSELY, limit, isWanted), SUGGEST_WITHIN).map(shown);
 
-  const suggest = (text, limit) =>
-    search(text, looseCost, STRAY_WORD + 2)
-      .slice(0, limit)
-      .map(shown);
-
+  /** All that the text plainly names or, only when there is none, the closest guesses. */
   const filter = (text) => {
-    const plain = search(text, plainCost, Infinity);
-    if (plain.length > 0) return plain.map(shown);
-    const loose = search(text, looseCost, STRAY_WORD + 2);
-    return loose.filter(({ cost }) => cost <= loose[0].cost + 0.5).map(shown);
+    const plain = find(text, PLAINLY);
+    return (plain.length > 0 ? plain : closest(find(text, LOOSELY), FILTER_WITHIN)).map(shown);
   };
 
   suggestions.forEach(put);

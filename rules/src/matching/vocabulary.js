@@ -1,36 +1,84 @@
-import { mayMatch } from './closeness.js';
+// Comparing a typed word with 100,000 others is slow, so each word also has a few bits that stand
+// for its letters. A scan of those bits picks the words that are worth comparing.
+
+import { slipsInFirstLetters } from './closeness.js';
 import { formsOf } from './forms.js';
 
-/** Each distinct word once, in all its forms, with the `names` that hold it. */
+/** How many words, the most alike first, are compared whatever they begin with. */
+const SHORTLIST = 200;
+
+const bitOf = (code) => 1 << (code % 30);
+
+const countBits = (bits) => {
+  const twos = bits - ((bits >> 1) & 0x55555555);
+  const fours = (twos & 0x33333333) + ((twos >> 2) & 0x33333333);
+  return Math.imul((fours + (fours >> 4)) & 0x0f0f0f0f, 0x01010101) >> 24;
+};
+
+const lettersOf = (text) => {
+  let letters = 0;
+  for (let at = 0; at < text.length; at += 1) letters |= bitOf(text.charCodeAt(at));
+  return letters;
+};
+
+const pairsOf = (text) => {
+  let pairs = 0;
+  for (let at = 0, before = 0; at < text.length; at += 1) {
+    pairs |= bitOf(Math.imul(before * 128 + text.charCodeAt(at), 0x9e3779b1) >>> 16);
+    before = text.charCodeAt(at);
+  }
+  return pairs;
+};
+
+/** A bit for the first letter and for each letter, spelled or sounded, and for each pair of sounds. */
+const bitsOf = ({ spelling, sound }) => [
+  bitOf(spelling.charCodeAt(0)) | bitOf(sound.charCodeAt(0)),
+  lettersOf(spelling) | lettersOf(sound),
+  pairsOf(sound),
+];
+
 export const createVocabulary = () => {
-  const byWritten = new Map();
+  const wordsByWritten = new Map();
   const words = [];
-  // Apart from the words, so that a scan reads one compact array.
-  const letters = [];
+  const bits = [];
 
+  /** The one object for a word, in all its forms. */
   const intern = (written) => {
-    if (!byWritten.has(written)) {
-      const word = formsOf(written);
-      word.names = [];
-      byWritten.set(written, word);
+    let word = wordsByWritten.get(written);
+    if (!word) {
+      word = formsOf(written);
+      wordsByWritten.set(written, word);
       words.push(word);
-      letters.push(word.letters);
+      bits.push(...bitsOf(word));
     }
-    return byWritten.get(written);
+    return word;
   };
 
-  /** A Map from each word that matches what was typed to its cost. */
-  const lookUp = (written, costOf) => {
-    const typed = formsOf(written);
-    const isWorthALook = mayMatch(typed);
-    const costs = new Map();
-    for (let at = 0; at < letters.length; at += 1) {
-      if (!isWorthALook(letters[at])) continue;
-      const cost = costOf(typed, words[at]);
-      if (cost < Infinity) costs.set(words[at], cost);
+  /** The words that may begin as `typed` does, give or take a letter, and those most like it. */
+  const candidatesFor = (typed) => {
+    const [initial, letters, pairs] = bitsOf(typed);
+    const needed = lettersOf(typed.spelling) & lettersOf(typed.sound);
+    const spare = slipsInFirstLetters(typed);
+    const found = [];
+    const byDifference = Array.from({ length: 24 }, () => []);
+    let widest = byDifference.length - 1;
+    let listed = 0;
+    for (let at = 0; at < bits.length; at += 3) {
+      if (bits[at] & initial && countBits(needed & ~bits[at + 1]) <= spare) {
+        found.push(words[at / 3]);
+        continue;
+      }
+      const difference = 2 * countBits(letters ^ bits[at + 1]) + countBits(pairs ^ bits[at + 2]);
+      if (difference > widest) continue;
+      byDifference[difference].push(words[at / 3]);
+      listed += 1;
+      while (listed - byDifference[widest].length >= SHORTLIST) {
+        listed -= byDifference.pop().length;
+        widest -= 1;
+      }
     }
-    return costs;
+    return found.concat(...byDifference);
   };
 
-  return { intern, lookUp };
+  return { intern, candidatesFor };
 };

@@ -1,0 +1,69 @@
+import { formsOf, wordsOf } from './forms.js';
+import { nameCost } from './nameCost.js';
+import { createVocabulary } from './vocabulary.js';
+
+// Each typed word costs a scan. A longer name is still found whole, or by its first words.
+const MAX_TYPED_WORDS = 6;
+
+/** Finds names by their words. Each word of the vocabulary lists the `names` that have it. */
+export const createNameIndex = () => {
+  const { intern, candidatesFor } = createVocabulary();
+  const addresses = new Map();
+
+  const addressOf = (city, state) => {
+    const key = `${city}|${state}`;
+    if (!addresses.has(key)) {
+      addresses.set(key, { city: wordsOf(city).map(intern), all: wordsOf(key).map(intern) });
+    }
+    return addresses.get(key);
+  };
+
+  /** `city` is empty unless the name is a stop's. */
+  const add = (entry, { text, otherName }, city, state) => {
+    const written = wordsOf(text);
+    const address = addressOf(city, state);
+    const name = {
+      entry,
+      otherName,
+      whole: intern(written.join('')),
+      words: written.map(intern),
+      address: address.all,
+    };
+    for (const word of [name.whole, ...name.words, ...address.city]) {
+      if (!word.names) word.names = [name];
+      else if (word.names.at(-1) !== name) word.names.push(name);
+    }
+  };
+
+  const costsOf = (typed, wordCost) => {
+    const costs = new Map();
+    for (const word of candidatesFor(typed)) {
+      const cost = wordCost(typed, word);
+      if (cost < Infinity) costs.set(word, cost);
+    }
+    return costs;
+  };
+
+  /** Calls `onMatch(name, cost)`, perhaps more than once, for each name that matches. */
+  const find = (text, { wordCost, strayCost, cityOnly }, onMatch) => {
+    const written = wordsOf(text);
+    if (written.length === 0) return;
+    const words = written
+      .slice(0, MAX_TYPED_WORDS)
+      .map(formsOf)
+      .map((typed) => ({ costs: costsOf(typed, wordCost), strayCost: strayCost(typed) }));
+    const whole = words.length > 1 ? costsOf(formsOf(written.join('')), wordCost) : words[0].costs;
+    const query = { whole, words, cityOnly };
+
+    for (const costs of new Set([whole, ...words.map((word) => word.costs)])) {
+      for (const word of costs.keys()) {
+        for (const name of word.names ?? []) {
+          const cost = nameCost(name, query);
+          if (cost < Infinity) onMatch(name, cost);
+        }
+      }
+    }
+  };
+
+  return { add, find };
+};
