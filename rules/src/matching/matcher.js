@@ -88,18 +88,28 @@ export const createMatcher = (suggestions = []) => {
     if (entry) entry.suggestion = null;
   };
 
-  const find = (text, manner, limit = Infinity, isWanted = () => true) => {
+  const find = (text, manner, limit = Infinity, view = (suggestion) => suggestion) => {
     const podium = createPodium(limit);
-    index.find(text, manner, ({ entry: { key, suggestion }, otherName }, cost) => {
-      if (!suggestion || !isWanted(suggestion)) return;
-      podium.offer({ key, suggestion, otherName, cost, rank: rankOf(suggestion, otherName, cost) });
+    index.find(text, manner, ({ entry, otherName }, cost) => {
+      const suggestion = entry.suggestion && view(entry.suggestion);
+      if (!suggestion) return;
+      podium.offer({
+        key: entry.key,
+        suggestion,
+        otherName,
+        cost,
+        rank: rankOf(suggestion, otherName, cost),
+      });
     });
     return podium.settle();
   };
 
-  /** Exact names first; among close ones, places that have buses, then Jharkhand's. */
-  const suggest = (text, limit, isWanted) =>
-    closest(find(text, LOOSELY, limit, isWanted), SUGGEST_WITHIN).map(shown);
+  /**
+   * Exact names first; among close ones, places that have buses, then Jharkhand's.
+   * `view`, if given, changes each suggestion before it is ranked, or leaves it out with null.
+   */
+  const suggest = (text, limit, view) =>
+    closest(find(text, LOOSELY, limit, view), SUGGEST_WITHIN).map(shown);
 
   /** All that the text plainly names or, only when there is none, the closest guesses. */
   const filter = (text) => {

@@ -1,6 +1,7 @@
 import { formsOf, wordsOf } from './forms.js';
 import { nameCost } from './nameCost.js';
 import { createVocabulary } from './vocabulary.js';
+import { LIMITS } from '../limits.js';
 
 // Each typed word costs a scan. A longer name is still found whole, or by its first words.
 const MAX_TYPED_WORDS = 6;
@@ -46,7 +47,7 @@ export const createNameIndex = () => {
 
   /** Calls `onMatch(name, cost)`, perhaps more than once, for each name that matches. */
   const find = (text, { wordCost, strayCost, cityOnly }, onMatch) => {
-    const written = wordsOf(text);
+    const written = wordsOf(text.trim().slice(0, LIMITS.searchText));
     if (written.length === 0) return;
     const words = written
       .slice(0, MAX_TYPED_WORDS)

@@ -1,17 +1,17 @@
 import { cityKey, normalizeName } from '../names.js';
-import { cityTarget, stopTarget } from '../targets.js';
 
 /**
- * One city and its stops, each { id, name, city, state, buses }, as suggestions. The city stands
- * for an only stop of its own name.
+ * A city, { city, state, buses }, and its stops, [{ id, name, buses }], as suggestions. What has no
+ * buses is left out, and the city stands for an only stop of its own name.
  */
-export const suggestionsOfCity = (city, stops) => {
+export const suggestionsOfCity = ({ city, state, buses }, stops) => {
+  if (buses === 0) return [];
+  const served = stops.filter((stop) => stop.buses > 0);
   const isJustTheCity =
-    stops.length === 1 && normalizeName(stops[0].name) === normalizeName(city.city);
-  return [
-    { ...cityTarget(city), buses: city.buses },
-    ...(isJustTheCity ? [] : stops).map((stop) => ({ ...stopTarget(stop), buses: stop.buses })),
-  ];
+    served.length === 1 && normalizeName(served[0].name) === normalizeName(city);
+  const ofCity = { kind: 'city', name: city, city, state, buses };
+  const ofStop = ({ id, name, buses }) => ({ kind: 'stop', id, name, city, state, buses });
+  return isJustTheCity ? [ofCity] : [ofCity].concat(served.map(ofStop));
 };
 
 /** Each city and stop that the routes call at, with the number that do. Hidden ones don't count. */
@@ -24,7 +24,7 @@ export const suggestionsFrom = (routes, places) => {
       cities.set(key, { city: place.city, state: place.state, buses: 0, stops: [], last: null });
     }
     if (stopsById.has(place.id)) continue;
-    const stop = { ...place, buses: 0, tally: cities.get(key) };
+    const stop = { id: place.id, name: place.name, buses: 0, tally: cities.get(key) };
     stop.tally.stops.push(stop);
     stopsById.set(place.id, stop);
   }
@@ -40,8 +40,5 @@ export const suggestionsFrom = (routes, places) => {
     }
   }
 
-  const hasBuses = ({ buses }) => buses > 0;
-  return [...cities.values()]
-    .filter(hasBuses)
-    .flatMap((city) => suggestionsOfCity(city, city.stops.filter(hasBuses)));
+  return [...cities.values()].flatMap((city) => suggestionsOfCity(city, city.stops));
 };

@@ -1,0 +1,61 @@
+import { cityTarget, normalizeName, suggestionsReplySchema } from '@local-bus-timetable/rules';
+import * as z from 'zod';
+
+import { createDirectory } from './directory.js';
+import { replies } from '../http/fields.js';
+
+const MAX_PLACES = 15;
+const MAX_CITIES = 50;
+
+const describe = (summary, description) => ({
+  schema: {
+    summary,
+    description,
+    querystring: z.object({ q: z.string({ error: 'Give one text to look for.' }).default('') }),
+    response: replies(suggestionsReplySchema),
+  },
+});
+
+const PLACES = describe(
+  'Cities and stops, however their names are typed',
+  '`buses` counts those that call there. It is 0 for a town that no route uses yet.'
+);
+
+const CITIES = describe(
+  'Cities that buses leave from',
+  '`buses` counts departures. Without `q`, the busiest cities are given.'
+);
+
+const busiestCities = async (db) => {
+  const rows = await db
+    .selectFrom('cities')
+    .select(['name as city', 'state', 'departureCount'])
+    .where('departureCount', '>', 0)
+    .orderBy('departureCount', 'desc')
+    .orderBy('normalizedName')
+    .orderBy('state')
+    .limit(MAX_CITIES)
+    .execute();
+  return rows.map((row) => ({ ...cityTarget(row), buses: row.departureCount }));
+};
+
+export default async (app, { db }) => {
+  const directory = createDirectory(db);
+
+  // Filled behind the start, not before it. If that fails, the first request tries again.
+  let filling;
+  app.addHook('onListen', async () => {
+    filling = Promise.allSettled([directory.catchUp()]);
+  });
+  app.addHook('onClose', async () => filling);
+
+  app.get('/places', PLACES, async ({ query: { q } }) => ({
+    suggestions: await directory.suggestPlaces(q, MAX_PLACES),
+  }));
+
+  app.get('/cities', CITIES, async ({ query: { q } }) => ({
+    suggestions: await (normalizeName(q)
+      ? directory.suggestBoards(q, MAX_CITIES)
+      : busiestCities(db)),
+  }));
+};
