@@ -36,7 +36,11 @@ export default defineConfig([
       'prettier/prettier': 'off',
     },
   },
-  { files: ['app/**'], rules: { 'react-hooks/exhaustive-deps': 'error' } },
+  {
+    files: ['app/**'],
+    languageOptions: { globals: { AbortController: 'readonly', TextEncoder: 'readonly' } },
+    rules: { 'react-hooks/exhaustive-deps': 'error' },
+  },
   {
     files: PHONE_CODE,
     rules: {

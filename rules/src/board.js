@@ -3,8 +3,10 @@ import { byTime, departureOn, nextDeparture, soonestOf } from './departures.js';
 import { cityKey } from './names.js';
 import { cityTarget, stopTarget, targetKey } from './targets.js';
 
+const SAMPLED_BUSES = 300;
+
 /** The last stop's city or, for a trip that ends in the board's own city, the last stop. */
-const destinationOf = (lastPlace, city) =>
+export const destinationOf = (lastPlace, city) =>
   cityKey(lastPlace) === cityKey(city) ? stopTarget(lastPlace) : cityTarget(lastPlace);
 
 /** A board's legs by destination, in alphabetical order: [{ key, destination, legs }]. */
@@ -42,12 +44,25 @@ export const leavingSoon = (legs, now, count) => {
     .slice(0, count);
 };
 
-/** The towns that a departure passes, in order. Of many, those with the most buses are kept. */
-export const townsOnTheWay = ({ route, board }, placesById, busesOf, count) => {
-  const places = route.stops.slice(board).map(({ placeId }) => placesById.get(placeId));
+/** How many of a board's buses call at a place's city, judged from a sample: it only ranks towns. */
+export const busesByCity = (legs, placesById) => {
+  const calls = new Map();
+  const step = Math.ceil(legs.length / SAMPLED_BUSES);
+  for (let index = 0; index < legs.length; index += step) {
+    for (const { placeId } of legs[index].route.stops) {
+      const key = cityKey(placesById.get(placeId));
+      calls.set(key, (calls.get(key) ?? 0) + step);
+    }
+  }
+  return (place) => calls.get(cityKey(place)) ?? 0;
+};
+
+/** The towns passed between boarding and getting off, in order. Of many, the busiest are kept. */
+export const townsOnTheWay = ({ route, board, alight }, placesById, busesAt, count) => {
+  const places = route.stops.slice(board, alight + 1).map(({ placeId }) => placesById.get(placeId));
   const towns = new Map(places.map((place) => [cityKey(place), place]));
   towns.delete(cityKey(places[0]));
   towns.delete(cityKey(places.at(-1)));
-  const busiest = [...towns.values()].sort((a, b) => busesOf(b) - busesOf(a)).slice(0, count);
+  const busiest = [...towns.values()].sort((a, b) => busesAt(b) - busesAt(a)).slice(0, count);
   return [...towns.values()].filter((place) => busiest.includes(place)).map(({ city }) => city);
 };

@@ -1,4 +1,5 @@
 export * from './board.js';
+export * from './boardFilters.js';
 export * from './clock.js';
 export * from './departures.js';
 export * from './legs.js';
@@ -8,6 +9,7 @@ export * from './matching/otherNames.js';
 export * from './matching/suggestions.js';
 export * from './names.js';
 export * from './nextBus.js';
+export * from './once.js';
 export * from './schedule.js';
 export * from './schemas/community.js';
 export * from './schemas/fields.js';

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import './src/configureZod';
+import App from './App';
+
+registerRootComponent(App);

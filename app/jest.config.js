@@ -1,0 +1,18 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// These ship as ES modules only, so Babel has to see them too.
+const ALSO_TRANSFORMED = '@iconify-icons|@shopify/flash-list|@gorhom';
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.js'],
+  // The phone's build of axios needs XMLHttpRequest; Node's speaks real HTTP to the real server.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`)
+  ),
+});
+
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 60_000 };

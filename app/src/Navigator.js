@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTheme } from 'react-native-paper';
+
+import CityDepartures from './components/CityDepartures/CityDepartures';
+import Home from './components/Home/Home';
+import PickCity from './components/Picker/PickCity';
+import PickPlace from './components/Picker/PickPlace';
+import Results from './components/Results/Results';
+import RouteDetail from './components/RouteDetail/RouteDetail';
+import CatchUp from './components/Shell/CatchUp';
+import CrashGuard from './components/Shell/CrashGuard';
+import Toast from './components/Shell/Toast';
+import { APP_NAME } from './data/statements';
+import { linking } from './links';
+
+const Stack = createNativeStackNavigator();
+
+const screenOptions = { headerShown: false, animation: 'fade', animationDuration: 150 };
+const documentTitle = { formatter: () => APP_NAME };
+const guarded = ({ navigation, children }) => (
+  <CrashGuard navigation={navigation}>{children}</CrashGuard>
+);
+
+const Navigator = () => {
+  const { dark, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={guarded}>
+        <Stack.Screen name="Home" component={Home} />
+        <Stack.Screen name="PickPlace" component={PickPlace} />
+        <Stack.Screen name="PickCity" component={PickCity} />
+        <Stack.Screen name="Results" component={Results} />
+        <Stack.Screen name="CityDepartures" component={CityDepartures} />
+        <Stack.Screen name="RouteDetail" component={RouteDetail} />
+      </Stack.Navigator>
+      <CatchUp />
+      <Toast />
+    </NavigationContainer>
+  );
+};
+
+export default Navigator;

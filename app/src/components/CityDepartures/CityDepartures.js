@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+
+import Board from './components/Board';
+import { createSearch, shownName } from '../../data/searches';
+import { useAnswer } from '../../state/hooks/useAnswer';
+import Redirect from '../Shell/Redirect';
+import NoBuses from '../Timetable/NoBuses';
+import useLinkedPlace from '../Timetable/useLinkedPlace';
+import PillBar from '../common/PillBar';
+import Screen from '../common/Screen';
+
+const Answer = ({ search }) => {
+  const answer = useAnswer(search);
+  const title = `Buses from ${shownName((answer.from ?? search.from).name)}`;
+  if (answer.legs.length > 0) return <Board answer={answer} title={title} />;
+  return (
+    <Screen bar={<PillBar title={title} />} progress={answer.isLoading}>
+      <NoBuses answer={answer} />
+    </Screen>
+  );
+};
+
+const CityDepartures = ({ route: { params } }) => {
+  const from = useLinkedPlace(params.name, params.state);
+  const search = useMemo(() => from && createSearch(from), [from]);
+  return search ? <Answer search={search} /> : <Redirect />;
+};
+
+export default CityDepartures;

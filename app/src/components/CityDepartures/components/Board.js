@@ -1,0 +1,74 @@
+import { groupByDestination } from '@local-bus-timetable/rules';
+import { useMemo } from 'react';
+
+import BoardChips from './BoardChips';
+import BoardList from './BoardList';
+import FilterSummary from './FilterSummary';
+import useBoardFilters from './useBoardFilters';
+import { count, dotted, withCommas } from '../../../data/words';
+import AnswerNotes from '../../Timetable/AnswerNotes';
+import IconButton from '../../common/IconButton';
+import PillBar from '../../common/PillBar';
+import Screen from '../../common/Screen';
+import SearchBar from '../../common/SearchBar';
+import useBackFirst from '../../common/useBackFirst';
+
+const describePartial = ({ board, legs, isLoading }) => {
+  if (!board || legs.length >= board.buses) return 'These are the saved buses. There may be more';
+  const share = `${withCommas(legs.length)} of ${count(board.buses, 'bus')}`;
+  return isLoading
+    ? `Loading the rest: ${share} so far`
+    : `Only part of this board is saved: ${share}`;
+};
+
+const Board = ({ answer, title }) => {
+  const { from: city, legs, placesById, board, isWhole, isLoading } = answer;
+  const filters = useBoardFilters(answer);
+  const { shownLegs, isFiltered, goingTo, setGoingTo, isTyping, setIsTyping } = filters;
+  const groups = useMemo(
+    () => groupByDestination(shownLegs, placesById, city),
+    [shownLegs, placesById, city]
+  );
+  const stopTyping = () => setIsTyping(false);
+  useBackFirst(isTyping, stopTyping);
+
+  const bar = isTyping ? (
+    <SearchBar
+      label="Going to"
+      placeholder="Going to, or through…"
+      value={goingTo}
+      onChangeText={setGoingTo}
+      onSubmit={stopTyping}
+      onBack={stopTyping}
+    />
+  ) : (
+    <PillBar
+      title={title}
+      subtitle={
+        isWhole
+          ? dotted(count(shownLegs.length, 'bus'), count(groups.length, 'destination'))
+          : city.state
+      }
+      right={
+        <IconButton icon="magnify" label="Find a destination" onPress={() => setIsTyping(true)} />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      bar={bar}
+      progress={isLoading && (board && !isWhole ? Math.min(legs.length / board.buses, 1) : true)}>
+      <BoardChips filters={filters} placesById={placesById} />
+      {isFiltered && <FilterSummary filters={filters} total={legs.length} />}
+      <BoardList
+        answer={answer}
+        filters={filters}
+        groups={groups}
+        notes={<AnswerNotes answer={answer} partial={describePartial(answer)} />}
+      />
+    </Screen>
+  );
+};
+
+export default Board;

@@ -1,0 +1,144 @@
+import { busesByCity, byTime, scheduleFor, stopTarget } from '@local-bus-timetable/rules';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import BoardRow from './BoardRow';
+import GroupHeader from './GroupHeader';
+import LeavingSoon from './LeavingSoon';
+import groupItems from './groupItems';
+import { withCommas } from '../../../data/words';
+import scheduleItems from '../../Timetable/scheduleItems';
+import { useOpenDeparture, useOpenSearch } from '../../Timetable/useOpeners';
+import Button from '../../common/Button';
+import Card from '../../common/Card';
+import LongList from '../../common/LongList';
+import Message from '../../common/Message';
+import SectionTitle from '../../common/SectionTitle';
+
+const styles = StyleSheet.create({ toggle: { justifyContent: 'flex-start', paddingLeft: 27 } });
+
+const BoardList = ({ answer, filters, groups, notes }) => {
+  const { from: city, legs, placesById, isWhole } = answer;
+  const { shownLegs, now, day, today, standId, stands, goingTo } = filters;
+  const [isByTime, setIsByTime] = useState(false);
+  const [openKeys, setOpenKeys] = useState(new Set());
+  const list = useRef(null);
+  const openDeparture = useOpenDeparture(day !== today);
+  const openSearch = useOpenSearch();
+  const busesAt = useMemo(() => busesByCity(legs, placesById), [legs, placesById]);
+
+  const items = useMemo(
+    () =>
+      isByTime
+        ? scheduleItems(scheduleFor(shownLegs, now, day, byTime), day, today)
+        : groupItems(groups, openKeys, now, day),
+    [isByTime, shownLegs, groups, openKeys, now, day, today]
+  );
+
+  // A new question starts at the top. The minute's tick and a refresh leave the list where it is.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [day, standId, goingTo, isByTime]);
+
+  const toggle = ({ group: { key }, isOpen }) => {
+    setOpenKeys(
+      new Set(isOpen ? [...openKeys].filter((open) => open !== key) : [...openKeys, key])
+    );
+    // Closing a long group would otherwise leave the rider far below it.
+    if (isOpen)
+      list.current.scrollToIndex({
+        index: items.findIndex((item) => item.key === key),
+        animated: false,
+      });
+  };
+  const openPair = (to) =>
+    openSearch({ from: standId ? stopTarget(placesById.get(standId)) : city, to });
+  const showByTime = useCallback(() => setIsByTime(true), []);
+
+  const renderers = {
+    title: ({ title }) => <SectionTitle>{title}</SectionTitle>,
+    group: ({ group }) => (
+      <GroupHeader
+        group={group}
+        city={city}
+        now={now}
+        day={day}
+        isWhole={isWhole}
+        onPress={openPair}
+      />
+    ),
+    row: ({ departure, isFirst, isLast }) => (
+      <Card isFirst={isFirst} isLast={isLast}>
+        <BoardRow
+          departure={departure}
+          placesById={placesById}
+          city={city}
+          busesAt={busesAt}
+          now={now}
+          day={day}
+          namesStand={stands.length > 1}
+          isByTime={isByTime}
+          onPress={openDeparture}
+        />
+      </Card>
+    ),
+    toggle: (item) => {
+      const words = item.isOpen ? 'Show fewer' : `Show all ${withCommas(item.group.legs.length)}`;
+      return (
+        <Card isFirst={false}>
+          <Button
+            label={`${words} to ${item.group.destination.name}`}
+            style={styles.toggle}
+            onPress={() => toggle(item)}>
+            {words}
+          </Button>
+        </Card>
+      );
+    },
+  };
+
+  const switchView = (
+    <Button onPress={() => setIsByTime(!isByTime)}>
+      {isByTime ? 'Group by destination' : 'See all by time'}
+    </Button>
+  );
+  const showsSoon = day === today && !isByTime;
+  const header = (
+    <>
+      {notes}
+      {shownLegs.length === 0 && (
+        <Message
+          icon="magnify"
+          title="No buses match"
+          text="Try another spelling, stand or day, or clear the filters."
+        />
+      )}
+      {shownLegs.length > 0 && showsSoon && (
+        <LeavingSoon
+          legs={shownLegs}
+          placesById={placesById}
+          city={city}
+          now={now}
+          isWhole={isWhole}
+          onOpen={openDeparture}
+          onShowAll={showByTime}
+        />
+      )}
+      {shownLegs.length > 0 && !showsSoon && (
+        <SectionTitle action={switchView}>{isByTime ? 'By time' : 'By destination'}</SectionTitle>
+      )}
+    </>
+  );
+
+  return (
+    <LongList
+      ref={list}
+      data={items}
+      renderItem={({ item }) => renderers[item.type](item)}
+      ListHeaderComponent={header}
+      onRefresh={answer.refresh}
+    />
+  );
+};
+
+export default BoardList;

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { count, withCommas } from '../../../data/words';
+import Button from '../../common/Button';
+import Line from '../../common/Line';
+import Text from '../../common/Text';
+
+const NAMES_SHOWN = 3;
+
+const styles = StyleSheet.create({
+  line: { marginLeft: 20, marginRight: 12, marginTop: -6 },
+  words: { flexGrow: 1, flexBasis: 160 },
+});
+
+/** Names what the typed text was taken to mean, since the match may be a loose one. */
+const describeTargets = (targets = []) => {
+  const cities = targets.filter(({ kind }) => kind === 'city');
+  const stopsElsewhere = targets.filter(({ city }) => !cities.some(({ name }) => name === city));
+  const names = [...cities, ...stopsElsewhere].map(({ name }) => name);
+  if (names.length === 0) return '';
+  return ` to ${names.length > NAMES_SHOWN ? count(names.length, 'place') : names.join(', ')}`;
+};
+
+const FilterSummary = ({ filters: { shownLegs, goingToTargets, clear }, total }) => (
+  <Line spread style={styles.line}>
+    <Text variant="small" aria-live="polite" style={styles.words}>
+      {withCommas(shownLegs.length)} of {count(total, 'bus')}
+      {describeTargets(goingToTargets)}
+    </Text>
+    <Button onPress={clear}>Clear filters</Button>
+  </Line>
+);
+
+export default FilterSummary;

@@ -1,0 +1,26 @@
+import { useRef } from 'react';
+import { ScrollView } from 'react-native';
+
+import HomeBar from './components/HomeBar';
+import RecentSearches from './components/RecentSearches';
+import SearchForm from './components/SearchForm';
+import { INDEPENDENCE, TIMING_WARNING } from '../../data/statements';
+import Note from '../common/Note';
+import Screen from '../common/Screen';
+
+const Home = () => {
+  const scroller = useRef(null);
+  return (
+    <Screen bar={<HomeBar />}>
+      <ScrollView ref={scroller}>
+        <SearchForm />
+        <RecentSearches showForm={() => scroller.current.scrollTo({ y: 0 })} />
+        <Note caution icon="informationOutline">
+          {INDEPENDENCE} {TIMING_WARNING}
+        </Note>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+export default Home;

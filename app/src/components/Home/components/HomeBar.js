@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecoilValue } from 'recoil';
+
+import { APP_NAME } from '../../../data/statements';
+import { configState } from '../../../state/atoms';
+import Icon from '../../common/Icon';
+import IconButton from '../../common/IconButton';
+import OptionsDialog from '../../common/OptionsDialog';
+import PillBar from '../../common/PillBar';
+
+const styles = StyleSheet.create({ logo: { paddingLeft: 14, paddingRight: 8 } });
+
+const HomeBar = () => {
+  const navigation = useNavigation();
+  const isModerator = useRecoilValue(configState)?.isModerator;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const link = (title, icon, screen) => ({
+    title,
+    icon,
+    onPress: () => navigation.navigate(screen),
+  });
+
+  return (
+    <>
+      <PillBar
+        title={APP_NAME}
+        left={
+          <View style={styles.logo}>
+            <Icon name="bus" color="primary" />
+          </View>
+        }
+        right={
+          <>
+            <IconButton
+              icon="bellOutline"
+              label="Notices"
+              onPress={() => navigation.navigate('Notices')}
+            />
+            <IconButton icon="menu" label="Menu" onPress={() => setIsMenuOpen(true)} />
+          </>
+        }
+      />
+      {isMenuOpen && (
+        <OptionsDialog
+          title="Menu"
+          dismissLabel="Close"
+          onDismiss={() => setIsMenuOpen(false)}
+          options={[
+            link('Add a route', 'plus', 'RouteForm'),
+            link('My contributions', 'playlistEdit', 'Contributions'),
+            isModerator && link('Moderator queue', 'shieldCheckOutline', 'ModeratorQueue'),
+            link('About', 'informationOutline', 'About'),
+          ]}
+        />
+      )}
+    </>
+  );
+};
+
+export default HomeBar;

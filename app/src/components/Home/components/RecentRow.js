@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeRecent, recentTitle } from './describeRecent';
+import { dotted, sentence } from '../../../data/words';
+import { useIsStored } from '../../../state/hooks/useAnswer';
+import readAnswer from '../../../state/utilities/library/readAnswer';
+import Card from '../../common/Card';
+import Disc from '../../common/Disc';
+import Icon from '../../common/Icon';
+import IconButton from '../../common/IconButton';
+import ListRow from '../../common/ListRow';
+import Text from '../../common/Text';
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1, paddingRight: 0, gap: 10 },
+});
+
+const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) => {
+  const answer = readAnswer(timetable, recent);
+  const isReadyOffline = useIsStored(answer) && answer.legs.length > 0;
+  const { time, left, spokenLeft, remarks } = describeRecent(answer, recent, now);
+  // A typed name is shown as the timetable spells it, once that is known.
+  const named = { from: answer.from ?? recent.from, to: answer.to ?? recent.to };
+  const spokenTitle = recentTitle(named, 'to');
+
+  return (
+    <Card isFirst={isFirst} isLast={isLast} style={styles.card}>
+      <ListRow
+        testID="recent-search"
+        label={sentence(
+          spokenTitle,
+          time,
+          spokenLeft,
+          ...remarks,
+          isReadyOffline && 'available offline'
+        )}
+        left={
+          <Disc place={named.to ?? named.from} icon={named.to ? 'bus' : 'cityVariantOutline'} />
+        }
+        title={recentTitle(named)}
+        right={isReadyOffline && <Icon name="checkCircleOutline" size={18} color="good" />}
+        style={styles.row}
+        onPress={() => onOpen(recent)}>
+        <Text variant="small" tone="muted">
+          {time && (
+            <Text variant="strong" tone="accent">
+              {dotted(time, left)}
+            </Text>
+          )}
+          {time && remarks.some(Boolean) && ' · '}
+          {dotted(...remarks)}
+        </Text>
+      </ListRow>
+      <IconButton
+        icon="dotsVertical"
+        color="onSurfaceVariant"
+        label={`Options for ${spokenTitle}`}
+        onPress={() => onMenu({ ...recent, ...named })}
+      />
+    </Card>
+  );
+};
+
+export default memo(RecentRow);

@@ -1,0 +1,121 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRecoilValue, useSetRecoilState } from 'recoil';
+
+import RecentRow from './RecentRow';
+import { recentTitle } from './describeRecent';
+import { clearRecents, removeRecent } from '../../../state/actions/recents';
+import { nowState, recentSearchesState, searchFormState } from '../../../state/atoms';
+import useAction from '../../../state/hooks/useAction';
+import { timetableState } from '../../../state/selectors';
+import { useOpenSearch } from '../../Timetable/useOpeners';
+import Button from '../../common/Button';
+import ConfirmDialog from '../../common/ConfirmDialog';
+import Icon from '../../common/Icon';
+import IndiaTimeNote from '../../common/IndiaTimeNote';
+import Line from '../../common/Line';
+import OptionsDialog from '../../common/OptionsDialog';
+import SectionTitle from '../../common/SectionTitle';
+import Text from '../../common/Text';
+
+const styles = StyleSheet.create({
+  aside: { marginHorizontal: 20, marginBottom: 12 },
+  hint: { marginTop: 8 },
+});
+
+/** Holds still under another screen, which would otherwise wait for ten searches to be redone. */
+const useWhileFocused = (state) => {
+  const value = useRecoilValue(state);
+  const [shown, setShown] = useState(value);
+  if (useIsFocused() && shown !== value) setShown(value);
+  return shown;
+};
+
+const RecentSearches = ({ showForm }) => {
+  const recents = useWhileFocused(recentSearchesState);
+  const timetable = useWhileFocused(timetableState);
+  const now = useWhileFocused(nowState);
+  const setForm = useSetRecoilState(searchFormState);
+  const openSearch = useOpenSearch();
+  const remove = useAction(removeRecent);
+  const clear = useAction(clearRecents);
+  const [menuFor, setMenuFor] = useState(null);
+  const [isClearing, setIsClearing] = useState(false);
+
+  if (recents.length === 0) {
+    return (
+      <Text variant="small" tone="muted" style={[styles.aside, styles.hint]}>
+        Your searches will stay here, each with its next bus, even offline.
+      </Text>
+    );
+  }
+
+  const changeInForm = ({ from, to }) => {
+    setForm({ from, to });
+    showForm();
+  };
+
+  return (
+    <>
+      <SectionTitle
+        action={
+          <Button label="Clear recent searches" onPress={() => setIsClearing(true)}>
+            Clear
+          </Button>
+        }>
+        Recent searches
+      </SectionTitle>
+      <IndiaTimeNote />
+      {recents.map((recent, index) => (
+        <RecentRow
+          key={recent.id}
+          recent={recent}
+          timetable={timetable}
+          now={now}
+          isFirst={index === 0}
+          isLast={index === recents.length - 1}
+          onOpen={openSearch}
+          onMenu={setMenuFor}
+        />
+      ))}
+      <Line aria-hidden style={styles.aside}>
+        <Icon name="checkCircleOutline" size={16} color="good" />
+        <Text variant="small" tone="muted">
+          marks a search that works offline
+        </Text>
+      </Line>
+
+      {menuFor && (
+        <OptionsDialog
+          title={recentTitle(menuFor)}
+          onDismiss={() => setMenuFor(null)}
+          options={[
+            menuFor.to && {
+              title: 'Return trip',
+              icon: 'swapHorizontal',
+              onPress: () => openSearch({ from: menuFor.to, to: menuFor.from }),
+            },
+            {
+              title: 'Change this search',
+              icon: 'pencilOutline',
+              onPress: () => changeInForm(menuFor),
+            },
+            { title: 'Remove', icon: 'deleteOutline', onPress: () => remove(menuFor.id) },
+          ]}
+        />
+      )}
+      {isClearing && (
+        <ConfirmDialog
+          title="Clear recent searches?"
+          text="Saved buses and your contributions stay on this phone."
+          confirmLabel="Clear all"
+          onConfirm={clear}
+          onDismiss={() => setIsClearing(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default RecentSearches;

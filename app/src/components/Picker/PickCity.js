@@ -1,0 +1,48 @@
+import { cityKey, tidyName } from '@local-bus-timetable/rules';
+import { useState } from 'react';
+import { useRecoilValue } from 'recoil';
+
+import SuggestionList from './components/SuggestionList';
+import { createSearch, typedPlace } from '../../data/searches';
+import { libraryState } from '../../state/atoms';
+import useSuggestions, { CITIES } from '../../state/hooks/useSuggestions';
+import { useOpenSearch } from '../Timetable/useOpeners';
+import Screen from '../common/Screen';
+import SearchBar from '../common/SearchBar';
+
+const PickCity = () => {
+  const [text, setText] = useState('');
+  const name = tidyName(text);
+  const { suggestions, isLoading, isOffline } = useSuggestions(text, CITIES);
+  const { boards } = useRecoilValue(libraryState);
+  const openSearch = useOpenSearch('replace');
+  const browse = (city) => openSearch(createSearch(city));
+
+  return (
+    <Screen
+      progress={isLoading}
+      bar={
+        <SearchBar
+          label="City"
+          placeholder="Buses from which city?"
+          value={text}
+          onChangeText={setText}
+          onSubmit={() => name && browse(typedPlace(name))}
+          autoFocus={false}
+        />
+      }>
+      <SuggestionList
+        suggestions={suggestions}
+        noteFor={(city) => boards.has(cityKey(city)) && 'saved'}
+        isOffline={isOffline}
+        whenEmpty={
+          !isLoading &&
+          `No buses leave ${name ? 'a city of that name' : 'any city'} yet. Add one from the menu on the first screen.`
+        }
+        onPick={browse}
+      />
+    </Screen>
+  );
+};
+
+export default PickCity;

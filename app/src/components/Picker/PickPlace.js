@@ -1,0 +1,37 @@
+import { useRecoilState } from 'recoil';
+
+import PlacePicker from './PlacePicker';
+import { isTyped } from '../../data/searches';
+import { searchFormState } from '../../state/atoms';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import ListRow from '../common/ListRow';
+
+/** Fills Home's From or To. */
+const PickPlace = ({ route, navigation }) => {
+  const side = route.params.side === 'to' ? 'to' : 'from';
+  const [form, setForm] = useRecoilState(searchFormState);
+  const pick = (place) => {
+    setForm({ ...form, [side]: place });
+    navigation.popTo('Home');
+  };
+
+  return (
+    <PlacePicker
+      label={side === 'to' ? 'To' : 'From'}
+      initialText={form[side] && isTyped(form[side]) ? form[side].name : ''}
+      onPick={pick}>
+      {side === 'to' && form.to && (
+        <Card>
+          <ListRow
+            left={<Icon name="close" />}
+            title="Any destination"
+            onPress={() => pick(null)}
+          />
+        </Card>
+      )}
+    </PlacePicker>
+  );
+};
+
+export default PickPlace;

@@ -1,0 +1,70 @@
+import { tidyName } from '@local-bus-timetable/rules';
+import { useState } from 'react';
+import { useRecoilValue } from 'recoil';
+
+import SuggestionList from './components/SuggestionList';
+import { asTarget, typedPlace } from '../../data/searches';
+import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
+import { recentPlacesState } from '../../state/selectors';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import ListRow from '../common/ListRow';
+import Screen from '../common/Screen';
+import SearchBar from '../common/SearchBar';
+
+const offerAsTyped = (name) => `Use “${name}” as typed`;
+
+/**
+ * The full-screen picker. `onPick` gets a target, or a typed place. Children are rows to offer
+ * before anything is typed.
+ */
+const PlacePicker = ({
+  label,
+  initialText = '',
+  describeTyped = offerAsTyped,
+  onPick,
+  onBack,
+  children,
+}) => {
+  const [text, setText] = useState(initialText);
+  const name = tidyName(text);
+  const { suggestions, isLoading, isOffline } = useSuggestions(text, PLACES);
+  const recentPlaces = useRecoilValue(recentPlacesState);
+  const pickTyped = () => name && onPick(typedPlace(name));
+
+  return (
+    <Screen
+      progress={isLoading}
+      bar={
+        <SearchBar
+          label={label}
+          placeholder={`${label}: a town or stop`}
+          value={text}
+          onChangeText={setText}
+          onSubmit={pickTyped}
+          onBack={onBack}
+        />
+      }>
+      <SuggestionList
+        header={!name && children}
+        title={!name && 'Recent places'}
+        suggestions={name ? suggestions : recentPlaces}
+        isOffline={isOffline}
+        whenEmpty={
+          name
+            ? !isLoading && 'No such place is known yet. Check the spelling, or go on as typed.'
+            : 'Type the first letters, in English or Hindi. The spelling need not be exact.'
+        }
+        onPick={(suggestion) => onPick(asTarget(suggestion))}
+      />
+      {/* Below the list and not in it, so that it stays put as suggestions arrive. */}
+      {name !== '' && (
+        <Card>
+          <ListRow left={<Icon name="magnify" />} title={describeTyped(name)} onPress={pickTyped} />
+        </Card>
+      )}
+    </Screen>
+  );
+};
+
+export default PlacePicker;

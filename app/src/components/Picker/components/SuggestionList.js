@@ -1,0 +1,40 @@
+import { targetKey } from '@local-bus-timetable/rules';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import Card from '../../common/Card';
+import Note from '../../common/Note';
+import SectionTitle from '../../common/SectionTitle';
+import SuggestionRow from '../../common/SuggestionRow';
+import Text from '../../common/Text';
+
+const styles = StyleSheet.create({
+  list: { marginBottom: 6 },
+  hint: { marginHorizontal: 24, marginVertical: 12 },
+});
+
+const SuggestionList = ({ header, title, suggestions, noteFor, isOffline, whenEmpty, onPick }) => (
+  <ScrollView keyboardShouldPersistTaps="handled" style={styles.list}>
+    {header}
+    {suggestions.length > 0 && title && <SectionTitle>{title}</SectionTitle>}
+    {suggestions.length > 0 && (
+      <Card>
+        {suggestions.map((suggestion) => (
+          <SuggestionRow
+            key={targetKey(suggestion)}
+            suggestion={suggestion}
+            note={noteFor?.(suggestion)}
+            onPress={() => onPick(suggestion)}
+          />
+        ))}
+      </Card>
+    )}
+    {isOffline && <Note icon="cloudOffOutline">Offline: only saved places can be suggested</Note>}
+    {suggestions.length === 0 && !isOffline && whenEmpty && (
+      <Text tone="muted" style={styles.hint}>
+        {whenEmpty}
+      </Text>
+    )}
+  </ScrollView>
+);
+
+export default SuggestionList;

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import OtherStops from './components/OtherStops';
+import ResultList from './components/ResultList';
+import { createSearch, shownName } from '../../data/searches';
+import { placeLabel } from '../../data/words';
+import { screenFor } from '../../links';
+import { useAnswer } from '../../state/hooks/useAnswer';
+import Redirect from '../Shell/Redirect';
+import NoBuses from '../Timetable/NoBuses';
+import useLinkedPlace from '../Timetable/useLinkedPlace';
+import { useOpenSearch } from '../Timetable/useOpeners';
+import IconButton from '../common/IconButton';
+import PillBar from '../common/PillBar';
+import Screen from '../common/Screen';
+
+const Answer = ({ search }) => {
+  const answer = useAnswer(search);
+  const openSearch = useOpenSearch('replace');
+  const [from, to] = [answer.from ?? search.from, answer.to ?? search.to];
+  const names = [from, to].map((place) => shownName(placeLabel(place)));
+
+  return (
+    <Screen
+      progress={answer.isLoading}
+      bar={
+        <PillBar
+          title={names.join(' → ')}
+          spokenTitle={names.join(' to ')}
+          right={
+            <IconButton
+              icon="swapHorizontal"
+              label="Reverse the trip"
+              onPress={() => openSearch({ from: to, to: from })}
+            />
+          }
+        />
+      }>
+      {answer.legs.length > 0 ? (
+        <ResultList answer={answer} />
+      ) : (
+        <NoBuses answer={answer}>
+          <OtherStops answer={answer} />
+        </NoBuses>
+      )}
+    </Screen>
+  );
+};
+
+const Results = ({ route: { params = {} } }) => {
+  const from = useLinkedPlace(params.from, params.fromState);
+  const to = useLinkedPlace(params.to, params.toState);
+  const search = useMemo(() => from && createSearch(from, to), [from, to]);
+  return search?.to ? <Answer search={search} /> : <Redirect to={search && screenFor(search)} />;
+};
+
+export default Results;

@@ -1,0 +1,33 @@
+import { ScrollView } from 'react-native';
+
+import { PAGE_WIDTH } from '../../styles/theme';
+import themedStyles from '../../styles/themedStyles';
+import Button from '../common/Button';
+import Message from '../common/Message';
+
+const useStyles = themedStyles((colors) => ({
+  page: { backgroundColor: colors.background },
+  middle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    alignSelf: 'center',
+  },
+}));
+
+/** A whole screen with one message and one way on. It needs no state, so it works when that fails. */
+const Setback = ({ icon = 'alertCircleOutline', title, text, actionLabel, onAction }) => {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.page} contentContainerStyle={styles.middle}>
+      <Message icon={icon} title={title} text={text}>
+        <Button filled onPress={onAction}>
+          {actionLabel}
+        </Button>
+      </Message>
+    </ScrollView>
+  );
+};
+
+export default Setback;

@@ -1,0 +1,85 @@
+import { targetKey } from '@local-bus-timetable/rules';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+
+import DidYouMean from './DidYouMean';
+import { useOpenSearch } from './useOpeners';
+import { asTarget, createSearch } from '../../data/searches';
+import { formLink } from '../../links';
+import { Refusal } from '../../state/utilities/network/errors';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Message from '../common/Message';
+import OfflineTag from '../common/OfflineTag';
+import SectionTitle from '../common/SectionTitle';
+import SuggestionRow from '../common/SuggestionRow';
+
+/** Why a search or a board has no rows, and what to do next. Children are further ways on. */
+const NoBuses = ({ answer, children }) => {
+  const { search, choices, choicesFor, isWhole, isOffline, error, fetchedAt, refresh } = answer;
+  const navigation = useNavigation();
+  const openSearch = useOpenSearch('replace');
+  const searchInstead = (side) => (suggestion) => {
+    const { from, to } = { ...search, [side]: asTarget(suggestion) };
+    openSearch(createSearch(from, to), search);
+  };
+  const addRoute = () =>
+    navigation.navigate(
+      ...formLink({ from: answer.from ?? search.from, to: answer.to ?? search.to })
+    );
+
+  if (choices) {
+    return (
+      <ScrollView>
+        <SectionTitle>Which {search[choicesFor].name}?</SectionTitle>
+        <Card>
+          {choices.map((choice) => (
+            <SuggestionRow
+              key={targetKey(choice)}
+              suggestion={choice}
+              onPress={() => searchInstead(choicesFor)(choice)}
+            />
+          ))}
+        </Card>
+      </ScrollView>
+    );
+  }
+  if (!isWhole && !error) return <Message icon="bus" title="Looking for buses…" />;
+  if (error instanceof Refusal) {
+    return <Message icon="alertCircleOutline" title="Can't search for this" text={error.message} />;
+  }
+
+  return (
+    <ScrollView>
+      {isWhole && isOffline && <OfflineTag fetchedAt={fetchedAt} />}
+      {['from', 'to']
+        .filter((side) => search[side] && !answer[side])
+        .map((side) => (
+          <DidYouMean key={side} typed={search[side]} onPick={searchInstead(side)} />
+        ))}
+      {children}
+      {isWhole ? (
+        <Message
+          icon="bus"
+          title="No buses found"
+          text="Nobody has added one yet. If you know a bus, add it for the next rider.">
+          <Button filled icon="plus" onPress={addRoute}>
+            Add this route
+          </Button>
+        </Message>
+      ) : (
+        <Message
+          icon="cloudOffOutline"
+          title="Nothing is saved for this search"
+          text={`There may well be buses. ${error.message}`}>
+          <Button filled onPress={refresh}>
+            Try again
+          </Button>
+          <Button onPress={addRoute}>Add this route</Button>
+        </Message>
+      )}
+    </ScrollView>
+  );
+};
+
+export default NoBuses;

@@ -1,0 +1,24 @@
+import { findState, isPlaceId, stopTarget } from '@local-bus-timetable/rules';
+import { useMemo } from 'react';
+
+import { typedPlace } from '../../data/searches';
+import { libraryState, recentSearchesState } from '../../state/atoms';
+import useAction from '../../state/hooks/useAction';
+import { knownPlaces } from '../../state/utilities/library/library';
+
+const findStop = ({ get }, id) =>
+  get(recentSearchesState)
+    .flatMap(({ from, to }) => [from, to])
+    .find((place) => place?.id === id) ?? knownPlaces(get(libraryState)).get(id);
+
+/** One side of a search, from a link's id or name. Undefined if the link leaves it out. */
+const useLinkedPlace = (text, state) => {
+  const lookUp = useAction(findStop);
+  return useMemo(() => {
+    if (typeof text !== 'string' || !text.trim()) return undefined;
+    const stop = isPlaceId(text) && lookUp(text);
+    return stop ? stopTarget(stop) : typedPlace(text, findState(String(state)));
+  }, [text, state, lookUp]);
+};
+
+export default useLinkedPlace;

@@ -1,0 +1,29 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+
+const keyOf = (item) => item.key;
+const typeOf = (item) => item.type;
+const NO_ANCHORING = { disabled: true };
+
+/** A virtualised list of { key, type } items. `onRefresh` may return a promise. */
+const LongList = ({ onRefresh, ...props }) => {
+  const [isPulled, setIsPulled] = useState(false);
+  const pull = async () => {
+    setIsPulled(true);
+    await onRefresh();
+    setIsPulled(false);
+  };
+  return (
+    <FlashList
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_ANCHORING}
+      refreshing={isPulled}
+      onRefresh={onRefresh && pull}
+      {...props}
+    />
+  );
+};
+
+export default LongList;

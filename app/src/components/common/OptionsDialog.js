@@ -1,0 +1,25 @@
+import Dialog from './Dialog';
+import Icon from './Icon';
+import ListRow from './ListRow';
+
+/** A menu of [{ title, description?, icon?, isChosen?, onPress }]. Falsy entries are left out. */
+const OptionsDialog = ({ options, ...props }) => (
+  <Dialog {...props}>
+    {options.filter(Boolean).map(({ title, description, icon, isChosen, onPress }) => (
+      <ListRow
+        key={title}
+        title={title}
+        description={description}
+        left={icon && <Icon name={icon} />}
+        right={isChosen && <Icon name="check" color="primary" />}
+        aria-current={isChosen}
+        onPress={() => {
+          props.onDismiss();
+          onPress();
+        }}
+      />
+    ))}
+  </Dialog>
+);
+
+export default OptionsDialog;

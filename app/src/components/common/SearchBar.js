@@ -1,0 +1,60 @@
+import { LIMITS } from '@local-bus-timetable/rules';
+import { useRef } from 'react';
+import { TextInput } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import IconButton from './IconButton';
+import PillBar from './PillBar';
+import { TOUCH_SIZE } from '../../styles/theme';
+import themedStyles from '../../styles/themedStyles';
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    minHeight: TOUCH_SIZE,
+    fontSize: 16,
+    color: colors.onSurface,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));
+
+/** The pill bar as a field for a place's name. */
+const SearchBar = ({
+  label,
+  placeholder,
+  value,
+  onChangeText,
+  onSubmit,
+  onBack,
+  autoFocus = true,
+}) => {
+  const input = useRef(null);
+  const clear = () => {
+    onChangeText('');
+    input.current.focus();
+  };
+  return (
+    <PillBar
+      onBack={onBack}
+      right={value !== '' && <IconButton icon="close" label="Clear text" onPress={clear} />}>
+      <TextInput
+        ref={input}
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={useTheme().colors.onSurfaceVariant}
+        value={value}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        maxLength={LIMITS.searchText}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="search"
+        style={useStyles().input}
+      />
+    </PillBar>
+  );
+};
+
+export default SearchBar;

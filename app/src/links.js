@@ -1,0 +1,41 @@
+import { createURL } from 'expo-linking';
+
+import { searchParams } from './data/searches';
+
+export const linking = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: '',
+      PickPlace: 'pick/:side',
+      PickCity: 'browse',
+      Results: 'results',
+      CityDepartures: 'city/:name',
+      RouteDetail: 'bus/:id',
+      RouteForm: 'add',
+      Contributions: 'contributions',
+      Notices: 'notices',
+      ModeratorQueue: 'moderator',
+      About: 'about',
+    },
+  },
+};
+
+/** The name and parameters of the screen that shows a search. */
+export const screenFor = ({ from, to }) =>
+  to
+    ? ['Results', searchParams({ from, to })]
+    : ['CityDepartures', { name: from.name, ...(from.state && { state: from.state }) }];
+
+/** The route form, starting from a search's places. Text that was only typed has no city. */
+export const formLink = ({ from, to }) => {
+  const fields = (side, place) =>
+    Object.entries({
+      [side]: place?.name,
+      [`${side}City`]: place?.city,
+      [`${side}State`]: place?.state,
+    });
+  const given = [...fields('from', from), ...fields('to', to)].filter(([, value]) => value);
+  return ['RouteForm', Object.fromEntries(given)];
+};

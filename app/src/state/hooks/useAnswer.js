@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useRecoilValue } from 'recoil';
+
+import useAction from './useAction';
+import { useOnReconnect } from './useWakeUps';
+import { searchKey } from '../../data/searches';
+import { rememberSearch } from '../actions/recents';
+import { refreshSearch } from '../actions/searches';
+import { isOnlineState, refreshesState, unstoredListsState } from '../atoms';
+import { timetableState } from '../selectors';
+import readAnswer from '../utilities/library/readAnswer';
+
+/** Whether the whole answer would still be there after a restart with no network. */
+export const useIsStored = ({ wholeLists }) => {
+  const unstored = useRecoilValue(unstoredListsState);
+  return wholeLists.some((key) => !unstored.includes(key));
+};
+
+/** Opens a search: gives what is saved at once, refreshes it behind, and records it as recent. */
+export const useAnswer = (search) => {
+  const key = searchKey(search);
+  const answer = readAnswer(useRecoilValue(timetableState), search);
+  const { controller, error } = useRecoilValue(refreshesState)[key] ?? {};
+  const isOnline = useRecoilValue(isOnlineState);
+
+  const refreshAction = useAction(refreshSearch);
+  const refresh = () => refreshAction(search);
+  const refreshOnOpening = useEffectEvent(refresh);
+  useEffect(() => {
+    refreshOnOpening();
+  }, [key]);
+  useOnReconnect(refresh);
+
+  // Once the server has said what a typed name means, the recent search keeps that meaning.
+  const confirmed = {
+    from: answer.said?.from ?? search.from,
+    to: answer.said?.to ?? search.to,
+  };
+  const confirmedKey = `${confirmed.from.kind} ${confirmed.to?.kind} ${searchKey(confirmed)}`;
+  const rememberAction = useAction(rememberSearch);
+  const remember = useEffectEvent(() => rememberAction(confirmed, search));
+  useEffect(() => {
+    remember();
+  }, [confirmedKey]);
+
+  return {
+    ...answer,
+    search,
+    refresh,
+    error,
+    isLoading: Boolean(controller),
+    isOffline: !isOnline || Boolean(error),
+    isStored: useIsStored(answer),
+  };
+};

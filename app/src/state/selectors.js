@@ -1,0 +1,24 @@
+import { targetKey } from '@local-bus-timetable/rules';
+import { selector } from 'recoil';
+
+import { libraryState, recentSearchesState } from './atoms';
+import { isTyped } from '../data/searches';
+
+// By default a selector keeps every value that it ever had.
+const derived = (key, get) =>
+  selector({
+    key,
+    get,
+    cachePolicy_UNSTABLE: { eviction: 'most-recent' },
+    dangerouslyAllowMutability: true,
+  });
+
+/** All that the phone can search. */
+export const timetableState = derived('timetable', ({ get }) => get(libraryState));
+
+export const recentPlacesState = derived('recentPlaces', ({ get }) => {
+  const places = get(recentSearchesState)
+    .flatMap(({ from, to }) => [from, to])
+    .filter((place) => place && !isTyped(place));
+  return [...new Map(places.map((place) => [targetKey(place), place])).values()];
+});

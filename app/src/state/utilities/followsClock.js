@@ -1,0 +1,20 @@
+import { indiaMinute } from '@local-bus-timetable/rules';
+import { AppState } from 'react-native';
+
+/** An atom effect that ticks on each minute, and on return to the app, where timers had stopped. */
+const followsClock = ({ setSelf }) => {
+  let timer;
+  const tick = () => {
+    clearTimeout(timer);
+    setSelf(indiaMinute(Date.now()));
+    timer = setTimeout(tick, 60_000 - (Date.now() % 60_000));
+  };
+  tick();
+  const subscription = AppState.addEventListener('change', tick);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+};
+
+export default followsClock;

@@ -1,0 +1,39 @@
+// The library is all of the server's timetable that the phone holds. It is never changed in place.
+// Each map runs from the least recently used entry to the most.
+//
+//   routes    route id → { route, places, fetchedAt }, with a place for each stop
+//   searches  search key → { from, to, choices, routeIds, etag, fetchedAt, … }: the server's answer
+//   boards    city key → { city, places, wanted, parts, buses, etag, fetchedAt, openedAt }
+//   unsent    route id → { route, places }, or null if deleted: the outbox's view, added on reading
+
+import { oncePerObject } from '@local-bus-timetable/rules';
+
+export const CACHED_ROUTES = 500;
+export const SAVED_SEARCHES = 100;
+export const BOARD_BYTES = 3_000_000;
+
+export const emptyLibrary = {
+  routes: new Map(),
+  searches: new Map(),
+  boards: new Map(),
+  unsent: new Map(),
+};
+
+export const bytesOf = oncePerObject(
+  (data) => new TextEncoder().encode(JSON.stringify(data)).length
+);
+
+/** A copy of the map with these entries as its newest, and the oldest dropped past the limit. */
+export const withNewest = (map, entries, limit = Infinity) => {
+  const renewed = new Set(entries.map(([key]) => key));
+  const all = [...[...map].filter(([key]) => !renewed.has(key)), ...entries];
+  return new Map(all.slice(-Math.max(limit, entries.length)));
+};
+
+export const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+/** Every place that the phone knows, by id. The server's own come after those not yet sent. */
+export const knownPlaces = oncePerObject(({ routes, boards, unsent }) => {
+  const sources = [...unsent.values(), ...boards.values(), ...routes.values()];
+  return byId(sources.flatMap((source) => source?.places ?? []));
+});

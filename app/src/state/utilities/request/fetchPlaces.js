@@ -1,0 +1,8 @@
+import { suggestionsReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const fetchPlaces = (q, signal) =>
+  callServer(suggestionsReplySchema, { url: '/places', params: { q }, signal });
+
+export default fetchPlaces;

@@ -1,0 +1,8 @@
+import { detailReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const fetchRoute = (id) =>
+  callServer(detailReplySchema, { url: `/routes/${encodeURIComponent(id)}` });
+
+export default fetchRoute;

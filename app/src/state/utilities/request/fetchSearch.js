@@ -1,0 +1,9 @@
+import { searchReplySchema } from '@local-bus-timetable/rules';
+
+import { searchParams } from '../../../data/searches';
+import callServer from '../network/callServer';
+
+const fetchSearch = (search, options) =>
+  callServer(searchReplySchema, { url: '/routes', params: searchParams(search), ...options });
+
+export default fetchSearch;

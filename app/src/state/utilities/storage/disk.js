@@ -1,0 +1,58 @@
+// The only module that touches AsyncStorage. Each value is stored as { format, data }.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const FORMAT = 1;
+
+/** Keys under this prefix hold copies of the server's data, which can be fetched again. */
+export const TIMETABLE_PREFIX = 'timetable/';
+
+let atLaunch = new Map();
+let lastTurn = Promise.resolve();
+
+export const encode = (data) => JSON.stringify({ format: FORMAT, data });
+
+const decode = (text) => {
+  try {
+    const { format, data } = JSON.parse(text);
+    return format === FORMAT ? data : undefined;
+  } catch {
+    return undefined;
+  }
+};
+
+// One unreadable value fails a whole batch, so the rest are then read singly.
+const readTimetables = (keys) =>
+  AsyncStorage.multiGet(keys).catch(() =>
+    Promise.all(keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)]))
+  );
+
+/** Runs tasks on the disk one at a time, so that a later write is never overtaken. */
+export const inTurn = (task) => {
+  const turn = lastTurn.then(task);
+  lastTurn = turn.catch(() => {});
+  return turn;
+};
+
+/** Rejects if the rider's own data can't be read, since carrying on would overwrite it. */
+export const readDisk = () =>
+  inTurn(async () => {
+    const keys = await AsyncStorage.getAllKeys();
+    const batches = await Promise.all([
+      AsyncStorage.multiGet(keys.filter((key) => !key.startsWith(TIMETABLE_PREFIX))),
+      readTimetables(keys.filter((key) => key.startsWith(TIMETABLE_PREFIX))),
+    ]);
+    atLaunch = new Map(batches.flat().map(([key, text]) => [key, decode(text)]));
+  });
+
+/** What `readDisk` found, by key. A damaged value is undefined. */
+export const storedAtLaunch = () => atLaunch;
+
+export const writeEntries = async (entries) => {
+  if (entries.length > 0)
+    await AsyncStorage.multiSet(entries.map(([k, data]) => [k, encode(data)]));
+};
+
+export const removeKeys = async (keys) => {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+};

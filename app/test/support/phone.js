@@ -1,0 +1,102 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, BackHandler, Linking } from 'react-native';
+
+import { server } from './server';
+import App from '../../App';
+import { inTurn } from '../../src/state/utilities/storage/disk';
+
+const realNow = Date.now;
+const listeners = { network: new Set(), appState: new Set(), back: new Set() };
+let isConnected;
+let app;
+
+const listen = (set, listener) => {
+  set.add(listener);
+  return { remove: () => set.delete(listener) };
+};
+
+const setConnected = (value) =>
+  act(async () => {
+    isConnected = value;
+    listeners.network.forEach((listener) => listener({ isConnected }));
+  });
+
+/** The phone around the app: its clock, network, storage and buttons. */
+export const phone = {
+  /** Takes India's time, as "2027-01-06 06:50". That day is a Wednesday. The clock then runs on. */
+  setClock: (time) => {
+    const offset = Date.parse(`${time.replace(' ', 'T')}:00+05:30`) - realNow();
+    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + offset);
+  },
+  /** Starts the app, at a link such as "/city/Dumka" if one is given. */
+  launch: async (link) => {
+    Linking.getInitialURL = async () => (link ? `localbus:/${link}` : null);
+    app = render(<App />);
+    await screen.findAllByRole('heading');
+  },
+  quit: async () => {
+    await act(() => inTurn(() => {}));
+    app?.unmount();
+    app = undefined;
+  },
+  restart: async (link) => {
+    await phone.quit();
+    await phone.launch(link);
+  },
+  returnToApp: () => act(async () => listeners.appState.forEach((listener) => listener('active'))),
+  goOffline: async () => {
+    await server.fail({ kind: 'dropRequest' });
+    await setConnected(false);
+  },
+  goOnline: async () => {
+    await server.mend();
+    await setConnected(true);
+  },
+  pressBack: () => act(async () => [...listeners.back].reverse().some((listener) => listener())),
+  stored: async (key) => JSON.parse(await AsyncStorage.getItem(key))?.data,
+};
+
+/** Gives each test of a file a fresh install and an empty server, on Wednesday at 06:50. */
+export const withPhoneAndServer = () => {
+  beforeAll(server.start);
+  afterAll(server.stop);
+  beforeEach(async () => {
+    isConnected = true;
+    NetInfo.addEventListener.mockImplementation((listener) => {
+      listener({ isConnected });
+      return listen(listeners.network, listener).remove;
+    });
+    AppState.addEventListener = (event, listener) => listen(listeners.appState, listener);
+    BackHandler.addEventListener = (event, listener) => listen(listeners.back, listener);
+    phone.setClock('2027-01-06 06:50');
+    await AsyncStorage.clear();
+    await server.control('reset');
+  });
+  afterEach(phone.quit);
+};
+
+export const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Fills From or To on Home with text as it is typed. */
+export const enter = async (side, text) => {
+  await tap(new RegExp(`^${side}\\b.*:`));
+  await type(side, text);
+  await tap(/as typed$/);
+};
+
+export const search = async (from, to) => {
+  await enter('From', from);
+  if (to) await enter('To', to);
+  await tap('Search');
+};
+
+/** What a screen reader would say of each element with this test id. */
+export const spoken = (testId) =>
+  screen
+    .queryAllByTestId(testId)
+    .map((node) => node.props.accessibilityLabel.replaceAll('\u00a0', ' '));

@@ -1,0 +1,58 @@
+import { departureOn } from './departures.js';
+import { findLegs } from './legs.js';
+import { createMatcher } from './matching/matcher.js';
+import { suggestionsFrom } from './matching/suggestions.js';
+import { cityKey, placeKey } from './names.js';
+import { oncePerObject } from './once.js';
+import { targetKey } from './targets.js';
+
+/** The stops where a board's buses can be boarded, busiest first: [{ placeId, buses }]. */
+export const standsOf = oncePerObject((legs) => {
+  const buses = new Map();
+  for (const { route, boardings } of legs) {
+    for (const { board } of boardings) {
+      const { placeId } = route.stops[board];
+      buses.set(placeId, (buses.get(placeId) ?? 0) + 1);
+    }
+  }
+  return [...buses]
+    .map(([placeId, count]) => ({ placeId, buses: count }))
+    .sort((a, b) => b.buses - a.buses);
+});
+
+/** Looks up the cities and stops that a board's buses go to or pass. It does no work until asked. */
+export const placesOnward = (legs, placesById) => {
+  const index = oncePerObject(() => {
+    const rides = legs.map(({ route, boardings }) => ({
+      stops: route.stops.slice(boardings[0].board + 1),
+    }));
+    const ids = new Set(rides.flatMap(({ stops }) => stops.map(({ placeId }) => placeId)));
+    const places = [...ids].map((id) => placesById.get(id));
+    return { places, matcher: createMatcher(suggestionsFrom(rides, places)) };
+  });
+  return {
+    prepare: () => index(legs),
+    /** The targets that the text names, and the ids of their stops. */
+    find: (text) => {
+      const { places, matcher } = index(legs);
+      const targets = matcher.filter(text);
+      const keys = new Set(targets.map(targetKey));
+      const named = places.filter((place) => keys.has(cityKey(place)) || keys.has(placeKey(place)));
+      return { targets, placeIds: new Set(named.map(({ id }) => id)) };
+    },
+  };
+};
+
+/** The legs that leave from `standId`, reach one of `toIds` and run on `day`. Each is optional. */
+export const filterBoard = (legs, { standId, toIds, day }) => {
+  const fromIds = new Set(standId ? [standId] : standsOf(legs).map(({ placeId }) => placeId));
+  const narrowed =
+    standId || toIds
+      ? findLegs(
+          legs.map(({ route }) => route),
+          fromIds,
+          toIds
+        )
+      : legs;
+  return day === undefined ? narrowed : narrowed.filter((leg) => departureOn(leg, day));
+};
