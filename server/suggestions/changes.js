@@ -1,35 +1,44 @@
-import { setImmediate } from 'node:timers/promises';
+// Writes commit in the order of their change numbers, whichever process makes them, and leave that
+// number on each city and place whose buses they change.
 
-const PAGE = 2000;
+import { STATES } from '@local-bus-timetable/rules';
 
-/**
- * Returns `readChanges(onRow)`, which visits the rows of a table that were written since it last
- * ran, and the first time all of them. Writes commit in the order of their change numbers, so none
- * is missed, whichever process made it.
- */
-export const followTable = (db, table, columns) => {
-  let last = { changeNumber: 0, number: 0 };
+export const readChangeNumber = async (db) =>
+  (await db.selectFrom('lastChange').select('changeNumber').executeTakeFirstOrThrow()).changeNumber;
 
-  const nextPage = () =>
-    db
-      .selectFrom(table)
-      .select(['changeNumber', 'number', ...columns])
-      .where(({ eb, refTuple, tuple }) =>
-        eb(refTuple('changeNumber', 'number'), '>', tuple(last.changeNumber, last.number))
-      )
-      .orderBy('changeNumber')
-      .orderBy('number')
-      .limit(PAGE)
-      .execute();
+/** The numbers of the cities that changed, or whose stops did, after that change, in order. */
+export const findChangedCities = async (db, changeNumber) => {
+  const since = (table, column) =>
+    db.selectFrom(table).select(`${column} as number`).where('changeNumber', '>', changeNumber);
+  const rows = await since('cities', 'number').unionAll(since('places', 'cityNumber')).execute();
+  return [...new Set(rows.map(({ number }) => number))].sort((a, b) => a - b);
+};
 
-  return async (onRow) => {
-    for (;;) {
-      const rows = await nextPage();
-      rows.forEach(onRow);
-      last = rows.at(-1) ?? last;
-      if (rows.length < PAGE) return;
-      // SQLite answers at once, so other requests get a turn only if they are given one.
-      await setImmediate();
+/** Each as { city, state, buses, departures, stops: [{ id, name, buses }] }. */
+export const readCities = async (db, numbers) => {
+  const rows = await db
+    .selectFrom('places')
+    .innerJoin('cities', 'cities.number', 'places.cityNumber')
+    .select([
+      'id',
+      'places.name',
+      'places.routeCount as buses',
+      'cityNumber',
+      'city',
+      'cities.state',
+    ])
+    .select(['cities.routeCount as cityBuses', 'departureCount as departures'])
+    .where((eb) => eb.between('cityNumber', numbers[0], numbers.at(-1)))
+    .where('cityNumber', 'in', numbers)
+    .execute();
+  const cities = new Map();
+  for (const { id, name, buses, cityNumber, city, state, cityBuses, departures } of rows) {
+    if (!cities.has(cityNumber)) {
+      // One copy of each state's name, rather than 100,000.
+      const sharedState = STATES.find((known) => known === state);
+      cities.set(cityNumber, { city, state: sharedState, buses: cityBuses, departures, stops: [] });
     }
-  };
+    cities.get(cityNumber).stops.push({ id, name, buses });
+  }
+  return [...cities.values()];
 };

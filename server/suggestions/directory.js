@@ -1,84 +1,67 @@
 // Every place that can be suggested: the gazetteer's towns, and the stored cities and stops that
 // have buses. It lives in memory, and catches up with the database before each answer.
 
-import { cityKey, cityTarget, createMatcher, suggestionsOfCity } from '@local-bus-timetable/rules';
+import {
+  cityKey,
+  cityTarget,
+  createMatcher,
+  stopTarget,
+  suggestionsOfCity,
+} from '@local-bus-timetable/rules';
 import { setImmediate } from 'node:timers/promises';
 
-import { followTable } from './changes.js';
+import { findChangedCities, readChangeNumber, readCities } from './changes.js';
 import { readGazetteer } from './gazetteer.js';
 import { oneAtATime } from './oneAtATime.js';
 
-const CITIES_PER_TURN = 500;
+const CITIES_PER_TURN = 4000;
 
-const CITY_COLUMNS = ['name as city', 'state', 'routeCount', 'departureCount'];
-const PLACE_COLUMNS = ['id', 'name', 'city', 'state', 'cityNumber', 'routeCount'];
-
-const townWithoutBuses = (town) => ({ ...cityTarget(town), buses: 0 });
+const asBoard = (place) => (place.departures ? { ...place, buses: place.departures } : null);
 
 export const createDirectory = (db) => {
-  const readCities = followTable(db, 'cities', CITY_COLUMNS);
-  const readPlaces = followTable(db, 'places', PLACE_COLUMNS);
   const matcher = createMatcher();
-  const cities = new Map();
-  const stops = new Map();
-  const changed = new Set();
-  const departures = new Map();
   let towns = null;
+  let seen = 0;
 
-  const changeCity = (number, { city, state }) => {
-    if (!cities.has(number)) {
-      cities.set(number, { city, state, buses: 0, departures: 0, stops: [], offered: [] });
-    }
-    changed.add(cities.get(number));
-    return cities.get(number);
+  const offerTowns = () => {
+    const suggestions = readGazetteer().map((town) => ({ ...cityTarget(town), buses: 0 }));
+    suggestions.forEach(matcher.put);
+    towns = new Map(suggestions.map((town) => [cityKey(town), town]));
   };
 
-  const noteCity = (row) => {
-    const city = changeCity(row.number, row);
-    city.buses = row.routeCount;
-    city.departures = row.departureCount;
-  };
-
-  const notePlace = (row) => {
-    const city = changeCity(row.cityNumber, row);
-    if (!stops.has(row.number)) {
-      stops.set(row.number, { id: row.id, name: row.name, buses: 0 });
-      city.stops.push(stops.get(row.number));
-    }
-    stops.get(row.number).buses = row.routeCount;
+  /** A stored city takes the place of the gazetteer's town only while it has buses. */
+  const withdraw = (city) => {
+    city.stops.forEach((stop) => matcher.remove(stopTarget({ ...city, ...stop })));
+    if (towns.has(cityKey(city))) matcher.put(towns.get(cityKey(city)));
+    else matcher.remove(cityTarget(city));
   };
 
   const offer = (city) => {
-    city.offered.forEach(matcher.remove);
-    city.offered = suggestionsOfCity(city, city.stops);
-    const town = towns.get(cityKey(city));
-    if (town) matcher.put(townWithoutBuses(town));
-    city.offered.forEach(matcher.put);
-    departures.set(cityKey(city), city.departures);
+    const suggestions = suggestionsOfCity(city, city.stops);
+    if (suggestions.length > 0) suggestions[0].departures = city.departures;
+    suggestions.forEach(matcher.put);
   };
 
   const catchUp = oneAtATime(async () => {
-    if (!towns) {
-      towns = new Map(readGazetteer().map((town) => [cityKey(town), town]));
-      towns.forEach((town) => matcher.put(townWithoutBuses(town)));
+    const latest = await readChangeNumber(db);
+    const isFirst = !towns;
+    if (isFirst) offerTowns();
+    if (latest === seen) return;
+    const numbers = await findChangedCities(db, seen);
+    for (let at = 0; at < numbers.length; at += CITIES_PER_TURN) {
+      // SQLite answers at once, so other requests get a turn only if they are given one.
+      await setImmediate();
+      for (const city of await readCities(db, numbers.slice(at, at + CITIES_PER_TURN))) {
+        if (!isFirst) withdraw(city);
+        offer(city);
+      }
     }
-    await readCities(noteCity);
-    await readPlaces(notePlace);
-    for (const city of changed) {
-      offer(city);
-      changed.delete(city);
-      if (changed.size % CITIES_PER_TURN === 1) await setImmediate();
-    }
+    seen = latest;
   });
-
-  const asBoard = (suggestion) => {
-    const buses = suggestion.kind === 'city' && departures.get(cityKey(suggestion));
-    return buses ? { ...suggestion, buses } : null;
-  };
 
   const suggest = (view) => async (text, limit) => {
     await catchUp();
-    return matcher.suggest(text, limit, view);
+    return matcher.suggest(text, limit, view).map(({ departures, ...suggestion }) => suggestion);
   };
 
   return { catchUp, suggestPlaces: suggest(), suggestBoards: suggest(asBoard) };

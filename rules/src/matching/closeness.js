@@ -2,7 +2,7 @@
 
 import { distance } from 'fastest-levenshtein';
 
-import { skeletonOf } from './forms.js';
+import { anagramOf, skeletonOf } from './forms.js';
 
 export const EXACT = 0;
 const RESPELLED = 0.5;
@@ -15,13 +15,11 @@ const PER_EDIT = { spelling: 0.15, sound: 0.3, skeleton: 0.45, anagram: 0.2 };
 
 const isLatin = ({ written, spelling }) => written === spelling;
 
-const anagramOf = ({ sound }) => [...sound].sort().join('');
-
 const slipsAllowed = ({ sound }) => Math.min(sound.length >> 1, 4);
 
 export const slipsInFirstLetters = ({ sound }) => (sound.length >= 5 ? 1 : 0);
 
-const costAllowed = ({ sound }) => 1.2 + 0.35 * sound.length;
+const costAllowed = ({ sound }) => 0.6 + 0.4 * sound.length;
 
 /** Matches with no guess in them: the word itself or its first letters, in either script. */
 export const plainCost = (typed, word) => {
@@ -42,9 +40,9 @@ const wholeWordCost = (typed, word) => {
     RESPELLED +
     PER_EDIT.spelling * distance(typed.spelling, word.spelling) +
     PER_EDIT.sound * slips +
-    PER_EDIT.skeleton * distance(skeletonOf(typed), skeletonOf(word)) +
+    PER_EDIT.skeleton * distance(typed.skeleton, skeletonOf(word)) +
     // Two letters swapped are two edits in every other form, and none in this one.
-    PER_EDIT.anagram * distance(anagramOf(typed), anagramOf(word));
+    PER_EDIT.anagram * distance(typed.anagram, anagramOf(word));
   return cost <= costAllowed(typed) ? cost : Infinity;
 };
 

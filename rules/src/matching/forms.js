@@ -27,17 +27,26 @@ const soundOf = (spelling) =>
     .replace(/([^aeiou])h+/g, '$1')
     .replace(/(\D)\1+/g, '$1');
 
-// Vowels and breaths differ most between spellings; then b for v, m for n, and v for a vowel.
+// Vowels and breaths differ most between spellings; then b for v, m for n, d for r, and v for a vowel.
 export const skeletonOf = ({ sound }) =>
   sound
     .replace(/b/g, 'v')
     .replace(/m/g, 'n')
+    .replace(/(?!^)d/g, 'r')
     .replace(/(?!^)v|[aeiouh]/g, '');
 
 /** For देवघर or Deoghar: `spelling` is devghar or deoghar, and `sound` is devgar. */
 export const formsOf = (written) => {
   const spelling = romanize(written);
   return { written, spelling, sound: soundOf(spelling) };
+};
+
+export const anagramOf = ({ sound }) => sound.split('').sort().join('');
+
+/** A typed word meets many others, so it keeps the forms that stored words make when asked. */
+export const typedFormsOf = (written) => {
+  const forms = formsOf(written);
+  return { ...forms, skeleton: skeletonOf(forms), anagram: anagramOf(forms) };
 };
 
 /** The normalized words of a text. Joiners, which shape Hindi's letters, don't part words. */

@@ -12,13 +12,13 @@ const IN_HOME_STATE = -0.2;
 const BY_OTHER_NAME = 0.3;
 
 /** How much worse than the best a loose match can be and still be listed. */
-const SUGGEST_WITHIN = 3;
+const SUGGEST_WITHIN = 2;
 const FILTER_WITHIN = 0.3;
 
 // A twin town, "Gobindpur (Dhanbad)", is also known without its district.
 const namesOf = (suggestion) => {
   const { kind, name } = suggestion;
-  const own = [...new Set([name, name.replace(/(?<=\S)\s*\(.*\)$/, '')])];
+  const own = [...new Set([name, name.replace(/(.)\(.*\)$/, '$1')])];
   const others = kind === 'city' ? namesOfTown(suggestion).filter((other) => other !== name) : [];
   return [...own.map((text) => ({ text })), ...others.map((text) => ({ text, otherName: text }))];
 };

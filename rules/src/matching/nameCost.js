@@ -9,7 +9,7 @@ const PART_OF_NAME = 0.7;
 // Riders add these to a name that doesn't have them: "Khadgarha bus stand".
 const FILLERS = ['bus', 'stand', 'stop', 'station', 'chowk', 'more', 'city', 'town', 'junction'];
 
-const isFiller = (typed) => FILLERS.some((word) => skeletonOf(formsOf(word)) === skeletonOf(typed));
+const isFiller = (typed) => FILLERS.some((word) => skeletonOf(formsOf(word)) === typed.skeleton);
 
 /** Every typed word begins a word of the name, its city or its state. */
 export const PLAINLY = { wordCost: plainCost, strayCost: () => Infinity, cityOnly: Infinity };
@@ -18,7 +18,7 @@ export const PLAINLY = { wordCost: plainCost, strayCost: () => Infinity, cityOnl
 export const LOOSELY = {
   wordCost: looseCost,
   strayCost: (typed) => (isFiller(typed) ? 0.5 : 2.5),
-  cityOnly: 1,
+  cityOnly: 0.5,
 };
 
 const cheapest = (words, costs) => {

@@ -1,4 +1,4 @@
-import { formsOf, wordsOf } from './forms.js';
+import { typedFormsOf, wordsOf } from './forms.js';
 import { nameCost } from './nameCost.js';
 import { createVocabulary } from './vocabulary.js';
 import { LIMITS } from '../limits.js';
@@ -21,7 +21,8 @@ export const createNameIndex = () => {
 
   /** `city` is empty unless the name is a stop's. */
   const add = (entry, { text, otherName }, city, state) => {
-    const written = wordsOf(text);
+    // Another name is known by its start: "dham" alone doesn't mean Baba Dham.
+    const written = otherName ? [wordsOf(text).join('')] : wordsOf(text);
     const address = addressOf(city, state);
     const name = {
       entry,
@@ -51,9 +52,10 @@ export const createNameIndex = () => {
     if (written.length === 0) return;
     const words = written
       .slice(0, MAX_TYPED_WORDS)
-      .map(formsOf)
+      .map(typedFormsOf)
       .map((typed) => ({ costs: costsOf(typed, wordCost), strayCost: strayCost(typed) }));
-    const whole = words.length > 1 ? costsOf(formsOf(written.join('')), wordCost) : words[0].costs;
+    const whole =
+      words.length > 1 ? costsOf(typedFormsOf(written.join('')), wordCost) : words[0].costs;
     const query = { whole, words, cityOnly };
 
     for (const costs of new Set([whole, ...words.map((word) => word.costs)])) {

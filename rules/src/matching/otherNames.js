@@ -1,10 +1,11 @@
 import { formsOf } from './forms.js';
 import { normalizeName } from '../names.js';
+import { oncePerObject } from '../once.js';
 
 // Towns with several names in daily use. Each row begins with the name that is usual today.
 const TOWNS = {
   Jharkhand: [
-    ['Jamshedpur', 'Tatanagar'],
+    ['Jamshedpur', 'Tatanagar', 'Tata'],
     ['Medininagar', 'Daltonganj', 'Palamu'],
     ['Koderma', 'Kodarma'],
     ['Deoghar', 'Baidyanath Dham', 'Baba Dham'],
@@ -37,7 +38,7 @@ const TOWNS = {
   Maharashtra: [
     ['Mumbai', 'Bombay'],
     ['Ahilyanagar', 'Ahmednagar'],
-    ['Aurangabad', 'Chhatrapati Sambhajinagar'],
+    ['Aurangabad', 'Chhatrapati Sambhajinagar', 'Sambhajinagar'],
   ],
   Gujarat: [['Vadodara', 'Baroda']],
   Puducherry: [['Puducherry', 'Pondicherry']],
@@ -62,17 +63,13 @@ const TOWNS = {
   ],
 };
 
-let rowsByName;
-
 // By sound, so that a town entered in Hindi has its other names too.
-const keyOf = (name, state) => `${formsOf(normalizeName(name)).sound}|${state}`;
+const soundOf = (name) => formsOf(normalizeName(name)).sound;
+
+const bySound = oncePerObject(
+  (rows) => new Map(rows.flatMap((row) => row.map((name) => [soundOf(name), row])))
+);
 
 /** All the names of a town that has several, the usual one first. For any other town, none. */
-export const namesOfTown = ({ city, state }) => {
-  rowsByName ??= new Map(
-    Object.entries(TOWNS).flatMap(([rowState, rows]) =>
-      rows.flatMap((row) => row.map((name) => [keyOf(name, rowState), row]))
-    )
-  );
-  return (TOWNS[state] && rowsByName.get(keyOf(city, state))) ?? [];
-};
+export const namesOfTown = ({ city, state }) =>
+  (TOWNS[state] && bySound(TOWNS[state]).get(soundOf(city))) ?? [];

@@ -3,7 +3,7 @@ import Sanscript from '@indic-transliteration/sanscript';
 const DEVANAGARI = /[\u0900-\u097f]/;
 
 // Hindi writes an "a" after each consonant and leaves some unsaid: देवघर is devaghara to the letter.
-const FINAL_A = /([aeiouāīūēōôê][^aeiouāīūēōôê]+)a$/;
+const FINAL_A = /([^aeiouāīūēōôê])a$/;
 const MIDDLE_A = /^(.*[aeiouāīūēōôê]ṁ?[^aeiouāīūēōôê]h?)a(?=[^aeiouāīūēōôêṁ]h?[aeiouāīūēōôê])/;
 
 const dropUnsaid = (word) =>
@@ -12,8 +12,11 @@ const dropUnsaid = (word) =>
 /** A normalized word as it would be spelled on a bus: राँची is ranchi. Latin letters stay as they are. */
 export const romanize = (word) => {
   if (!DEVANAGARI.test(word)) return word;
-  // The dotted ड़ and ढ़ are spelled with an r. No other dot makes a difference here.
-  const undotted = word.replace(/ड़/g, 'र').replace(/ढ़/g, 'र्ह').replace(/़/g, '');
+  // ड़ and ढ़ are spelled with an r, and ढ inside a word is ढ़ typed without its dot.
+  const undotted = word
+    .replace(/ड़/g, 'र')
+    .replace(/([^ं्])ढ/g, '$1र्ह')
+    .replace(/़/g, '');
   const scholarly = Sanscript.t(undotted.replace(/ँ/g, 'ं'), 'devanagari', 'iso');
   return dropUnsaid(scholarly.replace(FINAL_A, '$1'))
     .replace(/ṁ(?=[pb])/g, 'm')

@@ -6,7 +6,9 @@ import { formsOf } from './forms.js';
 
 /** How many words, the most alike first, are compared whatever they begin with. */
 const SHORTLIST = 200;
+const MAX_DIFFERENCE = 23;
 
+// Thirty bits fit the small integers of every engine.
 const bitOf = (code) => 1 << (code % 30);
 
 const countBits = (bits) => {
@@ -30,7 +32,7 @@ const pairsOf = (text) => {
   return pairs;
 };
 
-/** A bit for the first letter and for each letter, spelled or sounded, and for each pair of sounds. */
+/** The first letter and all the letters, whether spelled or sounded, and the pairs of sounds. */
 const bitsOf = ({ spelling, sound }) => [
   bitOf(spelling.charCodeAt(0)) | bitOf(sound.charCodeAt(0)),
   lettersOf(spelling) | lettersOf(sound),
@@ -42,11 +44,12 @@ export const createVocabulary = () => {
   const words = [];
   const bits = [];
 
-  /** The one object for a word, in all its forms. */
+  /** The one object for a word, in all its forms. Its `names` are the caller's to fill. */
   const intern = (written) => {
     let word = wordsByWritten.get(written);
     if (!word) {
-      word = formsOf(written);
+      const { spelling, sound } = formsOf(written);
+      word = { written, spelling, sound, names: null };
       wordsByWritten.set(written, word);
       words.push(word);
       bits.push(...bitsOf(word));
@@ -56,19 +59,21 @@ export const createVocabulary = () => {
 
   /** The words that may begin as `typed` does, give or take a letter, and those most like it. */
   const candidatesFor = (typed) => {
-    const [initial, letters, pairs] = bitsOf(typed);
+    const [first, letters, pairs] = bitsOf(typed);
     const needed = lettersOf(typed.spelling) & lettersOf(typed.sound);
     const spare = slipsInFirstLetters(typed);
     const found = [];
-    const byDifference = Array.from({ length: 24 }, () => []);
-    let widest = byDifference.length - 1;
+    const byDifference = Array.from({ length: MAX_DIFFERENCE + 1 }, () => []);
+    let widest = MAX_DIFFERENCE;
     let listed = 0;
     for (let at = 0; at < bits.length; at += 3) {
-      if (bits[at] & initial && countBits(needed & ~bits[at + 1]) <= spare) {
+      if (bits[at] & first && countBits(needed & ~bits[at + 1]) <= spare) {
         found.push(words[at / 3]);
         continue;
       }
-      const difference = 2 * countBits(letters ^ bits[at + 1]) + countBits(pairs ^ bits[at + 2]);
+      const byLetters = 2 * countBits(letters ^ bits[at + 1]);
+      if (byLetters > widest) continue;
+      const difference = byLetters + countBits(pairs ^ bits[at + 2]);
       if (difference > widest) continue;
       byDifference[difference].push(words[at / 3]);
       listed += 1;
