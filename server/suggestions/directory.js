@@ -14,7 +14,16 @@ import { findChangedCities, readChangeNumber, readCities } from './changes.js';
 import { readGazetteer } from './gazetteer.js';
 import { oneAtATime } from './oneAtATime.js';
 
-const CITIES_PER_TURN = 4000;
+const CITIES_PER_QUERY = 5000;
+const ITEMS_PER_TURN = 500;
+
+/** SQLite answers at once, so other requests get a turn only if they are given one. */
+const inTurns = async (items, work) => {
+  for (const [index, item] of items.entries()) {
+    if (index % ITEMS_PER_TURN === 0) await setImmediate();
+    work(item);
+  }
+};
 
 const asBoard = (place) => (place.departures ? { ...place, buses: place.departures } : null);
 
@@ -23,9 +32,9 @@ export const createDirectory = (db) => {
   let towns = null;
   let seen = 0;
 
-  const offerTowns = () => {
+  const offerTowns = async () => {
     const suggestions = readGazetteer().map((town) => ({ ...cityTarget(town), buses: 0 }));
-    suggestions.forEach(matcher.put);
+    await inTurns(suggestions, matcher.put);
     towns = new Map(suggestions.map((town) => [cityKey(town), town]));
   };
 
@@ -45,16 +54,14 @@ export const createDirectory = (db) => {
   const catchUp = oneAtATime(async () => {
     const latest = await readChangeNumber(db);
     const isFirst = !towns;
-    if (isFirst) offerTowns();
+    if (isFirst) await offerTowns();
     if (latest === seen) return;
     const numbers = await findChangedCities(db, seen);
-    for (let at = 0; at < numbers.length; at += CITIES_PER_TURN) {
-      // SQLite answers at once, so other requests get a turn only if they are given one.
-      await setImmediate();
-      for (const city of await readCities(db, numbers.slice(at, at + CITIES_PER_TURN))) {
+    for (let at = 0; at < numbers.length; at += CITIES_PER_QUERY) {
+      await inTurns(await readCities(db, numbers.slice(at, at + CITIES_PER_QUERY)), (city) => {
         if (!isFirst) withdraw(city);
         offer(city);
-      }
+      });
     }
     seen = latest;
   });
