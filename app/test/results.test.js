@@ -1,24 +1,240 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import { phone, search, spoken, withPhoneAndServer } from './support/phone';
+import { bus, UNVERIFIED, WEEKDAYS_ONLY } from './support/buses';
+import { enter, phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
-import { bus } from '../../rules/test/support/bus';
+import { DEADLINE_MS } from '../src/state/utilities/network/callServer';
 
 withPhoneAndServer();
 
+const DUMKA_TO_DEOGHAR = '/results?from=Dumka&to=Deoghar';
+const OFFLINE_TAG = /Offline – cached data/;
+
+const openResults = async (link = DUMKA_TO_DEOGHAR) => {
+  await phone.restart(link);
+  await screen.findByTestId('next-bus');
+};
+
+const sectionTitles = () =>
+  screen
+    .getAllByRole('heading')
+    .slice(1)
+    .map((heading) => heading.props.children);
+
+test('first launch shows the disclaimer, and every request carries the stored install ID', async () => {
+  await phone.launch();
+  expect(screen.getByText(/no link to any government or transport authority/)).toBeTruthy();
+  await search('Dumka', 'Deoghar');
+  await screen.findByText('No buses found');
+  await phone.restart(DUMKA_TO_DEOGHAR);
+
+  const { installId } = await phone.stored('install');
+  expect(new Set((await server.log()).map((call) => call.installId))).toEqual(new Set([installId]));
+});
+
+test('Search asks for From, and swap changes the two round', async () => {
+  await phone.launch();
+  await enter('To', 'Dumka');
+  await tap('Search');
+  await screen.findByText('Choose where you start');
+  await tap('Swap From and To');
+  expect(await screen.findByRole('button', { name: 'From: Dumka' })).toBeTruthy();
+});
+
 test('Acceptance 7: a search made once works in airplane mode, tagged as cached', async () => {
-  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('Dumka 07:00 > Deoghar 09:00'));
   await phone.launch();
   await search('Dumka', 'Deoghar');
   await screen.findByTestId('next-bus');
-  expect(screen.queryByText(/Offline – cached data/)).toBeNull();
+  const online = spoken('departure-row');
+  expect(online).toEqual([
+    expect.stringContaining('arrives 9:00 AM'),
+    expect.stringContaining('arrives 9:30 AM'),
+  ]);
+  expect(screen.queryByText(OFFLINE_TAG)).toBeNull();
 
   await phone.goOffline();
   await phone.restart();
-  await search('dumka', 'DEOGHAR');
+  await search(' dumka', 'DEOGHAR');
 
-  await screen.findByText(/Offline – cached data/);
-  expect(spoken('departure-row')).toEqual([
-    expect.stringMatching(/^7:00 AM to Deoghar, in 10 minutes/),
+  await screen.findByText(OFFLINE_TAG);
+  expect(spoken('departure-row')).toEqual(online);
+});
+
+test('the next bus is read out in full words, and opens its stops with both ends marked', async () => {
+  await server.seed(
+    bus('Pakur 05:00 > Bus Stand, Dumka 07:01 > Jama 07:30 > Deoghar 09:30 > Jasidih 10:00', {
+      ...UNVERIFIED,
+      operatorName: 'Shiv Travels',
+    }),
+    bus('Bus Stand, Dumka 18:10 > Deoghar 20:00')
+  );
+  await openResults();
+  expect(spoken('next-bus')).toEqual([
+    'Next bus, 7:01 AM, in 11 minutes, Shiv Travels, Unverified, Board at Bus Stand, Dumka, Arrives Deoghar at 9:30 AM, takes 2 hours 29 minutes, Be at the stop by 6:51 AM, Next verified bus: 6:10 PM.',
   ]);
+  expect(spoken('departure-row')).toEqual([
+    '6:10 PM to Deoghar, in 11 hours 20 minutes, Last bus, Local bus, arrives 8:00 PM, Verified, score 3.',
+    '7:01 AM to Deoghar, in 11 minutes, Shiv Travels, arrives 9:30 AM, Unverified, score 0.',
+  ]);
+
+  await tap(/^Next bus/);
+  expect(await screen.findByLabelText(/Bus Stand, Dumka, Board here, in 11 minutes/)).toBeTruthy();
+  expect(screen.getByLabelText(/Deoghar, Get off here/)).toBeTruthy();
+  expect(screen.getByText('Every day')).toBeTruthy();
+  expect(screen.getByText(/Arrive 5–10 minutes early/)).toBeTruthy();
+});
+
+test('on return to the app, a bus that has gone moves to "Earlier today" with no request', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  await openResults();
+  await phone.goOffline();
+  const searches = async () => (await server.log()).filter(({ url }) => url.startsWith('/routes'));
+  const before = await searches();
+
+  phone.setClock('2027-01-06 07:00');
+  await phone.returnToApp();
+  expect(spoken('next-bus')[0]).toContain('Leaving now');
+
+  phone.setClock('2027-01-06 07:05');
+  await phone.returnToApp();
+  expect(sectionTitles()).toEqual(['Earlier today']);
+  expect(spoken('next-bus')[0]).toMatch(/^No more buses today, Next bus, Tomorrow, 7:00 AM/);
+  expect(await searches()).toEqual(before);
+});
+
+test('resumed on Saturday, a weekday bus is under "Other days", and Monday\'s chip finds it', async () => {
+  await server.seed(bus('Dumka 23:30 > Deoghar 00:40+1', WEEKDAYS_ONLY));
+  phone.setClock('2027-01-08 23:00');
+  await openResults();
+  expect(spoken('next-bus')[0]).toContain('at 12:40 AM next day, takes 1 hour 10 minutes');
+
+  phone.setClock('2027-01-09 06:00');
+  await phone.returnToApp();
+  expect(sectionTitles()).toEqual(['Other days']);
+  await tap('Monday');
+  expect(sectionTitles()).toEqual(['Monday']);
+});
+
+test.each([
+  ['times out', { kind: 'hold' }],
+  ['gets a 500', { kind: 'status', status: 500 }],
+  ['gets a login page', { kind: 'html' }],
+])('saved buses show first, and all remain when the refresh %s', async (_, fault) => {
+  await server.seed(...['07', '08', '09'].map((hour) => bus(`Dumka ${hour}:00 > Deoghar 11:00`)));
+  await openResults();
+  await server.fail(fault);
+  const realSetTimeout = setTimeout;
+  global.setTimeout = (run, ms) => realSetTimeout(run, ms === DEADLINE_MS ? 300 : ms);
+
+  await openResults();
+  await screen.findByText(OFFLINE_TAG);
+  global.setTimeout = realSetTimeout;
+  await phone.goOffline();
+  await openResults();
+  expect(spoken('departure-row')).toHaveLength(3);
+});
+
+test('offline, part of an answer says so, and no answer does not say that there is no bus', async () => {
+  await server.seed(
+    bus('Dumka 06:00 > Jama 06:20 > Deoghar 09:30'),
+    bus('Dumka 12:00 > Jama 12:20')
+  );
+  await openResults();
+  await phone.goOffline();
+
+  await openResults('/results?from=Dumka&to=Jama');
+  expect(screen.getByText(/There may be more/)).toBeTruthy();
+  expect(spoken('next-bus')[0]).toMatch(/^Next saved bus, Tomorrow/);
+
+  await phone.restart('/results?from=Deoghar&to=Dumka');
+  await screen.findByText('Nothing is saved for this search');
+  expect(screen.queryByText('No buses found')).toBeNull();
+});
+
+test('pulling down fetches a bus that was added meanwhile, and one tap reverses the trip', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('Deoghar 10:00 > Dumka 12:30'));
+  await openResults();
+  await server.seed(bus('Dumka 08:00 > Deoghar 10:30'));
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(spoken('departure-row')).toHaveLength(2);
+
+  await tap('Reverse the trip');
+  await waitFor(() => expect(spoken('next-bus')).toEqual([expect.stringContaining('10:00 AM')]));
+});
+
+test('the rider chooses between towns of one name, whose buses are never mixed', async () => {
+  await server.seed(
+    bus('Fatehpur 07:00 > Dumka 08:00'),
+    bus('Fatehpur [Bihar] 09:00 > Dumka 13:00')
+  );
+  await phone.launch('/results?from=fatehpur&to=Dumka');
+  await tap(/^Fatehpur, Bihar/);
+  await screen.findByTestId('next-bus');
+  expect(spoken('departure-row')).toEqual([expect.stringMatching(/^9:00 AM/)]);
+});
+
+test('a picked stop means that stop alone, with the rest of its city on offer', async () => {
+  await server.seed(
+    bus('Khadgarha, Ranchi 07:00 > Gumla 09:00'),
+    bus('ITI, Ranchi 08:00 > Gumla 10:00')
+  );
+  await phone.launch();
+  await tap(/^From/);
+  await type('From', 'khadg');
+  await tap(/^Khadgarha, Ranchi/);
+  await enter('To', 'Gumla');
+  await tap('Search');
+  await screen.findByTestId('next-bus');
+  expect(spoken('departure-row')).toHaveLength(1);
+
+  await tap('1 more from other stops in Ranchi');
+  await waitFor(() => expect(spoken('departure-row')).toHaveLength(2));
+});
+
+test('a loose spelling is offered a correction, and is never swapped for it', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  await phone.launch('/results?from=Dumka&to=Devghar');
+  await screen.findByText('No buses found');
+  await tap(/^Deoghar, Jharkhand/);
+  expect(await screen.findByTestId('next-bus')).toBeTruthy();
+});
+
+describe('the picker', () => {
+  const firstOffer = () => spoken('suggestion')[0];
+
+  test.each(['Devghar', 'Deogar', 'देवघर'])(
+    'offers Deoghar first for %s, online and offline',
+    async (text) => {
+      await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+      await phone.launch('/pick/to');
+      await type('To', text);
+      await waitFor(() => expect(firstOffer()).toBe('Deoghar, Jharkhand, 1 bus.'));
+
+      await openResults();
+      await phone.goOffline();
+      await phone.restart('/pick/to');
+      await type('To', text);
+      expect(firstOffer()).toBe('Deoghar, Jharkhand, 1 bus.');
+    }
+  );
+
+  test("adds the server's places below the saved ones, and drops a late answer", async () => {
+    await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('Deori 07:00 > Pakur 09:30'));
+    await openResults();
+    await server.fail({ kind: 'hold', path: 'q=pak' });
+    await phone.restart('/pick/from');
+    await type('From', 'pak');
+    await waitFor(async () => expect((await server.log()).at(-1).fault).toBe('hold'));
+
+    await type('From', 'deo');
+    const atOnce = spoken('suggestion');
+    await screen.findByRole('button', { name: /^Deori, Jharkhand/ });
+    await server.release();
+    await server.log();
+    expect(atOnce).toEqual(['Deoghar, Jharkhand, 1 bus.']);
+    expect(firstOffer()).toBe(atOnce[0]);
+    expect(screen.queryByText('Pakur')).toBeNull();
+  });
 });

@@ -1,5 +1,4 @@
-import { dayOf } from './clock.js';
-import { byTime, departureOn, nextDeparture, soonestOf } from './departures.js';
+import { byTime, departureOn, nextDeparture } from './departures.js';
 import { cityKey } from './names.js';
 import { cityTarget, stopTarget, targetKey } from './targets.js';
 
@@ -27,21 +26,24 @@ export const groupByDestination = (legs, placesById, city) => {
   return [...groups.values()].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
 };
 
-/** How many of the legs leave on a day, and the first and last of them. */
+/** When the first and the last of the legs leave on a day. */
 export const summarizeDay = (legs, day) => {
   const minutes = legs.flatMap((leg) => departureOn(leg, day)?.leavesAt ?? []);
   minutes.sort((a, b) => a - b);
-  return { count: minutes.length, first: minutes[0], last: minutes.at(-1) };
+  return { first: minutes[0], last: minutes.at(-1) };
 };
 
 /** The next few departures to anywhere. After today's last, they are tomorrow's first. */
 export const leavingSoon = (legs, now, count) => {
-  const departures = legs.map((leg) => nextDeparture(leg, now));
-  const lastDay = departures.length > 0 && dayOf(soonestOf(departures).leavesAt) + 1;
-  return departures
-    .filter(({ leavesAt }) => dayOf(leavesAt) <= lastDay)
-    .sort(byTime)
-    .slice(0, count);
+  const soonest = [];
+  // Only what beats the last one kept is sorted in, as a board has thousands and shows a few.
+  for (const leg of legs) {
+    const departure = nextDeparture(leg, now);
+    if (soonest.length === count && byTime(departure, soonest.at(-1)) > 0) continue;
+    soonest.push(departure);
+    soonest.sort(byTime).splice(count);
+  }
+  return soonest;
 };
 
 /** How many of a board's buses call at a place's city, judged from a sample: it only ranks towns. */

@@ -44,6 +44,3 @@ export const searchKey = ({ from, to }) => `${queryKey(from)}>${to ? queryKey(to
 /** A suggestion without its count and other extras, which would go stale in a recent search. */
 export const asTarget = (suggestion) =>
   suggestion.kind === 'city' ? cityTarget(suggestion) : stopTarget(suggestion);
-
-/** Until the server names it, a stop from a link is only an id, which is not for riders' eyes. */
-export const shownName = (name) => (isPlaceId(name) ? '…' : name);

@@ -26,7 +26,7 @@ export const duration = (length, { spoken } = {}) => {
     (minutes > 0 || hours === 0) && (spoken ? count(minutes, 'minute') : `${minutes}\u00a0min`),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join(spoken ? ' ' : '\u00a0');
 };
 
 export const countdown = (minutes, options) =>
@@ -40,10 +40,12 @@ export const dayName = (day, today) => {
 };
 
 /** "7:55 AM" today, else "Tomorrow 7:55 AM". */
-export const dayAndTime = (minute, now) =>
-  dayOf(minute) === dayOf(now)
-    ? clockTime(minute)
-    : `${dayName(dayOf(minute), dayOf(now))} ${clockTime(minute)}`;
+export const dayAndTime = (minute, now, { midSentence } = {}) => {
+  if (dayOf(minute) === dayOf(now)) return clockTime(minute);
+  const day = dayName(dayOf(minute), dayOf(now));
+  const start = midSentence ? day.replace(/^(Tomorrow|Next)/, (word) => word.toLowerCase()) : day;
+  return `${start} ${clockTime(minute)}`;
+};
 
 /** "9:45 AM" or "12:40 AM next day". */
 export const arrivalTime = ({ leavesAt, arrivesAt }) =>

@@ -1,4 +1,4 @@
-import { normalizeName } from '@local-bus-timetable/rules';
+import { isPlaceId, normalizeName } from '@local-bus-timetable/rules';
 
 /** "1 bus", "2,481 buses". */
 export const count = (number, noun, plural = noun.endsWith('s') ? `${noun}es` : `${noun}s`) =>
@@ -11,11 +11,15 @@ export const withCommas = (number) => String(number).replace(/\B(?=(\d{2})*\d{3}
 export const dotted = (...phrases) => phrases.filter(Boolean).join(' · ');
 
 /** Joins what there is to say as one sentence for a screen reader. */
-export const sentence = (...phrases) => `${phrases.filter(Boolean).join(', ')}.`;
+export const sentence = (...phrases) =>
+  `${phrases.filter(Boolean).join(', ').replaceAll(' ·', ',')}.`;
 
 /** "Dumka", or "Bus Stand, Dumka" for a stop whose name does not say where it is. */
-export const placeLabel = ({ name, city }) =>
-  !city || normalizeName(name).includes(normalizeName(city)) ? name : `${name}, ${city}`;
+export const placeLabel = ({ name, city }) => {
+  // Until the server names it, a stop from a link is only an id.
+  if (isPlaceId(name)) return 'Unknown stop';
+  return !city || normalizeName(name).includes(normalizeName(city)) ? name : `${name}, ${city}`;
+};
 
 export const operatorLabel = ({ operatorName }) => operatorName ?? 'Local bus';
 

@@ -34,7 +34,7 @@ export const phone = {
   launch: async (link) => {
     Linking.getInitialURL = async () => (link ? `localbus:/${link}` : null);
     app = render(<App />);
-    await screen.findAllByRole('heading');
+    await screen.findAllByRole('button');
   },
   quit: async () => {
     await act(() => inTurn(() => {}));
@@ -77,7 +77,14 @@ export const withPhoneAndServer = () => {
   afterEach(phone.quit);
 };
 
-export const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+/** Presses the one button of that name. A label outranks words inside some other button. */
+export const tap = async (name) => {
+  const buttons = await screen.findAllByRole('button', { name });
+  const labelled = screen.queryAllByLabelText(name).filter((node) => buttons.includes(node));
+  const [button, ...others] = labelled.length > 0 ? labelled : buttons;
+  expect(others).toHaveLength(0);
+  fireEvent.press(button);
+};
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

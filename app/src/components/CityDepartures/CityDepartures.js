@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
 import Board from './components/Board';
-import { createSearch, shownName } from '../../data/searches';
+import { createSearch } from '../../data/searches';
+import { placeLabel } from '../../data/words';
 import { useAnswer } from '../../state/hooks/useAnswer';
 import Redirect from '../Shell/Redirect';
 import NoBuses from '../Timetable/NoBuses';
@@ -11,7 +12,7 @@ import Screen from '../common/Screen';
 
 const Answer = ({ search }) => {
   const answer = useAnswer(search);
-  const title = `Buses from ${shownName((answer.from ?? search.from).name)}`;
+  const title = `Buses from ${placeLabel(answer.from ?? search.from)}`;
   if (answer.legs.length > 0) return <Board answer={answer} title={title} />;
   return (
     <Screen bar={<PillBar title={title} />} progress={answer.isLoading}>

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import OtherStops from './components/OtherStops';
 import ResultList from './components/ResultList';
-import { createSearch, shownName } from '../../data/searches';
+import { createSearch } from '../../data/searches';
 import { placeLabel } from '../../data/words';
 import { screenFor } from '../../links';
 import { useAnswer } from '../../state/hooks/useAnswer';
@@ -18,7 +18,7 @@ const Answer = ({ search }) => {
   const answer = useAnswer(search);
   const openSearch = useOpenSearch('replace');
   const [from, to] = [answer.from ?? search.from, answer.to ?? search.to];
-  const names = [from, to].map((place) => shownName(placeLabel(place)));
+  const names = [from, to].map(placeLabel);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { refreshConfig } from '../../state/actions/config';
-import { keepRecentsReady } from '../../state/actions/recents';
+import { keepRecentsReady } from '../../state/actions/keepReady';
 import useAction from '../../state/hooks/useAction';
 import { useOnWakeUp } from '../../state/hooks/useWakeUps';
 

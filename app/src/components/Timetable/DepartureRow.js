@@ -22,9 +22,10 @@ const useStyles = themedStyles((colors) => ({
     borderLeftWidth: 5,
     borderLeftColor: colors.outlineVariant,
   },
-  when: { minWidth: 100, maxWidth: '100%' },
+  when: { minWidth: 106, maxWidth: '100%' },
+  trust: { marginTop: 2, columnGap: 4 },
   // With large text there is no room beside the time, and these drop below it.
-  details: { flexGrow: 1, flexBasis: 150, maxWidth: '100%' },
+  details: { flexGrow: 1, flexBasis: 130, gap: 1, maxWidth: '100%' },
 }));
 
 /**
@@ -56,7 +57,7 @@ const DepartureRow = ({
     describeWhen(departure, now, day, { spoken: true }).left,
     remark,
     operatorLabel(route),
-    way?.replaceAll(' ·', ','),
+    way,
     arrival,
     statusLabel(route),
     `score ${route.score}`
@@ -85,6 +86,12 @@ const DepartureRow = ({
             {words}
           </Text>
         ))}
+        <Line style={styles.trust}>
+          <StatusBadge route={route} />
+          <Text variant="badge" tone="muted">
+            {scoreLabel(route.score)}
+          </Text>
+        </Line>
       </View>
       <View style={styles.details}>
         <Text>{headline ?? operatorLabel(route)}</Text>
@@ -93,15 +100,9 @@ const DepartureRow = ({
             {way}
           </Text>
         )}
-        <Line>
-          <Text variant="small" tone="muted">
-            {arrival}
-          </Text>
-          <StatusBadge route={route} />
-          <Text variant="small" tone="muted">
-            {scoreLabel(route.score)}
-          </Text>
-        </Line>
+        <Text variant="small" tone="muted">
+          {arrival}
+        </Text>
       </View>
     </Touchable>
   );

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 /** A row to tap: a disc or icon, a title, and under it a description or other children. */
 const ListRow = ({ left, right, title, titleVariant, description, children, style, ...props }) => (
   <Touchable
-    label={description ? sentence(title, description.replaceAll(' ·', ',')) : title}
+    label={description ? sentence(title, description) : title}
     style={[styles.row, style]}
     {...props}>
     {left}

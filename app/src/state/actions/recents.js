@@ -1,54 +1,47 @@
 import { randomUUID } from 'expo-crypto';
 
-import { refreshSearch } from './searches';
 import { showToast } from './toast';
+import { isTyped, searchKey } from '../../data/searches';
 import { libraryState, recentSearchesState } from '../atoms';
-import readAnswer from '../utilities/library/readAnswer';
-import { whenNothingIsUrgent } from '../utilities/network/priority';
-import { withRestored, withSearch } from '../utilities/recentList';
+import { withMeaning, withRestored, withSearch } from '../utilities/recentList';
 
-const FRESH_FOR_MS = 6 * 60 * 60 * 1000;
+/** The search with each typed name replaced by what the server has said that it means. */
+const meaningOf = (library, { from, to }) => {
+  const said = library.searches.get(searchKey({ from, to }));
+  return {
+    from: (isTyped(from) && said?.from) || from,
+    to: (to && isTyped(to) && said?.to) || to,
+  };
+};
 
-export const rememberSearch = ({ set }, { from, to }, asked) => {
-  const entry = { id: randomUUID(), from, to, searchedAt: Date.now() };
-  set(recentSearchesState, (recents) => withSearch(recents, entry, asked));
+/** `inPlaceOf` is a misspelt or ambiguous search that this one corrects. */
+export const rememberSearch = ({ get, set }, search, inPlaceOf = search) => {
+  const entry = {
+    id: randomUUID(),
+    ...meaningOf(get(libraryState), search),
+    searchedAt: Date.now(),
+  };
+  set(recentSearchesState, (recents) => withSearch(recents, entry, inPlaceOf));
+};
+
+/** Once a typed name has a meaning, its recent search keeps that meaning. */
+export const settleRecent = ({ get, set }, search) => {
+  const meaning = meaningOf(get(libraryState), search);
+  set(recentSearchesState, (recents) => withMeaning(recents, search, meaning));
 };
 
 export const removeRecent = (store, id) => {
   const recents = store.get(recentSearchesState);
   const index = recents.findIndex((recent) => recent.id === id);
+  if (index < 0) return;
   store.set(
     recentSearchesState,
     recents.filter((recent) => recent.id !== id)
   );
   showToast(store, 'Search removed', {
     label: 'Undo',
-    onPress: () =>
-      store.set(recentSearchesState, (later) => withRestored(later, recents[index], index)),
+    onPress: () => store.set(recentSearchesState, (later) => withRestored(later, recents, index)),
   });
 };
 
 export const clearRecents = ({ set }) => set(recentSearchesState, []);
-
-const isDue = (library, search) => {
-  const { saved, board } = readAnswer(library, search);
-  if (!saved || (search.to ? saved : board)?.isOutdated) return true;
-  // A time in the future means that the phone's clock was wrong.
-  return Math.abs(Date.now() - saved.fetchedAt) >= FRESH_FOR_MS;
-};
-
-const refreshing = new WeakSet();
-
-/** Refreshes stale recent searches one at a time, and gives up as soon as the network does. */
-export const keepRecentsReady = async (store) => {
-  if (refreshing.has(store.get)) return;
-  refreshing.add(store.get);
-  for (const recent of store.get(recentSearchesState)) {
-    await whenNothingIsUrgent();
-    const isStillListed = store.get(recentSearchesState).some(({ id }) => id === recent.id);
-    if (!isStillListed || !isDue(store.get(libraryState), recent)) continue;
-    const { isUnreachable } = await refreshSearch(store, recent, { isQuiet: true });
-    if (isUnreachable) break;
-  }
-  refreshing.delete(store.get);
-};

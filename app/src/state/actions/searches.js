@@ -1,4 +1,5 @@
 import { downloadBoard } from './boards';
+import { settleRecent } from './recents';
 import { searchKey } from '../../data/searches';
 import { libraryState, refreshesState } from '../atoms';
 import readAnswer from '../utilities/library/readAnswer';
@@ -39,6 +40,7 @@ export const refreshSearch = async (store, search, { isQuiet = false } = {}) => 
   const work = download(store, search, { signal: controller.signal, isQuiet });
   try {
     await (isQuiet ? work : urgently(work));
+    settleRecent(store, search);
     if (!controller.signal.aborted) setStatus(undefined);
     return {};
   } catch (error) {

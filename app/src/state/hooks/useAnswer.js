@@ -23,25 +23,15 @@ export const useAnswer = (search) => {
   const { controller, error } = useRecoilValue(refreshesState)[key] ?? {};
   const isOnline = useRecoilValue(isOnlineState);
 
+  const remember = useAction(rememberSearch);
   const refreshAction = useAction(refreshSearch);
   const refresh = () => refreshAction(search);
-  const refreshOnOpening = useEffectEvent(refresh);
-  useEffect(() => {
-    refreshOnOpening();
-  }, [key]);
+  const open = useEffectEvent(() => {
+    remember(search);
+    refresh();
+  });
+  useEffect(() => open(), [key]);
   useOnReconnect(refresh);
-
-  // Once the server has said what a typed name means, the recent search keeps that meaning.
-  const confirmed = {
-    from: answer.said?.from ?? search.from,
-    to: answer.said?.to ?? search.to,
-  };
-  const confirmedKey = `${confirmed.from.kind} ${confirmed.to?.kind} ${searchKey(confirmed)}`;
-  const rememberAction = useAction(rememberSearch);
-  const remember = useEffectEvent(() => rememberAction(confirmed, search));
-  useEffect(() => {
-    remember();
-  }, [confirmedKey]);
 
   return {
     ...answer,

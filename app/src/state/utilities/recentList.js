@@ -1,4 +1,4 @@
-import { isPlaceId, normalizeName, targetKey, targetSchema } from '@local-bus-timetable/rules';
+import { normalizeName, targetKey, targetSchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
 import { isTyped } from '../../data/searches';
@@ -46,20 +46,31 @@ const withKnownMeanings = (search, recents) => {
 };
 
 /** Puts a search on top, in place of its repeats and of `asked`, the way that it was first put. */
-export const withSearch = (recents, search, asked = search) => {
-  // A link can name a stop by its id alone, which would mean nothing to the rider.
-  if ([search.from, search.to].some((place) => place && isPlaceId(place.name))) return recents;
-  const others = recents.filter((recent) => asked === search || !covers(asked, recent));
+export const withSearch = (recents, search, asked) => {
+  const others = recents.filter((recent) => !covers(asked, recent));
   const entry = withKnownMeanings(search, others);
-  const replaced = recents.find((recent) => covers(entry, recent));
+  const repeated = recents.find((recent) => covers(entry, recent));
   return [
-    { ...entry, id: replaced?.id ?? entry.id },
+    { ...entry, id: repeated?.id ?? entry.id },
     ...others.filter((recent) => !covers(entry, recent)),
   ].slice(0, RECENT_SEARCHES);
 };
 
-/** Puts a removed search back where it was, unless it has been made again since. */
-export const withRestored = (recents, removed, index) =>
-  recents.some((recent) => covers(recent, removed))
+/** Gives a typed search its meaning. If that makes two entries the same, the newer place is kept. */
+export const withMeaning = (recents, asked, meaning) => {
+  if (meaning.from === asked.from && meaning.to === asked.to) return recents;
+  const isIt = (recent) => covers(asked, recent) || covers(meaning, recent);
+  const newest = recents.find(isIt);
+  return recents
+    .filter((recent) => recent === newest || !isIt(recent))
+    .map((recent) => (recent === newest ? { ...recent, ...meaning } : recent));
+};
+
+/** Puts back what was at `index` of the list `before`, unless it has been searched again since. */
+export const withRestored = (recents, before, index) =>
+  recents.some((recent) => !before.includes(recent) && couldBeSame(recent, before[index]))
     ? recents
-    : [...recents.slice(0, index), removed, ...recents.slice(index)].slice(0, RECENT_SEARCHES);
+    : [...recents.slice(0, index), before[index], ...recents.slice(index)].slice(
+        0,
+        RECENT_SEARCHES
+      );

@@ -6,6 +6,7 @@ import BoardRow from './BoardRow';
 import GroupHeader from './GroupHeader';
 import LeavingSoon from './LeavingSoon';
 import groupItems from './groupItems';
+import { dayName } from '../../../data/timeWords';
 import { withCommas } from '../../../data/words';
 import scheduleItems from '../../Timetable/scheduleItems';
 import { useOpenDeparture, useOpenSearch } from '../../Timetable/useOpeners';
@@ -55,8 +56,12 @@ const BoardList = ({ answer, filters, groups, notes }) => {
     openSearch({ from: standId ? stopTarget(placesById.get(standId)) : city, to });
   const showByTime = useCallback(() => setIsByTime(true), []);
 
+  const groupAgain = <Button onPress={() => setIsByTime(false)}>Group by destination</Button>;
+
   const renderers = {
-    title: ({ title }) => <SectionTitle>{title}</SectionTitle>,
+    title: (item) => (
+      <SectionTitle action={item === items[0] && groupAgain}>{item.title}</SectionTitle>
+    ),
     group: ({ group }) => (
       <GroupHeader
         group={group}
@@ -97,12 +102,7 @@ const BoardList = ({ answer, filters, groups, notes }) => {
     },
   };
 
-  const switchView = (
-    <Button onPress={() => setIsByTime(!isByTime)}>
-      {isByTime ? 'Group by destination' : 'See all by time'}
-    </Button>
-  );
-  const showsSoon = day === today && !isByTime;
+  const isGrouped = shownLegs.length > 0 && !isByTime;
   const header = (
     <>
       {notes}
@@ -113,7 +113,7 @@ const BoardList = ({ answer, filters, groups, notes }) => {
           text="Try another spelling, stand or day, or clear the filters."
         />
       )}
-      {shownLegs.length > 0 && showsSoon && (
+      {isGrouped && day === today && (
         <LeavingSoon
           legs={shownLegs}
           placesById={placesById}
@@ -124,8 +124,10 @@ const BoardList = ({ answer, filters, groups, notes }) => {
           onShowAll={showByTime}
         />
       )}
-      {shownLegs.length > 0 && !showsSoon && (
-        <SectionTitle action={switchView}>{isByTime ? 'By time' : 'By destination'}</SectionTitle>
+      {isGrouped && day !== today && (
+        <SectionTitle action={<Button onPress={showByTime}>See all by time</Button>}>
+          {dayName(day, today)}
+        </SectionTitle>
       )}
     </>
   );

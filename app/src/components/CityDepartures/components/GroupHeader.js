@@ -10,16 +10,14 @@ import Text from '../../common/Text';
 
 const GroupHeader = ({ group: { destination, legs }, city, now, day, isWhole, onPress }) => {
   const { first, last } = summarizeDay(legs, day);
-  const next =
-    day === dayOf(now) &&
-    `Next ${dayAndTime(findNextBus(legs, now).next.leavesAt, now).replace(/^(Tomorrow|Next)/, (word) => word.toLowerCase())}`;
+  const { leavesAt } = findNextBus(legs, now).next;
+  const summary = dotted(
+    day === dayOf(now) && `Next: ${dayAndTime(leavesAt, now, { midSentence: true })}`,
+    count(legs.length, 'bus') + (isWhole ? '' : ' so far')
+  );
   // Of part of a board, the first and the last are not known.
-  const facts = isWhole
-    ? [
-        count(legs.length, 'bus'),
-        first !== last && `first ${clockTime(first)} · last ${clockTime(last)}`,
-      ]
-    : [`${count(legs.length, 'bus')} so far`];
+  const span =
+    isWhole && first !== last ? `first ${clockTime(first)} · last ${clockTime(last)}` : undefined;
   const title =
     destination.state === city.state
       ? destination.name
@@ -29,14 +27,14 @@ const GroupHeader = ({ group: { destination, legs }, city, now, day, isWhole, on
     <Card isLast={false}>
       <ListRow
         testID="destination-group"
-        label={sentence(`To ${title}`, next, dotted(...facts).replaceAll(' ·', ','))}
+        label={sentence(`To ${title}`, summary, span)}
         left={<Disc place={destination} />}
         title={title}
         titleVariant="title"
-        description={dotted(...facts)}
+        description={span}
         right={<Icon name="chevronRight" color="onSurfaceVariant" />}
         onPress={() => onPress(destination)}>
-        {next && <Text variant="small">{next}</Text>}
+        <Text variant="small">{summary}</Text>
       </ListRow>
     </Card>
   );

@@ -9,12 +9,14 @@ import Card from '../../common/Card';
 import Disc from '../../common/Disc';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
+import Line from '../../common/Line';
 import ListRow from '../../common/ListRow';
 import Text from '../../common/Text';
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1, paddingRight: 0, gap: 10 },
+  facts: { rowGap: 0 },
 });
 
 const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) => {
@@ -43,15 +45,16 @@ const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) 
         right={isReadyOffline && <Icon name="checkCircleOutline" size={18} color="good" />}
         style={styles.row}
         onPress={() => onOpen(recent)}>
-        <Text variant="small" tone="muted">
+        <Line style={styles.facts}>
           {time && (
             <Text variant="strong" tone="accent">
               {dotted(time, left)}
             </Text>
           )}
-          {time && remarks.some(Boolean) && ' · '}
-          {dotted(...remarks)}
-        </Text>
+          <Text variant="small" tone="muted">
+            {dotted(...remarks)}
+          </Text>
+        </Line>
       </ListRow>
       <IconButton
         icon="dotsVertical"

@@ -5,7 +5,7 @@ import { placeLabel } from '../../../data/words';
 import { timeLeft } from '../../Timetable/describeDeparture';
 
 export const recentTitle = ({ from, to }, joiner = '→') =>
-  to ? `${placeLabel(from)} ${joiner} ${placeLabel(to)}` : `All buses from ${from.name}`;
+  to ? `${placeLabel(from)} ${joiner} ${placeLabel(to)}` : `All buses from ${placeLabel(from)}`;
 
 const whyNoBus = ({ choicesFor, isWhole }, search) => {
   if (choicesFor) return `Tap to choose which ${search[choicesFor].name}`;
@@ -15,7 +15,9 @@ const whyNoBus = ({ choicesFor, isWhole }, search) => {
 const describeNextBus = ({ next, after }, answer, search, now) => {
   const lastStop = answer.placesById.get(next.route.stops.at(-1).placeId);
   const isSameDay = dayOf(after.leavesAt) === dayOf(next.leavesAt);
-  const afterTime = isSameDay ? clockTime(after.leavesAt) : dayAndTime(after.leavesAt, now);
+  const afterTime = isSameDay
+    ? clockTime(after.leavesAt)
+    : dayAndTime(after.leavesAt, now, { midSentence: true });
   return {
     time: dayAndTime(next.leavesAt, now),
     left: timeLeft(next, now),
@@ -23,8 +25,7 @@ const describeNextBus = ({ next, after }, answer, search, now) => {
     remarks: [
       !search.to && `to ${destinationOf(lastStop, answer.from).name}`,
       !isVerified(next) && 'Unverified',
-      search.to &&
-        `then ${afterTime.replace('Tomorrow', 'tomorrow')}${isVerified(after) ? '' : ' (unverified)'}`,
+      search.to && `then ${afterTime}${isVerified(after) ? '' : ' (unverified)'}`,
       !answer.isWhole && 'there may be more',
     ],
   };

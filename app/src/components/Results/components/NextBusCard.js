@@ -43,7 +43,9 @@ const NextBusCard = ({
   const beThereAt = leavesAt - ARRIVE_EARLY_MINUTES;
   const advice =
     beThereAt > now ? `Be at the stop by ${clockTime(beThereAt)}` : 'Be at the stop now';
-  const surer = nextVerified && `Next verified bus: ${dayAndTime(nextVerified.leavesAt, now)}`;
+  const surer =
+    nextVerified &&
+    `Next verified bus: ${dayAndTime(nextVerified.leavesAt, now, { midSentence: true })}`;
   const spoken = { spoken: true };
 
   return (

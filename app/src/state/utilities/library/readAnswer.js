@@ -78,7 +78,6 @@ const compute = (library, search) => {
     ...resolved,
     legs,
     placesById: knownPlaces(library),
-    said,
     saved,
     savedIsWhole,
     board,

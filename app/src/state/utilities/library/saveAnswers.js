@@ -49,5 +49,5 @@ export const renewAnswer = (library, search, saved, fetchedAt) => {
     .filter((id) => library.routes.has(id))
     .map((id) => [id, { ...library.routes.get(id), fetchedAt }]);
   const routes = withNewest(library.routes, entries, CACHED_ROUTES);
-  return saveSearch({ ...library, routes }, search, { ...saved, fetchedAt });
+  return saveSearch({ ...library, routes }, search, { ...saved, fetchedAt, isOutdated: false });
 };

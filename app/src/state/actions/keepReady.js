@@ -1,0 +1,29 @@
+import { refreshSearch } from './searches';
+import { libraryState, recentSearchesState } from '../atoms';
+import readAnswer from '../utilities/library/readAnswer';
+import { whenNothingIsUrgent } from '../utilities/network/priority';
+
+const FRESH_FOR_MS = 6 * 60 * 60 * 1000;
+
+const isDue = (library, search) => {
+  const { saved, board } = readAnswer(library, search);
+  if (!saved || (search.to ? saved : board)?.isOutdated) return true;
+  // A time in the future means that the phone's clock was wrong.
+  return Math.abs(Date.now() - saved.fetchedAt) >= FRESH_FOR_MS;
+};
+
+const refreshing = new WeakSet();
+
+/** Refreshes stale recent searches one at a time, and gives up as soon as the network does. */
+export const keepRecentsReady = async (store) => {
+  if (refreshing.has(store.get)) return;
+  refreshing.add(store.get);
+  for (const { id } of store.get(recentSearchesState)) {
+    await whenNothingIsUrgent();
+    const recent = store.get(recentSearchesState).find((each) => each.id === id);
+    if (!recent || !isDue(store.get(libraryState), recent)) continue;
+    const { isUnreachable } = await refreshSearch(store, recent, { isQuiet: true });
+    if (isUnreachable) break;
+  }
+  refreshing.delete(store.get);
+};

@@ -1,0 +1,44 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { RecoilRoot, useRecoilValue } from 'recoil';
+
+import { typedPlace } from '../../src/data/searches';
+import { libraryState, recentSearchesState, unstoredListsState } from '../../src/state/atoms';
+import useAction from '../../src/state/hooks/useAction';
+import readAnswer from '../../src/state/utilities/library/readAnswer';
+import { inTurn } from '../../src/state/utilities/storage/disk';
+import openStorage from '../../src/state/utilities/storage/openStorage';
+
+const itself = (store) => store;
+
+const useStore = () => {
+  useRecoilValue(libraryState);
+  useRecoilValue(unstoredListsState);
+  useRecoilValue(recentSearchesState);
+  return useAction(itself);
+};
+
+/** The app's state with no screens, launched from what is on the disk. */
+export const launchStore = async () => {
+  await openStorage();
+  const { result, unmount } = renderHook(useStore, { wrapper: RecoilRoot });
+  const store = result.current();
+  const settle = () => act(() => inTurn(() => {}));
+  return {
+    ...store,
+    /** Runs an action, and waits until the disk has caught up with it. */
+    run: async (action, ...args) => {
+      await act(async () => action(store, ...args));
+      await settle();
+    },
+    answer: (search) => readAnswer(store.get(libraryState), search),
+    restart: () => {
+      unmount();
+      return launchStore();
+    },
+    quit: unmount,
+  };
+};
+
+export const typed = (from, to) => ({ from: typedPlace(from), to: to ? typedPlace(to) : null });
+
+export const routeIds = ({ legs }) => legs.map(({ route }) => route.id).sort();

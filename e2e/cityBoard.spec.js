@@ -1,0 +1,62 @@
+import { cutOffApi, expect, shown, tap, test } from './support/test.js';
+import { bus } from '../rules/test/support/bus.js';
+
+const HOURS = ['08', '10', '12', '14', '16'];
+const TOWNS = Array.from({ length: 60 }, (_, index) => `Town ${index + 10}`);
+
+test.beforeEach(({ server }) =>
+  server.seed({
+    routes: TOWNS.flatMap((town) => HOURS.map((hour) => bus(`Dumka ${hour}:00 > ${town} 18:00`))),
+  })
+);
+
+/** The label and place of each row that is on the screen. */
+const rowsInView = (page) =>
+  shown(page, 'departure-row').evaluateAll((rows) =>
+    rows
+      .map((row) => [row.ariaLabel.split(',')[0], Math.round(row.getBoundingClientRect().top)])
+      .filter(([, top]) => top > 180 && top < 600)
+      .sort(([, a], [, b]) => a - b)
+  );
+
+test('scroll, open groups and filters survive a visit to a route and the minute', async ({
+  page,
+}) => {
+  await page.goto('/city/Dumka');
+  await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
+  await tap(page, 'Going to…');
+  await page.keyboard.type('town 2');
+  await page.keyboard.press('Enter');
+  await tap(page, 'Show all 5 to Town 20');
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, 900);
+  await expect.poll(async () => (await rowsInView(page)).at(-1)?.[0]).toMatch(/Town 2[2-4]/);
+  await page.waitForTimeout(300);
+  const before = await rowsInView(page);
+
+  await page.mouse.click(180, before[1][1] + 10);
+  await expect(page.getByText('Get off here')).toBeVisible();
+  await page.clock.fastForward('01:00');
+  await tap(page, 'Back');
+
+  await expect.poll(() => rowsInView(page)).toEqual(before);
+  await expect(page.getByText('50 of 300 buses')).toBeVisible();
+  await page.mouse.wheel(0, -2000);
+  await expect(page.getByRole('button', { name: 'Show fewer to Town 20' })).toBeVisible();
+});
+
+test('only the rows near the screen are drawn, and the board reopens with no server', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/city/Dumka');
+  await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
+  const online = await rowsInView(page);
+  expect(await shown(page, 'departure-row').count()).toBeLessThan(30);
+
+  await cutOffApi(server);
+  await page.reload();
+  await expect(page.getByText(/Offline – cached data/)).toBeVisible();
+  await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
+  expect((await rowsInView(page))[0][0]).toBe(online[0][0]);
+});
