@@ -50,6 +50,16 @@ program
   .option('--latest <version>', 'older apps are offered the update')
   .action(run('versions'));
 
+program
+  .command('backup <file>')
+  .description('write a consistent copy as a SQLite file, while the server runs')
+  .action(run('backup'));
+
+program
+  .command('copy-to-postgres <url>')
+  .description('copy all of the SQLite database into an empty PostgreSQL one')
+  .action(run('copyToPostgres'));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -3,8 +3,11 @@ import { isIPv6 } from 'node:net';
 import { CommandError } from './commandError.js';
 import { describeDatabase, withDatabase } from './database.js';
 import { setting } from './settings.js';
+import sampleBuses from '../demo/sampleBuses.js';
 import { buildApp } from '../http/app.js';
 import { hasWebApp, WEB_APP_FOLDER } from '../http/web.js';
+import { connectToExpo } from '../push/expo.js';
+import { startPushSender } from '../push/sender.js';
 import { seedRoutes } from '../timetable/seed.js';
 
 /** How long a stop waits for requests that are under way. */
@@ -33,32 +36,36 @@ const listen = async (app, { host, port }) => {
 const stopSignal = () =>
   new Promise((resolve) => ['SIGTERM', 'SIGINT'].forEach((name) => process.on(name, resolve)));
 
-const serveUntilStopped = async (options, description) => {
+const serveUntilStopped = async (options, description, startBackground = () => {}) => {
   const app = await buildApp(options);
   const address = await listen(app, options);
   const stopped = stopSignal();
   console.log(`Local Bus Timetable is at ${address} (${description})`);
-  if (!hasWebApp(WEB_APP_FOLDER))
-    console.log('The web app is not built, so this is the API alone.');
+  if (!hasWebApp(WEB_APP_FOLDER)) console.log('The web app is not built: this is the API alone.');
+  const background = startBackground();
 
   await stopped;
-  const giveUp = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-  await app.close();
+  const giveUp = setTimeout(() => {
+    app.server.closeAllConnections();
+    background?.abort();
+  }, GRACE_MS);
+  await Promise.all([app.close(), background?.stop()]);
   clearTimeout(giveUp);
 };
 
 export const serve = async () => {
   const settings = readServerSettings();
   const url = setting('DATABASE_URL');
-  await withDatabase(async (db) => {
-    await serveUntilStopped({ db, ...settings }, `data in ${describeDatabase(url)}`);
+  const expo = connectToExpo({ accessToken: setting('EXPO_ACCESS_TOKEN') });
+  await withDatabase((db) => {
+    const startPush = () => ({ ...startPushSender({ db, expo }), abort: expo.close });
+    return serveUntilStopped({ db, ...settings }, `data in ${describeDatabase(url)}`, startPush);
   }, url);
 };
 
 /** Sends no push, and keeps nothing. */
 export const demo = async () => {
   const settings = readServerSettings();
-  const { default: sampleBuses } = await import('../demo/sampleBuses.js');
   await withDatabase(async (db) => {
     const { length } = await seedRoutes({ db, clock: Date.now }, sampleBuses());
     const description = `${length} sample buses; nothing is kept`;

@@ -24,3 +24,6 @@ export const nextNumber = async (change, table) => {
     .executeTakeFirst();
   return (last ?? 0) + 1;
 };
+
+export const lastChangeNumber = async (db) =>
+  (await db.selectFrom('lastChange').select('changeNumber').executeTakeFirstOrThrow()).changeNumber;

@@ -3,7 +3,6 @@ import swagger from '@fastify/swagger';
 import { LIMITS } from '@local-bus-timetable/rules';
 import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { existsSync } from 'node:fs';
 
 import { clientErrorHandler, errorHandler, validatorCompiler } from './errors.js';
 import boards from './handlers/boards.js';
@@ -17,6 +16,7 @@ import { COMPRESSION } from './send.js';
 import { serveWebApp, WEB_APP_FOLDER } from './web.js';
 import { logError } from '../log.js';
 import { badInput } from '../refusal.js';
+import suggestions from '../suggestions/routes.js';
 import { createLists } from '../timetable/lists.js';
 import { VERSION } from '../version.js';
 
@@ -74,9 +74,7 @@ export const buildApp = async ({
   await serveWebApp(app, webAppFolder);
 
   const context = { db, clock, isDemo, lists: createLists(db) };
-  const subjects = [service, routes, boards, contributions, moderation, notices];
-  const suggestions = new URL('../suggestions/routes.js', import.meta.url);
-  if (existsSync(suggestions)) subjects.push((await import(suggestions)).default);
+  const subjects = [service, routes, boards, contributions, moderation, notices, suggestions];
   for (const subject of subjects) app.register(subject, context);
   await app.ready();
   return app;

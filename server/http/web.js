@@ -31,8 +31,10 @@ export const serveWebApp = async (app, folder) => {
     suppressWarning: true,
   });
   app.addHook('onSend', (request, reply, payload, done) => {
+    const isFile = reply.hasHeader('last-modified');
+    if (isFile) reply.header('vary', 'accept-encoding');
     if (!reply.hasHeader('cache-control')) {
-      const isImmutable = reply.hasHeader('last-modified') && HASHED_FILE.test(request.url);
+      const isImmutable = isFile && HASHED_FILE.test(request.url);
       reply.header('cache-control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache');
     }
     done();

@@ -1,3 +1,5 @@
+import { inChunks } from '../database/chunks.js';
+
 /** An install has one token, and a token one install: a reinstalled app keeps its token. */
 export const saveToken = async (change, installId, token) => {
   await change.db
@@ -6,3 +8,6 @@ export const saveToken = async (change, installId, token) => {
     .execute();
   await change.db.insertInto('pushTokens').values({ token, installId }).execute();
 };
+
+export const removeTokens = (db, tokens) =>
+  inChunks(tokens, (chunk) => db.deleteFrom('pushTokens').where('token', 'in', chunk));

@@ -3,7 +3,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits.js';
-import { tidyName } from '../names.js';
+import { normalizeName, tidyName } from '../names.js';
 import { findState } from '../states.js';
 
 const length = (text) => [...text].length;
@@ -31,7 +31,7 @@ export const nameField = (label) =>
       error: `Give ${label} at least ${LIMITS.nameMin} characters.`,
       abort: true,
     })
-    .refine((value) => /[\p{L}\p{N}]/u.test(value), `Put a letter or a digit in ${label}.`);
+    .refine((value) => /[\p{L}\p{N}]/u.test(normalizeName(value)), `Put a letter or a digit in ${label}.`);
 
 export const stateField = z
   .string({ error: 'Choose a state.' })

@@ -37,6 +37,7 @@ const tables = ({ key, withoutRowId }) => [
     "createdAt" ${key} not null
   )`,
   `create index "placesByName" on "places" ("normalizedName")`,
+  `create index "placesByCity" on "places" ("cityNumber")`,
   `create index "placesByChange" on "places" ("changeNumber")`,
 
   // `document` is the route as replies give it, and `digest` is its hash. A deleted route stays,

@@ -2,6 +2,7 @@ import { configReplySchema, okReplySchema } from '@local-bus-timetable/rules';
 
 import { findAppVersions } from '../../community/appVersions.js';
 import { isModerator } from '../../community/moderators.js';
+import { lastChangeNumber } from '../../database/write.js';
 import { unavailable } from '../errors.js';
 import { replies } from '../fields.js';
 import { forAnyone } from '../guards.js';
@@ -12,7 +13,7 @@ export default async (app, { db, isDemo }) => {
     { schema: { summary: 'Whether the database answers', response: replies(okReplySchema) } },
     async () => {
       try {
-        await db.selectFrom('lastChange').selectAll().execute();
+        await lastChangeNumber(db);
       } catch {
         throw unavailable();
       }

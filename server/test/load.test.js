@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { startApi } from './support/api.js';
+import { bus, dumkaToDeoghar, times } from './support/builders.js';
+import { scratchFolder, sharedDatabase } from './support/database.js';
+import { runCommand } from './support/processes.js';
+
+const { id, ...withoutId } = bus('दुमका 06:00', 'Deoghar 08:00');
+
+const LINES = [
+  dumkaToDeoghar(),
+  bus('Dumka 07:00', 'Godda 06:00'),
+  withoutId,
+  { ...bus(), stops: [...bus('Pakur 05:00').stops, { placeId: 'p_000000000000', time: '06:00' }] },
+].map((body) => JSON.stringify(body));
+
+const load = (t, url, content) => {
+  const file = join(scratchFolder(t), 'buses.jsonl');
+  writeFileSync(file, content);
+  return runCommand(['load', file], { DATABASE_URL: url });
+};
+
+test('load keeps good lines, names bad ones, and adds nothing the second time', async (t) => {
+  const url = await sharedDatabase(t);
+  const { rider } = await startApi(t, { url });
+  const content = [...LINES, '{"oops"', LINES[0]].join('\n');
+  const first = await load(t, url, content);
+  assert.deepEqual([first.code, first.stdout], [0, '2 added, 1 already there, 3 refused.\n']);
+  assert.match(first.stderr, /^Line 2 .*Stop 2, time.*\nLine 4 .*No place.*\nLine 5 .*JSON.*\n$/);
+  assert.equal((await rider.search('दुमका', 'Deoghar')).routes[0].status, 'pending');
+  assert.equal((await rider.board('Pakur')).from, null);
+
+  assert.equal((await load(t, url, content)).stdout, '0 added, 3 already there, 3 refused.\n');
+});
+
+test('a file as Windows saves it is the same file', async (t) => {
+  const url = await sharedDatabase(t);
+  const windows = await load(t, url, `\ufeff${LINES.join('\r\n\r\n')}\r\n \r\n`);
+  assert.equal(windows.stdout, '2 added, 0 already there, 2 refused.\n');
+  assert.match(windows.stderr, /^Line 3 .*\nLine 7 /);
+  assert.match((await load(t, url, LINES.join('\n'))).stdout, /^0 added, 2 already there/);
+});
+
+test('a file in another encoding is refused, with the cause named', async (t) => {
+  const utf16 = Buffer.from(`\ufeff${LINES[0]}`, 'utf16le');
+  const { code, stderr } = await load(t, await sharedDatabase(t), utf16);
+  assert.equal(code, 1);
+  assert.match(stderr, /Save the file as UTF-8/);
+});
+
+test('a long file is loaded in several writes, none of them lost', async (t) => {
+  const url = await sharedDatabase(t);
+  const longBus = (n) => bus('Dumka 07:00', ...times(99, (i) => `Village ${n + i} 08:00`));
+  await load(t, url, times(100, (n) => JSON.stringify(longBus(n))).join('\n'));
+  const { routes, places } = await (await startApi(t, { url })).rider.board('Dumka');
+  assert.deepEqual([routes.length, places.length], [100, 199]);
+});
