@@ -1,4 +1,3 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RecoilRoot } from 'recoil';
 
@@ -7,17 +6,15 @@ import StorageGate from './src/components/Shell/StorageGate';
 import ThemeProvider from './src/components/Shell/ThemeProvider';
 
 const App = () => (
-  <GestureHandlerRootView>
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ThemeProvider>
-        <StorageGate>
-          <RecoilRoot>
-            <Navigator />
-          </RecoilRoot>
-        </StorageGate>
-      </ThemeProvider>
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <ThemeProvider>
+      <StorageGate>
+        <RecoilRoot>
+          <Navigator />
+        </RecoilRoot>
+      </StorageGate>
+    </ThemeProvider>
+  </SafeAreaProvider>
 );
 
 export default App;

@@ -11,6 +11,7 @@ import RouteDetail from './components/RouteDetail/RouteDetail';
 import CatchUp from './components/Shell/CatchUp';
 import CrashGuard from './components/Shell/CrashGuard';
 import Toast from './components/Shell/Toast';
+import UpdateGate from './components/Update/UpdateGate';
 import { APP_NAME } from './data/statements';
 import { linking } from './links';
 
@@ -21,6 +22,16 @@ const documentTitle = { formatter: () => APP_NAME };
 const guarded = ({ navigation, children }) => (
   <CrashGuard navigation={navigation}>{children}</CrashGuard>
 );
+
+// Most launches only look up a bus, so these screens are loaded when they are first opened.
+const LATER_SCREENS = {
+  RouteForm: () => require('./components/RouteForm/RouteForm').default,
+  Contributions: () => require('./components/Contributions/Contributions').default,
+  Notices: () => require('./components/Notices/Notices').default,
+  ModeratorQueue: () => require('./components/Moderation/ModeratorQueue').default,
+  Announce: () => require('./components/Moderation/Announce').default,
+  About: () => require('./components/About/About').default,
+};
 
 const Navigator = () => {
   const { dark, colors } = useTheme();
@@ -38,9 +49,13 @@ const Navigator = () => {
         <Stack.Screen name="Results" component={Results} />
         <Stack.Screen name="CityDepartures" component={CityDepartures} />
         <Stack.Screen name="RouteDetail" component={RouteDetail} />
+        {Object.entries(LATER_SCREENS).map(([name, load]) => (
+          <Stack.Screen key={name} name={name} getComponent={load} />
+        ))}
       </Stack.Navigator>
       <CatchUp />
       <Toast />
+      <UpdateGate />
     </NavigationContainer>
   );
 };

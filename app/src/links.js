@@ -17,6 +17,7 @@ export const linking = {
       Contributions: 'contributions',
       Notices: 'notices',
       ModeratorQueue: 'moderator',
+      Announce: 'announce',
       About: 'about',
     },
   },

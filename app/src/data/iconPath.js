@@ -30,6 +30,8 @@ import menuDown from '@iconify-icons/mdi/menu-down';
 import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import playlistEdit from '@iconify-icons/mdi/playlist-edit';
 import plus from '@iconify-icons/mdi/plus';
+import radioboxMarked from '@iconify-icons/mdi/radiobox-marked';
+import refresh from '@iconify-icons/mdi/refresh';
 import shieldCheckOutline from '@iconify-icons/mdi/shield-check-outline';
 import swapHorizontal from '@iconify-icons/mdi/swap-horizontal';
 import swapVertical from '@iconify-icons/mdi/swap-vertical';
@@ -37,6 +39,8 @@ import thumbDown from '@iconify-icons/mdi/thumb-down';
 import thumbDownOutline from '@iconify-icons/mdi/thumb-down-outline';
 import thumbUp from '@iconify-icons/mdi/thumb-up';
 import thumbUpOutline from '@iconify-icons/mdi/thumb-up-outline';
+import toggleSwitch from '@iconify-icons/mdi/toggle-switch';
+import toggleSwitchOffOutline from '@iconify-icons/mdi/toggle-switch-off-outline';
 import update from '@iconify-icons/mdi/update';
 
 const icons = {
@@ -70,6 +74,8 @@ const icons = {
   pencilOutline,
   playlistEdit,
   plus,
+  radioboxMarked,
+  refresh,
   shieldCheckOutline,
   swapHorizontal,
   swapVertical,
@@ -77,6 +83,8 @@ const icons = {
   thumbDownOutline,
   thumbUp,
   thumbUpOutline,
+  toggleSwitch,
+  toggleSwitchOffOutline,
   update,
 };
 

@@ -1,11 +1,19 @@
-import { configReplySchema } from '@local-bus-timetable/rules';
+import { announcementSchema, configReplySchema } from '@local-bus-timetable/rules';
 import { atom } from 'recoil';
+import * as z from 'zod';
 
 import followsClock from './utilities/followsClock';
 import { followsConnection } from './utilities/network/connection';
+import { writeSchema } from './utilities/outbox/queue';
+import {
+  newestThatFit,
+  ownReportSchema,
+  ownRouteSchema,
+  ownVoteSchema,
+} from './utilities/ownRecords';
 import { recentSearchSchema } from './utilities/recentList';
 import { followsDiskGaps, mirroredOnDisk } from './utilities/storage/libraryMirror';
-import { listOf, savedAs } from './utilities/storage/saved';
+import { listOf, readSaved, save, savedAs } from './utilities/storage/saved';
 
 /** The present minute on India's clock. */
 export const nowState = atom({ key: 'now', effects: [followsClock] });
@@ -47,6 +55,55 @@ export const recentSearchesState = atom({
 });
 
 export const searchFormState = atom({ key: 'searchForm', default: { from: null, to: null } });
+
+export const OUTBOX_KEY = 'outbox';
+
+/** The writes that the server has not accepted yet. Only `changeOutbox` changes and stores it. */
+export const outboxState = atom({
+  key: 'outbox',
+  effects: [({ setSelf }) => setSelf(readSaved(OUTBOX_KEY, listOf(writeSchema)) ?? [])],
+});
+
+/** How many writes the server has accepted since launch. */
+export const deliveriesState = atom({ key: 'deliveries', default: 0 });
+
+export const ownRoutesState = atom({
+  key: 'ownRoutes',
+  effects: [
+    ({ setSelf, onSet }) => {
+      setSelf(readSaved('ownRoutes', listOf(ownRouteSchema)) ?? []);
+      onSet((ownRoutes) => save('ownRoutes', newestThatFit(ownRoutes)).catch(() => {}));
+    },
+  ],
+});
+
+const savedList = (key, item) => atom({ key, default: [], effects: [savedAs(key, listOf(item))] });
+
+export const ownReportsState = savedList('ownReports', ownReportSchema);
+
+export const ownVotesState = savedList('ownVotes', ownVoteSchema);
+
+export const noticesState = savedList('notices', announcementSchema);
+
+/** 'off' until the rider asks for alerts. 'waiting' is allowed, but not yet known to the server. */
+export const alertsState = atom({
+  key: 'alerts',
+  default: 'off',
+  effects: [savedAs('alerts', z.enum(['denied', 'unavailable', 'waiting', 'on']))],
+});
+
+/** Whether `configState` came from the server since launch, and not from the disk. */
+export const isConfigLiveState = atom({ key: 'isConfigLive', default: false });
+
+/** The latest version whose banner was closed. */
+export const dismissedVersionState = atom({
+  key: 'dismissedVersion',
+  default: null,
+  effects: [savedAs('dismissedVersion', z.string())],
+});
+
+/** How many forms hold input that has not been saved. */
+export const unsavedFormsState = atom({ key: 'unsavedForms', default: 0 });
 
 /** { message, action?: { label, onPress } } */
 export const toastState = atom({ key: 'toast', default: null });

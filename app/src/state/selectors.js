@@ -1,8 +1,9 @@
 import { targetKey } from '@local-bus-timetable/rules';
 import { selector } from 'recoil';
 
-import { libraryState, recentSearchesState } from './atoms';
+import { libraryState, outboxState, recentSearchesState } from './atoms';
 import { isTyped } from '../data/searches';
+import { waitingRouteWrites, withUnsent } from './utilities/outbox/unsentRoutes';
 
 // By default a selector keeps every value that it ever had.
 const derived = (key, get) =>
@@ -13,8 +14,14 @@ const derived = (key, get) =>
     dangerouslyAllowMutability: true,
   });
 
+const waitingRoutesState = derived('waitingRoutes', ({ get }) =>
+  waitingRouteWrites(get(outboxState))
+);
+
 /** All that the phone can search. */
-export const timetableState = derived('timetable', ({ get }) => get(libraryState));
+export const timetableState = derived('timetable', ({ get }) =>
+  withUnsent(get(libraryState), get(waitingRoutesState))
+);
 
 export const recentPlacesState = derived('recentPlaces', ({ get }) => {
   const places = get(recentSearchesState)

@@ -13,7 +13,24 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-linking', () => ({ createURL: () => 'localbus://', openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'localbus://',
+  openURL: jest.fn(),
+  openSettings: jest.fn(),
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('expo-constants', () => ({
+  expoConfig: {
+    version: '1.0.0',
+    extra: {
+      storeUrls: { android: 'https://store.example/android', ios: 'https://store.example/ios' },
+      pushProjectId: 'project',
+    },
+  },
+}));
 
 // Nothing is laid out here, so the list is told that it has room for 30 rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

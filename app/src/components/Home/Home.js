@@ -5,6 +5,7 @@ import HomeBar from './components/HomeBar';
 import RecentSearches from './components/RecentSearches';
 import SearchForm from './components/SearchForm';
 import { INDEPENDENCE, TIMING_WARNING } from '../../data/statements';
+import UpdateBanner from '../Update/UpdateBanner';
 import Note from '../common/Note';
 import Screen from '../common/Screen';
 
@@ -13,6 +14,7 @@ const Home = () => {
   return (
     <Screen bar={<HomeBar />}>
       <ScrollView ref={scroller}>
+        <UpdateBanner isDismissible />
         <SearchForm />
         <RecentSearches showForm={() => scroller.current.scrollTo({ y: 0 })} />
         <Note caution icon="informationOutline">

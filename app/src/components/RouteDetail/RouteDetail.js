@@ -1,8 +1,13 @@
 import { describeDays } from '@local-bus-timetable/rules';
+import { createElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import Missing from './components/Missing';
+import OwnRouteCard from './components/OwnRouteCard';
 import StopLine from './components/StopLine';
+import VoteCard from './components/VoteCard';
 import useRouteDetail from './useRouteDetail';
+import { describeRoute, routeEnds } from '../../data/contributionWords';
 import { TIMING_WARNING } from '../../data/statements';
 import { calendarDate } from '../../data/timeWords';
 import { operatorLabel } from '../../data/words';
@@ -11,7 +16,6 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import IndiaTimeNote from '../common/IndiaTimeNote';
 import Line from '../common/Line';
-import Message from '../common/Message';
 import Note from '../common/Note';
 import OfflineTag from '../common/OfflineTag';
 import PillBar from '../common/PillBar';
@@ -20,33 +24,16 @@ import StatusBadge from '../common/StatusBadge';
 import Text from '../common/Text';
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   operator: { flexShrink: 1 },
-  footer: { marginLeft: 20, marginRight: 12, marginBottom: 12 },
+  footer: { marginLeft: 20, marginRight: 12, marginBottom: 72 },
 });
 
-const Missing = ({ isLoading, isGone, error, refresh }) => {
-  if (isLoading) return <Message icon="bus" title="Looking for this bus…" />;
-  if (isGone || !error) {
-    return (
-      <Message
-        icon="bus"
-        title="This bus is no longer listed"
-        text="It was removed, or hidden after reports. Go back for other buses."
-      />
-    );
-  }
-  return (
-    <Message icon="cloudOffOutline" title="This bus is not saved" text={error.message}>
-      <Button filled onPress={refresh}>
-        Try again
-      </Button>
-    </Message>
-  );
-};
+// Loaded on first use, since the sheet brings the animation and gesture libraries with it.
+const ReportSheet = (props) => createElement(require('../Report/ReportSheet').default, props);
 
-const RouteDetail = ({ route: { params } }) => {
-  const detail = useRouteDetail(params.id.toLowerCase());
-  const { route, places, fetchedAt, isLoading, isOffline } = detail;
+const Detail = ({ detail, params, onReport }) => {
+  const { route, places, write, isMine, fetchedAt, isLoading, isOffline } = detail;
   if (!route) {
     return (
       <Screen bar={<PillBar title="Bus" />} progress={isLoading}>
@@ -55,8 +42,7 @@ const RouteDetail = ({ route: { params } }) => {
     );
   }
 
-  const [first, last] = [places[0], places.at(-1)];
-  const ends = first.city === last.city ? [first.name, last.name] : [first.city, last.city];
+  const ends = routeEnds(places);
   return (
     <Screen
       bar={<PillBar title={ends.join(' → ')} spokenTitle={ends.join(' to ')} />}
@@ -75,7 +61,7 @@ const RouteDetail = ({ route: { params } }) => {
                   {describeDays(route.daysOfService)}
                 </Text>
               </View>
-              <StatusBadge route={route} />
+              {!(route.isWaiting && write?.refusal) && <StatusBadge route={route} />}
             </Line>
           </AmberBand>
           <StopLine
@@ -89,14 +75,36 @@ const RouteDetail = ({ route: { params } }) => {
         <Note caution icon="clockAlertOutline">
           {TIMING_WARNING}
         </Note>
+        <VoteCard route={route} places={places} isMine={isMine} />
+        {isMine && <OwnRouteCard route={route} places={places} write={write} />}
         <Line spread style={styles.footer}>
           <Text variant="small" tone="muted">
             Updated {calendarDate(route.updatedAt)}
           </Text>
+          {!route.isWaiting && (
+            <Button onPress={() => onReport(describeRoute(detail))}>Report wrong info</Button>
+          )}
         </Line>
       </ScrollView>
     </Screen>
   );
 };
+
+const DetailAndSheet = ({ params }) => {
+  const detail = useRouteDetail(params.id.toLowerCase());
+  // Held apart from the detail, so that a half-written note outlasts the route's being hidden.
+  const [reported, setReported] = useState(null);
+  const isCovered = Boolean(reported);
+  return (
+    <>
+      <View aria-hidden={isCovered} inert={isCovered} style={styles.page}>
+        <Detail detail={detail} params={params} onReport={setReported} />
+      </View>
+      {reported && <ReportSheet {...reported} onClose={() => setReported(null)} />}
+    </>
+  );
+};
+
+const RouteDetail = ({ route: { params } }) => <DetailAndSheet key={params.id} params={params} />;
 
 export default RouteDetail;

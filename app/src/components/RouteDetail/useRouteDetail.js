@@ -1,48 +1,48 @@
-import { useCallback, useEffect, useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import { refreshRoute } from '../../state/actions/routes';
-import { isOnlineState } from '../../state/atoms';
+import { isOnlineState, outboxState, ownRoutesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
-import { useOnReconnect } from '../../state/hooks/useWakeUps';
+import useRefresh from '../../state/hooks/useRefresh';
 import { timetableState } from '../../state/selectors';
 import { readRoute } from '../../state/utilities/library/heldRoutes';
-import { byId } from '../../state/utilities/library/library';
+import { routeWrites } from '../../state/utilities/outbox/queue';
+import { draftOf } from '../../state/utilities/outbox/unsentRoutes';
+import { withTheirPlaces } from '../../state/utilities/ownRecords';
 
-/** A hidden route is never saved, so its author and moderators see it straight from the reply. */
+/** A hidden route is not in the library, so a moderator sees it straight from the reply. */
 const hiddenCopy = (reply) =>
-  reply?.route.status === 'hidden'
-    ? {
-        route: reply.route,
-        places: reply.route.stops.map(({ placeId }) => byId(reply.places).get(placeId)),
-      }
-    : undefined;
+  reply?.route.status === 'hidden' ? withTheirPlaces([reply.route], reply.places)[0] : undefined;
 
-/** The saved route at once, refreshed behind it. */
+/**
+ * The saved route at once, refreshed behind it. `write` is the first of the rider's own changes to
+ * it that the server has not accepted, and `draft` is the route as she last entered it.
+ */
 const useRouteDetail = (id) => {
-  const saved = readRoute(useRecoilValue(timetableState), id);
+  const timetable = useRecoilValue(timetableState);
   const isOnline = useRecoilValue(isOnlineState);
-  const fetchDetail = useAction(refreshRoute);
-  const [{ isLoading, reply, error }, setStatus] = useState({ isLoading: true });
+  const own = useRecoilValue(ownRoutesState).find(({ route }) => route.id === id);
+  const writes = routeWrites(useRecoilValue(outboxState), id);
+  const [write] = writes;
+  const draft = write?.payload && draftOf(write, timetable);
+  const isUnsent = write?.action === 'add';
 
-  const load = useCallback(() => {
-    fetchDetail(id).then(
-      (reply) => setStatus({ reply }),
-      (error) => setStatus({ error })
-    );
-  }, [fetchDetail, id]);
-  useEffect(load, [load]);
-  const refresh = () => {
-    setStatus((status) => ({ ...status, isLoading: true }));
-    load();
-  };
-  useOnReconnect(refresh);
+  const fetchDetail = useAction(refreshRoute);
+  const { isLoading, reply, error, refresh } = useRefresh(
+    async () => (isUnsent ? undefined : fetchDetail(id)),
+    id
+  );
 
   const isGone = error?.status === 404 || error?.status === 400;
+  const isBeingDeleted = timetable.unsent.get(id) === null;
+  const held = readRoute(timetable, id) ?? own ?? draft ?? (isGone ? undefined : hiddenCopy(reply));
   return {
-    ...(saved ?? hiddenCopy(reply)),
+    ...(!isBeingDeleted && held),
+    write,
+    draft,
+    isMine: Boolean(own ?? write),
     isLoading,
-    isGone,
+    isGone: isGone || isBeingDeleted,
     isOffline: !isOnline || (Boolean(error) && !isGone),
     error,
     refresh,

@@ -1,0 +1,83 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useRecoilValue } from 'recoil';
+
+import ReportWords from './components/ReportWords';
+import RouteActions from './components/RouteActions';
+import RouteRow from './components/RouteRow';
+import WriteStatus from './components/WriteStatus';
+import contributionItems from './components/contributionItems';
+import { refreshContributions } from '../../state/actions/contributions';
+import { libraryState, outboxState, ownReportsState, ownRoutesState } from '../../state/atoms';
+import useAction from '../../state/hooks/useAction';
+import useRefresh from '../../state/hooks/useRefresh';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import LongList from '../common/LongList';
+import Message from '../common/Message';
+import OfflineTag from '../common/OfflineTag';
+import PillBar from '../common/PillBar';
+import Screen from '../common/Screen';
+import SectionTitle from '../common/SectionTitle';
+
+const styles = StyleSheet.create({ list: { paddingBottom: 72 } });
+
+const renderItem = ({ item: { type, key, ...item } }) =>
+  type === 'title' ? (
+    <SectionTitle>{item.title}</SectionTitle>
+  ) : (
+    // The key keeps an open question from passing to another item when the list reuses the row.
+    <Card key={key} testID="contribution">
+      {type === 'route' ? <RouteRow {...item} /> : <ReportWords {...item} />}
+      {item.write && <WriteStatus write={item.write} />}
+      {type === 'route' && <RouteActions {...item} />}
+    </Card>
+  );
+
+const Contributions = ({ navigation }) => {
+  const ownRoutes = useRecoilValue(ownRoutesState);
+  const ownReports = useRecoilValue(ownReportsState);
+  const outbox = useRecoilValue(outboxState);
+  const library = useRecoilValue(libraryState);
+  const { isLoading, error, refresh } = useRefresh(useAction(refreshContributions));
+  const items = useMemo(
+    () => contributionItems({ ownRoutes, ownReports, outbox, library }),
+    [ownRoutes, ownReports, outbox, library]
+  );
+  const addRoute = () => navigation.navigate('RouteForm');
+
+  return (
+    <Screen
+      progress={isLoading}
+      bar={
+        <PillBar
+          title="My contributions"
+          right={<IconButton icon="plus" label="Add a route" onPress={addRoute} />}
+        />
+      }>
+      {error && <OfflineTag />}
+      {items.length > 0 ? (
+        <LongList
+          data={items}
+          renderItem={renderItem}
+          contentContainerStyle={styles.list}
+          onRefresh={refresh}
+        />
+      ) : (
+        <ScrollView>
+          <Message
+            icon="playlistEdit"
+            title="Nothing here yet"
+            text="The routes that you add and the reports that you send will be listed here.">
+            <Button filled icon="plus" onPress={addRoute}>
+              Add your first route
+            </Button>
+          </Message>
+        </ScrollView>
+      )}
+    </Screen>
+  );
+};
+
+export default Contributions;

@@ -1,0 +1,58 @@
+import { REPORT_STATUS_LABELS, reportTitle } from '../../../data/contributionWords';
+import { byId } from '../../../state/utilities/library/library';
+import { routeWrites } from '../../../state/utilities/outbox/queue';
+import { draftOf } from '../../../state/utilities/outbox/unsentRoutes';
+
+const routeItems = (ownRoutes, outbox, library) => {
+  const confirmed = new Map(ownRoutes.map((own) => [own.route.id, own]));
+  const unsentIds = outbox.filter(({ kind }) => kind === 'route').map(({ routeId }) => routeId);
+  return [...new Set([...unsentIds.reverse(), ...confirmed.keys()])].flatMap((id) => {
+    const writes = routeWrites(outbox, id);
+    const [write] = writes;
+    const isDeleted = writes.at(-1)?.action === 'delete' && !write.refusal;
+    const showsDraft = write?.payload && !(write.refusal && confirmed.has(id));
+    const held = showsDraft ? draftOf(write, library) : confirmed.get(id);
+    if (held && !isDeleted) return { type: 'route', key: id, ...held, write };
+    // While it is deleted, what holds that up is spoken of as the delete.
+    const shown = { ...write, action: 'delete' };
+    return { type: 'words', key: id, title: 'Delete a route', ...writes.at(-1), write: shown };
+  });
+};
+
+const reportItems = (ownReports, outbox) => {
+  const unsent = byId(outbox.filter(({ kind }) => kind === 'report').reverse());
+  return [
+    ...[...unsent.values()].map((write) => ({ ...write, ...write.payload, write })),
+    ...ownReports.filter(({ id }) => !unsent.has(id)),
+  ].map((report) => ({
+    ...report,
+    type: 'words',
+    key: report.id,
+    title: reportTitle(report),
+    status: REPORT_STATUS_LABELS[report.status],
+  }));
+};
+
+const voteItems = (outbox) =>
+  outbox
+    .filter(({ kind }) => kind === 'vote')
+    .reverse()
+    .map((write) => ({
+      ...write,
+      type: 'words',
+      key: write.id,
+      title: write.payload.value === 1 ? 'Vote up' : 'Vote down',
+      write,
+    }));
+
+/** The list of My Contributions. In each section, what the server has not accepted comes first. */
+const contributionItems = ({ ownRoutes, ownReports, outbox, library }) =>
+  Object.entries({
+    Routes: routeItems(ownRoutes, outbox, library),
+    Reports: reportItems(ownReports, outbox),
+    'Votes to upload': voteItems(outbox),
+  })
+    .filter(([, items]) => items.length > 0)
+    .flatMap(([title, items]) => [{ type: 'title', key: title, title }, ...items]);
+
+export default contributionItems;

@@ -1,0 +1,82 @@
+import { LIMITS } from '@local-bus-timetable/rules';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import Sheet from './components/Sheet';
+import SheetInput from './components/SheetInput';
+import useReportForm from './useReportForm';
+import { REASON_LABELS } from '../../data/contributionWords';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import Choices from '../common/Choices';
+import DiscardDialog from '../common/DiscardDialog';
+import FieldError from '../common/FieldError';
+import LeaveGuard from '../common/LeaveGuard';
+import Text from '../common/Text';
+import TextField from '../common/TextField';
+
+// Tall enough that the toast, which says the same, leaves the buttons clear.
+const styles = StyleSheet.create({ problem: { minHeight: 96, paddingTop: 8 } });
+
+const TITLE = 'What is wrong?';
+
+const ReportSheet = ({ routeId, subject, onClose }) => {
+  const { control, submit, hasNote, isSending, problem } = useReportForm({
+    routeId,
+    subject,
+    onSent: onClose,
+  });
+  const { field, fieldState } = useController({ control, name: 'reason' });
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const close = () => (hasNote ? setIsDiscarding(true) : onClose());
+
+  return (
+    <>
+      <Sheet label={TITLE} canSwipeAway={!hasNote} onClose={close}>
+        <Text role="heading" aria-level={2} variant="time">
+          {TITLE}
+        </Text>
+        <Text variant="small" tone="muted">
+          {subject}
+        </Text>
+        <Choices
+          label="Reason"
+          labels={REASON_LABELS}
+          value={field.value}
+          onChange={field.onChange}
+        />
+        <FieldError message={fieldState.error?.message} />
+        <TextField
+          control={control}
+          name="note"
+          label="Note (optional)"
+          limit={LIMITS.note}
+          multiline
+          Input={SheetInput}
+        />
+        <ButtonRow>
+          <Button onPress={close}>Cancel</Button>
+          <Button filled disabled={isSending} onPress={submit}>
+            Send report
+          </Button>
+        </ButtonRow>
+        {problem && (
+          <View style={styles.problem}>
+            <FieldError message={problem} />
+          </View>
+        )}
+      </Sheet>
+      <LeaveGuard what="this report" isUnsaved={hasNote} />
+      {isDiscarding && (
+        <DiscardDialog
+          what="this report"
+          onConfirm={onClose}
+          onDismiss={() => setIsDiscarding(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ReportSheet;

@@ -1,0 +1,1 @@
+export { BottomSheetTextInput as default } from '@gorhom/bottom-sheet';

@@ -1,0 +1,25 @@
+import Button from '../../common/Button';
+import Message from '../../common/Message';
+
+/** Why there is no route to show. */
+const Missing = ({ isLoading, isGone, error, refresh }) => {
+  if (isLoading) return <Message icon="bus" title="Looking for this bus…" />;
+  if (isGone || !error) {
+    return (
+      <Message
+        icon="bus"
+        title="This bus is no longer listed"
+        text="It was removed, or hidden after reports. Go back for other buses."
+      />
+    );
+  }
+  return (
+    <Message icon="cloudOffOutline" title="This bus is not saved" text={error.message}>
+      <Button filled onPress={refresh}>
+        Try again
+      </Button>
+    </Message>
+  );
+};
+
+export default Missing;

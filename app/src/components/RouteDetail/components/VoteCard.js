@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+import { useRecoilValue } from 'recoil';
+
+import { scoreLabel } from '../../../data/words';
+import { castVote } from '../../../state/actions/contributions';
+import { outboxState, ownVotesState } from '../../../state/atoms';
+import useAction from '../../../state/hooks/useAction';
+import themedStyles from '../../../styles/themedStyles';
+import WriteStatus from '../../Contributions/components/WriteStatus';
+import Card from '../../common/Card';
+import IconButton from '../../common/IconButton';
+import Line from '../../common/Line';
+import Text from '../../common/Text';
+
+const useStyles = themedStyles((colors) => ({
+  line: { paddingHorizontal: 14, paddingVertical: 10 },
+  words: { flexGrow: 1, flexBasis: 110 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  plain: { backgroundColor: colors.background },
+  good: { backgroundColor: colors.goodContainer },
+  caution: { backgroundColor: colors.cautionContainer },
+}));
+
+const SIDES = {
+  1: { label: 'Vote up: the times are right', icon: 'thumbUp', tone: 'good' },
+  [-1]: { label: 'Vote down: the times are wrong', icon: 'thumbDown', tone: 'caution' },
+};
+
+const whyNoVote = (route, isMine) => {
+  if (route.status === 'hidden') return 'A hidden route takes no votes';
+  return isMine ? "You can't vote on a route that you added" : undefined;
+};
+
+/** The score is always the server's, so a vote that waits is never counted twice. */
+const VoteCard = ({ route, places, isMine }) => {
+  const styles = useStyles();
+  const vote = useAction(castVote);
+  const unsent = useRecoilValue(outboxState).find(
+    ({ kind, routeId }) => kind === 'vote' && routeId === route.id
+  );
+  const counted = useRecoilValue(ownVotesState).find(
+    ({ routeId, revision }) => routeId === route.id && revision === route.revision
+  );
+  const myVote = (unsent && !unsent.refusal ? unsent.payload : counted)?.value;
+  const reason = whyNoVote(route, isMine);
+
+  const button = (value) => {
+    const { label, icon, tone } = SIDES[value];
+    const isChosen = value === myVote;
+    return (
+      <IconButton
+        label={label}
+        icon={isChosen ? icon : `${icon}Outline`}
+        color={isChosen ? tone : undefined}
+        aria-pressed={isChosen}
+        accessibilityState={{ selected: isChosen }}
+        disabled={Boolean(reason)}
+        style={isChosen ? styles[tone] : styles.plain}
+        onPress={() => !isChosen && vote({ route, places }, value)}
+      />
+    );
+  };
+
+  return (
+    <Card>
+      <Line spread style={styles.line}>
+        <View style={styles.words}>
+          <Text variant={reason && 'small'} tone={reason && 'muted'}>
+            {reason ?? 'Are these times right?'}
+          </Text>
+        </View>
+        <View style={styles.buttons}>
+          {button(1)}
+          <Text testID="score" variant="title" aria-live="polite">
+            {scoreLabel(route.score)}
+          </Text>
+          {button(-1)}
+        </View>
+      </Line>
+      {unsent && <WriteStatus write={unsent} />}
+    </Card>
+  );
+};
+
+export default VoteCard;

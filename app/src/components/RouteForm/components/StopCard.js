@@ -1,0 +1,78 @@
+import { stopMinute, timeField } from '@local-bus-timetable/rules';
+import { StyleSheet, View } from 'react-native';
+
+import MidnightSwitch from './MidnightSwitch';
+import TimeField from './TimeField';
+import { placeLabel } from '../../../data/words';
+import Button from '../../common/Button';
+import Card from '../../common/Card';
+import FieldError from '../../common/FieldError';
+import IconButton from '../../common/IconButton';
+import Line from '../../common/Line';
+import PickerField from '../../common/PickerField';
+import { isWholeTown } from '../formValues';
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 10, paddingBottom: 10, gap: 2 },
+  tools: { flexDirection: 'row', marginLeft: 'auto', marginRight: -8 },
+  stand: { alignSelf: 'flex-start', marginLeft: -12 },
+});
+
+const UNPLACED = 'Tap the name to say where this place is.';
+
+const hasTime = (stop) => timeField.safeParse(stop?.time).success;
+
+const describePlace = (place) =>
+  place?.city ? `${placeLabel(place)}, ${place.state}` : place?.name;
+
+const placeError = (place, error) => {
+  if (error && place && !place.city) return UNPLACED;
+  return (error?.name ?? error?.city ?? error?.state ?? error)?.message;
+};
+
+/** One stop of the form. A move or removal that is not possible has no handler. */
+const StopCard = ({ number, stop, before, errors, ...on }) => {
+  const { place } = stop;
+  const goesBack = hasTime(stop) && hasTime(before) && stopMinute(stop) < stopMinute(before);
+  const tool = (icon, label, onPress) => (
+    <IconButton icon={icon} label={label} disabled={!onPress} onPress={onPress || undefined} />
+  );
+
+  return (
+    <Card padded testID="stop" style={styles.card}>
+      <PickerField
+        label={`Stop ${number}`}
+        placeholder="Choose a town or stop"
+        value={describePlace(place)}
+        hint={place && !place.city && UNPLACED}
+        error={placeError(place, errors?.place)}
+        onPress={on.onPickPlace}
+      />
+      <Line>
+        <TimeField
+          label={`Time at stop ${number}`}
+          value={stop.time}
+          startAt={hasTime(before) ? before.time : undefined}
+          isWrong={Boolean(errors?.time)}
+          onChange={on.onTime}
+        />
+        <View style={styles.tools}>
+          {tool('arrowUp', `Move stop ${number} up`, on.onUp)}
+          {tool('arrowDown', `Move stop ${number} down`, on.onDown)}
+          {tool('deleteOutline', `Remove stop ${number}`, on.onRemove)}
+        </View>
+      </Line>
+      <FieldError message={(errors?.time ?? errors?.dayOffset)?.message} />
+      {(goesBack || stop.dayOffset === 1) && (
+        <MidnightSwitch number={number} isOn={stop.dayOffset === 1} onChange={on.onMidnight} />
+      )}
+      {place && isWholeTown(place) && (
+        <Button icon="busStop" style={styles.stand} onPress={on.onPickStand}>
+          Name the stand in {place.city}
+        </Button>
+      )}
+    </Card>
+  );
+};
+
+export default StopCard;

@@ -1,0 +1,75 @@
+import { DEFAULT_STATE, LIMITS } from '@local-bus-timetable/rules';
+import { useEffect, useState } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+
+import StopCard from './StopCard';
+import StopPicker from './StopPicker';
+import Button from '../../common/Button';
+import Note from '../../common/Note';
+import SectionTitle from '../../common/SectionTitle';
+import { emptyStop } from '../formValues';
+
+const StopList = ({ form: { control, setValue, trigger } }) => {
+  const { fields, append, remove, swap } = useFieldArray({ control, name: 'stops' });
+  const stops = useWatch({ control, name: 'stops' });
+  const { errors, isSubmitted } = useFormState({ control });
+  const [picking, setPicking] = useState(null);
+
+  // A change to one stop can put its neighbours right, or wrong.
+  useEffect(() => {
+    if (isSubmitted) trigger('stops');
+  }, [stops, isSubmitted, trigger]);
+
+  const change = (index, field, value) =>
+    setValue(`stops.${index}.${field}`, value, { shouldDirty: true });
+
+  /** Times never go back, so every stop past one that is after midnight is so too. */
+  const markMidnight = (index, isAfter) =>
+    stops.forEach((stop, other) => {
+      if (isAfter ? other >= index : other <= index) change(other, 'dayOffset', Number(isAfter));
+    });
+
+  const stateBefore = (index) =>
+    stops.slice(0, index).findLast(({ place }) => place?.state)?.place.state ?? DEFAULT_STATE;
+
+  return (
+    <>
+      <SectionTitle>Stops, in order</SectionTitle>
+      {fields.map((field, index) => (
+        <StopCard
+          key={field.id}
+          number={index + 1}
+          stop={stops[index] ?? field}
+          before={stops[index - 1]}
+          errors={errors.stops?.[index]}
+          onPickPlace={() => setPicking({ index })}
+          onPickStand={() => setPicking({ index, wantsStand: true })}
+          onTime={(time) => change(index, 'time', time)}
+          onMidnight={(isAfter) => markMidnight(index, isAfter)}
+          onUp={index > 0 && (() => swap(index, index - 1))}
+          onDown={index < fields.length - 1 && (() => swap(index, index + 1))}
+          onRemove={fields.length > LIMITS.stopsMin && (() => remove(index))}
+        />
+      ))}
+      {fields.length < LIMITS.stopsMax ? (
+        <Button icon="plus" onPress={() => append(emptyStop(stops.at(-1).dayOffset))}>
+          Add a stop
+        </Button>
+      ) : (
+        <Note icon="informationOutline">A route can have at most {LIMITS.stopsMax} stops</Note>
+      )}
+      {picking && (
+        <StopPicker
+          label={`Stop ${picking.index + 1}`}
+          place={stops[picking.index].place}
+          wantsStand={picking.wantsStand}
+          likelyState={stateBefore(picking.index)}
+          onPick={(place) => change(picking.index, 'place', place)}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default StopList;

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { useRecoilState } from 'recoil';
+
+import UpdateButton from './UpdateButton';
+import useVersions from './useVersions';
+import { dismissedVersionState } from '../../state/atoms';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import Card from '../common/Card';
+import Text from '../common/Text';
+
+const styles = StyleSheet.create({ words: { paddingHorizontal: 14, paddingTop: 12 } });
+
+/** Offers the latest version. Once dismissed, it stays away until there is another. */
+const UpdateBanner = ({ isDismissible }) => {
+  const { latest, isAvailable } = useVersions();
+  const [dismissed, dismiss] = useRecoilState(dismissedVersionState);
+  if (!isAvailable || (isDismissible && dismissed === latest)) return null;
+  return (
+    <Card>
+      <Text style={styles.words}>Version {latest} of this app is available.</Text>
+      <ButtonRow>
+        {isDismissible && <Button onPress={() => dismiss(latest)}>Not now</Button>}
+        <UpdateButton />
+      </ButtonRow>
+    </Card>
+  );
+};
+
+export default UpdateBanner;

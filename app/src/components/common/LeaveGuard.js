@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useSetRecoilState } from 'recoil';
+
+import DiscardDialog from './DiscardDialog';
+import guardPage from './guardPage';
+import { unsavedFormsState } from '../../state/atoms';
+
+/** While a form holds unsaved input, asks before its screen is left. */
+const LeaveGuard = ({ what, isUnsaved }) => {
+  const navigation = useNavigation();
+  const [wayOut, setWayOut] = useState(null);
+  usePreventRemove(isUnsaved, ({ data }) => setWayOut(data.action));
+
+  const setUnsavedForms = useSetRecoilState(unsavedFormsState);
+  useEffect(() => {
+    if (!isUnsaved) return undefined;
+    const releasePage = guardPage();
+    setUnsavedForms((forms) => forms + 1);
+    return () => {
+      releasePage();
+      setUnsavedForms((forms) => forms - 1);
+    };
+  }, [isUnsaved, setUnsavedForms]);
+
+  return (
+    wayOut && (
+      <DiscardDialog
+        what={what}
+        onConfirm={() => navigation.dispatch(wayOut)}
+        onDismiss={() => setWayOut(null)}
+      />
+    )
+  );
+};
+
+export default LeaveGuard;

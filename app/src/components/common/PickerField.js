@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import FieldError from './FieldError';
+import Text from './Text';
+import Touchable from './Touchable';
+import useFieldStyles from './useFieldStyles';
+
+/** A form's field whose value is chosen elsewhere. An `error` takes the place of the `hint`. */
+const PickerField = ({ label, value, placeholder, hint, error, onPress }) => {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="small" tone="muted">
+        {label}
+      </Text>
+      <Touchable
+        label={`${label}: ${value || placeholder}`}
+        style={[styles.box, styles.inRow, error && styles.wrong]}
+        onPress={onPress}>
+        <Text tone={value ? 'plain' : 'muted'}>{value || placeholder}</Text>
+      </Touchable>
+      <FieldError message={error} />
+      {hint && !error && (
+        <Text variant="small" tone="caution">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+export default PickerField;

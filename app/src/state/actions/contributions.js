@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto';
+
+import { dropWrite, queueWrite } from './outbox';
+import { readAfterWrites } from './routes';
+import { describeRoute, routeSubject } from '../../data/contributionWords';
+import { libraryState, ownReportsState, ownRoutesState } from '../atoms';
+import { forgetRoutes } from '../utilities/library/forget';
+import { byId } from '../utilities/library/library';
+import { withTheirPlaces } from '../utilities/ownRecords';
+import fetchContributions from '../utilities/request/fetchContributions';
+
+/** `action` is 'add' or 'edit'. */
+export const saveRoute = (store, action, routeId, payload) => {
+  const subject = routeSubject(
+    payload.stops,
+    payload.stops.map(({ place }) => place)
+  );
+  const thanks = action === 'add' ? 'Route added. Thank you!' : 'Route changed';
+  return queueWrite(store, { kind: 'route', action, routeId, subject, payload }, thanks);
+};
+
+export const removeRoute = (store, { routeId, subject }) =>
+  queueWrite(store, { kind: 'route', action: 'delete', routeId, subject }, 'Route deleted');
+
+export const castVote = async (store, held, value) => {
+  const id = randomUUID();
+  const payload = { value, revision: held.route.revision };
+  const write = { id, kind: 'vote', ...describeRoute(held), payload };
+  const { problem } = await queueWrite(store, write, 'Vote counted. Thank you!');
+  // The voter has just been told why, and typed nothing that could be lost.
+  if (problem) await dropWrite(store, id);
+};
+
+/** Without a route, it is feedback about the app. */
+export const sendReport = (store, id, payload, subject) =>
+  queueWrite(
+    store,
+    { id, kind: 'report', routeId: payload.routeId, subject, payload },
+    `${payload.routeId ? 'Report' : 'Feedback'} sent. Thank you!`
+  );
+
+/** An add that is given up may have landed all the same, so it is deleted rather than dropped. */
+export const discardWrite = (store, write) =>
+  write.action === 'add' ? removeRoute(store, write) : dropWrite(store, write.id);
+
+export const refreshContributions = async (store) => {
+  const { reply } = await readAfterWrites(store, fetchContributions);
+  const known = byId(store.get(ownReportsState));
+  store.set(
+    ownReportsState,
+    reply.reports.map((report) => ({ ...report, subject: known.get(report.id)?.subject }))
+  );
+  store.set(ownRoutesState, withTheirPlaces(reply.routes, reply.places));
+  const hiddenIds = reply.routes.filter(({ status }) => status === 'hidden').map(({ id }) => id);
+  store.set(libraryState, (library) => forgetRoutes(library, hiddenIds));
+};

@@ -1,0 +1,86 @@
+import { keepRecentsReady } from './keepReady';
+import { changeOutbox, noteAttempt } from './outbox';
+import { forgetRoute, receiveDetail, refreshRoute } from './routes';
+import { showToast } from './toast';
+import { writeName } from '../../data/contributionWords';
+import { deliveriesState, isOnlineState, outboxState, ownReportsState } from '../atoms';
+import { Refusal } from '../utilities/network/errors';
+import { urgently } from '../utilities/network/priority';
+import {
+  hasFailed,
+  nextWrite,
+  withFailure,
+  without,
+  withRefusal,
+  withSent,
+} from '../utilities/outbox/queue';
+import deleteRoute from '../utilities/request/deleteRoute';
+import postReport from '../utilities/request/postReport';
+import postRoute from '../utilities/request/postRoute';
+import putRoute from '../utilities/request/putRoute';
+import putVote from '../utilities/request/putVote';
+
+const requests = {
+  add: ({ routeId, payload }) => postRoute(routeId, payload),
+  edit: ({ routeId, payload }) => putRoute(routeId, payload),
+  vote: ({ routeId, payload }) => putVote(routeId, payload),
+  report: ({ id, payload }) => postReport(id, payload),
+  delete: ({ routeId }) =>
+    deleteRoute(routeId).catch((error) => {
+      // Its add never arrived, which comes to the same.
+      if (error.status === 404) return {};
+      throw error;
+    }),
+};
+
+const receiveReply = async (store, { id, kind, action, routeId, subject }, reply) => {
+  store.set(deliveriesState, (deliveries) => deliveries + 1);
+  if (action === 'delete') forgetRoute(store, routeId);
+  else if (kind !== 'report') receiveDetail(store, reply);
+  else {
+    const others = store.get(ownReportsState).filter((report) => report.id !== id);
+    store.set(ownReportsState, [{ ...reply.report, subject }, ...others]);
+  }
+  await changeOutbox(store, (outbox) => without(outbox, id));
+};
+
+const receiveError = async (store, write, error) => {
+  // Time without a connection uses up no attempt.
+  if (!(error instanceof Refusal) && !store.get(isOnlineState)) return;
+  await changeOutbox(store, (outbox) =>
+    error instanceof Refusal
+      ? withRefusal(outbox, write, error.message)
+      : withFailure(outbox, write.id, Date.now())
+  );
+
+  const kept = store.get(outboxState).find(({ id }) => id === write.id);
+  const name = `Your ${writeName(write)}`;
+  if (kept?.refusal) showToast(store, `${name} was not accepted. ${kept.refusal}`);
+  else if (kept && hasFailed(kept))
+    showToast(store, `${name} could not be uploaded. Retry it in My contributions.`);
+};
+
+/** A report may have hidden its route, and a refusal may mean that the route has changed. */
+const refreshAffected = async (store, { kind, action, routeId }, error) => {
+  if (routeId && action !== 'add' && (error || kind === 'report'))
+    await refreshRoute(store, routeId).catch(() => {});
+  keepRecentsReady(store);
+};
+
+/** Makes one attempt at the write that is due, if any. After `signal` aborts, nothing is noted. */
+export const deliverNext = async (store, signal) => {
+  let write;
+  await changeOutbox(store, (outbox) => {
+    const next = nextWrite(outbox);
+    write = next?.dueAt <= Date.now() ? next : undefined;
+    return write && !write.wasSent ? withSent(outbox, write.id) : outbox;
+  });
+  if (!write || signal.aborted) return;
+
+  const request = requests[write.action ?? write.kind];
+  const { reply, error } = await urgently(request(write)).catch((error) => ({ error }));
+  if (signal.aborted) return;
+  await (error ? receiveError(store, write, error) : receiveReply(store, write, reply));
+  noteAttempt(write, error);
+  if (!error || error instanceof Refusal) refreshAffected(store, write, error);
+};

@@ -1,0 +1,45 @@
+import { announcementSchema } from '@local-bus-timetable/rules';
+
+import { alertsState, noticesState } from '../atoms';
+import { Unreachable } from '../utilities/network/errors';
+import { askPermission, canPush, fetchToken, hasPermission } from '../utilities/push/push';
+import fetchAnnouncements from '../utilities/request/fetchAnnouncements';
+import postPushToken from '../utilities/request/postPushToken';
+
+/** A pushed notice is on the server's list too, so that list takes the place of all. */
+export const refreshNotices = async ({ set }) =>
+  set(noticesState, (await fetchAnnouncements()).reply.announcements);
+
+/** A push can arrive twice, and after the list that holds it. */
+export const receiveNotice = ({ set }, pushed) => {
+  const notice = announcementSchema.safeParse(pushed).data;
+  if (!notice) return;
+  set(noticesState, (notices) =>
+    [notice, ...notices.filter(({ id }) => id !== notice.id)].sort(
+      (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)
+    )
+  );
+};
+
+const register = async (isAllowed, status) => {
+  if (!canPush()) return 'unavailable';
+  try {
+    if (!(await isAllowed())) return 'denied';
+    await postPushToken(await fetchToken());
+    return 'on';
+  } catch (error) {
+    // The token that the server already has goes on working.
+    if (status === 'on') return status;
+    return error instanceof Unreachable ? 'waiting' : 'unavailable';
+  }
+};
+
+/** The only thing in the app that asks for a permission. */
+export const enableAlerts = async ({ get, set }) =>
+  set(alertsState, await register(askPermission, get(alertsState)));
+
+/** Follows a new token, or a change in the phone's settings, without asking anything. */
+export const keepAlertsWorking = async ({ get, set }) => {
+  const status = get(alertsState);
+  if (status !== 'off') set(alertsState, await register(hasPermission, status));
+};

@@ -1,0 +1,109 @@
+// The outbox is a list of writes, oldest first. Each function here gives a new list.
+
+import { reportBodySchema, routeBodySchema, voteBodySchema } from '@local-bus-timetable/rules';
+import * as z from 'zod';
+
+export const MAX_ATTEMPTS = 5;
+const PAUSE_MINUTES = [1, 5, 30];
+
+const writeOf = (kind, fields) =>
+  z.object({
+    id: z.string(),
+    kind: z.literal(kind),
+    routeId: z.string().nullable(),
+    /** The route in a few words, which outlast its saved copy. */
+    subject: z.string().optional(),
+    createdAt: z.string(),
+    attempts: z.int(),
+    /** Null while it waits for the next launch. */
+    dueAt: z.number().nullable(),
+    /** From then on it may have landed, even if no reply came. */
+    wasSent: z.boolean().optional(),
+    /** The server's reason. */
+    refusal: z.string().optional(),
+    ...fields,
+  });
+
+export const writeSchema = z.union([
+  writeOf('route', { action: z.enum(['add', 'edit']), payload: routeBodySchema }),
+  writeOf('route', { action: z.literal('delete') }),
+  writeOf('vote', { payload: voteBodySchema }),
+  writeOf('report', { payload: reportBodySchema }),
+]);
+
+export const hasFailed = ({ refusal, attempts }) => !refusal && attempts >= MAX_ATTEMPTS;
+
+/** It goes no further until its author retries it or gives it up. */
+export const isStuck = (write) => Boolean(write.refusal) || hasFailed(write);
+
+const isOnSameRoute = (a, b) => a.routeId !== null && a.routeId === b.routeId;
+
+const renewed = ({ refusal, ...write }) => ({ ...write, attempts: 0, dueAt: 0 });
+
+const changing = (outbox, id, change) =>
+  outbox.map((write) => (write.id === id ? { ...write, ...change(write) } : write));
+
+/** A route's add, edit or delete, of which there are at most two: an add, and what follows it. */
+export const routeWrites = (outbox, routeId) =>
+  outbox.filter((write) => write.kind === 'route' && write.routeId === routeId);
+
+/** What to queue for a change to a route whose add has not been confirmed. */
+const followingAdd = (add, write) => {
+  if (write.action === 'delete') {
+    if (!add.wasSent) return [];
+    return add.refusal ? [write] : [add, write];
+  }
+  // The server ignores a repeated add, so one that may have landed needs an edit behind it.
+  const corrected = { ...add, payload: write.payload, subject: write.subject };
+  return add.wasSent ? [corrected, { ...write, action: 'edit' }] : [corrected];
+};
+
+/** An edit or a vote says all there is to say, so it takes the place of the one before. */
+export const withWrite = (outbox, write) => {
+  const isReplaced = (other) =>
+    write.kind === 'report'
+      ? other.id === write.id
+      : other.kind === write.kind && isOnSameRoute(other, write);
+  const add = outbox.find((other) => isReplaced(other) && other.action === 'add');
+  // Whatever is stuck ahead of the new write gets another chance, or it would be stuck too.
+  const others = outbox
+    .filter((other) => !isReplaced(other))
+    .map((other) => (isOnSameRoute(other, write) && !other.refusal ? renewed(other) : other));
+  return [...others, ...(add ? followingAdd(add, write) : [write]).map(renewed)];
+};
+
+export const without = (outbox, id) => outbox.filter((write) => write.id !== id);
+
+export const withRetry = (outbox, id) =>
+  outbox.map((write) => (write.id === id ? renewed(write) : write));
+
+export const withAllDue = (outbox) =>
+  outbox.some(({ dueAt }) => dueAt !== 0)
+    ? outbox.map((write) => ({ ...write, dueAt: 0 }))
+    : outbox;
+
+export const withSent = (outbox, id) => changing(outbox, id, () => ({ wasSent: true }));
+
+export const withFailure = (outbox, id, now) =>
+  changing(outbox, id, ({ attempts }) => ({
+    attempts: attempts + 1,
+    dueAt: attempts < PAUSE_MINUTES.length ? now + PAUSE_MINUTES[attempts] * 60_000 : null,
+  }));
+
+/** Nobody needs to hear that a route was refused once its author has deleted it. */
+export const withRefusal = (outbox, { id, kind, routeId }, refusal) => {
+  const last = routeWrites(outbox, routeId).at(-1);
+  return kind === 'route' && last?.action === 'delete' && last.id !== id
+    ? without(outbox, id)
+    : changing(outbox, id, () => ({ refusal }));
+};
+
+/** The write that is due soonest among those that are first in line for their route. */
+export const nextWrite = (outbox) => {
+  const holdsUp = (earlier, write) =>
+    isOnSameRoute(earlier, write) && (!earlier.refusal || earlier.action === 'add');
+  return outbox
+    .filter((write, index) => !outbox.slice(0, index).some((earlier) => holdsUp(earlier, write)))
+    .filter((write) => !isStuck(write) && write.dueAt !== null)
+    .reduce((soonest, write) => (soonest?.dueAt <= write.dueAt ? soonest : write), undefined);
+};

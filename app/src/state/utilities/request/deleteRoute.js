@@ -1,0 +1,7 @@
+import { okReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const deleteRoute = (id) => callServer(okReplySchema, { method: 'DELETE', url: `/routes/${id}` });
+
+export default deleteRoute;

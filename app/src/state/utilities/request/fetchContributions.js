@@ -1,0 +1,7 @@
+import { contributionsReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const fetchContributions = () => callServer(contributionsReplySchema, { url: '/me/contributions' });
+
+export default fetchContributions;

@@ -1,0 +1,7 @@
+import { queueReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const fetchQueue = () => callServer(queueReplySchema, { url: '/moderation/queue' });
+
+export default fetchQueue;

@@ -1,0 +1,8 @@
+import { reportReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const postReport = (id, body) =>
+  callServer(reportReplySchema, { method: 'POST', url: '/reports', data: { ...body, id } });
+
+export default postReport;

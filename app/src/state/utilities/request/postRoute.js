@@ -1,0 +1,8 @@
+import { detailReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const postRoute = (id, body) =>
+  callServer(detailReplySchema, { method: 'POST', url: '/routes', data: { ...body, id } });
+
+export default postRoute;

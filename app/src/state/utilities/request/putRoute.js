@@ -1,0 +1,8 @@
+import { detailReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+const putRoute = (id, data) =>
+  callServer(detailReplySchema, { method: 'PUT', url: `/routes/${id}`, data });
+
+export default putRoute;
