@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
-export const shortHash = (text, length = 12) =>
-  createHash('sha256').update(text).digest('base64url').slice(0, length);
+export const shortHash = (text, length = 12) => hash('sha256', text, 'base64url').slice(0, length);

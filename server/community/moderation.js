@@ -60,5 +60,5 @@ export const findQueue = async (db) => {
   const documents = [...new Map(inOrder.map((route) => [route.id, route])).values()].map((route) =>
     JSON.stringify({ ...JSON.parse(route.document), hiddenBy: route.hiddenBy })
   );
-  return { documents, reports };
+  return { documents: documents.join(','), reports };
 };

@@ -10,6 +10,7 @@ import { closeOpenReports, REPORT_COLUMNS } from './reports.js';
 import { clearVotes } from './votes.js';
 import { conflict, forbidden, idTaken } from '../refusal.js';
 import { addRoutes } from '../timetable/addRoutes.js';
+import { joinDocuments } from '../timetable/lists.js';
 import {
   checkStops,
   findPlaces,
@@ -103,5 +104,5 @@ export const findContributions = async (db, installId) => {
   const reports = await newest(
     db.selectFrom('reports').select(REPORT_COLUMNS).where('installId', '=', installId)
   );
-  return { documents: routes.map(({ document }) => document), reports };
+  return { documents: joinDocuments(routes), reports };
 };

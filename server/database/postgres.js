@@ -3,7 +3,7 @@ import pg from 'pg';
 
 const ignore = () => {};
 
-export const postgresDialect = (connectionString) => {
+export const createDialect = (connectionString) => {
   // Counts arrive as numbers, as they do from SQLite.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);

@@ -28,7 +28,7 @@ const switchToWal = (database) => {
   }
 };
 
-export const sqliteDialect = (path) => {
+export const createDialect = (path) => {
   const database = new Database(path, { timeout: 5000 });
   switchToWal(database);
   // WAL's default, NORMAL, can lose an acknowledged write in a power cut.
@@ -36,7 +36,7 @@ export const sqliteDialect = (path) => {
   database.pragma('journal_size_limit = 67108864');
 
   // Kysely prepares every query anew, which takes longer than running a short one.
-  const statements = new LRUCache({ max: 300, memoMethod: (text) => database.prepare(text) });
+  const statements = new LRUCache({ max: 100, memoMethod: (text) => database.prepare(text) });
   const config = {
     database: {
       prepare: (text) => statements.memo(text),

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import helmet from 'helmet';
 
 import { Refusal } from '../refusal.js';
 
@@ -23,13 +23,18 @@ const QUIET = {
 };
 
 export const protect = async (app, { requestsPerMinute }) => {
-  await app.register(helmet, {
+  // Fastify's plugin for this builds the same headers again on every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
     // Browsers ignore these two over plain HTTP, and log an error about it.
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done)
+  );
+
   // There are no cookies, so another site can do no more through a browser than by itself.
   await app.register(cors, {
     origin: '*',

@@ -1,28 +1,47 @@
 import { negotiate } from '@fastify/accept-negotiator';
-import { promisify } from 'node:util';
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import zlib from 'node:zlib';
 
 import { shortHash } from '../hash.js';
 
+const brotliAt = (quality) => ({ params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quality } });
+
 export const COMPRESSION = {
   encodings: ['br', 'gzip'],
-  brotliOptions: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 4 } },
+  brotliOptions: brotliAt(4),
   zlibOptions: { level: 6 },
+  // All that the app asks for is below this. Compressing it at once costs less than a stream does.
+  syncThreshold: 256 * 1024,
 };
 
-const brotli = promisify(zlib.brotliCompress);
-const gzip = promisify(zlib.gzip);
+/** A small reply is then not a view of a 16 kB buffer, for as long as it is cached. */
+const SNUG = { chunkSize: 2048 };
 
 const ENCODERS = {
-  br: (text) => brotli(text, COMPRESSION.brotliOptions),
-  gzip: (text) => gzip(text, COMPRESSION.zlibOptions),
-  identity: async (text) => Buffer.from(text),
+  br: (text) => zlib.brotliCompressSync(text, { ...COMPRESSION.brotliOptions, ...SNUG }),
+  gzip: (text) => zlib.gzipSync(text, { ...COMPRESSION.zlibOptions, ...SNUG }),
+  identity: (text) => Buffer.from(text),
+};
+
+const ROOMY = { chunkSize: 256 * 1024, highWaterMark: 2 * 1024 * 1024 };
+
+const STREAM_ENCODERS = {
+  br: () => zlib.createBrotliCompress({ ...brotliAt(2), ...ROOMY }),
+  gzip: () => zlib.createGzip({ level: 3, ...ROOMY }),
+  identity: () => new PassThrough(),
 };
 
 export const encodingFor = (request) =>
   negotiate(request.headers['accept-encoding'] ?? '', COMPRESSION.encodings) ?? 'identity';
 
 export const encode = (text, encoding) => ENCODERS[encoding](text);
+
+/** For text of any size: lightly, and on another thread while the next piece is being made. */
+export const encodePieces = (pieces, encoding) =>
+  pipeline(pieces, STREAM_ENCODERS[encoding](), async (chunks) =>
+    Buffer.concat(await chunks.toArray())
+  );
 
 /** Sends what is already JSON. */
 export const sendJson = (reply, json) => reply.type('application/json; charset=utf-8').send(json);

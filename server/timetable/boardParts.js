@@ -3,7 +3,7 @@
 
 import { MINUTES_PER_DAY } from '@local-bus-timetable/rules';
 
-import { addPlaceIds } from './lists.js';
+import { placeCodesIn } from './lists.js';
 import { shortHash } from '../hash.js';
 
 const WHOLE_BOARD = { buses: 150, stops: 1500 };
@@ -11,11 +11,15 @@ const NEXT_DEPARTURES = { buses: 40, bytes: 12_000 };
 const PART_BYTES = 40_000;
 
 /** What each adds to a gzipped reply, as measured on real and generated timetables. */
-const BYTES = { route: 40, stop: 6, place: 26, stopWithShareOfPlace: 10 };
+const BYTES = { route: 40, stop: 6, place: 34 };
 
 const sumOf = (items, measure) => items.reduce((sum, item) => sum + measure(item), 0);
 
-const bytesOf = ({ stopCount }) => BYTES.route + stopCount * BYTES.stopWithShareOfPlace;
+/** Buses share their first few places. Of the rest, two in five are new to a part. */
+const newPlacesOf = (stopCount) => Math.max(0, stopCount - 4) * 0.4;
+
+const bytesOf = ({ stopCount }) =>
+  BYTES.route + stopCount * BYTES.stop + newPlacesOf(stopCount) * BYTES.place;
 
 export const tagOf = (trips) => shortHash(trips.map(({ digest }) => digest).join(''));
 
@@ -61,11 +65,11 @@ export const nextTrips = (trips, from) => {
 
 /** As many of the first routes as fit a first reply, and at least one. */
 export const fitFirstReply = (routes) => {
-  const placeIds = new Set();
+  const places = new Set();
   let routeBytes = 0;
   return routes.filter(({ document, stopCount }, index) => {
     routeBytes += BYTES.route + stopCount * BYTES.stop;
-    const bytes = routeBytes + addPlaceIds(placeIds, document).size * BYTES.place;
+    const bytes = routeBytes + placeCodesIn(document, places).size * BYTES.place;
     return index === 0 || bytes <= NEXT_DEPARTURES.bytes;
   });
 };

@@ -1,11 +1,15 @@
 import { parseTime } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 
 import { cutIntoParts, fitFirstReply, isSmallBoard, nextTrips, tagOf } from './boardParts.js';
+import { joinDocuments } from './lists.js';
 import { createCache } from '../cache.js';
 import { inChunks } from '../database/chunks.js';
+import { reusable } from '../database/reusable.js';
 
-const CACHED_TRIPS = 60_000;
+const CACHED_TRIPS = 30_000;
+const PAGE_ROUTES = 500;
 
 /** Every bus that can be boarded in a city, by the time of its first boarding there. */
 const findTrips = async (db, cityNumber) => {
@@ -37,10 +41,28 @@ const findRoutes = async (db, trips) => {
   return numbers.flatMap((number) => rowsByNumber.get(number) ?? []);
 };
 
-const documentsOf = (routes) => routes.map(({ document }) => document);
+const findPage = reusable(sql`
+  select max("number") as "last", string_agg("document", ',')
+    filter (where "first" < "stopCount" - 1 and "status" <> 'hidden') as "documents"
+  from (
+    select "routeNumber", min("sequence") as "first" from "routeStops"
+    where "cityNumber" = ${'cityNumber'} and "routeNumber" > ${'after'}
+    group by "routeNumber" order by "routeNumber" limit ${sql.lit(PAGE_ROUTES)}
+  ) calls cross join "routes" where "number" = "routeNumber"`);
+
+/** A whole board's documents, a page at a time. Other requests get a turn between pages. */
+export async function* pagesOfBoard(db, { cityNumber }) {
+  let after = 0;
+  while (after !== null) {
+    await setImmediate();
+    const [{ last, documents }] = await findPage(db, { cityNumber, after });
+    if (documents) yield documents;
+    after = last;
+  }
+}
 
 /**
- * A city's board, whole or in parts. The city's version is read before its routes, so an answer
+ * A city's board as the app asks for it. The city's version is read before its routes, so an answer
  * is never older than its version says. If it's newer, the next request finds a new version.
  */
 export const createBoards = (db) => {
@@ -53,17 +75,12 @@ export const createBoards = (db) => {
       return { trips, parts: parts.map((part) => ({ ...part, tag: tagOf(part.trips) })) };
     });
 
-  const whole = async (city) => {
-    const { trips } = await layoutOf(city);
-    return { documents: documentsOf(await findRoutes(db, trips)) };
-  };
-
   const startingAt = async (city, time) => {
     const { trips, parts } = await layoutOf(city);
-    if (parts.length === 0) return whole(city);
+    if (parts.length === 0) return { documents: joinDocuments(await findRoutes(db, trips)) };
     const routes = await findRoutes(db, nextTrips(trips, parseTime(time)));
     return {
-      documents: documentsOf(fitFirstReply(routes)),
+      documents: joinDocuments(fitFirstReply(routes)),
       parts: parts.map(({ name, tag, trips: inPart }) => ({ name, tag, buses: inPart.length })),
     };
   };
@@ -72,8 +89,8 @@ export const createBoards = (db) => {
   const part = async (city, partName) => {
     const { parts } = await layoutOf(city);
     const routes = await findRoutes(db, parts.find(({ name }) => name === partName)?.trips ?? []);
-    return { documents: documentsOf(routes), tag: tagOf(routes) };
+    return { documents: joinDocuments(routes), tag: tagOf(routes) };
   };
 
-  return { whole, startingAt, part };
+  return { startingAt, part };
 };

@@ -5,51 +5,73 @@ import { LRUCache } from 'lru-cache';
 
 import { inChunks } from '../database/chunks.js';
 
-const PLACE_ID_MARK = '"placeId":"';
-const PLACE_ID_LENGTH = 14;
+/** Quotes in riders' text are escaped, so only a real stop can match. */
+const STOP_START = '{"placeId":"p_';
+const CODE_LENGTH = 12;
+const STOP_LENGTH = '{"placeId":"p_123456789012","time":"07:00","dayOffset":0},'.length;
 
-/** Quotes in riders' text are escaped, so only a real field can match the mark. */
-export const addPlaceIds = (ids, document) => {
-  let mark = document.indexOf(PLACE_ID_MARK);
-  while (mark >= 0) {
-    const start = mark + PLACE_ID_MARK.length;
-    ids.add(document.slice(start, start + PLACE_ID_LENGTH));
-    mark = document.indexOf(PLACE_ID_MARK, start + PLACE_ID_LENGTH);
+/**
+ * Adds each stop's place code, which is its id without "p_". V8 would keep a whole id as a view
+ * into the documents, which is slow to hash and keeps them in memory.
+ */
+export const placeCodesIn = (documents, codes = new Set()) => {
+  let stop = documents.indexOf(STOP_START);
+  while (stop >= 0) {
+    const start = stop + STOP_START.length;
+    codes.add(documents.slice(start, start + CODE_LENGTH));
+    stop += STOP_LENGTH;
+    if (documents[stop - 1] !== ',') stop = documents.indexOf(STOP_START, stop);
   }
-  return ids;
+  return codes;
 };
+
+export const joinDocuments = (rows) => rows.map(({ document }) => document).join(',');
 
 export const createLists = (db) => {
   // A stored place never changes, so its text is good for ever.
-  const placeTexts = new LRUCache({ max: 50_000 });
+  const placeTexts = new LRUCache({ max: 25_000 });
 
-  const placesOf = async (documents) => {
+  const placesOf = async (codes) => {
     const texts = new Map();
-    const missing = [];
-    for (const id of documents.reduce(addPlaceIds, new Set())) {
-      const text = placeTexts.get(id);
-      texts.set(id, text);
-      if (!text) missing.push(id);
+    const missingIds = [];
+    for (const code of codes) {
+      const text = placeTexts.get(code);
+      texts.set(code, text);
+      if (!text) missingIds.push(`p_${code}`);
     }
-    const places = await inChunks(missing, (chunk) =>
+    const places = await inChunks(missingIds, (chunk) =>
       db.selectFrom('places').select(['id', 'name', 'city', 'state']).where('id', 'in', chunk)
     );
     for (const place of places) {
-      texts.set(place.id, JSON.stringify(place));
-      placeTexts.set(place.id, texts.get(place.id));
+      const code = place.id.slice(-CODE_LENGTH);
+      texts.set(code, JSON.stringify(place));
+      placeTexts.set(code, texts.get(code));
     }
     return `"places":[${[...texts.values()].join(',')}]`;
   };
 
-  const objectOf = (members, fields) => `{${members},${JSON.stringify(fields).slice(1)}`;
+  /** What follows the routes. There must be at least one field. */
+  const endOf = async (codes, fields) =>
+    `,${await placesOf(codes)},${JSON.stringify(fields).slice(1)}`;
 
   return {
-    /** { routes, places, ...fields } as JSON. There must be at least one other field. */
-    list: async ({ documents, ...fields }) =>
-      objectOf(`"routes":[${documents.join(',')}],${await placesOf(documents)}`, fields),
+    /** { routes, places, ...fields } as JSON, from `documents` that are joined by commas. */
+    list: async ({ documents = '', ...fields }) =>
+      `{"routes":[${documents}]${await endOf(placeCodesIn(documents), fields)}`,
+
+    /** The same in pieces, from pages of documents, so that it is never all in memory as text. */
+    async *listInPieces(pages, fields) {
+      const codes = new Set();
+      yield '{"routes":[';
+      for await (const documents of pages) {
+        yield codes.size > 0 ? `,${documents}` : documents;
+        placeCodesIn(documents, codes);
+      }
+      yield `]${await endOf(codes, fields)}`;
+    },
 
     /** { route, places, ...fields } as JSON. */
     detail: async ({ document, ...fields }) =>
-      objectOf(`"route":${document},${await placesOf([document])}`, fields),
+      `{"route":${document}${await endOf(placeCodesIn(document), fields)}`,
   };
 };

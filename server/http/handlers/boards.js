@@ -8,12 +8,20 @@ import * as z from 'zod';
 
 import { createCache } from '../../cache.js';
 import { tagOf } from '../../timetable/boardParts.js';
-import { createBoards } from '../../timetable/boards.js';
+import { createBoards, pagesOfBoard } from '../../timetable/boards.js';
 import { choicesOf, findMeanings } from '../../timetable/meanings.js';
 import { optionalStateField, replies, searchField } from '../fields.js';
-import { encode, encodingFor, sendEncoded, sendTagged, sendUnchanged, tagReply } from '../send.js';
+import {
+  encode,
+  encodePieces,
+  encodingFor,
+  sendEncoded,
+  sendTagged,
+  sendUnchanged,
+  tagReply,
+} from '../send.js';
 
-const CACHED_BYTES = 24 * 1024 * 1024;
+const CACHED_BYTES = 16 * 1024 * 1024;
 const BYTES_PER_ENTRY = 1024;
 
 const schema = {
@@ -30,19 +38,25 @@ const schema = {
 
 export default async (app, { db, lists }) => {
   const boards = createBoards(db);
-  const cached = createCache(CACHED_BYTES, (bytes) => bytes.length + BYTES_PER_ENTRY);
+  // A buffer can be a view of a larger one, and keeps all of that.
+  const cached = createCache(CACHED_BYTES, ({ buffer }) => buffer.byteLength + BYTES_PER_ENTRY);
 
-  const answerFor = async (city, { at, part }) => {
+  const buildReply = async (city, { at, part }, encoding) => {
     const { version } = city;
-    if (part) return { ...(await boards.part(city, part)), version };
-    const board = await (at ? boards.startingAt(city, at) : boards.whole(city));
-    return { ...board, from: cityTarget(city), version };
+    const from = cityTarget(city);
+    if (!at && !part) {
+      return encodePieces(lists.listInPieces(pagesOfBoard(db, city), { from, version }), encoding);
+    }
+    const answer = part
+      ? await boards.part(city, part)
+      : { ...(await boards.startingAt(city, at)), from };
+    return encode(await lists.list({ ...answer, version }), encoding);
   };
 
   const answerWithoutCity = (meanings, { part }) => {
-    if (part) return { documents: [], tag: tagOf([]), version: '' };
+    if (part) return { tag: tagOf([]), version: '' };
     const choices = meanings.length > 0 ? choicesOf(meanings, 'departureCount') : undefined;
-    return { documents: [], from: null, choices };
+    return { from: null, choices };
   };
 
   app.get('/cities/:city/departures', { schema }, async (request, reply) => {
@@ -58,9 +72,7 @@ export default async (app, { db, lists }) => {
 
     const encoding = encodingFor(request);
     const key = JSON.stringify([city.cityNumber, city.version, query.at, query.part, encoding]);
-    const bytes = await cached(key, async () =>
-      encode(await lists.list(await answerFor(city, query)), encoding)
-    );
+    const bytes = await cached(key, () => buildReply(city, query, encoding));
     return sendEncoded(reply, bytes, encoding);
   });
 };

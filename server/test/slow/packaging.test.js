@@ -1,0 +1,55 @@
+// Installs the last commit as an operator would. It needs the npm registry and several minutes.
+
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+
+import { dumkaToDeoghar } from '../support/builders.js';
+import { scratchFolder, sqliteFile } from '../support/database.js';
+import { startServer } from '../support/processes.js';
+
+const REPOSITORY = fileURLToPath(new URL('../../..', import.meta.url));
+
+const run = (cwd, program, ...args) =>
+  promisify(execFile)(program, args, { cwd, maxBuffer: Infinity });
+
+const assertWebApp = async ({ address }) => {
+  const page = await (await fetch(`${address}/city/Dumka`)).text();
+  const script = await fetch(address + page.match(/<script src="([^"]+)"/)[1]);
+  assert.equal(script.status, 200);
+  assert.ok((await script.text()).length > 100_000);
+};
+
+const assertInstallWorks = async (t, source) => {
+  const folder = scratchFolder(t);
+  writeFileSync(join(folder, 'package.json'), '{ "allowScripts": { "better-sqlite3": true } }');
+  await run(folder, 'npm', 'install', '--no-audit', source);
+  assert.ok(!existsSync(join(folder, 'node_modules/expo')), "the app's tools stay behind");
+  const cli = join(folder, 'node_modules/.bin/local-bus-timetable');
+  assert.match((await run(folder, cli, '--help')).stdout, /serve/);
+
+  const demo = await startServer(t, {}, { command: 'demo', cli });
+  assert.ok((await demo.rider.search('Dumka', 'Deoghar')).routes.length > 0);
+  await assertWebApp(demo);
+
+  const server = await startServer(t, { DATABASE_URL: sqliteFile(t) }, { cli });
+  assert.equal((await server.rider.add(dumkaToDeoghar())).status, 201);
+  const places = await fetch(`${server.address}/places?q=${encodeURIComponent('देवघर')}`);
+  assert.equal((await places.json()).suggestions[0].name, 'Deoghar');
+  await assertWebApp(server);
+};
+
+test("installed from npm pack's tarball, serve and demo give the API and the app", async (t) => {
+  const clone = scratchFolder(t);
+  await run(clone, 'git', 'clone', REPOSITORY, '.');
+  await run(clone, 'npm', 'ci', '--no-audit');
+  const { stdout } = await run(clone, 'npm', 'pack');
+  await assertInstallWorks(t, join(clone, stdout.trim().split('\n').at(-1)));
+});
+
+test('installed from a git URL, serve and demo give the API and the app', (t) =>
+  assertInstallWorks(t, `git+${pathToFileURL(REPOSITORY)}`));
