@@ -32,6 +32,7 @@ export default defineConfig([
       ],
       // The resolver can't read a package's `exports`, so it checks our own files.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/no-named-as-default-member': 'off',
       // Prettier runs by itself, which is several times faster.
       'prettier/prettier': 'off',
     },

@@ -10,8 +10,8 @@ const toStop = (text) => {
  * A bus for any test to seed, from "Dumka 23:30 > Bus Stand, Deoghar 00:40+1 > Gaya [Bihar] 04:00+1".
  * It is verified and daily unless told otherwise.
  */
-export const bus = (stops, { upVotes = 3, daysOfService = 127, operatorName = null, id } = {}) => ({
-  body: { id, operatorName, daysOfService, stops: stops.split(' > ').map(toStop) },
+export const bus = (stops, { upVotes = 3, daysOfService = 127, operatorName = null } = {}) => ({
+  body: { operatorName, daysOfService, stops: stops.split(' > ').map(toStop) },
   upVotes,
   downVotes: 0,
 });

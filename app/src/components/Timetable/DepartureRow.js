@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { describeWhen, endsOf } from './describeDeparture';
 import { arrivalTime, clockTime } from '../../data/timeWords';
-import { operatorLabel, placeLabel, scoreLabel, sentence, statusLabel } from '../../data/words';
+import { operatorLabel, placeLabel, sentence, statusLabel } from '../../data/words';
 import themedStyles from '../../styles/themedStyles';
-import Line from '../common/Line';
 import StatusBadge from '../common/StatusBadge';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -23,7 +22,7 @@ const useStyles = themedStyles((colors) => ({
     borderLeftColor: colors.outlineVariant,
   },
   when: { minWidth: 106, maxWidth: '100%' },
-  trust: { marginTop: 2, columnGap: 4 },
+  badge: { alignSelf: 'flex-start', marginTop: 2 },
   // With large text there is no room beside the time, and these drop below it.
   details: { flexGrow: 1, flexBasis: 130, gap: 1, maxWidth: '100%' },
 }));
@@ -86,22 +85,12 @@ const DepartureRow = ({
             {words}
           </Text>
         ))}
-        <Line style={styles.trust}>
-          <StatusBadge route={route} />
-          <Text variant="badge" tone="muted">
-            {scoreLabel(route.score)}
-          </Text>
-        </Line>
+        <StatusBadge withScore route={route} style={styles.badge} />
       </View>
       <View style={styles.details}>
         <Text>{headline ?? operatorLabel(route)}</Text>
-        {way && (
-          <Text variant="small" tone="muted">
-            {way}
-          </Text>
-        )}
         <Text variant="small" tone="muted">
-          {arrival}
+          {way ? `${way}\n${arrival}` : arrival}
         </Text>
       </View>
     </Touchable>

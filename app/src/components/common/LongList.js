@@ -1,6 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+/** About two rows past the screen's edge. Each row drawn is paid for on every keystroke. */
+const DRAW_AHEAD = 120;
+
 const keyOf = (item) => item.key;
 const typeOf = (item) => item.type;
 const NO_ANCHORING = { disabled: true };
@@ -15,6 +18,7 @@ const LongList = ({ onRefresh, ...props }) => {
   };
   return (
     <FlashList
+      drawDistance={DRAW_AHEAD}
       keyExtractor={keyOf}
       getItemType={typeOf}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import Text from './Text';
-import { statusLabel } from '../../data/words';
+import { scoreLabel, statusLabel } from '../../data/words';
 import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
@@ -8,12 +8,14 @@ const useStyles = themedStyles((colors) => ({
   caution: { backgroundColor: colors.cautionContainer },
 }));
 
-const StatusBadge = ({ route }) => {
+const StatusBadge = ({ route, withScore, style }) => {
   const styles = useStyles();
   const tone = route.status === 'verified' ? 'good' : 'caution';
   return (
-    <Text variant="badge" tone={tone} style={[styles.badge, styles[tone]]}>
-      {statusLabel(route)}
+    <Text variant="badge" tone={tone} style={[styles.badge, styles[tone], style]}>
+      {withScore && !route.isWaiting
+        ? `${statusLabel(route)} ${scoreLabel(route.score)}`
+        : statusLabel(route)}
     </Text>
   );
 };

@@ -29,6 +29,10 @@ const Board = ({ answer, title }) => {
     () => groupByDestination(shownLegs, placesById, city),
     [shownLegs, placesById, city]
   );
+  const notes = useMemo(
+    () => <AnswerNotes answer={answer} partial={describePartial(answer)} />,
+    [answer]
+  );
   const stopTyping = () => setIsTyping(false);
   useBackFirst(isTyping, stopTyping);
 
@@ -62,10 +66,18 @@ const Board = ({ answer, title }) => {
       <BoardChips filters={filters} placesById={placesById} />
       {isFiltered && <FilterSummary filters={filters} total={legs.length} />}
       <BoardList
-        answer={answer}
-        filters={filters}
+        city={city}
+        legs={legs}
+        shownLegs={shownLegs}
         groups={groups}
-        notes={<AnswerNotes answer={answer} partial={describePartial(answer)} />}
+        placesById={placesById}
+        isWhole={isWhole}
+        now={filters.now}
+        day={filters.day}
+        standId={filters.standId}
+        goingTo={filters.appliedText}
+        notes={notes}
+        onRefresh={answer.refresh}
       />
     </Screen>
   );

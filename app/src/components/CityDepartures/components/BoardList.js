@@ -1,5 +1,12 @@
-import { busesByCity, byTime, scheduleFor, stopTarget } from '@local-bus-timetable/rules';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  busesByCity,
+  byTime,
+  dayOf,
+  scheduleFor,
+  standsOf,
+  stopTarget,
+} from '@local-bus-timetable/rules';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import BoardRow from './BoardRow';
@@ -18,9 +25,10 @@ import SectionTitle from '../../common/SectionTitle';
 
 const styles = StyleSheet.create({ toggle: { justifyContent: 'flex-start', paddingLeft: 27 } });
 
-const BoardList = ({ answer, filters, groups, notes }) => {
-  const { from: city, legs, placesById, isWhole } = answer;
-  const { shownLegs, now, day, today, standId, stands, goingTo } = filters;
+const BoardList = (props) => {
+  const { city, legs, shownLegs, groups, placesById, isWhole, notes, onRefresh } = props;
+  const { now, day, standId, goingTo } = props;
+  const today = dayOf(now);
   const [isByTime, setIsByTime] = useState(false);
   const [openKeys, setOpenKeys] = useState(new Set());
   const list = useRef(null);
@@ -81,7 +89,7 @@ const BoardList = ({ answer, filters, groups, notes }) => {
           busesAt={busesAt}
           now={now}
           day={day}
-          namesStand={stands.length > 1}
+          namesStand={standsOf(legs).length > 1}
           isByTime={isByTime}
           onPress={openDeparture}
         />
@@ -138,9 +146,9 @@ const BoardList = ({ answer, filters, groups, notes }) => {
       data={items}
       renderItem={({ item }) => renderers[item.type](item)}
       ListHeaderComponent={header}
-      onRefresh={answer.refresh}
+      onRefresh={onRefresh}
     />
   );
 };
 
-export default BoardList;
+export default memo(BoardList);

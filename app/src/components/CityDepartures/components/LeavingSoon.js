@@ -18,7 +18,7 @@ import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
 
-const TILES = 6;
+const TILES = 5;
 
 const useStyles = themedStyles((colors) => ({
   strip: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 10 },

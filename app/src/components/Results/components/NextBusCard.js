@@ -2,14 +2,7 @@ import { dayOf, isUpcoming } from '@local-bus-timetable/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { arrivalTime, clockTime, dayAndTime, dayName, duration } from '../../../data/timeWords';
-import {
-  dotted,
-  operatorLabel,
-  placeLabel,
-  scoreLabel,
-  sentence,
-  statusLabel,
-} from '../../../data/words';
+import { dotted, operatorLabel, placeLabel, sentence, statusLabel } from '../../../data/words';
 import { endsOf, timeLeft } from '../../Timetable/describeDeparture';
 import AmberBand from '../../common/AmberBand';
 import Card from '../../common/Card';
@@ -82,10 +75,7 @@ const NextBusCard = ({
         <View style={styles.body}>
           <Line>
             <Text>{operatorLabel(route)}</Text>
-            <StatusBadge route={route} />
-            <Text variant="small" tone="muted">
-              {scoreLabel(route.score)}
-            </Text>
+            <StatusBadge withScore route={route} />
           </Line>
           {[boarding, dotted(arrival, duration(arrivesAt - leavesAt)), advice].map((words) => (
             <Text key={words} variant="small" tone="muted">
