@@ -25,6 +25,7 @@ const idOfContent = ({ operatorName, daysOfService, stops }) =>
 
 const parseLine = (text) => {
   const refuse = (message) => ({ refusal: badInput([], message) });
+  if (text.startsWith('[')) return refuse('This is a JSON array. Put one route on each line.');
   if (Buffer.byteLength(text) > LIMITS.bodyBytes) {
     return refuse(`This is over ${LIMITS.bodyBytes / 1024} kB. Put one route on each line.`);
   }

@@ -10,7 +10,7 @@ import { updateRoute } from '../timetable/routeStore.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Of each kind in the queue. The rest move up as moderators work through these. */
+/** Of each kind in the queue: the oldest reports, the lowest scores, and the latest hidden. */
 const QUEUE_LENGTH = 300;
 
 export const hideRoute = async (change, id) => {
@@ -45,7 +45,8 @@ export const findQueue = async (db) => {
 
   const routes = db.selectFrom('routes').select(['id', 'hiddenBy', 'document']);
   const first = (query) => query.orderBy('number', 'desc').limit(QUEUE_LENGTH).execute();
-  const hiddenBy = (cause) => first(routes.where('hiddenBy', '=', cause));
+  const hiddenBy = (cause) =>
+    first(routes.where('hiddenBy', '=', cause).orderBy('hiddenAt', 'desc'));
   const reportedIds = [...new Set(reports.flatMap(({ routeId }) => routeId ?? []))];
   const reported = await inChunks(reportedIds, (chunk) => routes.where('id', 'in', chunk));
   const inOrder = [

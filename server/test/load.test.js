@@ -44,11 +44,16 @@ test('a file as Windows saves it is the same file', async (t) => {
   assert.match((await load(t, url, LINES.join('\n'))).stdout, /^0 added, 2 already there/);
 });
 
-test('a file in another encoding is refused, with the cause named', async (t) => {
-  const utf16 = Buffer.from(`\ufeff${LINES[0]}`, 'utf16le');
-  const { code, stderr } = await load(t, await sharedDatabase(t), utf16);
-  assert.equal(code, 1);
-  assert.match(stderr, /Save the file as UTF-8/);
+test('a file of another kind is refused, with the cause named', async (t) => {
+  const url = await sharedDatabase(t);
+  for (const [content, cause] of [
+    [Buffer.from(`\ufeff${LINES[0]}`, 'utf16le'), /Save the file as UTF-8/],
+    [`[${LINES.join(',')}]`, /JSON array/],
+  ]) {
+    const { code, stderr } = await load(t, url, content);
+    assert.equal(code, 1);
+    assert.match(stderr, cause);
+  }
 });
 
 test('a long file is loaded in several writes, none of them lost', async (t) => {

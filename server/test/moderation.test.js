@@ -90,6 +90,17 @@ test('the queue has hidden routes, then reported ones, low scores, and its own',
   assert.equal(places.length, 3);
 });
 
+test('a route that a moderator has just hidden is in the queue, however long that is', async (t) => {
+  const api = await startApi(t);
+  const moderator = await api.moderator();
+  const [old] = await api.seed(dumkaToDeoghar());
+  await api.seed(...times(310, () => ({ body: dumkaToDeoghar(), status: 'hidden' })));
+  api.now += 1;
+  await moderator.post(`/moderation/routes/${old.id}/hide`);
+  const { routes } = await moderator.get('/moderation/queue');
+  assert.deepEqual([routes[0].id, routes.length], [old.id, 300]);
+});
+
 test('a resolved or dismissed report leaves the queue and no longer counts', async (t) => {
   const api = await startApi(t);
   const moderator = await api.moderator();

@@ -38,6 +38,7 @@ test('a bad route is refused with its field named, and leaves nothing behind', a
     [withStop(stop('ͺͺ 09:00')), 'stops.2.place.name', /letter or a digit/],
     [withStop(stop('Gaya, Gaya, Narnia 09:00')), 'stops.2.place.state', /India's states/],
     [{ ...dumkaToDeoghar(), daysOfService: 0 }, 'daysOfService', /^Days of service: Choose/],
+    [{ ...dumkaToDeoghar(), daysOfService: '127' }, 'daysOfService', /as a number/],
     [{ ...dumkaToDeoghar(), id: '7' }, 'id', /UUID/],
     [[], 'body', /JSON object/],
   ]) {

@@ -68,6 +68,7 @@ export const insertRoutes = async (change, drafts, placesById) => {
 export const updateRoute = async (change, before, changes) => {
   const { db } = change;
   const after = completed({ ...before, ...changes });
+  if (changes.hiddenBy) after.hiddenAt = change.time;
   const placesById = await findPlaces(db, [...before.stops, ...after.stops]);
   const { number, id, ...columns } = rowOf(after);
   await db.updateTable('routes').set(columns).where('number', '=', number).execute();

@@ -19,7 +19,7 @@ const stopSchema = z
       placeId: z.string().refine(isPlaceId, 'No place has this id.').optional(),
       place: newPlaceSchema.optional(),
       time: timeField,
-      dayOffset: z.literal([0, 1], { error: 'This must be 0, or 1 after midnight.' }).default(0),
+      dayOffset: z.literal([0, 1], { error: 'Give the number 0, or 1 after midnight.' }).default(0),
     },
     { error: 'Give each stop a place and a time.' }
   )
@@ -50,7 +50,10 @@ const checkOrder = (stops, context) => {
   });
 };
 
-const DAYS_MESSAGE = 'Choose at least one day of the week.';
+const daysMessage = ({ input }) =>
+  input
+    ? `Give the days as a number from 1 to ${EVERY_DAY}, where Monday is 1 and Sunday is 64.`
+    : 'Choose at least one day of the week.';
 
 /** The body of POST and PUT /routes, of a line of `load`, and of the form. */
 export const routeBodySchema = z.object(
@@ -59,7 +62,7 @@ export const routeBodySchema = z.object(
     operatorName: lineField("the operator's name", LIMITS.operatorName)
       .nullish()
       .transform((name) => name || null),
-    daysOfService: z.int({ error: DAYS_MESSAGE }).min(1).max(EVERY_DAY),
+    daysOfService: z.int({ error: daysMessage }).min(1).max(EVERY_DAY),
     stops: z
       .array(stopSchema, { error: 'List the stops.' })
       .min(LIMITS.stopsMin, `A route needs at least ${LIMITS.stopsMin} stops.`)

@@ -51,6 +51,7 @@ const tables = ({ key, withoutRowId }) => [
     "operatorName" text,
     "daysOfService" integer not null,
     "hiddenBy" text,
+    "hiddenAt" ${key},
     "score" integer not null,
     "upVotes" integer not null,
     "downVotes" integer not null,
@@ -62,7 +63,7 @@ const tables = ({ key, withoutRowId }) => [
     "document" text not null
   )`,
   `create index "routesByCreator" on "routes" ("createdBy") where "createdBy" is not null`,
-  `create index "hiddenRoutes" on "routes" ("hiddenBy") where "hiddenBy" is not null`,
+  `create index "hiddenRoutes" on "routes" ("hiddenBy", "hiddenAt") where "hiddenBy" is not null`,
   `create index "doubtedRoutes" on "routes" ("score") where "score" < 0`,
 
   // Keyed by city, so that a board or a search reads one range of it.
