@@ -16,8 +16,7 @@ import LeaveGuard from '../common/LeaveGuard';
 import Text from '../common/Text';
 import TextField from '../common/TextField';
 
-// Tall enough that the toast, which says the same, leaves the buttons clear.
-const styles = StyleSheet.create({ problem: { minHeight: 96, paddingTop: 8 } });
+const styles = StyleSheet.create({ underToast: { height: 80 } });
 
 const TITLE = 'What is wrong?';
 
@@ -32,41 +31,36 @@ const ReportSheet = ({ routeId, subject, onClose }) => {
   const close = () => (hasNote ? setIsDiscarding(true) : onClose());
 
   return (
-    <>
-      <Sheet label={TITLE} canSwipeAway={!hasNote} onClose={close}>
-        <Text role="heading" aria-level={2} variant="time">
-          {TITLE}
-        </Text>
-        <Text variant="small" tone="muted">
-          {subject}
-        </Text>
-        <Choices
-          label="Reason"
-          labels={REASON_LABELS}
-          value={field.value}
-          onChange={field.onChange}
-        />
-        <FieldError message={fieldState.error?.message} />
-        <TextField
-          control={control}
-          name="note"
-          label="Note (optional)"
-          limit={LIMITS.note}
-          multiline
-          Input={SheetInput}
-        />
-        <ButtonRow>
-          <Button onPress={close}>Cancel</Button>
-          <Button filled disabled={isSending} onPress={submit}>
-            Send report
-          </Button>
-        </ButtonRow>
-        {problem && (
-          <View style={styles.problem}>
-            <FieldError message={problem} />
-          </View>
-        )}
-      </Sheet>
+    <Sheet label={TITLE} canSwipeAway={!hasNote} onClose={close}>
+      <Text role="heading" aria-level={2} variant="time">
+        {TITLE}
+      </Text>
+      <Text variant="small" tone="muted">
+        {subject}
+      </Text>
+      <Choices
+        label="Reason"
+        labels={REASON_LABELS}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <FieldError message={fieldState.error?.message} />
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        limit={LIMITS.note}
+        multiline
+        Input={SheetInput}
+      />
+      <FieldError message={problem} />
+      <ButtonRow>
+        <Button onPress={close}>Cancel</Button>
+        <Button filled disabled={isSending} onPress={submit}>
+          Send report
+        </Button>
+      </ButtonRow>
+      {problem && <View style={styles.underToast} />}
       <LeaveGuard what="this report" isUnsaved={hasNote} />
       {isDiscarding && (
         <DiscardDialog
@@ -75,7 +69,7 @@ const ReportSheet = ({ routeId, subject, onClose }) => {
           onDismiss={() => setIsDiscarding(false)}
         />
       )}
-    </>
+    </Sheet>
   );
 };
 

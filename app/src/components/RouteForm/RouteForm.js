@@ -6,6 +6,7 @@ import { valuesOfLink, valuesOfRoute } from './formValues';
 import { recentPlacesState } from '../../state/selectors';
 import Missing from '../RouteDetail/components/Missing';
 import useRouteDetail from '../RouteDetail/useRouteDetail';
+import Message from '../common/Message';
 import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 
@@ -27,11 +28,20 @@ const FromRoute = ({ purpose, id }) => {
   const detail = useRouteDetail(id);
   // Once the form is filled, nothing that happens to the route takes it away.
   const [source, setSource] = useState(null);
-  if (!source && detail.route) setSource(detail.draft ?? detail);
+  const isAllowed = purpose !== 'edit' || detail.isMine;
+  if (!source && detail.route && isAllowed) setSource(detail.draft ?? detail);
   if (!source) {
     return (
       <Screen bar={<PillBar title={TITLES[purpose]} />} progress={detail.isLoading}>
-        <Missing {...detail} />
+        {detail.route && !detail.isLoading ? (
+          <Message
+            icon="pencilOutline"
+            title="This is another rider's route"
+            text="Only the person who added it can change it. Open it, and report what is wrong."
+          />
+        ) : (
+          <Missing {...detail} />
+        )}
       </Screen>
     );
   }

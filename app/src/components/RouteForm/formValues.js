@@ -1,4 +1,10 @@
-import { EVERY_DAY, findState, normalizeName, tidyName } from '@local-bus-timetable/rules';
+import {
+  EVERY_DAY,
+  findState,
+  isPlaceId,
+  normalizeName,
+  tidyName,
+} from '@local-bus-timetable/rules';
 
 export const emptyStop = (dayOffset = 0) => ({ place: undefined, time: '', dayOffset });
 
@@ -13,7 +19,7 @@ const linkedPlace = (params, side, recentPlaces) => {
   const [name, city, state] = ['', 'City', 'State'].map((field) =>
     tidyName(String(params[side + field] ?? ''))
   );
-  if (!name) return undefined;
+  if (!name || isPlaceId(name)) return undefined;
   if (city && findState(state)) return { name, city, state: findState(state) };
   const town = recentPlaces.find(
     (place) => place.kind === 'city' && place.name === name && place.state === state

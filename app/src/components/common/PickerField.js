@@ -6,13 +6,15 @@ import Touchable from './Touchable';
 import useFieldStyles from './useFieldStyles';
 
 /** A form's field whose value is chosen elsewhere. An `error` takes the place of the `hint`. */
-const PickerField = ({ label, value, placeholder, hint, error, onPress }) => {
+const PickerField = ({ label, heading, value, placeholder, hint, error, onPress }) => {
   const styles = useFieldStyles();
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="small" tone="muted">
-        {label}
-      </Text>
+      {heading ?? (
+        <Text aria-hidden variant="small" tone="muted">
+          {label}
+        </Text>
+      )}
       <Touchable
         label={`${label}: ${value || placeholder}`}
         style={[styles.box, styles.inRow, error && styles.wrong]}

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { dropWrite, queueWrite } from './outbox';
 import { readAfterWrites } from './routes';
 import { describeRoute, routeSubject } from '../../data/contributionWords';
@@ -22,13 +20,13 @@ export const saveRoute = (store, action, routeId, payload) => {
 export const removeRoute = (store, { routeId, subject }) =>
   queueWrite(store, { kind: 'route', action: 'delete', routeId, subject }, 'Route deleted');
 
-export const castVote = async (store, held, value) => {
-  const id = randomUUID();
+export const castVote = (store, held, value) => {
   const payload = { value, revision: held.route.revision };
-  const write = { id, kind: 'vote', ...describeRoute(held), payload };
-  const { problem } = await queueWrite(store, write, 'Vote counted. Thank you!');
-  // The voter has just been told why, and typed nothing that could be lost.
-  if (problem) await dropWrite(store, id);
+  return queueWrite(
+    store,
+    { kind: 'vote', ...describeRoute(held), payload },
+    'Vote counted. Thank you!'
+  );
 };
 
 /** Without a route, it is feedback about the app. */

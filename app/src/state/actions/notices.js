@@ -1,6 +1,6 @@
 import { announcementSchema } from '@local-bus-timetable/rules';
 
-import { alertsState, noticesState } from '../atoms';
+import { alertsState, isOnlineState, noticesState } from '../atoms';
 import { Unreachable } from '../utilities/network/errors';
 import { askPermission, canPush, fetchToken, hasPermission } from '../utilities/push/push';
 import fetchAnnouncements from '../utilities/request/fetchAnnouncements';
@@ -21,7 +21,7 @@ export const receiveNotice = ({ set }, pushed) => {
   );
 };
 
-const register = async (isAllowed, status) => {
+const register = async ({ get }, isAllowed) => {
   if (!canPush()) return 'unavailable';
   try {
     if (!(await isAllowed())) return 'denied';
@@ -29,17 +29,17 @@ const register = async (isAllowed, status) => {
     return 'on';
   } catch (error) {
     // The token that the server already has goes on working.
-    if (status === 'on') return status;
-    return error instanceof Unreachable ? 'waiting' : 'unavailable';
+    if (get(alertsState) === 'on') return 'on';
+    return error instanceof Unreachable || !get(isOnlineState) ? 'waiting' : 'unavailable';
   }
 };
 
 /** The only thing in the app that asks for a permission. */
-export const enableAlerts = async ({ get, set }) =>
-  set(alertsState, await register(askPermission, get(alertsState)));
+export const enableAlerts = async (store) =>
+  store.set(alertsState, await register(store, askPermission));
 
 /** Follows a new token, or a change in the phone's settings, without asking anything. */
-export const keepAlertsWorking = async ({ get, set }) => {
-  const status = get(alertsState);
-  if (status !== 'off') set(alertsState, await register(hasPermission, status));
+export const keepAlertsWorking = async (store) => {
+  if (store.get(alertsState) !== 'off')
+    store.set(alertsState, await register(store, hasPermission));
 };

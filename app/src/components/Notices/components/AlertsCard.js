@@ -15,9 +15,9 @@ const styles = StyleSheet.create({ card: { gap: 10 } });
 const STILL_HERE = 'Notices still appear here.';
 
 const EXPLANATIONS = {
-  off: 'Get a notification when there is an important update. Your phone will ask for permission.',
+  off: 'Get a notification when there is an important update. Notices appear here either way.',
   denied: `Notifications are turned off for this app. ${STILL_HERE}`,
-  unavailable: `Alerts can't work in this copy of the app. ${STILL_HERE}`,
+  unavailable: `Alerts are not available on this device. ${STILL_HERE}`,
   waiting: 'Alerts are allowed, and will start once the server can be reached.',
   on: "Update alerts are on. You can turn them off in the phone's settings.",
 };
@@ -37,14 +37,9 @@ const AlertsCard = () => {
       <Text variant="small" aria-live="polite">
         {EXPLANATIONS[status]}
       </Text>
-      {status === 'off' && (
-        <Button filled icon="bellOutline" disabled={isAsking} onPress={ask}>
+      {status !== 'on' && (
+        <Button filled={status === 'off'} icon="bellOutline" disabled={isAsking} onPress={ask}>
           Enable update alerts
-        </Button>
-      )}
-      {status === 'waiting' && (
-        <Button disabled={isAsking} onPress={ask}>
-          Try now
         </Button>
       )}
       {(status === 'denied' || status === 'on') && (

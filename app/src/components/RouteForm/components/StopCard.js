@@ -10,12 +10,12 @@ import FieldError from '../../common/FieldError';
 import IconButton from '../../common/IconButton';
 import Line from '../../common/Line';
 import PickerField from '../../common/PickerField';
+import Text from '../../common/Text';
 import { isWholeTown } from '../formValues';
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 10, paddingBottom: 10, gap: 2 },
-  tools: { flexDirection: 'row', marginLeft: 'auto', marginRight: -8 },
-  stand: { alignSelf: 'flex-start', marginLeft: -12 },
+  card: { paddingTop: 0 },
+  tools: { flexDirection: 'row', marginRight: -10 },
 });
 
 const UNPLACED = 'Tap the name to say where this place is.';
@@ -42,13 +42,23 @@ const StopCard = ({ number, stop, before, errors, ...on }) => {
     <Card padded testID="stop" style={styles.card}>
       <PickerField
         label={`Stop ${number}`}
+        heading={
+          <Line spread>
+            <Text variant="strong">Stop {number}</Text>
+            <View style={styles.tools}>
+              {tool('arrowUp', `Move stop ${number} up`, on.onUp)}
+              {tool('arrowDown', `Move stop ${number} down`, on.onDown)}
+              {tool('deleteOutline', `Remove stop ${number}`, on.onRemove)}
+            </View>
+          </Line>
+        }
         placeholder="Choose a town or stop"
         value={describePlace(place)}
         hint={place && !place.city && UNPLACED}
         error={placeError(place, errors?.place)}
         onPress={on.onPickPlace}
       />
-      <Line>
+      <Line spread>
         <TimeField
           label={`Time at stop ${number}`}
           value={stop.time}
@@ -56,20 +66,15 @@ const StopCard = ({ number, stop, before, errors, ...on }) => {
           isWrong={Boolean(errors?.time)}
           onChange={on.onTime}
         />
-        <View style={styles.tools}>
-          {tool('arrowUp', `Move stop ${number} up`, on.onUp)}
-          {tool('arrowDown', `Move stop ${number} down`, on.onDown)}
-          {tool('deleteOutline', `Remove stop ${number}`, on.onRemove)}
-        </View>
+        {place && isWholeTown(place) && (
+          <Button label={`Name the stand in ${place.city}`} onPress={on.onPickStand}>
+            Name the stand
+          </Button>
+        )}
       </Line>
       <FieldError message={(errors?.time ?? errors?.dayOffset)?.message} />
       {(goesBack || stop.dayOffset === 1) && (
         <MidnightSwitch number={number} isOn={stop.dayOffset === 1} onChange={on.onMidnight} />
-      )}
-      {place && isWholeTown(place) && (
-        <Button icon="busStop" style={styles.stand} onPress={on.onPickStand}>
-          Name the stand in {place.city}
-        </Button>
       )}
     </Card>
   );

@@ -1,7 +1,6 @@
 // The only module that touches expo-notifications. Loading that library already starts work in the
 // system, so it is loaded by the first call here, which comes after the rider has asked for alerts.
 
-import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -20,8 +19,9 @@ const library = () => require('expo-notifications');
 
 const projectId = () => Constants.expoConfig.extra?.pushProjectId;
 
-export const canPush = () =>
-  Boolean(projectId()) && !(Platform.OS === 'android' && isRunningInExpoGo());
+const isInExpoGo = () => Constants.executionEnvironment === 'storeClient';
+
+export const canPush = () => Boolean(projectId()) && !(Platform.OS === 'android' && isInExpoGo());
 
 /** Shows the system's question, and resolves to whether the answer was yes. */
 export const askPermission = async () => {

@@ -1,0 +1,287 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  choose,
+  fillRoute,
+  fromMenu,
+  myContributions,
+  myInstallId,
+  pressBackInDialog,
+  saveRoute,
+  setTime,
+  setTown,
+  writesSeen,
+} from './support/contribute';
+import { phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
+import { server } from './support/server';
+import { bus } from '../../rules/test/support/bus';
+import readTypedTime from '../src/components/RouteForm/components/readTypedTime';
+
+withPhoneAndServer();
+
+const TRIP = 'Dumka 07:00 > Deoghar 09:30';
+
+const storedStops = async () => {
+  const { routes, places } = await myContributions();
+  return routes[0].stops.map(({ placeId, time, dayOffset }) => {
+    const { name, city, state } = places.find(({ id }) => id === placeId);
+    return [name, city, state, time, dayOffset].join(' | ');
+  });
+};
+
+const addMine = async (stops = TRIP) =>
+  (await server.call('POST', '/routes', bus(stops).body, await myInstallId())).route.id;
+
+test('Acceptance 1: an empty search offers to add the route, with From and To filled in', async () => {
+  await phone.launch();
+  await search('Dumka', 'Deoghar');
+  await screen.findByText('No buses found');
+  await tap('Add this route');
+
+  await screen.findByLabelText('Stop 1: Dumka');
+  expect(screen.getByLabelText('Stop 2: Deoghar')).toBeOnTheScreen();
+
+  await tap('Save route');
+  await screen.findByText('Not saved yet. Check stop 1, stop 2.');
+  await tap('Stop 1: Dumka');
+  await tap(/^Dumka, Jharkhand, no buses yet/);
+  await screen.findByLabelText('Stop 1: Dumka, Jharkhand');
+  expect(await writesSeen()).toEqual([]);
+});
+
+test('Acceptance 2: a new route is unverified in My Contributions and in results', async () => {
+  await phone.launch();
+  await fromMenu('Add a route');
+  await fillRoute('Dumka 07:00 > Basukinath 08:10 > Deoghar 09:30', 'Maa Tara');
+  await choose('checkbox', 'Sunday');
+  await saveRoute();
+  await screen.findByText('Route added. Thank you!');
+
+  await tap('Back');
+  await fromMenu('My contributions');
+  await screen.findByTestId('route-row');
+  expect(spoken('route-row')).toEqual([
+    '7:00 AM Dumka to Deoghar, Maa Tara, Mon–Sat, 3 stops, Unverified, score 0.',
+  ]);
+
+  await tap('Back');
+  await search('Basukinath', 'Deoghar');
+  await screen.findByTestId('next-bus');
+  expect(spoken('departure-row')).toEqual([expect.stringMatching(/^8:10 AM.*Unverified/)]);
+});
+
+test('Acceptance 3: a stop earlier than the one before blocks the save, until it is after midnight', async () => {
+  await phone.launch('/add');
+  await fillRoute('Dumka 23:30 > Jama 00:10 > Deoghar 01:30');
+  await tap('Save route');
+  await screen.findByText(/^This is earlier than the stop before/);
+  expect(await writesSeen()).toEqual([]);
+  expect(await phone.stored('outbox')).toBeUndefined();
+
+  await choose('switch', 'After midnight, at stop 2');
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  await saveRoute();
+  expect(await storedStops()).toEqual([
+    'Dumka | Dumka | Jharkhand | 23:30 | 0',
+    'Jama | Jama | Jharkhand | 00:10 | 1',
+    'Deoghar | Deoghar | Jharkhand | 01:30 | 1',
+  ]);
+});
+
+test('stops can be moved and removed, and a place or the days cannot be wrong', async () => {
+  await phone.launch('/add');
+  await fillRoute('Dumka 07:00 > Deoghar 09:30 > Jama 08:00 > DUMKA 10:00');
+  for (const day of screen.getAllByRole('checkbox')) fireEvent.press(day);
+  await tap('Save route');
+  await screen.findByText('This place is already a stop on this route.');
+  expect(screen.getByText('Choose at least one day of the week.')).toBeOnTheScreen();
+
+  await choose('checkbox', 'Monday');
+  await tap('Remove stop 4');
+  await tap('Move stop 3 up');
+  await saveRoute();
+  expect((await storedStops()).map((stop) => stop.split(' ')[0])).toEqual([
+    'Dumka',
+    'Jama',
+    'Deoghar',
+  ]);
+});
+
+test('a town gives its known stands, and a new place is asked for its city and state', async () => {
+  await server.seed(bus('Private Stand, Deoghar 07:00 > Godda 09:00'));
+  await phone.launch('/add?from=Deoghar&fromCity=Deoghar&fromState=Jharkhand&to=Block Mod');
+  await tap('Name the stand in Deoghar');
+  await tap(/^Private Stand/);
+
+  await tap('Stop 2: Block Mod');
+  await tap(/as a new place$/);
+  await tap('Use this place');
+  await screen.findByText('Say which of these it is.');
+  await choose('radio', 'A stop in a city');
+  await tap(/^City:/);
+  await type('City', 'Chandan');
+  await tap(/as typed$/);
+  await tap('State: Jharkhand');
+  await choose('radio', 'Bihar');
+  await tap('Use this place');
+  await screen.findByLabelText('Stop 2: Block Mod, Chandan, Bihar');
+
+  await setTime(1, '07:00');
+  await setTime(2, '08:00');
+  await saveRoute();
+  expect(await storedStops()).toEqual([
+    'Private Stand | Deoghar | Jharkhand | 07:00 | 0',
+    'Block Mod | Chandan | Bihar | 08:00 | 0',
+  ]);
+});
+
+test('Back closes the picker step by step, and then asks before a half-filled form is lost', async () => {
+  await phone.launch('/add');
+  await setTown(1, 'Dumka');
+  await tap(/^Stop 2:/);
+  fireEvent.changeText(await screen.findByPlaceholderText(/a town or stop/), 'Nonihat');
+  await tap(/as a new place$/);
+  await pressBackInDialog();
+  await screen.findByDisplayValue('Nonihat');
+  await pressBackInDialog();
+  expect(screen.queryByDisplayValue('Nonihat')).toBeNull();
+
+  await phone.pressBack();
+  await tap('Keep editing');
+  expect(screen.getByLabelText('Stop 1: Dumka, Jharkhand')).toBeOnTheScreen();
+  await tap('Back');
+  await tap('Discard');
+  await screen.findByText('Browse from city');
+});
+
+test('a refusal shows a toast and keeps the form, and a server error keeps the route for later', async () => {
+  await phone.launch('/add');
+  await fillRoute(TRIP, 'Maa Tara');
+  await server.fail({ kind: 'status', status: 429, method: 'POST' });
+  await tap('Save route');
+  await screen.findByText(/^Your route was not accepted. You have reached today's limit/);
+  await screen.findByText(/It is also kept in My contributions/);
+  expect(screen.getByDisplayValue('Maa Tara')).toBeOnTheScreen();
+
+  await server.fail({ kind: 'status', status: 500, method: 'POST' });
+  await saveRoute();
+  await screen.findByText(/^The server has a problem. Your route is saved on this phone/);
+  expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
+
+  await server.mend();
+  phone.setClock('2027-01-06 06:52');
+  await phone.returnToApp();
+  await screen.findByText('Unverified');
+  expect((await myContributions()).routes).toMatchObject([{ operatorName: 'Maa Tara' }]);
+});
+
+test('a route that the phone cannot store is not called saved, and is not sent', async () => {
+  await phone.launch('/add');
+  await fillRoute(TRIP);
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+  await tap('Save route');
+  await screen.findAllByText(/storage is full, so nothing was saved/);
+  expect(await writesSeen()).toEqual([]);
+
+  await saveRoute();
+  expect(await writesSeen()).toEqual(['POST /routes 201']);
+});
+
+test('of eleven buses entered offline, all can be searched, and the last is sent again tomorrow', async () => {
+  await phone.launch('/add');
+  await phone.goOffline();
+  await fillRoute('Dumka 07:00 > Deoghar 23:00');
+  await saveRoute();
+  for (let hour = 10; hour < 20; hour += 1) {
+    await tap('Add another trip');
+    await setTime(1, `${hour}:00`);
+    await setTime(2, '23:00');
+    await saveRoute();
+  }
+
+  await phone.restart('/results?from=Dumka&to=Deoghar');
+  await screen.findByTestId('next-bus');
+  expect(spoken('departure-row').filter((row) => /Waiting to upload/.test(row))).toHaveLength(11);
+
+  await phone.restart('/contributions');
+  await phone.goOnline();
+  await screen.findByText("You have sent today's 10 routes. Try again tomorrow.");
+  expect((await myContributions()).routes).toHaveLength(10);
+
+  await server.control('clock', { now: new Date().getTime() + 2 * 86_400_000 });
+  await tap('Send again');
+  await waitFor(async () => expect(await phone.stored('outbox')).toEqual([]));
+  expect((await myContributions()).routes).toHaveLength(11);
+});
+
+test('an edit warns that votes are cleared, and the open results follow it and a delete', async () => {
+  await server.seed(bus('Dumka 12:00 > Deoghar 14:30'));
+  await phone.launch();
+  await server.call('PUT', `/routes/${await addMine()}/vote`, { value: 1 });
+  await search('Dumka', 'Deoghar');
+  fireEvent.press(await screen.findByTestId('next-bus'));
+  await tap('Edit');
+  await setTime(1, '07:15');
+  await tap('Save route');
+  await screen.findByText('Clear 1 vote?');
+  await tap('Save and clear');
+  expect(await screen.findByTestId('score')).toHaveTextContent('+0');
+
+  await tap('Back');
+  expect(spoken('next-bus')).toEqual([expect.stringMatching(/7:15 AM/)]);
+  fireEvent.press(screen.getByTestId('next-bus'));
+  await tap('Delete');
+  await tap('Delete route');
+  await screen.findByText('Route deleted');
+  await waitFor(() =>
+    expect(spoken('next-bus')).toEqual([expect.stringMatching(/^Next bus, Last bus, 12:00 PM/)])
+  );
+  expect((await myContributions()).routes).toEqual([]);
+});
+
+test("a link to edit another rider's route opens no form", async () => {
+  const [id] = await server.seed(bus(TRIP));
+  await phone.launch(`/add?edit=${id}`);
+  await screen.findByText("This is another rider's route");
+  expect(screen.queryByText('Save route')).toBeNull();
+});
+
+test('an edit made offline is kept with the reason if the route was verified meanwhile', async () => {
+  await phone.launch();
+  const id = await addMine();
+  await phone.restart('/contributions');
+  await tap('Edit');
+  await phone.goOffline();
+  await type(/^Operator/, 'Maa Tara');
+  await saveRoute();
+  await phone.quit();
+  await server.mend();
+  for (let voter = 0; voter < 3; voter += 1)
+    await server.call('PUT', `/routes/${id}/vote`, { value: 1 });
+
+  await phone.goOnline();
+  await phone.launch('/contributions');
+  await screen.findByText(/^A verified route can't be changed/);
+  await screen.findByText('Verified');
+  await tap('Edit');
+  await screen.findByDisplayValue('Maa Tara');
+  await tap('Back');
+  await tap('Discard');
+  await tap('Yes, discard');
+  await waitFor(() => expect(screen.queryByText('Edit')).toBeNull());
+  expect(screen.queryByText('Delete')).toBeNull();
+});
+
+test.each([
+  ['730', '07:30'],
+  [' 7.30 ', '07:30'],
+  ['1805', '18:05'],
+  ['6:05 PM', '18:05'],
+  ['12:10 am', '00:10'],
+  ['७:३०', '07:30'],
+  ['18:05 am', '18:05 am'],
+  ['7', '7'],
+])('in a browser, a time typed as "%s" is read as "%s"', (typed, read) => {
+  expect(readTypedTime(typed)).toBe(read);
+});

@@ -1,0 +1,67 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
+
+import { phone, tap, type } from './phone';
+import { server } from './server';
+
+export const choose = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const fromMenu = async (title) => {
+  await tap('Menu');
+  await tap(title);
+};
+
+/** Android gives its Back to the topmost dialog, and not to the app's listeners. */
+export const pressBackInDialog = () =>
+  act(async () => screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose());
+
+/** Names a stop as a new town, which needs no connection. */
+export const setTown = async (number, name) => {
+  await tap(new RegExp(`^Stop ${number}:`));
+  fireEvent.changeText(await screen.findByPlaceholderText(/a town or stop/), name);
+  await tap(/as a new place$/);
+  await choose('radio', 'A town or village of its own');
+  await tap('Use this place');
+  await screen.findByLabelText(`Stop ${number}: ${name}, Jharkhand`);
+};
+
+export const setTime = async (number, time) => {
+  const date = new Date(`2026-01-14T${time}:00`);
+  await tap(new RegExp(`^Time at stop ${number}:`));
+  if (Platform.OS === 'android') {
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  } else {
+    fireEvent(screen.getByTestId('time-wheels'), 'valueChange', {}, date);
+    await tap('Set');
+  }
+};
+
+/** Fills the open form from "Dumka 07:00 > Deoghar 09:30". */
+export const fillRoute = async (stops, operatorName) => {
+  if (operatorName) await type(/^Operator/, operatorName);
+  for (const [index, stop] of stops.split(' > ').entries()) {
+    if (index >= 2) await tap('Add a stop');
+    const [town, time] = stop.split(' ');
+    await setTown(index + 1, town);
+    await setTime(index + 1, time);
+  }
+};
+
+export const saveRoute = async () => {
+  await tap('Save route');
+  await screen.findByTestId('score');
+};
+
+export const myInstallId = async () => (await phone.stored('install')).installId;
+
+/** What the server holds of this phone's routes and reports. */
+export const myContributions = async () =>
+  server.call('GET', '/me/contributions', undefined, await myInstallId());
+
+/** The writes that reached the server's door, as "POST /routes 201". */
+export const writesSeen = async () =>
+  (await server.log())
+    .filter(({ method }) => method !== 'GET')
+    .map(({ method, url, status }) => `${method} ${url.replace(/[\da-f-]{36}/, ':id')} ${status}`);
