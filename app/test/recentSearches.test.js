@@ -60,7 +60,7 @@ test('each row says its next bus plainly, offline, and moves on with the clock',
     'Gumla to Ranchi, Not saved: needs a connection.',
     'Pakur to Godda, No buses found yet.',
     'All buses from Dumka, 7:05 AM, in 15 minutes, to Deoghar, available offline.',
-    'Deoghar to Dumka, Tomorrow 5:00 AM, in 22 hours 10 minutes, Unverified, then Friday 5:00 AM (unverified), available offline.',
+    'Deoghar to Dumka, Tomorrow 5:00 AM, in 22 hours 10 minutes, Unverified, then Friday 5:00 AM, available offline.',
     'Dumka to Deoghar, 7:05 AM, in 15 minutes, then 8:30 AM, available offline.',
   ]);
   phone.setClock('2027-01-06 07:06');

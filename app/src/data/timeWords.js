@@ -49,7 +49,7 @@ export const dayAndTime = (minute, now, { midSentence } = {}) => {
 
 /** "9:45 AM" or "12:40 AM next day". */
 export const arrivalTime = ({ leavesAt, arrivesAt }) =>
-  clockTime(arrivesAt) + (dayOf(arrivesAt) > dayOf(leavesAt) ? ' next day' : '');
+  clockTime(arrivesAt) + (dayOf(arrivesAt) > dayOf(leavesAt) ? ' next\u00a0day' : '');
 
 /** "2 Jan 2027", by India's calendar. */
 export const calendarDate = (isoTime) =>

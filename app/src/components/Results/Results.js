@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import OtherStops from './components/OtherStops';
 import ResultList from './components/ResultList';
 import { createSearch } from '../../data/searches';
-import { placeLabel } from '../../data/words';
+import { count, placeLabel } from '../../data/words';
 import { screenFor } from '../../links';
 import { useAnswer } from '../../state/hooks/useAnswer';
 import Redirect from '../Shell/Redirect';
@@ -26,6 +26,7 @@ const Answer = ({ search }) => {
       bar={
         <PillBar
           title={names.join(' → ')}
+          subtitle={answer.isWhole && answer.legs.length > 0 && count(answer.legs.length, 'bus')}
           spokenTitle={names.join(' to ')}
           right={
             <IconButton

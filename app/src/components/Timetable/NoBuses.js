@@ -52,11 +52,6 @@ const NoBuses = ({ answer, children }) => {
   return (
     <ScrollView>
       {isWhole && isOffline && <OfflineTag fetchedAt={fetchedAt} />}
-      {['from', 'to']
-        .filter((side) => search[side] && !answer[side])
-        .map((side) => (
-          <DidYouMean key={side} typed={search[side]} onPick={searchInstead(side)} />
-        ))}
       {children}
       {isWhole ? (
         <Message
@@ -78,6 +73,11 @@ const NoBuses = ({ answer, children }) => {
           <Button onPress={addRoute}>Add this route</Button>
         </Message>
       )}
+      {['from', 'to']
+        .filter((side) => search[side] && !answer[side])
+        .map((side) => (
+          <DidYouMean key={side} typed={search[side]} onPick={searchInstead(side)} />
+        ))}
     </ScrollView>
   );
 };

@@ -4,7 +4,7 @@ import themedStyles from '../../styles/themedStyles';
 
 // No line heights are set, so that lines grow with the text and Devanagari is never cut.
 const useStyles = themedStyles((colors) => ({
-  hero: { fontSize: 34, fontWeight: '700' },
+  hero: { fontSize: 30, fontWeight: '700' },
   time: { fontSize: 18, fontWeight: '700' },
   title: { fontSize: 16, fontWeight: '700' },
   body: { fontSize: 16 },

@@ -29,6 +29,7 @@ const BoardList = (props) => {
   const { city, legs, shownLegs, groups, placesById, isWhole, notes, onRefresh } = props;
   const { now, day, standId, goingTo } = props;
   const today = dayOf(now);
+  const namesStand = standsOf(legs).length > 1;
   const [isByTime, setIsByTime] = useState(false);
   const [openKeys, setOpenKeys] = useState(new Set());
   const list = useRef(null);
@@ -89,7 +90,7 @@ const BoardList = (props) => {
           busesAt={busesAt}
           now={now}
           day={day}
-          namesStand={standsOf(legs).length > 1}
+          namesStand={namesStand}
           isByTime={isByTime}
           onPress={openDeparture}
         />
@@ -128,6 +129,7 @@ const BoardList = (props) => {
           city={city}
           now={now}
           isWhole={isWhole}
+          namesStand={namesStand}
           onOpen={openDeparture}
           onShowAll={showByTime}
         />

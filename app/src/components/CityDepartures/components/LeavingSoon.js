@@ -12,7 +12,7 @@ import { clockTime, dayName } from '../../../data/timeWords';
 import { sentence, statusLabel } from '../../../data/words';
 import { colorOfCity, GUTTER } from '../../../styles/theme';
 import themedStyles from '../../../styles/themedStyles';
-import { timeLeft } from '../../Timetable/describeDeparture';
+import { endsOf, timeLeft } from '../../Timetable/describeDeparture';
 import Button from '../../common/Button';
 import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
@@ -33,7 +33,7 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-const LeavingSoon = ({ legs, placesById, city, now, isWhole, onOpen, onShowAll }) => {
+const LeavingSoon = ({ legs, placesById, city, now, isWhole, namesStand, onOpen, onShowAll }) => {
   const styles = useStyles();
   const departures = leavingSoon(legs, now, TILES);
   const isDayOver = !isUpcoming(departures[0], now);
@@ -52,6 +52,7 @@ const LeavingSoon = ({ legs, placesById, city, now, isWhole, onOpen, onShowAll }
         {departures.map((departure, index) => {
           const { route, leavesAt } = departure;
           const destination = destinationOf(placesById.get(route.stops.at(-1).placeId), city);
+          const stand = namesStand && `from ${endsOf(departure, placesById).boardAt.name}`;
           const when = (options) =>
             isUpcoming(departure, now)
               ? timeLeft(departure, now, options)
@@ -64,20 +65,26 @@ const LeavingSoon = ({ legs, placesById, city, now, isWhole, onOpen, onShowAll }
               label={sentence(
                 `${clockTime(leavesAt)} to ${destination.name}`,
                 when({ spoken: true }),
+                stand,
                 statusLabel(route)
               )}
               style={[styles.tile, { borderLeftColor: colorOfCity(destination.city) }]}
               onPress={() => onOpen(departure)}>
               <Text variant="time">{clockTime(leavesAt)}</Text>
               <Text>{destination.name}</Text>
-              <Text variant="strong" tone="accent">
-                {when()}
-              </Text>
-              {!isVerified(departure) && (
-                <Text variant="badge" tone="caution">
-                  {statusLabel(route)}
+              {stand && (
+                <Text variant="small" tone="muted">
+                  {stand}
                 </Text>
               )}
+              <Text variant="strong" tone="accent">
+                {when()}
+                {!isVerified(departure) && (
+                  <Text variant="badge" tone="caution">
+                    {` · ${statusLabel(route)}`}
+                  </Text>
+                )}
+              </Text>
             </Touchable>
           );
         })}

@@ -1,20 +1,24 @@
-import { byTime, byTrustThenTime, scheduleFor } from '@local-bus-timetable/rules';
+import {
+  byTrustThenTime,
+  dayOf,
+  isUpcoming,
+  leavingSoon,
+  MINUTES_PER_DAY,
+  scheduleFor,
+} from '@local-bus-timetable/rules';
 
 const CLOSED_ROWS = 3;
 
-/** A closed group shows its soonest buses, whatever their status, and then the day's others. */
+/** An open group is the whole day. A closed one is its soonest buses, tomorrow's if need be. */
 const rowsOf = ({ legs }, isOpen, now, day) => {
-  const { upcoming, earlier, otherDays } = scheduleFor(
-    legs,
-    now,
-    day,
-    isOpen ? byTrustThenTime : byTime
-  );
-  if (isOpen) return [...upcoming, ...earlier, ...otherDays];
-  return [...upcoming.slice(0, CLOSED_ROWS).sort(byTrustThenTime), ...earlier, ...otherDays].slice(
-    0,
-    CLOSED_ROWS
-  );
+  if (isOpen) return Object.values(scheduleFor(legs, now, day)).flat();
+  const isToday = day === dayOf(now);
+  const soonest = leavingSoon(legs, isToday ? now : day * MINUTES_PER_DAY, CLOSED_ROWS);
+  const isOnShow = (departure) => !isToday || isUpcoming(departure, now);
+  return [
+    ...soonest.filter(isOnShow).sort(byTrustThenTime),
+    ...soonest.filter((each) => !isOnShow(each)),
+  ];
 };
 
 /**
@@ -33,7 +37,7 @@ const groupItems = (groups, openKeys, now, day) =>
         type: 'row',
         key: `${group.key}/${index}`,
         get departure() {
-          return (rows ??= rowsOf(group, isOpen || !canOpen, now, day))[index];
+          return (rows ??= rowsOf(group, isOpen && canOpen, now, day))[index];
         },
         isFirst: false,
         isLast: !canOpen && index === length - 1,

@@ -1,7 +1,7 @@
 import { dayOf, destinationOf, findNextBus, isVerified } from '@local-bus-timetable/rules';
 
 import { clockTime, dayAndTime } from '../../../data/timeWords';
-import { placeLabel } from '../../../data/words';
+import { placeLabel, statusLabel } from '../../../data/words';
 import { timeLeft } from '../../Timetable/describeDeparture';
 
 export const recentTitle = ({ from, to }, joiner = '→') =>
@@ -12,20 +12,27 @@ const whyNoBus = ({ choicesFor, isWhole }, search) => {
   return isWhole ? 'No buses found yet' : 'Not saved: needs a connection';
 };
 
-const describeNextBus = ({ next, after }, answer, search, now) => {
+const describeNextBus = ({ next, after, nextVerified }, answer, search, now) => {
   const lastStop = answer.placesById.get(next.route.stops.at(-1).placeId);
-  const isSameDay = dayOf(after.leavesAt) === dayOf(next.leavesAt);
-  const afterTime = isSameDay
-    ? clockTime(after.leavesAt)
-    : dayAndTime(after.leavesAt, now, { midSentence: true });
+  const timeOf = ({ leavesAt }) =>
+    dayOf(leavesAt) === dayOf(next.leavesAt)
+      ? clockTime(leavesAt)
+      : dayAndTime(leavesAt, now, { midSentence: true });
+  // The bus after is only labelled where it differs from the next.
+  const afterStatus =
+    isVerified(after) === isVerified(next) ? '' : ` (${statusLabel(after.route).toLowerCase()})`;
+  const laterBuses = [
+    `then ${timeOf(after)}${afterStatus}`,
+    nextVerified && nextVerified !== after && `verified ${timeOf(nextVerified)}`,
+  ];
   return {
     time: dayAndTime(next.leavesAt, now),
     left: timeLeft(next, now),
     spokenLeft: timeLeft(next, now, { spoken: true }),
     remarks: [
       !search.to && `to ${destinationOf(lastStop, answer.from).name}`,
-      !isVerified(next) && 'Unverified',
-      search.to && `then ${afterTime}${isVerified(after) ? '' : ' (unverified)'}`,
+      !isVerified(next) && statusLabel(next.route),
+      ...(search.to ? laterBuses : []),
       !answer.isWhole && 'there may be more',
     ],
   };

@@ -64,7 +64,7 @@ const NextBusCard = ({
             {dotted(...heading)}
           </Text>
           <Line spread>
-            <Text variant="hero" tone="onAmber" maxFontSizeMultiplier={1.6}>
+            <Text variant="hero" tone="onAmber" maxFontSizeMultiplier={2}>
               {clockTime(leavesAt)}
             </Text>
             <Text variant="title" tone="onAmber">
