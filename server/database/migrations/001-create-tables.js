@@ -21,6 +21,7 @@ const tables = ({ key, withoutRowId }) => [
     "version" text not null,
     unique ("normalizedName", "state")
   )`,
+  `create index "citiesByDepartures" on "cities" ("departureCount")`,
   `create index "citiesByChange" on "cities" ("changeNumber")`,
 
   `create table "places" (
