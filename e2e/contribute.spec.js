@@ -13,10 +13,13 @@ const fromMenu = async (page, title) => {
   await tap(page, title);
 };
 
-const expectAccessible = async (page) => {
+const seriousFindings = async (page) => {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  return violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
 };
+
+// Polled, since a toast has too little contrast while it fades in.
+const expectAccessible = (page) => expect.poll(() => seriousFindings(page)).toEqual([]);
 
 test('a contributor adds a missing bus, loses the signal, and it uploads once', async ({
   page,

@@ -1,4 +1,5 @@
 import { stopMinute, timeField } from '@local-bus-timetable/rules';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import MidnightSwitch from './MidnightSwitch';
@@ -80,4 +81,7 @@ const StopCard = ({ number, stop, before, errors, ...on }) => {
   );
 };
 
-export default StopCard;
+// The form hands out fresh copies of all 150 stops at each keystroke, so they are compared by content.
+const showsTheSame = (props, next) => JSON.stringify(props) === JSON.stringify(next);
+
+export default memo(StopCard, showsTheSame);

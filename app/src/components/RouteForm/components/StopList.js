@@ -9,7 +9,7 @@ import Note from '../../common/Note';
 import SectionTitle from '../../common/SectionTitle';
 import { emptyStop } from '../formValues';
 
-const StopList = ({ form: { control, setValue, trigger } }) => {
+const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'stops' });
   const stops = useWatch({ control, name: 'stops' });
   const { errors, isSubmitted } = useFormState({ control });
@@ -25,7 +25,7 @@ const StopList = ({ form: { control, setValue, trigger } }) => {
 
   /** Times never go back, so every stop past one that is after midnight is so too. */
   const markMidnight = (index, isAfter) =>
-    stops.forEach((stop, other) => {
+    getValues('stops').forEach((stop, other) => {
       if (isAfter ? other >= index : other <= index) change(other, 'dayOffset', Number(isAfter));
     });
 
