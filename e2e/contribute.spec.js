@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { randomUUID } from 'node:crypto';
 
-import { expect, search, shown, tap, test } from './support/test.js';
+import { seriousAxeFindings } from './support/inspect.js';
+import { cutOffApi, expect, search, shown, tap, test } from './support/test.js';
 import { bus } from '../rules/test/support/bus.js';
 
 const fill = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
@@ -13,13 +13,8 @@ const fromMenu = async (page, title) => {
   await tap(page, title);
 };
 
-const seriousFindings = async (page) => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-};
-
 // Polled, since a toast has too little contrast while it fades in.
-const expectAccessible = (page) => expect.poll(() => seriousFindings(page)).toEqual([]);
+const expectAccessible = (page) => expect.poll(() => seriousAxeFindings(page)).toEqual([]);
 
 test('a contributor adds a missing bus, loses the signal, and it uploads once', async ({
   page,
@@ -145,4 +140,29 @@ test('a new moderator replaces a reported bus with a corrected copy, and tells e
 
   await page.goto('/results?from=Dumka&to=Deoghar');
   await expect(shown(page, 'departure-row')).toHaveText([/^7:20\sAM/]);
+});
+
+test("two tabs with no signal keep each other's waiting votes", async ({
+  page,
+  context,
+  server,
+}) => {
+  const { ids } = await server.seed({
+    routes: [bus('Dumka 07:00 > Jama 07:30'), bus('Dumka 08:00 > Jama 08:30')],
+  });
+  const tabs = [page, await context.newPage()];
+  for (const [index, tab] of tabs.entries()) {
+    await tab.goto(`/bus/${ids[index]}`);
+    await shown(tab, 'score').waitFor();
+  }
+  await cutOffApi(server);
+  for (const tab of tabs) {
+    await tap(tab, /^Vote up/);
+    await expect(words(tab, 'saved on this phone')).toBeVisible();
+  }
+  await tabs[1].close();
+
+  await server.faults({ faults: [] });
+  await page.goto('/results?from=Dumka&to=Jama');
+  await expect(shown(page, 'departure-row')).toContainText(['Verified +4', 'Verified +4']);
 });

@@ -220,6 +220,16 @@ describe('the picker', () => {
     }
   );
 
+  test('puts the very name that was typed above saved places that are only like it', async () => {
+    await server.seed(bus('Dumri 07:00 > Deoghar 09:30'));
+    await openResults('/results?from=Dumri&to=Deoghar');
+    await phone.restart('/pick/from');
+    await type('From', 'dumk');
+    await screen.findByRole('button', { name: /^Dumka, Jharkhand/ });
+    await type('From', 'dumka');
+    expect(firstOffer()).toMatch(/^Dumka, Jharkhand/);
+  });
+
   test("adds the server's places below the saved ones, and drops a late answer", async () => {
     await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('Deori 07:00 > Pakur 09:30'));
     await openResults();

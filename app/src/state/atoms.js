@@ -13,7 +13,10 @@ import {
 } from './utilities/ownRecords';
 import { recentSearchSchema } from './utilities/recentList';
 import { followsDiskGaps, mirroredOnDisk } from './utilities/storage/libraryMirror';
-import { listOf, readSaved, save, savedAs } from './utilities/storage/saved';
+import { listOf, readFrom, savedAs } from './utilities/storage/saved';
+
+const savedList = (key, item, trim) =>
+  atom({ key, default: [], effects: [savedAs(key, listOf(item), trim)] });
 
 /** The present minute on India's clock. */
 export const nowState = atom({ key: 'now', effects: [followsClock] });
@@ -48,11 +51,7 @@ export const refreshesState = atom({
   dangerouslyAllowMutability: true,
 });
 
-export const recentSearchesState = atom({
-  key: 'recentSearches',
-  default: [],
-  effects: [savedAs('recentSearches', listOf(recentSearchSchema))],
-});
+export const recentSearchesState = savedList('recentSearches', recentSearchSchema);
 
 export const searchFormState = atom({ key: 'searchForm', default: { from: null, to: null } });
 
@@ -61,23 +60,14 @@ export const OUTBOX_KEY = 'outbox';
 /** The writes that the server has not accepted yet. Only `changeOutbox` changes and stores it. */
 export const outboxState = atom({
   key: 'outbox',
-  effects: [({ setSelf }) => setSelf(readSaved(OUTBOX_KEY, listOf(writeSchema)) ?? [])],
+  default: [],
+  effects: [readFrom(OUTBOX_KEY, listOf(writeSchema))],
 });
 
 /** How many writes the server has accepted since launch. */
 export const deliveriesState = atom({ key: 'deliveries', default: 0 });
 
-export const ownRoutesState = atom({
-  key: 'ownRoutes',
-  effects: [
-    ({ setSelf, onSet }) => {
-      setSelf(readSaved('ownRoutes', listOf(ownRouteSchema)) ?? []);
-      onSet((ownRoutes) => save('ownRoutes', newestThatFit(ownRoutes)).catch(() => {}));
-    },
-  ],
-});
-
-const savedList = (key, item) => atom({ key, default: [], effects: [savedAs(key, listOf(item))] });
+export const ownRoutesState = savedList('ownRoutes', ownRouteSchema, newestThatFit);
 
 export const ownReportsState = savedList('ownReports', ownReportSchema);
 

@@ -31,7 +31,10 @@ export const nameField = (label) =>
       error: `Give ${label} at least ${LIMITS.nameMin} characters.`,
       abort: true,
     })
-    .refine((value) => /[\p{L}\p{N}]/u.test(normalizeName(value)), `Put a letter or a digit in ${label}.`);
+    .refine(
+      (value) => /[\p{L}\p{N}]/u.test(normalizeName(value)),
+      `Put a letter or a digit in ${label}.`
+    );
 
 export const stateField = z
   .string({ error: 'Choose a state.' })

@@ -6,7 +6,7 @@ import Text from './Text';
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 8, paddingHorizontal: 20, paddingVertical: 24 },
-  centred: { textAlign: 'center', maxWidth: '100%' },
+  centred: { textAlign: 'center' },
 });
 
 /** What stands in place of a list that is loading, empty or out of reach. Children are buttons. */

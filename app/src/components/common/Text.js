@@ -11,7 +11,7 @@ const useStyles = themedStyles((colors) => ({
   strong: { fontSize: 14, fontWeight: '700' },
   small: { fontSize: 14 },
   badge: { fontSize: 12, fontWeight: '700' },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
 
   plain: { color: colors.onSurface },
   muted: { color: colors.onSurfaceVariant },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useRecoilValue } from 'recoil';
 
@@ -32,6 +33,13 @@ export const useAnswer = (search) => {
   });
   useEffect(() => open(), [key]);
   useOnReconnect(refresh);
+
+  // An answer that loses a bus while it is open, to an edit or a delete, is fetched afresh.
+  const isLacking = useIsFocused() && !answer.isWhole;
+  const makeWhole = useEffectEvent(refresh);
+  useEffect(() => {
+    if (isLacking) makeWhole();
+  }, [isLacking]);
 
   return {
     ...answer,

@@ -1,4 +1,4 @@
-import { targetKey, tidyName } from '@local-bus-timetable/rules';
+import { normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
 import { useEffect, useMemo, useState } from 'react';
 
 import useAction from './useAction';
@@ -15,6 +15,9 @@ import fetchPlaces from '../utilities/request/fetchPlaces';
 const SAVED_ROWS = 6;
 const TYPING_PAUSE_MS = 120;
 
+/** Sooner than this after a key, no finger can have read the list and reached a row. */
+const REACTION_MS = 350;
+
 export const PLACES = {
   findSaved: (library, text) => (text ? savedPlaceMatcher(library).suggest(text, SAVED_ROWS) : []),
   fetch: fetchPlaces,
@@ -29,10 +32,16 @@ export const CITIES = {
 
 const readTimetable = ({ get }) => get(timetableState);
 
-/** The server's suggestions join below the saved ones, so that no row moves under a finger. */
-const join = (saved, fetched) => [
-  ...new Map([...saved, ...fetched].map((each) => [targetKey(each), each])).values(),
+/** Later suggestions join below, so that no row moves under a finger. */
+const join = (shown, later = []) => [
+  ...new Map([...shown, ...later].map((each) => [targetKey(each), each])).values(),
 ];
+
+const exactFirst = (suggestions, key) =>
+  join(
+    suggestions.filter(({ name }) => normalizeName(name) === key),
+    suggestions
+  );
 
 /** Suggestions for what is typed: the phone's own at once, then the server's. */
 const useSuggestions = (typed, source) => {
@@ -46,9 +55,17 @@ const useSuggestions = (typed, source) => {
   useEffect(() => {
     if (!asksServer) return undefined;
     const controller = new AbortController();
+    const typedAt = Date.now();
     const ask = async () => {
       const { reply } = await urgently(source.fetch(text, controller.signal)).catch(() => ({}));
-      if (!controller.signal.aborted) setFetched({ text, suggestions: reply?.suggestions });
+      if (controller.signal.aborted) return;
+      const isPrompt = Date.now() - typedAt < REACTION_MS;
+      setFetched((last) => ({
+        text,
+        suggestions: reply?.suggestions,
+        before: last.suggestions,
+        isPrompt,
+      }));
     };
     const timer = setTimeout(ask, text ? TYPING_PAUSE_MS : 0);
     return () => {
@@ -58,8 +75,14 @@ const useSuggestions = (typed, source) => {
   }, [source, text, asksServer]);
 
   const isAnswered = fetched.text === text;
+  const key = normalizeName(text);
+  // The answer to the letters before mostly still holds, and bridges the wait for this one.
+  const earlier = (isAnswered ? fetched.before : fetched.suggestions) ?? [];
+  const stillFitting = earlier.filter(({ name }) => key && normalizeName(name).startsWith(key));
+  const atOnce = exactFirst(join(saved, stillFitting), key);
+  const all = isAnswered ? join(atOnce, fetched.suggestions) : atOnce;
   return {
-    suggestions: join(saved, (isAnswered && fetched.suggestions) || []),
+    suggestions: isAnswered && fetched.isPrompt ? exactFirst(all, key) : all,
     isLoading: asksServer && !isAnswered,
     isOffline: isAnswered && !fetched.suggestions,
   };

@@ -10,9 +10,9 @@ export const TIMETABLE_PREFIX = 'timetable/';
 let atLaunch = new Map();
 let lastTurn = Promise.resolve();
 
-export const encode = (data) => JSON.stringify({ format: FORMAT, data });
+const encode = (data) => JSON.stringify({ format: FORMAT, data });
 
-const decode = (text) => {
+export const decode = (text) => {
   try {
     const { format, data } = JSON.parse(text);
     return format === FORMAT ? data : undefined;

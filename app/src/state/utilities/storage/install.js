@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
-import { readSaved, save } from './saved';
+import { storedAtLaunch } from './disk';
+import { save } from './saved';
 
 const KEY = 'install';
 
@@ -9,7 +10,7 @@ let installId;
 
 /** Makes the install ID on first launch. It is on the disk before any request can carry it. */
 export const openInstall = async () => {
-  const stored = readSaved(KEY, z.object({ installId: z.guid() }));
+  const stored = z.object({ installId: z.guid() }).safeParse(storedAtLaunch().get(KEY)).data;
   const install = stored ?? { installId: randomUUID() };
   if (!stored) await save(KEY, install);
   installId = install.installId;

@@ -1,0 +1,175 @@
+// Each screen in each of its states, at 320 dp, with the longest names that are allowed.
+
+import {
+  clippedText,
+  doubleTextSize,
+  seriousAxeFindings,
+  smallTargets,
+} from './support/inspect.js';
+import { cutOffApi, expect, shown, tap, test } from './support/test.js';
+import { bus, MONDAYS, UNVERIFIED } from '../rules/test/support/bus.js';
+
+const LONG_STOP = 'Birsa Munda Inter State Bus Terminal Khadgarha Gate Number 2';
+const LONG_TOWN = 'Venkatanarasimharajuvaripeta'.repeat(3).slice(0, 60);
+const TO_LONG_TOWN = `/results?from=Ranchi&to=${LONG_TOWN}`;
+
+const BUSES = [
+  bus(`${LONG_STOP}, Ranchi 12:45 > देवघर 18:00 > ${LONG_TOWN} 00:40+1`, {
+    operatorName: LONG_STOP,
+  }),
+  bus(`Booty More, Ranchi 07:10 > ${LONG_TOWN} 12:45`, UNVERIFIED),
+  bus(`Booty More, Ranchi 05:00 > ${LONG_TOWN} 09:00`),
+  bus(`Booty More, Ranchi 09:00 > ${LONG_TOWN} 13:00`, MONDAYS),
+  bus('Bus Stand, Dumka 07:00 > Bus Stand, Deoghar 09:30'),
+];
+
+/** Each journey calls `check` with a text that shows when the state has been reached. */
+const JOURNEYS = {
+  'Home and the pickers': async ({ page, check }) => {
+    await page.goto('/');
+    await check('Your searches will stay here');
+    await tap(page, /^From/);
+    await check('Type the first letters');
+    await page.getByRole('textbox').fill('birsa munda');
+    await check('Ranchi, Jharkhand');
+    await page.goto('/browse');
+    await check('4 buses');
+    await page.goto(TO_LONG_TOWN);
+    await shown(page, 'next-bus').waitFor();
+    await page.goto('/');
+    await check('Recent searches');
+    await tap(page, /^Options for/);
+    await check('Return trip');
+  },
+  Results: async ({ page, server, check }) => {
+    await page.goto(TO_LONG_TOWN);
+    await check('Next verified bus');
+    await page.goto('/results?from=Dumka&to=Devghar');
+    await check('Did you mean');
+    await page.goto('/results?from=Bus Stand&to=Ranchi');
+    await check('Which Bus Stand?');
+    await cutOffApi(server);
+    await page.goto('/results?from=Ranchi&to=देवघर');
+    await check('Offline – cached data');
+    await page.goto('/results?from=Pakur&to=Godda');
+    await check('Nothing is saved');
+    await server.faults({ faults: [{ kind: 'hold', path: '^/routes' }] });
+    await page.reload();
+    await check('Looking for buses');
+  },
+  'City Departures': async ({ page, check }) => {
+    await page.goto('/city/Ranchi');
+    await check('Leaving soon');
+    await tap(page, 'See all by time');
+    await check('Group by destination');
+    await tap(page, /^Stand/);
+    await check('Which stand?');
+    await tap(page, /^Birsa Munda/);
+    await tap(page, 'Find a destination');
+    await page.getByRole('textbox').fill('zzzz');
+    await check('No buses match');
+  },
+  'Route Detail and the report sheet': async ({ page, ids, check }) => {
+    await page.goto(`/bus/${ids[0]}`);
+    await check('Arrive 5–10 minutes early');
+    await tap(page, 'Report wrong info');
+    await check('Wrong time');
+    await page.goto('/bus/gone');
+    await check('no longer listed');
+  },
+  'the route form and My Contributions': async ({ page, check }) => {
+    await page.goto(`/add?from=${LONG_STOP}&fromCity=Ranchi&fromState=Jharkhand&to=${LONG_TOWN}`);
+    await check('Save');
+    await tap(page, /^Save/);
+    await check('Enter a');
+    await page.goto('/contributions');
+    await check('Nothing here yet');
+  },
+  'Notices, About and the Moderator Queue': async ({ page, server, ids, check }) => {
+    await page.goto('/notices');
+    await check('update alerts');
+    await page.goto('/about');
+    await check('GeoNames');
+    const { installId } = await page.evaluate(() => JSON.parse(localStorage.install).data);
+    await server.moderator({ installId });
+    const data = { routeId: ids[0], reason: 'wrong_time', note: LONG_TOWN };
+    await page.request.post('/reports', { data, headers: { 'X-Install-Id': installId } });
+    await page.goto('/moderator');
+    await check('Wrong time');
+    await page.goto('/contributions');
+    await check('Wrong time');
+  },
+};
+
+const MODES = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark' },
+  'with 200% text': { colorScheme: 'light', isTextDoubled: true },
+};
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+for (const [mode, { colorScheme, isTextDoubled }] of Object.entries(MODES)) {
+  for (const [name, journey] of Object.entries(JOURNEYS)) {
+    test(`${name}, ${mode}: nothing is clipped, too small or a serious axe finding`, async ({
+      page,
+      server,
+    }) => {
+      await page.emulateMedia({ colorScheme });
+      const { ids } = await server.seed({ routes: BUSES });
+      const check = async (text) => {
+        await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+        if (isTextDoubled) await doubleTextSize(page);
+        // Sheets slide in, and lists lay themselves out again.
+        await page.waitForTimeout(400);
+        expect.soft(await clippedText(page), text).toEqual([]);
+        expect.soft(await smallTargets(page), text).toEqual([]);
+        if (!isTextDoubled) expect.soft(await seriousAxeFindings(page), text).toEqual([]);
+      };
+      await journey({ page, server, ids, check });
+    });
+  }
+}
+
+test('with 200% text, "12:45 PM" stays on one line and its row grows', async ({ page, server }) => {
+  await server.seed({ routes: [bus('Dumka 12:45 > Deoghar 15:00')] });
+  await page.goto('/results?from=Dumka&to=Deoghar');
+  const row = shown(page, 'departure-row');
+  const before = await row.boundingBox();
+  await doubleTextSize(page);
+
+  const linesOf = (nodes) =>
+    nodes.map((node) =>
+      Math.floor(node.offsetHeight / parseFloat(getComputedStyle(node).fontSize))
+    );
+  expect(
+    await page.getByText('12:45 PM', { exact: true }).filter({ visible: true }).evaluateAll(linesOf)
+  ).toEqual([1, 1]);
+  expect((await row.boundingBox()).height).toBeGreaterThan(before.height * 1.8);
+});
+
+test('on a tablet the page keeps a readable width, in the middle', async ({ page, server }) => {
+  await server.seed({ routes: BUSES });
+  await page.setViewportSize({ width: 1200, height: 800 });
+  await page.goto(TO_LONG_TOWN);
+  const { x, width } = await shown(page, 'next-bus').boundingBox();
+  expect([width, x + width / 2]).toEqual([616, 600]);
+});
+
+test('the first load is under 900 kB, even for a browser that takes only gzip', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await page.getByText('Your searches will stay here').waitFor();
+  const urls = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => name)
+  );
+  const sizeOf = async (url) => {
+    const reply = await page.request.get(url, { headers: { 'accept-encoding': 'gzip' } });
+    return Number(reply.headers()['content-length'] ?? (await reply.body()).length);
+  };
+  const sizes = await Promise.all([page.url(), ...urls].map(sizeOf));
+  const total = sizes.reduce((sum, size) => sum + size);
+  expect(total).toBeGreaterThan(100_000);
+  expect(total).toBeLessThan(900_000);
+});
