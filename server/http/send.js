@@ -58,5 +58,9 @@ export const tagReply = (request, reply, tag) => {
 export const sendUnchanged = (reply) => reply.code(304).send();
 
 /** Sends JSON under an ETag of its content. */
-export const sendTagged = (request, reply, json) =>
-  tagReply(request, reply, shortHash(json, 16)) ? sendUnchanged(reply) : sendJson(reply, json);
+export const sendTagged = (request, reply, json) => {
+  const bytes = Buffer.from(json);
+  return tagReply(request, reply, shortHash(bytes, 16))
+    ? sendUnchanged(reply)
+    : sendJson(reply, bytes);
+};

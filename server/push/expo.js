@@ -1,6 +1,3 @@
-import { Expo } from 'expo-server-sdk';
-import { Agent } from 'undici';
-
 /** With the SDK's own two retries, a call still ends before its batch's claim does. */
 const TIMEOUT_MS = 20_000;
 
@@ -13,12 +10,20 @@ const messageOf = (token, { id, title, body, createdAt }) => ({
   data: { announcement: { id, createdAt } },
 });
 
+const createClient = async (options) => {
+  const [{ Expo }, { Agent }] = await Promise.all([import('expo-server-sdk'), import('undici')]);
+  const httpAgent = new Agent({ headersTimeout: TIMEOUT_MS, bodyTimeout: TIMEOUT_MS });
+  return { expo: new Expo({ ...options, httpAgent }), httpAgent };
+};
+
 /** Expo's push service. Both calls answer with a result for each delivery, in order. */
 export const connectToExpo = (options) => {
-  const httpAgent = new Agent({ headersTimeout: TIMEOUT_MS, bodyTimeout: TIMEOUT_MS });
-  const expo = new Expo({ ...options, httpAgent });
+  // Most days have nothing to send, so the SDK is loaded when it is first needed.
+  let client;
+  const connect = () => (client ??= createClient(options));
 
   const sendMessages = async (messages) => {
+    const { expo } = await connect();
     try {
       return await expo.sendPushNotificationsAsync(messages);
     } catch (error) {
@@ -40,11 +45,12 @@ export const connectToExpo = (options) => {
       sendMessages(deliveries.map((each) => messageOf(each.token, announcementOf(each)))),
 
     readReceipts: async (deliveries) => {
+      const { expo } = await connect();
       const ticketIds = deliveries.map(({ ticketId }) => ticketId);
       const receipts = await expo.getPushNotificationReceiptsAsync(ticketIds);
       return ticketIds.map((ticketId) => receipts[ticketId]);
     },
 
-    close: () => httpAgent.destroy(),
+    close: async () => (await client)?.httpAgent.destroy(),
   };
 };

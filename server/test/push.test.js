@@ -8,12 +8,12 @@ import { pushError, startExpoMock, tokenOf } from './support/expoMock.js';
 import { insertRows } from '../database/chunks.js';
 import { countRows } from '../database/copy.js';
 import { TURN_MS } from '../push/deliveries.js';
+import { connectToExpo } from '../push/expo.js';
 import { sendSome } from '../push/sender.js';
 
-// The SDK reads its address when it is imported.
+// The SDK reads its address when it is loaded, which is at the first send.
 const mock = await startExpoMock();
 process.env.EXPO_BASE_URL = mock.url;
-const { connectToExpo } = await import('../push/expo.js');
 after(mock.close);
 
 const MINUTE_MS = 60_000;

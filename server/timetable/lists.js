@@ -29,7 +29,7 @@ export const joinDocuments = (rows) => rows.map(({ document }) => document).join
 
 export const createLists = (db) => {
   // A stored place never changes, so its text is good for ever.
-  const placeTexts = new LRUCache({ max: 25_000 });
+  const placeTexts = new LRUCache({ max: 50_000 });
 
   const placesOf = async (codes) => {
     const texts = new Map();
