@@ -41,7 +41,8 @@ test('scroll, open groups and filters survive a visit to a route and the minute'
 
   await expect.poll(() => rowsInView(page)).toEqual(before);
   await expect(page.getByText('50 of 300 buses')).toBeVisible();
-  await page.mouse.wheel(0, -2000);
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, -600);
   await expect(page.getByRole('button', { name: 'Show fewer to Town 20' })).toBeVisible();
 });
 

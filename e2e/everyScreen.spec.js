@@ -159,16 +159,15 @@ test('on a tablet the page keeps a readable width, in the middle', async ({ page
 test('the first load is under 900 kB, even for a browser that takes only gzip', async ({
   page,
 }) => {
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
   await page.goto('/');
   await page.getByText('Your searches will stay here').waitFor();
-  const urls = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(({ name }) => name)
-  );
   const sizeOf = async (url) => {
     const reply = await page.request.get(url, { headers: { 'accept-encoding': 'gzip' } });
     return Number(reply.headers()['content-length'] ?? (await reply.body()).length);
   };
-  const sizes = await Promise.all([page.url(), ...urls].map(sizeOf));
+  const sizes = await Promise.all(urls.map(sizeOf));
   const total = sizes.reduce((sum, size) => sum + size);
   expect(total).toBeGreaterThan(100_000);
   expect(total).toBeLessThan(900_000);

@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Without it, a list loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

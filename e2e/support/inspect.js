@@ -38,7 +38,9 @@ export const clippedText = (page) =>
       return false;
     };
     return [...document.querySelectorAll('#root *, [aria-modal] *')]
-      .filter((element) => element.checkVisibility({ opacityProperty: true }))
+      .filter((element) =>
+        element.checkVisibility({ opacityProperty: true, visibilityProperty: true })
+      )
       .flatMap((element) => [...element.childNodes])
       .filter((node) => node.nodeType === Node.TEXT_NODE && isClipped(node))
       .map((node) => node.data);

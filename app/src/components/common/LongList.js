@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+import WhileFocused from './WhileFocused';
+
 /** About two rows past the screen's edge. Each row drawn is paid for on every keystroke. */
 const DRAW_AHEAD = 120;
 
@@ -17,16 +19,18 @@ const LongList = ({ onRefresh, ...props }) => {
     setIsPulled(false);
   };
   return (
-    <FlashList
-      drawDistance={DRAW_AHEAD}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHORING}
-      refreshing={isPulled}
-      onRefresh={onRefresh && pull}
-      {...props}
-    />
+    <WhileFocused>
+      <FlashList
+        drawDistance={DRAW_AHEAD}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHORING}
+        refreshing={isPulled}
+        onRefresh={onRefresh && pull}
+        {...props}
+      />
+    </WhileFocused>
   );
 };
 

@@ -1,7 +1,7 @@
 import { dayOf, findNextBus, summarizeDay } from '@local-bus-timetable/rules';
 
 import { clockTime, dayAndTime } from '../../../data/timeWords';
-import { count, dotted, sentence } from '../../../data/words';
+import { count, dotted, placeLabel, sentence } from '../../../data/words';
 import Card from '../../common/Card';
 import Disc from '../../common/Disc';
 import Icon from '../../common/Icon';
@@ -18,10 +18,8 @@ const GroupHeader = ({ group: { destination, legs }, city, now, day, isWhole, on
   // Of part of a board, the first and the last are not known.
   const span =
     isWhole && first !== last ? `first ${clockTime(first)} · last ${clockTime(last)}` : undefined;
-  const title =
-    destination.state === city.state
-      ? destination.name
-      : `${destination.name}, ${destination.state}`;
+  const name = placeLabel(destination);
+  const title = destination.state === city.state ? name : `${name}, ${destination.state}`;
 
   return (
     <Card isLast={false}>

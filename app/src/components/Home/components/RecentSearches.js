@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecoilValue, useSetRecoilState } from 'recoil';
@@ -18,24 +17,17 @@ import Line from '../../common/Line';
 import OptionsDialog from '../../common/OptionsDialog';
 import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
+import WhileFocused from '../../common/WhileFocused';
 
 const styles = StyleSheet.create({
   aside: { marginHorizontal: 20, marginBottom: 12 },
   hint: { marginTop: 8 },
 });
 
-/** Holds still under another screen, which would otherwise wait for ten searches to be redone. */
-const useWhileFocused = (state) => {
-  const value = useRecoilValue(state);
-  const [shown, setShown] = useState(value);
-  if (useIsFocused() && shown !== value) setShown(value);
-  return shown;
-};
-
 const RecentSearches = ({ showForm }) => {
-  const recents = useWhileFocused(recentSearchesState);
-  const timetable = useWhileFocused(timetableState);
-  const now = useWhileFocused(nowState);
+  const recents = useRecoilValue(recentSearchesState);
+  const timetable = useRecoilValue(timetableState);
+  const now = useRecoilValue(nowState);
   const setForm = useSetRecoilState(searchFormState);
   const openSearch = useOpenSearch();
   const remove = useAction(removeRecent);
@@ -67,18 +59,20 @@ const RecentSearches = ({ showForm }) => {
         Recent searches
       </SectionTitle>
       <IndiaTimeNote />
-      {recents.map((recent, index) => (
-        <RecentRow
-          key={recent.id}
-          recent={recent}
-          timetable={timetable}
-          now={now}
-          isFirst={index === 0}
-          isLast={index === recents.length - 1}
-          onOpen={openSearch}
-          onMenu={setMenuFor}
-        />
-      ))}
+      <WhileFocused>
+        {recents.map((recent, index) => (
+          <RecentRow
+            key={recent.id}
+            recent={recent}
+            timetable={timetable}
+            now={now}
+            isFirst={index === 0}
+            isLast={index === recents.length - 1}
+            onOpen={openSearch}
+            onMenu={setMenuFor}
+          />
+        ))}
+      </WhileFocused>
       <Line aria-hidden style={styles.aside}>
         <Icon name="checkCircleOutline" size={16} color="good" />
         <Text variant="small" tone="muted">
