@@ -21,7 +21,15 @@ export const hideRoute = async (change, id) => {
 export const restoreRoute = async (change, id) => {
   const route = await requireRoute(change.db, id);
   const mutedUntil = new Date(change.now + RESTORE_GRACE_DAYS * DAY_MS).toISOString();
-  await closeOpenReports(change, route, { status: 'dismissed', mutedUntil });
+  await closeOpenReports(change, route, { status: 'dismissed' });
+  // This takes in the reports that the moderator dismissed one by one before restoring.
+  await change.db
+    .updateTable('reports')
+    .set({ mutedUntil })
+    .where('routeId', '=', route.id)
+    .where('status', '=', 'dismissed')
+    .where('mutedUntil', 'is', null)
+    .execute();
   const noVotes = await clearVotes(change, route);
   await updateRoute(change, route, { ...noVotes, status: 'pending', hiddenBy: null });
 };

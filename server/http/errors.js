@@ -19,7 +19,7 @@ export const unavailable = () =>
 
 const unreadable = (status) => new Refusal(status, 'bad_request', "This request can't be read.");
 
-export const errorBody = ({ code, message, field }) => ({ error: { code, message, field } });
+const errorBody = ({ code, message, field }) => ({ error: { code, message, field } });
 
 export const validatorCompiler =
   ({ schema }) =>

@@ -59,6 +59,8 @@ test('a restore starts a route afresh, and mutes its reporters for seven days', 
   };
   await Promise.all(reporters.map((each) => each.vote(route, 1)));
   await reportAll();
+  const { reports } = await moderator.get('/moderation/queue');
+  await moderator.post(`/moderation/reports/${reports[0].id}/dismiss`, {});
 
   await moderator.post(`/moderation/routes/${route.id}/restore`, {});
   const { route: restored, myVote } = await reporters[0].open(route);

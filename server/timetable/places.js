@@ -7,7 +7,7 @@ import { shortHash } from '../hash.js';
 import { badInput } from '../refusal.js';
 
 /** Made from the name, so that a place has the same id on every server. */
-export const placeIdOf = (place) => `p_${shortHash(placeKey(place))}`;
+const placeIdOf = (place) => `p_${shortHash(placeKey(place))}`;
 
 /** A request's stops, each with a `placeId`, also where it names its place. */
 export const identifyStops = (stops) =>

@@ -21,7 +21,7 @@ import {
   tagReply,
 } from '../send.js';
 
-const CACHED_BYTES = 12 * 1024 * 1024;
+const CACHED_BYTES = 8 * 1024 * 1024;
 const BYTES_PER_ENTRY = 1024;
 
 const schema = {
