@@ -19,6 +19,7 @@ const Stack = createNativeStackNavigator();
 
 const screenOptions = { headerShown: false, animation: 'fade', animationDuration: 150 };
 const documentTitle = { formatter: () => APP_NAME };
+const gated = ({ children }) => <UpdateGate>{children}</UpdateGate>;
 const guarded = ({ navigation, children }) => (
   <CrashGuard navigation={navigation}>{children}</CrashGuard>
 );
@@ -42,7 +43,7 @@ const Navigator = () => {
   };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={screenOptions} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={screenOptions} layout={gated} screenLayout={guarded}>
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="PickPlace" component={PickPlace} />
         <Stack.Screen name="PickCity" component={PickCity} />
@@ -55,7 +56,6 @@ const Navigator = () => {
       </Stack.Navigator>
       <CatchUp />
       <Toast />
-      <UpdateGate />
     </NavigationContainer>
   );
 };

@@ -4,6 +4,7 @@ import { myContributions, writesSeen } from './support/contribute';
 import { phone, withPhoneAndServer } from './support/phone';
 import { launchSender, routeBody, until } from './support/sender';
 import { server } from './support/server';
+import contributionItems from '../src/components/Contributions/components/contributionItems';
 import {
   discardWrite,
   refreshContributions,
@@ -12,7 +13,7 @@ import {
   sendReport,
 } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
-import { libraryState, ownRoutesState } from '../src/state/atoms';
+import { isOnlineState, libraryState, ownRoutesState } from '../src/state/atoms';
 import { timetableState } from '../src/state/selectors';
 
 withPhoneAndServer();
@@ -191,4 +192,28 @@ test('a list that was asked for before a write was delivered is asked for again'
   await refresh;
   expect((await server.log()).map(({ method }) => method)).toEqual(['GET', 'POST', 'GET']);
   expect(app.get(ownRoutesState)).toHaveLength(1);
+});
+
+test('discarding a delete that is stuck behind its add keeps the route', async () => {
+  await server.fail({ kind: 'status', status: 500 });
+  await saveRoute(app, 'add', id, routeBody('Mine'));
+  await removeRoute(app, { routeId: id });
+  const state = {
+    ownRoutes: [],
+    ownReports: [],
+    outbox: app.outbox(),
+    library: app.get(libraryState),
+  };
+  await discardWrite(app, contributionItems(state).at(-1).write);
+  expect(app.outbox().map(({ action }) => action)).toEqual(['add']);
+});
+
+test('a reply that lands after the network has gone does not count as a connection', async () => {
+  await server.fail({ kind: 'hold' });
+  const refreshed = refreshContributions(app);
+  await until(async () => (await server.log()).length > 0);
+  await phone.goOffline();
+  await server.release();
+  await refreshed;
+  expect(app.get(isOnlineState)).toBe(false);
 });

@@ -141,13 +141,16 @@ test('when the only bus of a search is hidden, it is gone online and then offlin
   await server.hide(id);
   await tap(/^Dumka to Deoghar/);
   await screen.findByText('No buses found');
+  await tap('Back');
+  const expected = [
+    'Dumka to Deoghar, No buses found yet.',
+    'All buses from Dumka, No buses found yet.',
+  ];
+  await waitFor(() => expect(spoken('recent-search')).toEqual(expected));
 
   await phone.goOffline();
   await phone.restart();
-  expect(spoken('recent-search')).toEqual([
-    'Dumka to Deoghar, No buses found yet.',
-    'All buses from Dumka, Not saved: needs a connection.',
-  ]);
+  expect(spoken('recent-search')).toEqual(expected);
 });
 
 test('typed or picked, a search is one entry; a stop of the same name elsewhere is another', async () => {
@@ -222,4 +225,19 @@ test('a quiet refresh waits for what the rider asked for', async () => {
   await waitFor(async () => expect(await asked()).toEqual(['Chas']));
   await server.release();
   await waitFor(async () => expect(await asked()).toEqual(['Chas', 'Bero', 'Ara']));
+});
+
+test('a saved board that loses a bus is fetched afresh, and works offline again', async () => {
+  const [id] = await server.seed(
+    bus('Dumka 07:00 > Deoghar 09:30'),
+    bus('Dumka 08:00 > Jama 08:30')
+  );
+  await visit('Dumka');
+  await server.hide(id);
+  await phone.restart(`/bus/${id}`);
+  await screen.findByText('This bus is no longer listed');
+  await tap('Back');
+  await waitFor(() =>
+    expect(spoken('recent-search')[0]).toMatch(/8:00 AM.*to Jama, available offline/)
+  );
 });

@@ -251,3 +251,30 @@ test("when the phone is full, boards give way to a daily search and to the rider
   expect(store.answer(DUMKA_TO_DEOGHAR).isWhole).toBe(true);
   expect(store.answer(typed('Ranchi')).isWhole).toBe(false);
 });
+
+test('one value that cannot be read costs only itself, though reads made together fail together', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  let store = await launchStore();
+  await store.run(refreshSearch, DUMKA_TO_DEOGHAR);
+  await AsyncStorage.setItem('timetable/part/too-large', '');
+  const realMultiGet = AsyncStorage.multiGet.getMockImplementation();
+  const getItem = AsyncStorage.getItem.getMockImplementation();
+  const isUnreadable = (key) => key.endsWith('too-large');
+  let together = [];
+  AsyncStorage.multiGet.mockImplementation(async (keys) => {
+    const batch = Object.assign(together, [...together, ...keys]);
+    await Promise.resolve();
+    together = [];
+    if (batch.some(isUnreadable)) throw new Error('Row too big to fit into CursorWindow');
+    return realMultiGet(keys);
+  });
+  AsyncStorage.getItem.mockImplementation(async (key) =>
+    isUnreadable(key) ? Promise.reject(new Error('Row too big')) : (await realMultiGet([key]))[0][1]
+  );
+
+  store = await store.restart().finally(() => {
+    AsyncStorage.multiGet.mockImplementation(realMultiGet);
+    AsyncStorage.getItem.mockImplementation(getItem);
+  });
+  expect(store.answer(DUMKA_TO_DEOGHAR).isWhole).toBe(true);
+});

@@ -1,6 +1,6 @@
 export const VERIFY_AT_SCORE = 3;
-export const HIDE_AT_SCORE = -3;
-export const HIDE_AT_REPORTS = 3;
+const HIDE_AT_SCORE = -3;
+const HIDE_AT_REPORTS = 3;
 
 /** After a restore, the installs whose reports it dismissed can't hide the route for this long. */
 export const RESTORE_GRACE_DAYS = 7;

@@ -9,7 +9,6 @@ import bus from '@iconify-icons/mdi/bus';
 import busStop from '@iconify-icons/mdi/bus-stop';
 import check from '@iconify-icons/mdi/check';
 import checkCircleOutline from '@iconify-icons/mdi/check-circle-outline';
-import checkDecagram from '@iconify-icons/mdi/check-decagram';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import circleOutline from '@iconify-icons/mdi/circle-outline';
 import cityVariantOutline from '@iconify-icons/mdi/city-variant-outline';
@@ -20,8 +19,6 @@ import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';
 import cloudUploadOutline from '@iconify-icons/mdi/cloud-upload-outline';
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import dotsVertical from '@iconify-icons/mdi/dots-vertical';
-import flaskOutline from '@iconify-icons/mdi/flask-outline';
-import history from '@iconify-icons/mdi/history';
 import informationOutline from '@iconify-icons/mdi/information-outline';
 import magnify from '@iconify-icons/mdi/magnify';
 import mapMarker from '@iconify-icons/mdi/map-marker';
@@ -53,7 +50,6 @@ const icons = {
   busStop,
   check,
   checkCircleOutline,
-  checkDecagram,
   chevronRight,
   circleOutline,
   cityVariantOutline,
@@ -64,8 +60,6 @@ const icons = {
   cloudUploadOutline,
   deleteOutline,
   dotsVertical,
-  flaskOutline,
-  history,
   informationOutline,
   magnify,
   mapMarker,

@@ -20,7 +20,7 @@ export const createSearch = (from, to) => ({
 });
 
 /** How links and the API name a place: a stop by its id, and anything else by name and state. */
-export const placeQuery = (place) =>
+const placeQuery = (place) =>
   isPlaceId(place.id ?? '') ? { text: place.id } : { text: place.name, state: place.state };
 
 export const searchParams = ({ from, to }) => {

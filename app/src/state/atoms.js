@@ -64,8 +64,8 @@ export const outboxState = atom({
   effects: [readFrom(OUTBOX_KEY, listOf(writeSchema))],
 });
 
-/** How many writes the server has accepted since launch. */
-export const deliveriesState = atom({ key: 'deliveries', default: 0 });
+/** How often since launch the phone has changed a route on the server, or found one gone. */
+export const correctionsState = atom({ key: 'corrections', default: 0 });
 
 export const ownRoutesState = savedList('ownRoutes', ownRouteSchema, newestThatFit);
 

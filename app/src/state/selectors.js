@@ -29,3 +29,11 @@ export const recentPlacesState = derived('recentPlaces', ({ get }) => {
     .filter((place) => place && !isTyped(place));
   return [...new Map(places.map((place) => [targetKey(place), place])).values()];
 });
+
+/** Names the saved lists that have lost a bus, and so have to be fetched afresh. */
+export const outdatedListsState = derived('outdatedLists', ({ get }) => {
+  const { searches, boards } = get(libraryState);
+  return [...searches, ...boards]
+    .flatMap(([key, { isOutdated }]) => (isOutdated ? key : []))
+    .join();
+});

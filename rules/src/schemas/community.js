@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { lineField, paragraphField, uuidField } from './fields.js';
 import { LIMITS } from '../limits.js';
 
-export const REPORT_REASONS = ['wrong_time', 'wrong_stop', 'discontinued', 'duplicate', 'other'];
+const REPORT_REASONS = ['wrong_time', 'wrong_stop', 'discontinued', 'duplicate', 'other'];
 
 export const voteBodySchema = z.object({
   value: z.literal([1, -1], { error: 'A vote is 1 or -1.' }),

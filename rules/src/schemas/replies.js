@@ -36,7 +36,7 @@ export const routeSchema = z.object({
   stops: z.array(z.object({ placeId: z.string(), time: timeField, dayOffset: z.int() })).min(2),
 });
 
-export const listSchema = z.object({ routes: z.array(routeSchema), places: z.array(placeSchema) });
+const listSchema = z.object({ routes: z.array(routeSchema), places: z.array(placeSchema) });
 
 /** `from` and `to` are what the names were taken to mean, or null for a name with no one meaning. */
 export const searchReplySchema = listSchema.extend({

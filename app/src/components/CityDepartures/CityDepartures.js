@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import Board from './components/Board';
-import { createSearch } from '../../data/searches';
+import { createSearch, searchKey } from '../../data/searches';
 import { placeLabel } from '../../data/words';
 import { useAnswer } from '../../state/hooks/useAnswer';
 import Redirect from '../Shell/Redirect';
@@ -24,7 +24,7 @@ const Answer = ({ search }) => {
 const CityDepartures = ({ route: { params } }) => {
   const from = useLinkedPlace(params.name, params.state);
   const search = useMemo(() => from && createSearch(from), [from]);
-  return search ? <Answer search={search} /> : <Redirect />;
+  return search ? <Answer key={searchKey(search)} search={search} /> : <Redirect />;
 };
 
 export default CityDepartures;

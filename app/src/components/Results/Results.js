@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import OtherStops from './components/OtherStops';
 import ResultList from './components/ResultList';
-import { createSearch } from '../../data/searches';
+import { createSearch, searchKey } from '../../data/searches';
 import { count, placeLabel } from '../../data/words';
 import { screenFor } from '../../links';
 import { useAnswer } from '../../state/hooks/useAnswer';
@@ -52,7 +52,11 @@ const Results = ({ route: { params = {} } }) => {
   const from = useLinkedPlace(params.from, params.fromState);
   const to = useLinkedPlace(params.to, params.toState);
   const search = useMemo(() => from && createSearch(from, to), [from, to]);
-  return search?.to ? <Answer search={search} /> : <Redirect to={search && screenFor(search)} />;
+  return search?.to ? (
+    <Answer key={searchKey(search)} search={search} />
+  ) : (
+    <Redirect to={search && screenFor(search)} />
+  );
 };
 
 export default Results;

@@ -6,9 +6,9 @@ import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
 import { timetableState } from '../../state/selectors';
 import { readRoute } from '../../state/utilities/library/heldRoutes';
+import { withTheirPlaces } from '../../state/utilities/library/library';
 import { routeWrites } from '../../state/utilities/outbox/queue';
 import { draftOf } from '../../state/utilities/outbox/unsentRoutes';
-import { withTheirPlaces } from '../../state/utilities/ownRecords';
 
 /** A hidden route is not in the library, so a moderator sees it straight from the reply. */
 const hiddenCopy = (reply) =>

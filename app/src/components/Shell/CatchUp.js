@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { useRecoilValue } from 'recoil';
+
 import { refreshConfig } from '../../state/actions/config';
 import { keepRecentsReady } from '../../state/actions/keepReady';
 import { keepAlertsWorking } from '../../state/actions/notices';
@@ -6,6 +9,7 @@ import useAction from '../../state/hooks/useAction';
 import useOutboxSender from '../../state/hooks/useOutboxSender';
 import usePushedNotices from '../../state/hooks/usePushedNotices';
 import { useOnWakeUp } from '../../state/hooks/useWakeUps';
+import { outdatedListsState } from '../../state/selectors';
 
 const catchUp = (store, moment) => {
   if (moment !== 'return') refreshConfig(store);
@@ -18,6 +22,12 @@ const CatchUp = () => {
   useOnWakeUp(useAction(catchUp));
   useOutboxSender();
   usePushedNotices();
+
+  const outdatedLists = useRecoilValue(outdatedListsState);
+  const refreshRecents = useAction(keepRecentsReady);
+  useEffect(() => {
+    if (outdatedLists) refreshRecents();
+  }, [outdatedLists, refreshRecents]);
   return null;
 };
 

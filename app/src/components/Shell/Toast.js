@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useRecoilState } from 'recoil';
 
@@ -6,23 +6,30 @@ import { toastState } from '../../state/atoms';
 import { PAGE_WIDTH, TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
   wrapper: { maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   action: { minHeight: TOUCH_SIZE },
 });
 
 const Toast = () => {
   const [toast, setToast] = useRecoilState(toastState);
-  if (!toast) return null;
   return (
-    // The key gives each toast its full time on screen.
-    <Snackbar
-      key={toast.id}
-      visible
-      action={toast.action && { ...toast.action, contentStyle: styles.action }}
-      wrapperStyle={styles.wrapper}
-      onDismiss={() => setToast((shown) => (shown === toast ? null : shown))}>
-      {toast.message}
-    </Snackbar>
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View style={styles.aboveKeyboard}>
+        {toast && (
+          // The key gives each toast its full time on screen.
+          <Snackbar
+            key={toast.id}
+            visible
+            action={toast.action && { ...toast.action, contentStyle: styles.action }}
+            wrapperStyle={styles.wrapper}
+            onDismiss={() => setToast((shown) => (shown === toast ? null : shown))}>
+            {toast.message}
+          </Snackbar>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 };
 

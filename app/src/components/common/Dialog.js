@@ -1,7 +1,8 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from './Button';
+import FullScreenModal from './FullScreenModal';
 import Line from './Line';
 import Text from './Text';
 import { GUTTER, PAGE_WIDTH, RADIUS } from '../../styles/theme';
@@ -32,13 +33,9 @@ const Dialog = ({ title, text, dismissLabel = 'Cancel', onDismiss, action, child
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
-      <View style={styles.backdrop}>
+    <FullScreenModal transparent label={title} onBack={onDismiss}>
+      {/* Flattened, the backdrop would lie over the tap target that is behind the panel. */}
+      <View collapsable={false} style={styles.backdrop}>
         <View style={[styles.panel, { marginBottom: bottom }]}>
           <ScrollView>
             <View style={styles.words}>
@@ -61,7 +58,7 @@ const Dialog = ({ title, text, dismissLabel = 'Cancel', onDismiss, action, child
           style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
         />
       </View>
-    </Modal>
+    </FullScreenModal>
   );
 };
 

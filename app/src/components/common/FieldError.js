@@ -1,10 +1,6 @@
-import Text from './Text';
+import AnnouncedText from './AnnouncedText';
 
 const FieldError = ({ message }) =>
-  message ? (
-    <Text role="alert" variant="strong" tone="accent">
-      {message}
-    </Text>
-  ) : null;
+  message ? <AnnouncedText role="alert" variant="strong" tone="accent" text={message} /> : null;
 
 export default FieldError;

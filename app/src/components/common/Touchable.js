@@ -13,6 +13,8 @@ const Touchable = ({ label, style, disabled, ...props }) => (
   <Pressable
     role="button"
     aria-label={label}
+    // Phones don't read `aria-current`.
+    accessibilityState={{ selected: props['aria-current'] }}
     disabled={disabled}
     style={({ pressed }) => [
       styles.target,

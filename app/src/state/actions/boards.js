@@ -26,14 +26,15 @@ const soonestFirst = (parts, minute) => {
   return [...parts.filter((part) => !isOver(part)), ...parts.filter(isOver)];
 };
 
-export const downloadBoard = async ({ get, set }, search, { signal, isQuiet }) => {
+export const downloadBoard = async ({ get, set }, search, { signal, isQuiet, current }) => {
   const update = (change) => set(libraryState, change);
   const now = indiaMinute(Date.now());
   const openedAt = isQuiet ? search.searchedAt : Date.now();
   const noteCity = (library, from, fetchedAt) =>
     saveSearch(library, search, { from, routeIds: [], fetchedAt });
-  const takeTurn = async () => {
+  const ask = async (request) => {
     if (isQuiet) await whenNothingIsUrgent();
+    return current(request());
   };
 
   let { board } = readAnswer(get(libraryState), search);
@@ -42,12 +43,10 @@ export const downloadBoard = async ({ get, set }, search, { signal, isQuiet }) =
     update((library) => touchBoard(library, board.city, { openedAt }));
 
   for (let round = 0; round < ROUNDS; round += 1) {
-    await takeTurn();
     const heldEtag = board && isWholeBoard(board) ? board.etag : undefined;
-    const { isUnchanged, reply, etag } = await fetchBoardStart(search.from, toTime(now), {
-      etag: heldEtag,
-      signal,
-    });
+    const { isUnchanged, reply, etag } = await ask(() =>
+      fetchBoardStart(search.from, toTime(now), { etag: heldEtag, signal })
+    );
 
     if (isUnchanged) {
       const fetchedAt = Date.now();
@@ -71,8 +70,7 @@ export const downloadBoard = async ({ get, set }, search, { signal, isQuiet }) =
       update((library) => noteCity(savePartialBoard(library, board), board.city, 0));
 
     for (const { name } of soonestFirst(missing, now)) {
-      await takeTurn();
-      const part = await fetchBoardPart(board.city, name, { signal });
+      const part = await ask(() => fetchBoardPart(board.city, name, { signal }));
       board = withPart(board, partId({ name, tag: part.reply.tag }), part.reply);
       update((library) => savePartialBoard(library, board));
     }

@@ -1,10 +1,10 @@
+import { readAfterCorrections } from './corrections';
 import { dropWrite, queueWrite } from './outbox';
-import { readAfterWrites } from './routes';
 import { describeRoute, routeSubject } from '../../data/contributionWords';
 import { libraryState, ownReportsState, ownRoutesState } from '../atoms';
 import { forgetRoutes } from '../utilities/library/forget';
-import { byId } from '../utilities/library/library';
-import { withTheirPlaces } from '../utilities/ownRecords';
+import { byId, withTheirPlaces } from '../utilities/library/library';
+import { urgently } from '../utilities/network/priority';
 import fetchContributions from '../utilities/request/fetchContributions';
 
 /** `action` is 'add' or 'edit'. */
@@ -39,10 +39,14 @@ export const sendReport = (store, id, payload, subject) =>
 
 /** An add that is given up may have landed all the same, so it is deleted rather than dropped. */
 export const discardWrite = (store, write) =>
-  write.action === 'add' ? removeRoute(store, write) : dropWrite(store, write.id);
+  write.action === 'add'
+    ? removeRoute(store, write)
+    : dropWrite(store, write.discardId ?? write.id);
 
 export const refreshContributions = async (store) => {
-  const { reply } = await readAfterWrites(store, fetchContributions);
+  const { reply } = await urgently(
+    readAfterCorrections(store, (current) => current(fetchContributions()))
+  );
   const known = byId(store.get(ownReportsState));
   store.set(
     ownReportsState,

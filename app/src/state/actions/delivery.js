@@ -1,9 +1,9 @@
-import { keepRecentsReady } from './keepReady';
+import { noteCorrection } from './corrections';
 import { changeOutbox, noteAttempt } from './outbox';
 import { forgetRoute, receiveDetail, refreshRoute } from './routes';
 import { showToast } from './toast';
 import { writeName } from '../../data/contributionWords';
-import { deliveriesState, isOnlineState, outboxState, ownReportsState } from '../atoms';
+import { isOnlineState, outboxState, ownReportsState } from '../atoms';
 import { Refusal } from '../utilities/network/errors';
 import { urgently } from '../utilities/network/priority';
 import {
@@ -34,7 +34,7 @@ const requests = {
 };
 
 const receiveReply = async (store, { id, kind, action, routeId, subject }, reply) => {
-  store.set(deliveriesState, (deliveries) => deliveries + 1);
+  noteCorrection(store);
   if (action === 'delete') forgetRoute(store, routeId);
   else if (kind !== 'report') receiveDetail(store, reply);
   else {
@@ -64,7 +64,6 @@ const receiveError = async (store, write, error) => {
 const refreshAffected = async (store, { kind, action, routeId }, error) => {
   if (routeId && action !== 'add' && (error || kind === 'report'))
     await refreshRoute(store, routeId).catch(() => {});
-  keepRecentsReady(store);
 };
 
 /** Makes one attempt at the write that is due, if any. After `signal` aborts, nothing is noted. */

@@ -12,18 +12,20 @@ const isDue = (library, search) => {
   return Math.abs(Date.now() - saved.fetchedAt) >= FRESH_FOR_MS;
 };
 
-const refreshing = new WeakSet();
-
-/** Refreshes stale recent searches one at a time, and gives up as soon as the network does. */
-export const keepRecentsReady = async (store) => {
-  if (refreshing.has(store.get)) return;
-  refreshing.add(store.get);
+const refreshStale = async (store) => {
   for (const { id } of store.get(recentSearchesState)) {
     await whenNothingIsUrgent();
     const recent = store.get(recentSearchesState).find((each) => each.id === id);
     if (!recent || !isDue(store.get(libraryState), recent)) continue;
     const { isUnreachable } = await refreshSearch(store, recent, { isQuiet: true });
-    if (isUnreachable) break;
+    if (isUnreachable) return;
   }
-  refreshing.delete(store.get);
+};
+
+const lastPasses = new WeakMap();
+
+/** Refreshes stale recent searches one at a time, and gives up as soon as the network does. */
+export const keepRecentsReady = (store) => {
+  const pass = Promise.resolve(lastPasses.get(store.get)).then(() => refreshStale(store));
+  lastPasses.set(store.get, pass);
 };

@@ -1,4 +1,4 @@
-import { keepRecentsReady } from './keepReady';
+import { noteCorrection } from './corrections';
 import { receiveNotice } from './notices';
 import { refreshRoute } from './routes';
 import { showToast } from './toast';
@@ -26,8 +26,8 @@ const attempt = async (store, work, done) => {
 
 export const judgeRoute = async (store, id, verdict) => {
   if (await attempt(store, postVerdict('routes', id, verdict), DONE[verdict])) return;
+  noteCorrection(store);
   await refreshRoute(store, id).catch(() => {});
-  keepRecentsReady(store);
 };
 
 export const judgeReport = (store, id, verdict) =>

@@ -18,8 +18,8 @@ const NO_ROOM =
 let lastChange = Promise.resolve();
 
 /**
- * Changes the outbox on the disk, and then in memory. The sender's own notes need not reach the
- * disk, since losing one only repeats a write.
+ * Changes the outbox on the disk, and then in memory. The sender goes on even if its notes can't be
+ * stored, since sending is then the only way to keep a write safe.
  */
 export const changeOutbox = ({ get, set }, change, { mustBeStored = false } = {}) => {
   const turn = lastChange.then(async () => {

@@ -1,4 +1,5 @@
 import { downloadBoard } from './boards';
+import { readAfterCorrections } from './corrections';
 import { settleRecent } from './recents';
 import { searchKey } from '../../data/searches';
 import { libraryState, refreshesState } from '../atoms';
@@ -8,10 +9,10 @@ import { Unreachable } from '../utilities/network/errors';
 import { urgently } from '../utilities/network/priority';
 import fetchSearch from '../utilities/request/fetchSearch';
 
-const downloadSearch = async ({ get, set }, search, { signal }) => {
+const downloadSearch = async ({ get, set }, search, { signal, current }) => {
   const { saved, savedIsWhole } = readAnswer(get(libraryState), search);
   const etag = savedIsWhole ? saved.etag : undefined;
-  const result = await fetchSearch(search, { etag, signal });
+  const result = await current(fetchSearch(search, { etag, signal }));
   set(libraryState, (library) =>
     result.isUnchanged
       ? renewAnswer(library, search, saved, Date.now())
@@ -37,7 +38,9 @@ export const refreshSearch = async (store, search, { isQuiet = false } = {}) => 
   setStatus({ controller, isQuiet });
 
   const download = search.to ? downloadSearch : downloadBoard;
-  const work = download(store, search, { signal: controller.signal, isQuiet });
+  const work = readAfterCorrections(store, (current) =>
+    download(store, search, { signal: controller.signal, isQuiet, current })
+  );
   try {
     await (isQuiet ? work : urgently(work));
     settleRecent(store, search);

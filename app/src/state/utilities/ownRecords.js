@@ -4,7 +4,7 @@
 import { placeSchema, reportSchema, routeSchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
-import { byId, bytesOf } from './library/library';
+import { bytesOf } from './library/library';
 
 const KEPT_VOTES = 1000;
 
@@ -20,15 +20,6 @@ export const ownVoteSchema = z.object({
   value: z.literal([1, -1]),
   revision: z.int(),
 });
-
-/** A reply's routes, each as { route, places } with a place for each stop. */
-export const withTheirPlaces = (routes, places) => {
-  const placesById = byId(places);
-  return routes.map((route) => ({
-    route,
-    places: route.stops.map(({ placeId }) => placesById.get(placeId)),
-  }));
-};
 
 /** All are shown, but only these are stored. */
 export const newestThatFit = (ownRoutes) => {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { isTyped } from '../../data/searches';
 
-export const RECENT_SEARCHES = 10;
+const RECENT_SEARCHES = 10;
 
 const placeSchema = z.union([
   targetSchema,

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { count, withCommas } from '../../../data/words';
+import AnnouncedText from '../../common/AnnouncedText';
 import Button from '../../common/Button';
 import Line from '../../common/Line';
-import Text from '../../common/Text';
 
 const NAMES_SHOWN = 3;
 
@@ -23,10 +23,11 @@ const describeTargets = (targets = []) => {
 
 const FilterSummary = ({ filters: { shownLegs, goingToTargets, clear }, total }) => (
   <Line spread style={styles.line}>
-    <Text variant="small" aria-live="polite" style={styles.words}>
-      {withCommas(shownLegs.length)} of {count(total, 'bus')}
-      {describeTargets(goingToTargets)}
-    </Text>
+    <AnnouncedText
+      variant="small"
+      style={styles.words}
+      text={`${withCommas(shownLegs.length)} of ${count(total, 'bus')}${describeTargets(goingToTargets)}`}
+    />
     <Button onPress={clear}>Clear filters</Button>
   </Line>
 );

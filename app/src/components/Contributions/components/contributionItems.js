@@ -13,8 +13,8 @@ const routeItems = (ownRoutes, outbox, library) => {
     const showsDraft = write?.payload && !(write.refusal && confirmed.has(id));
     const held = showsDraft ? draftOf(write, library) : confirmed.get(id);
     if (held && !isDeleted) return { type: 'route', key: id, ...held, write };
-    // While it is deleted, what holds that up is spoken of as the delete.
-    const shown = { ...write, action: 'delete' };
+    // While it is deleted, what holds that up is spoken of, and retried, as the delete.
+    const shown = { ...write, action: 'delete', discardId: writes.at(-1).id };
     return { type: 'words', key: id, title: 'Delete a route', ...writes.at(-1), write: shown };
   });
 };

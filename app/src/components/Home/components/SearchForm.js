@@ -11,6 +11,7 @@ import themedStyles from '../../../styles/themedStyles';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
+import FieldError from '../../common/FieldError';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
 import Line from '../../common/Line';
@@ -48,11 +49,7 @@ const Field = ({ side, icon, label, placeholder, place, error }) => {
           {label}
         </Text>
         <Text tone={place ? 'plain' : 'muted'}>{value}</Text>
-        {error && (
-          <Text role="alert" variant="strong" tone="accent">
-            {error}
-          </Text>
-        )}
+        <FieldError message={error} />
       </View>
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import { withTheirPlaces } from '../../../state/utilities/ownRecords';
+import { withTheirPlaces } from '../../../state/utilities/library/library';
 
 const SECTIONS = {
   'Hidden by riders': ({ route }) => ['votes', 'reports'].includes(route?.hiddenBy),

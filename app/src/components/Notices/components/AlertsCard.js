@@ -6,9 +6,9 @@ import { useRecoilValue } from 'recoil';
 import { enableAlerts } from '../../../state/actions/notices';
 import { alertsState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
+import AnnouncedText from '../../common/AnnouncedText';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import Text from '../../common/Text';
 
 const styles = StyleSheet.create({ card: { gap: 10 } });
 
@@ -34,9 +34,7 @@ const AlertsCard = () => {
 
   return (
     <Card padded style={styles.card}>
-      <Text variant="small" aria-live="polite">
-        {EXPLANATIONS[status]}
-      </Text>
+      <AnnouncedText variant="small" text={EXPLANATIONS[status]} />
       {status !== 'on' && (
         <Button filled={status === 'off'} icon="bellOutline" disabled={isAsking} onPress={ask}>
           Enable update alerts

@@ -32,6 +32,15 @@ export const withNewest = (map, entries, limit = Infinity) => {
 
 export const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
+/** A reply's routes, each as { route, places } with a place for each stop. */
+export const withTheirPlaces = (routes, places) => {
+  const placesById = byId(places);
+  return routes.map((route) => ({
+    route,
+    places: route.stops.map(({ placeId }) => placesById.get(placeId)),
+  }));
+};
+
 /** Every place that the phone knows, by id. The server's own come after those not yet sent. */
 export const knownPlaces = oncePerObject(({ routes, boards, unsent }) => {
   const sources = [...unsent.values(), ...boards.values(), ...routes.values()];

@@ -1,15 +1,14 @@
 // Each of these takes the library and a reply, and gives the library that has learnt from it.
 
 import { forgetEdited, forgetMissing, forgetRoutes } from './forget';
-import { byId, CACHED_ROUTES, SAVED_SEARCHES, withNewest } from './library';
+import { CACHED_ROUTES, SAVED_SEARCHES, withNewest, withTheirPlaces } from './library';
 import readAnswer, { heldLegs } from './readAnswer';
 import { searchKey } from '../../../data/searches';
 
-export const saveRoutes = (library, { routes, places }, fetchedAt) => {
-  const placesById = byId(places);
-  const entries = routes.map((route) => [
-    route.id,
-    { route, places: route.stops.map(({ placeId }) => placesById.get(placeId)), fetchedAt },
+const saveRoutes = (library, { routes, places }, fetchedAt) => {
+  const entries = withTheirPlaces(routes, places).map((held) => [
+    held.route.id,
+    { ...held, fetchedAt },
   ]);
   const current = forgetEdited(library, routes);
   return { ...current, routes: withNewest(current.routes, entries, CACHED_ROUTES) };

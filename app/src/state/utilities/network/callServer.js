@@ -1,7 +1,7 @@
 import { errorReplySchema } from '@local-bus-timetable/rules';
 import axios from 'axios';
 
-import { noteServerAnswered } from './connection';
+import { expectAnswer } from './connection';
 import { Refusal, Unreachable } from './errors';
 import serverAddress from './serverAddress';
 import { currentInstallId } from '../storage/install';
@@ -36,6 +36,7 @@ const send = async ({ etag, signal, ...request }) => {
  * the reply fits `schema`, or to { isUnchanged }. Rejects with a Refusal or an Unreachable.
  */
 const callServer = async (schema, request) => {
+  const noteServerAnswered = expectAnswer();
   const { status, data, headers } = await send(request);
   if (status === 304 && request.etag) {
     noteServerAnswered();

@@ -12,8 +12,8 @@ export class Unreachable extends Error {
 
 /** Our server understood and said no, so asking again is no use. */
 export class Refusal extends Error {
-  constructor(status, { code, message, field }) {
+  constructor(status, { message }) {
     super(message);
-    Object.assign(this, { status, code, field });
+    this.status = status;
   }
 }

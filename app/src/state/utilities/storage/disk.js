@@ -38,11 +38,12 @@ export const inTurn = (task) => {
 export const readDisk = () =>
   inTurn(async () => {
     const keys = await AsyncStorage.getAllKeys();
-    const batches = await Promise.all([
-      AsyncStorage.multiGet(keys.filter((key) => !key.startsWith(TIMETABLE_PREFIX))),
-      readTimetables(keys.filter((key) => key.startsWith(TIMETABLE_PREFIX))),
-    ]);
-    atLaunch = new Map(batches.flat().map(([key, text]) => [key, decode(text)]));
+    // AsyncStorage merges reads that are made together, and one failure would then fail both.
+    const own = await AsyncStorage.multiGet(
+      keys.filter((key) => !key.startsWith(TIMETABLE_PREFIX))
+    );
+    const timetables = await readTimetables(keys.filter((key) => key.startsWith(TIMETABLE_PREFIX)));
+    atLaunch = new Map([...own, ...timetables].map(([key, text]) => [key, decode(text)]));
   });
 
 /** What `readDisk` found, by key. A damaged value is undefined. */

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import Text from './Text';
+
+/** Text that a screen reader says as it appears or changes. On a phone, no role does that. */
+const AnnouncedText = ({ text, ...props }) => {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+  return (
+    <Text aria-live="polite" {...props}>
+      {text}
+    </Text>
+  );
+};
+
+export default AnnouncedText;
