@@ -3,7 +3,7 @@
 import { chromium } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
 
-import { CLI, startServer } from '../bench/server/measure.js';
+import { CLI, startServer } from '../bench/measure.js';
 import { indiaTime, launchOptions, phoneOptions } from '../e2e/support/chromium.js';
 
 const server = await startServer([CLI, 'demo']);
