@@ -61,3 +61,18 @@ test('only the rows near the screen are drawn, and the board reopens with no ser
   await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
   expect((await rowsInView(page))[0][0]).toBe(online[0][0]);
 });
+
+test('after filtering and scrolling, rows are read in the order that they are seen', async ({
+  page,
+}) => {
+  await page.goto('/city/Dumka');
+  await tap(page, 'Going to…');
+  await page.keyboard.type('town 3');
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, 1200);
+  await expect.poll(async () => (await rowsInView(page))[0]?.[0]).toMatch(/Town 3[2-5]/);
+  const tops = await shown(page, 'departure-row').evaluateAll((rows) =>
+    rows.map((row) => row.getBoundingClientRect().top)
+  );
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+});

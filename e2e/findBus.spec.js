@@ -91,3 +91,11 @@ test.describe('on a phone in Los Angeles', () => {
     await expect(page.getByText(/India time/).filter({ visible: true })).toBeVisible();
   });
 });
+
+test('a long route opens at the stop where the rider boards', async ({ page, server }) => {
+  const halts = Array.from({ length: 40 }, (_, index) => `Halt ${index} 05:${index + 10}`);
+  await server.seed({ routes: [bus([...halts, 'Dumka 07:00', 'Deoghar 09:30'].join(' > '))] });
+  await page.goto(DUMKA_TO_DEOGHAR);
+  await shown(page, 'next-bus').click();
+  await expect(page.getByText(/^Board here/)).toBeInViewport();
+});

@@ -23,10 +23,10 @@ export const linking = {
   },
 };
 
-/** The name and parameters of the screen that shows a search. */
-export const screenFor = ({ from, to }) =>
+/** The name and parameters of the screen that shows a search, on a `day` if one was chosen. */
+export const screenFor = ({ from, to, day }) =>
   to
-    ? ['Results', searchParams({ from, to })]
+    ? ['Results', { ...searchParams({ from, to }), ...(day && { day }) }]
     : ['CityDepartures', { name: from.name, ...(from.state && { state: from.state }) }];
 
 /** The route form, starting from a search's places. Text that was only typed has no city. */

@@ -71,6 +71,10 @@ test('stand and day combine, and a bus that calls at two stands is one row', asy
   await tap('Friday');
   await screen.findByText('1 of 3 buses');
   expect(times()).toEqual(['7:00 AM']);
+
+  await tap(/^To Ramgarh/);
+  await screen.findByText('Booty More, Ranchi → Ramgarh');
+  expect(screen.getByRole('button', { name: 'Friday', selected: true })).toBeTruthy();
 });
 
 test('a group shows three rows, opens to all, and stays open through a visit and a tick', async () => {
@@ -100,6 +104,11 @@ test("the list by time mixes destinations, and after the last bus come tomorrow'
   await openBoard();
   await tap('See all by time');
   expect(times()).toEqual(['7:00 AM', '8:00 AM', '9:00 AM']);
+  phone.setClock('2027-01-06 07:30');
+  await phone.returnToApp();
+  expect(spoken('departure-row')).toContainEqual(
+    expect.stringMatching(/^7:00 AM to Deoghar, Tomorrow/)
+  );
 
   await tap('Group by destination');
   phone.setClock('2027-01-06 22:00');

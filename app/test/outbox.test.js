@@ -98,7 +98,7 @@ test('a route whose reply is lost is stored once, and counts once towards the li
 
   for (let more = 0; more < 10; more += 1) await add('Another', randomUUID());
   expect(await namesOnServer()).toHaveLength(10);
-  expect(app.outbox()).toMatchObject([{ refusal: expect.stringMatching(/today's 10 routes/) }]);
+  expect(app.outbox()).toMatchObject([{ refusal: expect.stringMatching(/10 routes a day/) }]);
 });
 
 test('a report that was stored as the app was killed is there once after the relaunch', async () => {

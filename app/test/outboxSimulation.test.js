@@ -13,7 +13,7 @@ import { bus } from '../../rules/test/support/bus';
 import contributionItems from '../src/components/Contributions/components/contributionItems';
 import { castVote, removeRoute, saveRoute, sendReport } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
-import { emptyLibrary , withTheirPlaces } from '../src/state/utilities/library/library';
+import { emptyLibrary, withTheirPlaces } from '../src/state/utilities/library/library';
 import { isStuck } from '../src/state/utilities/outbox/queue';
 
 withPhoneAndServer();

@@ -79,6 +79,8 @@ test('the next bus is read out in full words, and opens its stops with both ends
     '7:01 AM to Deoghar, in 11 minutes, Shiv Travels, arrives 9:30 AM, Unverified, score 0.',
   ]);
 
+  expect(sectionTitles()).toEqual(['Upcoming', 'Upcoming, unverified']);
+
   await tap(/^Next bus/);
   expect(await screen.findByLabelText(/Bus Stand, Dumka, Board here, in 11 minutes/)).toBeTruthy();
   expect(screen.getByLabelText(/Deoghar, Get off here/)).toBeTruthy();
@@ -193,11 +195,29 @@ test('a picked stop means that stop alone, with the rest of its city on offer', 
   await waitFor(() => expect(spoken('departure-row')).toHaveLength(2));
 });
 
-test('a loose spelling is offered a correction, and is never swapped for it', async () => {
+test('loose spellings are offered one correction of both, and are never swapped for it', async () => {
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
-  await phone.launch('/results?from=Dumka&to=Devghar');
+  await phone.launch('/results?from=दुमका&to=Devghar');
   await screen.findByText('No buses found');
-  await tap(/^Deoghar, Jharkhand/);
+  await tap(/^Dumka to Deoghar, Jharkhand/);
+  expect(await screen.findByTestId('next-bus')).toBeTruthy();
+});
+
+test('a town entered again in Hindi points to the buses under its usual name', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('दुमका 15:00 > देवघर 17:00'));
+  await openResults('/results?from=दुमका&to=देवघर');
+  await tap(/^Dumka to Deoghar, Jharkhand/);
+  await waitFor(() => expect(spoken('next-bus')).toEqual([expect.stringContaining('7:00 AM')]));
+});
+
+test('a search that got no answer is tried again with the next minute', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  await server.fail({ kind: 'dropRequest' });
+  await phone.launch(DUMKA_TO_DEOGHAR);
+  await screen.findByText('Nothing is saved for this search');
+  await server.mend();
+  phone.setClock('2027-01-06 06:51');
+  await phone.returnToApp();
   expect(await screen.findByTestId('next-bus')).toBeTruthy();
 });
 
@@ -220,14 +240,21 @@ describe('the picker', () => {
     }
   );
 
+  test('knows the district seats on a fresh install with no network', async () => {
+    await phone.goOffline();
+    await phone.launch('/pick/from');
+    await type('From', 'हजारीबाग');
+    expect(firstOffer()).toBe('Hazaribagh, Jharkhand.');
+  });
+
   test('puts the very name that was typed above saved places that are only like it', async () => {
-    await server.seed(bus('Dumri 07:00 > Deoghar 09:30'));
-    await openResults('/results?from=Dumri&to=Deoghar');
+    await server.seed(bus('Barhi 07:00 > Deoghar 09:30'));
+    await openResults('/results?from=Barhi&to=Deoghar');
     await phone.restart('/pick/from');
-    await type('From', 'dumk');
-    await screen.findByRole('button', { name: /^Dumka, Jharkhand/ });
-    await type('From', 'dumka');
-    expect(firstOffer()).toMatch(/^Dumka, Jharkhand/);
+    await type('From', 'barh');
+    await screen.findByRole('button', { name: /^Barhiya, Bihar/ });
+    await type('From', 'barhiya');
+    expect(firstOffer()).toMatch(/^Barhiya, Bihar/);
   });
 
   test("adds the server's places below the saved ones, and drops a late answer", async () => {

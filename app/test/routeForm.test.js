@@ -206,7 +206,7 @@ test('of eleven buses entered offline, all can be searched, and the last is sent
 
   await phone.restart('/contributions');
   await phone.goOnline();
-  await screen.findByText("You have sent today's 10 routes. Try again tomorrow.");
+  await screen.findByText('The limit is 10 routes a day. Send this one again on another day.');
   expect((await myContributions()).routes).toHaveLength(10);
 
   await server.control('clock', { now: new Date().getTime() + 2 * 86_400_000 });

@@ -28,7 +28,10 @@ export const placesOnward = (legs, placesById) => {
     }));
     const ids = new Set(rides.flatMap(({ stops }) => stops.map(({ placeId }) => placeId)));
     const places = [...ids].map((id) => placesById.get(id));
-    return { places, matcher: createMatcher(suggestionsFrom(rides, places)) };
+    // Nobody at the stand is going to the city that she is in, though she may be to a stop in it.
+    const city = legs.length > 0 && cityKey(placesById.get(standsOf(legs)[0].placeId));
+    const onward = suggestionsFrom(rides, places).filter((target) => targetKey(target) !== city);
+    return { places, matcher: createMatcher(onward) };
   });
   return {
     prepare: () => index(legs),

@@ -2,6 +2,7 @@ export * from './board.js';
 export * from './boardFilters.js';
 export * from './clock.js';
 export * from './departures.js';
+export * from './districtSeats.js';
 export * from './legs.js';
 export * from './limits.js';
 export * from './matching/matcher.js';

@@ -5,7 +5,7 @@ import { byTrustThenTime, departureOn, isUpcoming, nextDeparture } from './depar
  * Puts each leg in exactly one group, as the departure that a rider would ask about.
  * For today: `upcoming`, `earlier` or `otherDays`. For a later day, `upcoming` is that day's buses.
  */
-export const scheduleFor = (legs, now, day = dayOf(now), order = byTrustThenTime) => {
+export const scheduleFor = (legs, now, day = dayOf(now)) => {
   const isToday = day === dayOf(now);
   const schedule = { upcoming: [], earlier: [], otherDays: [] };
   for (const leg of legs) {
@@ -18,7 +18,7 @@ export const scheduleFor = (legs, now, day = dayOf(now), order = byTrustThenTime
     if (onTheDay) schedule[isToday ? 'earlier' : 'upcoming'].push(onTheDay);
     else schedule.otherDays.push(next);
   }
-  Object.values(schedule).forEach((group) => group.sort(order));
+  Object.values(schedule).forEach((group) => group.sort(byTrustThenTime));
   return schedule;
 };
 

@@ -127,3 +127,15 @@ test('under any filters, each bus that qualifies is in exactly one group', () =>
     { seed: 3, numRuns: 200 }
   );
 });
+
+test("the first letters of the board's own city find other towns, and not its every bus", () => {
+  const { legs, placesById } = timetable(
+    bus('Khadgarha, Ranchi 07:00 > Booty More, Ranchi 07:20 > Ramgarh 08:30'),
+    bus('Khadgarha, Ranchi 08:00 > Raniganj 14:00')
+  );
+  const { targets } = placesOnward(legs('Ranchi'), placesById).find('ran');
+  assert.deepEqual(
+    targets.map(({ name }) => name),
+    ['Raniganj']
+  );
+});

@@ -14,7 +14,7 @@ export const countTowardsLimit = async (change, installId, kind) => {
     .returning('count')
     .executeTakeFirst();
   if (count > DAILY_LIMITS[kind]) {
-    const message = `You have sent today's ${DAILY_LIMITS[kind]} ${kind}s. Try again tomorrow.`;
+    const message = `The limit is ${DAILY_LIMITS[kind]} ${kind}s a day. Send this one again on another day.`;
     throw new Refusal(429, 'daily_limit', message);
   }
 };

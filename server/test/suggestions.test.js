@@ -1,4 +1,4 @@
-import { suggestionsReplySchema } from '@local-bus-timetable/rules';
+import { DISTRICT_SEATS as seatsOnThePhone , suggestionsReplySchema } from '@local-bus-timetable/rules';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -64,6 +64,10 @@ const DISTRICT_SEATS = {
 test("on an empty database, each of Jharkhand's 24 district seats comes first in English and Hindi", async (t) => {
   const { places } = await start(t);
   assert.equal(Object.keys(DISTRICT_SEATS).length, 24);
+  assert.deepEqual(
+    seatsOnThePhone.map(({ name }) => name),
+    Object.keys(DISTRICT_SEATS)
+  );
   for (const [seat, others] of Object.entries(DISTRICT_SEATS)) {
     for (const typed of [seat, ...others]) {
       const [{ otherName, ...first }] = await places(typed);

@@ -30,7 +30,9 @@ export const duration = (length, { spoken } = {}) => {
 };
 
 export const countdown = (minutes, options) =>
-  minutes === 0 ? 'Leaving now' : `in ${duration(minutes, options)}`;
+  minutes === 0
+    ? 'Leaving now'
+    : `in${options?.spoken ? ' ' : '\u00a0'}${duration(minutes, options)}`;
 
 /** "Today", "Tomorrow", "Friday" or, a week on, "Next Wednesday". */
 export const dayName = (day, today) => {

@@ -21,6 +21,9 @@ export const placeLabel = ({ name, city }) => {
   return !city || normalizeName(name).includes(normalizeName(city)) ? name : `${name}, ${city}`;
 };
 
+export const searchTitle = ({ from, to }, joiner = '→') =>
+  to ? `${placeLabel(from)} ${joiner} ${placeLabel(to)}` : `All buses from ${placeLabel(from)}`;
+
 export const operatorLabel = ({ operatorName }) => operatorName ?? 'Local bus';
 
 export const scoreLabel = (score) => (score < 0 ? `−${-score}` : `+${score}`);

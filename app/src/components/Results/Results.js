@@ -14,7 +14,7 @@ import IconButton from '../common/IconButton';
 import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 
-const Answer = ({ search }) => {
+const Answer = ({ search, linkedDay }) => {
   const answer = useAnswer(search);
   const openSearch = useOpenSearch('replace');
   const [from, to] = [answer.from ?? search.from, answer.to ?? search.to];
@@ -38,7 +38,7 @@ const Answer = ({ search }) => {
         />
       }>
       {answer.legs.length > 0 ? (
-        <ResultList answer={answer} />
+        <ResultList answer={answer} linkedDay={linkedDay} />
       ) : (
         <NoBuses answer={answer}>
           <OtherStops answer={answer} />
@@ -53,7 +53,7 @@ const Results = ({ route: { params = {} } }) => {
   const to = useLinkedPlace(params.to, params.toState);
   const search = useMemo(() => from && createSearch(from, to), [from, to]);
   return search?.to ? (
-    <Answer key={searchKey(search)} search={search} />
+    <Answer key={searchKey(search)} search={search} linkedDay={Number(params.day)} />
   ) : (
     <Redirect to={search && screenFor(search)} />
   );

@@ -1,5 +1,5 @@
 import { describeDays } from '@local-bus-timetable/rules';
-import { createElement, useState } from 'react';
+import { createElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Missing from './components/Missing';
@@ -23,6 +23,9 @@ import Screen from '../common/Screen';
 import StatusBadge from '../common/StatusBadge';
 import Text from '../common/Text';
 
+/** A boarding stop further down the line than this is scrolled to. */
+const BOARDING_IN_VIEW = 260;
+
 const styles = StyleSheet.create({
   page: { flex: 1 },
   operator: { flexShrink: 1 },
@@ -34,6 +37,13 @@ const ReportSheet = (props) => createElement(require('../Report/ReportSheet').de
 
 const Detail = ({ detail, params, onReport }) => {
   const { route, places, write, isMine, fetchedAt, isLoading, isOffline } = detail;
+  const scroller = useRef(null);
+  const wasScrolled = useRef(false);
+  const showBoarding = ({ nativeEvent: { layout } }) => {
+    if (!wasScrolled.current && layout.y > BOARDING_IN_VIEW)
+      scroller.current.scrollTo({ y: layout.y, animated: false });
+    wasScrolled.current = true;
+  };
   if (!route) {
     return (
       <Screen bar={<PillBar title="Bus" />} progress={isLoading}>
@@ -47,7 +57,7 @@ const Detail = ({ detail, params, onReport }) => {
     <Screen
       bar={<PillBar title={ends.join(' → ')} spokenTitle={ends.join(' to ')} />}
       progress={isLoading}>
-      <ScrollView>
+      <ScrollView ref={scroller}>
         {isOffline && fetchedAt && <OfflineTag fetchedAt={fetchedAt} />}
         <IndiaTimeNote />
         <Card>
@@ -69,6 +79,7 @@ const Detail = ({ detail, params, onReport }) => {
             places={places}
             boardId={params.board}
             alightId={params.alight}
+            onBoardingLaidOut={showBoarding}
             day={Number(params.day)}
           />
         </Card>

@@ -55,7 +55,7 @@ const DepartureRow = ({
     otherDay,
     describeWhen(departure, now, day, { spoken: true }).left,
     remark,
-    operatorLabel(route),
+    !headline && operatorLabel(route),
     way,
     arrival,
     statusLabel(route),

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 
 import DidYouMean from './DidYouMean';
+import OtherSpelling from './OtherSpelling';
 import { useOpenSearch } from './useOpeners';
-import { asTarget, createSearch } from '../../data/searches';
+import { asTarget, createSearch, isTyped } from '../../data/searches';
 import { formLink } from '../../links';
 import { Refusal } from '../../state/utilities/network/errors';
 import Button from '../common/Button';
@@ -19,8 +20,8 @@ const NoBuses = ({ answer, children }) => {
   const { search, choices, choicesFor, isWhole, isOffline, error, fetchedAt, refresh } = answer;
   const navigation = useNavigation();
   const openSearch = useOpenSearch('replace');
-  const searchInstead = (side) => (suggestion) => {
-    const { from, to } = { ...search, [side]: asTarget(suggestion) };
+  const choose = (suggestion) => {
+    const { from, to } = { ...search, [choicesFor]: asTarget(suggestion) };
     openSearch(createSearch(from, to), search);
   };
   const addRoute = () =>
@@ -37,7 +38,7 @@ const NoBuses = ({ answer, children }) => {
             <SuggestionRow
               key={targetKey(choice)}
               suggestion={choice}
-              onPress={() => searchInstead(choicesFor)(choice)}
+              onPress={() => choose(choice)}
             />
           ))}
         </Card>
@@ -49,15 +50,23 @@ const NoBuses = ({ answer, children }) => {
     return <Message icon="alertCircleOutline" title="Can't search for this" text={error.message} />;
   }
 
+  const unknown = ['from', 'to'].filter(
+    (side) => search[side] && isTyped(answer[side] ?? search[side])
+  );
+  const reason = unknown.some((side) => !search[side].state)
+    ? 'None is listed under this spelling.'
+    : 'Nobody has added one yet.';
   return (
     <ScrollView>
       {isWhole && isOffline && <OfflineTag fetchedAt={fetchedAt} />}
+      <DidYouMean answer={answer} doubtful={unknown} />
+      {unknown.length === 0 && <OtherSpelling answer={answer} />}
       {children}
       {isWhole ? (
         <Message
           icon="bus"
           title="No buses found"
-          text="Nobody has added one yet. If you know a bus, add it for the next rider.">
+          text={`${reason} If you know a bus, add it for the next rider.`}>
           <Button filled icon="plus" onPress={addRoute}>
             Add this route
           </Button>
@@ -73,11 +82,6 @@ const NoBuses = ({ answer, children }) => {
           <Button onPress={addRoute}>Add this route</Button>
         </Message>
       )}
-      {['from', 'to']
-        .filter((side) => search[side] && !answer[side])
-        .map((side) => (
-          <DidYouMean key={side} typed={search[side]} onPick={searchInstead(side)} />
-        ))}
     </ScrollView>
   );
 };

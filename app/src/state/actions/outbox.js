@@ -1,5 +1,6 @@
 // Every write is stored first, and then sent by the one sender.
 
+import { DAILY_LIMITS } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
 import { showToast } from './toast';
@@ -65,6 +66,13 @@ const outcomeOf = ({ get }, { id, kind, routeId }) => {
   return get(isOnlineState) ? firstAttempt(ids) : {};
 };
 
+const describeWaiting = (outbox, write) => {
+  const adds = outbox.filter(({ action, refusal }) => action === 'add' && !refusal);
+  return write.action === 'add' && adds.length > DAILY_LIMITS.route
+    ? `Your route is saved on this phone. The limit is ${DAILY_LIMITS.route} a day, so send it from My contributions on another day.`
+    : `Your ${writeName(write)} is saved on this phone, and will upload by itself.`;
+};
+
 /**
  * Stores a write, and tells the rider what became of it. Resolves to { isStored, problem }: with a
  * `problem`, it is not on its way, and the screen keeps its input.
@@ -80,7 +88,7 @@ export const queueWrite = async (store, fields, thanks) => {
 
   const { isSent, error } = await outcomeOf(store, write);
   if (error instanceof Refusal) return { isStored: true, problem: error.message };
-  const waiting = `Your ${writeName(write)} is saved on this phone, and will upload by itself.`;
+  const waiting = describeWaiting(store.get(outboxState), write);
   if (isSent) showToast(store, thanks);
   else showToast(store, error?.status ? `The server has a problem. ${waiting}` : waiting);
   return { isStored: true };

@@ -7,9 +7,10 @@ import { useOnReconnect } from './useWakeUps';
 import { searchKey } from '../../data/searches';
 import { rememberSearch } from '../actions/recents';
 import { refreshSearch } from '../actions/searches';
-import { isOnlineState, refreshesState, unstoredListsState } from '../atoms';
+import { isOnlineState, nowState, refreshesState, unstoredListsState } from '../atoms';
 import { timetableState } from '../selectors';
 import readAnswer from '../utilities/library/readAnswer';
+import { Refusal } from '../utilities/network/errors';
 
 /** Whether the whole answer would still be there after a restart with no network. */
 export const useIsStored = ({ wholeLists }) => {
@@ -34,12 +35,13 @@ export const useAnswer = (search) => {
   useEffect(() => open(), [key]);
   useOnReconnect(refresh);
 
-  // An answer that loses a bus while it is open, to an edit or a delete, is fetched afresh.
-  const isLacking = useIsFocused() && !answer.isWhole;
+  // An answer that never arrived, or that loses a bus while it is open, is asked for each minute.
+  const isLacking = useIsFocused() && isOnline && !answer.isWhole && !(error instanceof Refusal);
+  const now = useRecoilValue(nowState);
   const makeWhole = useEffectEvent(refresh);
   useEffect(() => {
     if (isLacking) makeWhole();
-  }, [isLacking]);
+  }, [isLacking, now]);
 
   return {
     ...answer,

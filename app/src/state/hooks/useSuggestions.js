@@ -12,8 +12,9 @@ import { urgently } from '../utilities/network/priority';
 import fetchCities from '../utilities/request/fetchCities';
 import fetchPlaces from '../utilities/request/fetchPlaces';
 
-const SAVED_ROWS = 6;
+const SAVED_ROWS = 5;
 const TYPING_PAUSE_MS = 120;
+const RETRY_MS = 4000;
 
 /** Sooner than this after a key, no finger can have read the list and reached a row. */
 const REACTION_MS = 350;
@@ -59,15 +60,16 @@ const useSuggestions = (typed, source) => {
     const ask = async () => {
       const { reply } = await urgently(source.fetch(text, controller.signal)).catch(() => ({}));
       if (controller.signal.aborted) return;
+      if (!reply) timer = setTimeout(ask, RETRY_MS);
       const isPrompt = Date.now() - typedAt < REACTION_MS;
       setFetched((last) => ({
         text,
         suggestions: reply?.suggestions,
-        before: last.suggestions,
+        before: last.text === text ? last.before : last.suggestions,
         isPrompt,
       }));
     };
-    const timer = setTimeout(ask, text ? TYPING_PAUSE_MS : 0);
+    let timer = setTimeout(ask, text ? TYPING_PAUSE_MS : 0);
     return () => {
       clearTimeout(timer);
       controller.abort();

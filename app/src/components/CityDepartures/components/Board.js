@@ -7,6 +7,7 @@ import FilterSummary from './FilterSummary';
 import useBoardFilters from './useBoardFilters';
 import { count, dotted, withCommas } from '../../../data/words';
 import AnswerNotes from '../../Timetable/AnswerNotes';
+import OtherSpelling from '../../Timetable/OtherSpelling';
 import IconButton from '../../common/IconButton';
 import PillBar from '../../common/PillBar';
 import Screen from '../../common/Screen';
@@ -30,7 +31,12 @@ const Board = ({ answer, title }) => {
     [shownLegs, placesById, city]
   );
   const notes = useMemo(
-    () => <AnswerNotes answer={answer} partial={describePartial(answer)} />,
+    () => (
+      <>
+        <AnswerNotes answer={answer} partial={describePartial(answer)} />
+        <OtherSpelling answer={answer} />
+      </>
+    ),
     [answer]
   );
   const stopTyping = () => setIsTyping(false);

@@ -56,7 +56,7 @@ const BoardChips = ({ filters, placesById }) => {
           </Chip>
         )}
         <Chip isSelected={text !== ''} onPress={() => setIsTyping(true)}>
-          {text ? `Going to “${text}”` : 'Going to…'}
+          {text ? `To “${text}”` : 'Going to…'}
         </Chip>
       </ChipRow>
       {menu && <OptionsDialog {...menu} onDismiss={() => setMenu(null)} />}

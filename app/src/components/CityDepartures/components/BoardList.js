@@ -1,21 +1,14 @@
-import {
-  busesByCity,
-  byTime,
-  dayOf,
-  scheduleFor,
-  standsOf,
-  stopTarget,
-} from '@local-bus-timetable/rules';
+import { busesByCity, dayOf, standsOf, stopTarget } from '@local-bus-timetable/rules';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import BoardRow from './BoardRow';
 import GroupHeader from './GroupHeader';
 import LeavingSoon from './LeavingSoon';
+import byTimeItems from './byTimeItems';
 import groupItems from './groupItems';
 import { dayName } from '../../../data/timeWords';
 import { withCommas } from '../../../data/words';
-import scheduleItems from '../../Timetable/scheduleItems';
 import { useOpenDeparture, useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -38,11 +31,8 @@ const BoardList = (props) => {
   const busesAt = useMemo(() => busesByCity(legs, placesById), [legs, placesById]);
 
   const items = useMemo(
-    () =>
-      isByTime
-        ? scheduleItems(scheduleFor(shownLegs, now, day, byTime), day, today)
-        : groupItems(groups, openKeys, now, day),
-    [isByTime, shownLegs, groups, openKeys, now, day, today]
+    () => (isByTime ? byTimeItems(shownLegs, now, day) : groupItems(groups, openKeys, now, day)),
+    [isByTime, shownLegs, groups, openKeys, now, day]
   );
 
   // A new question starts at the top. The minute's tick and a refresh leave the list where it is.
@@ -62,7 +52,11 @@ const BoardList = (props) => {
       });
   };
   const openPair = (to) =>
-    openSearch({ from: standId ? stopTarget(placesById.get(standId)) : city, to });
+    openSearch({
+      from: standId ? stopTarget(placesById.get(standId)) : city,
+      to,
+      day: day > today && day,
+    });
   const showByTime = useCallback(() => setIsByTime(true), []);
 
   const groupAgain = <Button onPress={() => setIsByTime(false)}>Group by destination</Button>;

@@ -24,8 +24,8 @@ const BoardRow = ({ departure, city, busesAt, namesStand, isByTime, ...props }) 
     <DepartureRow
       departure={departure}
       color={colorOfCity(destination.city)}
-      headline={isByTime ? destination.name : undefined}
-      remark={!isByTime && leavesAt < now ? 'Earlier today' : undefined}
+      headline={isByTime ? placeLabel(destination) : undefined}
+      remark={leavesAt < now ? 'Earlier today' : undefined}
       way={way || undefined}
       arrivalPlace={alight < route.stops.length - 1 ? placeLabel(alightAt) : undefined}
       {...props}

@@ -9,8 +9,9 @@ import ListRow from '../../common/ListRow';
 import Text from '../../common/Text';
 
 const GroupHeader = ({ group: { destination, legs }, city, now, day, isWhole, onPress }) => {
-  const { first, last } = summarizeDay(legs, day);
   const { leavesAt } = findNextBus(legs, now).next;
+  // Once today's have all left, the rows and the header both speak of the next day with a bus.
+  const { first, last } = summarizeDay(legs, day === dayOf(now) ? dayOf(leavesAt) : day);
   const summary = dotted(
     day === dayOf(now) && `Next: ${dayAndTime(leavesAt, now, { midSentence: true })}`,
     count(legs.length, 'bus') + (isWhole ? '' : ' so far')

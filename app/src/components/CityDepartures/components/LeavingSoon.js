@@ -9,7 +9,7 @@ import { memo } from 'react';
 import { ScrollView } from 'react-native';
 
 import { clockTime, dayName } from '../../../data/timeWords';
-import { sentence, statusLabel } from '../../../data/words';
+import { placeLabel, sentence, statusLabel } from '../../../data/words';
 import { colorOfCity, GUTTER } from '../../../styles/theme';
 import themedStyles from '../../../styles/themedStyles';
 import { endsOf, timeLeft } from '../../Timetable/describeDeparture';
@@ -24,7 +24,7 @@ const useStyles = themedStyles((colors) => ({
   strip: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 10 },
   tile: {
     minWidth: 116,
-    maxWidth: 240,
+    maxWidth: 220,
     paddingHorizontal: 10,
     paddingVertical: 8,
     borderRadius: 12,
@@ -63,7 +63,7 @@ const LeavingSoon = ({ legs, placesById, city, now, isWhole, namesStand, onOpen,
               key={index}
               testID="leaving-soon"
               label={sentence(
-                `${clockTime(leavesAt)} to ${destination.name}`,
+                `${clockTime(leavesAt)} to ${placeLabel(destination)}`,
                 when({ spoken: true }),
                 stand,
                 statusLabel(route)
@@ -71,7 +71,7 @@ const LeavingSoon = ({ legs, placesById, city, now, isWhole, namesStand, onOpen,
               style={[styles.tile, { borderLeftColor: colorOfCity(destination.city) }]}
               onPress={() => onOpen(departure)}>
               <Text variant="time">{clockTime(leavesAt)}</Text>
-              <Text>{destination.name}</Text>
+              <Text>{placeLabel(destination)}</Text>
               {stand && (
                 <Text variant="small" tone="muted">
                   {stand}

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { describeRecent, recentTitle } from './describeRecent';
-import { dotted, sentence } from '../../../data/words';
+import { describeRecent } from './describeRecent';
+import { dotted, searchTitle, sentence } from '../../../data/words';
 import { useIsStored } from '../../../state/hooks/useAnswer';
 import readAnswer from '../../../state/utilities/library/readAnswer';
 import Card from '../../common/Card';
@@ -25,7 +25,7 @@ const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) 
   const { time, left, spokenLeft, remarks } = describeRecent(answer, recent, now);
   // A typed name is shown as the timetable spells it, once that is known.
   const named = { from: answer.from ?? recent.from, to: answer.to ?? recent.to };
-  const spokenTitle = recentTitle(named, 'to');
+  const spokenTitle = searchTitle(named, 'to');
 
   return (
     <Card isFirst={isFirst} isLast={isLast} style={styles.card}>
@@ -41,7 +41,7 @@ const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) 
         left={
           <Disc place={named.to ?? named.from} icon={named.to ? 'bus' : 'cityVariantOutline'} />
         }
-        title={recentTitle(named)}
+        title={searchTitle(named)}
         right={isReadyOffline && <Icon name="checkCircleOutline" size={18} color="good" />}
         style={styles.row}
         onPress={() => onOpen(recent)}>

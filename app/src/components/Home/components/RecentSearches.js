@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useRecoilValue, useSetRecoilState } from 'recoil';
 
 import RecentRow from './RecentRow';
-import { recentTitle } from './describeRecent';
+import { searchTitle } from '../../../data/words';
 import { clearRecents, removeRecent } from '../../../state/actions/recents';
 import { nowState, recentSearchesState, searchFormState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
 import { timetableState } from '../../../state/selectors';
+import readAnswer from '../../../state/utilities/library/readAnswer';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
@@ -23,6 +24,18 @@ const styles = StyleSheet.create({
   aside: { marginHorizontal: 20, marginBottom: 12 },
   hint: { marginTop: 8 },
 });
+
+const OfflineLegend = ({ recents, timetable }) =>
+  recents
+    .map((recent) => readAnswer(timetable, recent))
+    .some(({ isWhole, legs }) => isWhole && legs.length > 0) && (
+    <Line aria-hidden style={styles.aside}>
+      <Icon name="checkCircleOutline" size={16} color="good" />
+      <Text variant="small" tone="muted">
+        marks a search that works offline
+      </Text>
+    </Line>
+  );
 
 const RecentSearches = ({ showForm }) => {
   const recents = useRecoilValue(recentSearchesState);
@@ -72,17 +85,12 @@ const RecentSearches = ({ showForm }) => {
             onMenu={setMenuFor}
           />
         ))}
+        <OfflineLegend recents={recents} timetable={timetable} />
       </WhileFocused>
-      <Line aria-hidden style={styles.aside}>
-        <Icon name="checkCircleOutline" size={16} color="good" />
-        <Text variant="small" tone="muted">
-          marks a search that works offline
-        </Text>
-      </Line>
 
       {menuFor && (
         <OptionsDialog
-          title={recentTitle(menuFor)}
+          title={searchTitle(menuFor)}
           onDismiss={() => setMenuFor(null)}
           options={[
             menuFor.to && {

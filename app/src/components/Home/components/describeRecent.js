@@ -1,11 +1,14 @@
-import { dayOf, destinationOf, findNextBus, isVerified } from '@local-bus-timetable/rules';
+import {
+  dayOf,
+  destinationOf,
+  findNextBus,
+  isUpcoming,
+  isVerified,
+} from '@local-bus-timetable/rules';
 
 import { clockTime, dayAndTime } from '../../../data/timeWords';
 import { placeLabel, statusLabel } from '../../../data/words';
 import { timeLeft } from '../../Timetable/describeDeparture';
-
-export const recentTitle = ({ from, to }, joiner = '→') =>
-  to ? `${placeLabel(from)} ${joiner} ${placeLabel(to)}` : `All buses from ${placeLabel(from)}`;
 
 const whyNoBus = ({ choicesFor, isWhole }, search) => {
   if (choicesFor) return `Tap to choose which ${search[choicesFor].name}`;
@@ -23,17 +26,19 @@ const describeNextBus = ({ next, after, nextVerified }, answer, search, now) => 
     isVerified(after) === isVerified(next) ? '' : ` (${statusLabel(after.route).toLowerCase()})`;
   const laterBuses = [
     `then ${timeOf(after)}${afterStatus}`,
-    nextVerified && nextVerified !== after && `verified ${timeOf(nextVerified)}`,
+    nextVerified && nextVerified !== after && `next verified ${timeOf(nextVerified)}`,
   ];
+  // Of part of an answer, a bus that is many hours away is unlikely to be the next.
+  const isWorthCounting = answer.isWhole || isUpcoming(next, now);
   return {
     time: dayAndTime(next.leavesAt, now),
-    left: timeLeft(next, now),
-    spokenLeft: timeLeft(next, now, { spoken: true }),
+    left: isWorthCounting && timeLeft(next, now),
+    spokenLeft: isWorthCounting && timeLeft(next, now, { spoken: true }),
     remarks: [
-      !search.to && `to ${destinationOf(lastStop, answer.from).name}`,
+      !answer.isWhole && 'Only partly saved',
+      !search.to && `to ${placeLabel(destinationOf(lastStop, answer.from))}`,
       !isVerified(next) && statusLabel(next.route),
       ...(search.to ? laterBuses : []),
-      !answer.isWhole && 'there may be more',
     ],
   };
 };

@@ -11,6 +11,8 @@ import ButtonRow from '../../common/ButtonRow';
 import Card from '../../common/Card';
 import ConfirmDialog from '../../common/ConfirmDialog';
 
+const SETTLE_MS = 400;
+
 const HIDDEN_BY = { votes: 'by votes', reports: 'by reports', moderator: 'by a moderator' };
 
 /** A route with its open reports, or one piece of feedback, and what a moderator can do. */
@@ -24,6 +26,8 @@ const CaseCard = ({ route, places, reports, onChange }) => {
   const decide = async (judge, { id }, verdict) => {
     setIsBusy(true);
     await judge(id, verdict);
+    // The next report would otherwise slide under the second tap of a double tap.
+    await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
     await onChange();
     setIsBusy(false);
   };

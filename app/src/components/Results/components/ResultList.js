@@ -1,4 +1,4 @@
-import { findNextBus, lastBusMinute, scheduleFor } from '@local-bus-timetable/rules';
+import { findNextBus, isVerified, lastBusMinute, scheduleFor } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import NextBusCard from './NextBusCard';
@@ -8,8 +8,9 @@ import { dotted } from '../../../data/words';
 import { colorOfCity } from '../../../styles/theme';
 import AnswerNotes from '../../Timetable/AnswerNotes';
 import DepartureRow from '../../Timetable/DepartureRow';
+import OtherSpelling from '../../Timetable/OtherSpelling';
 import { endsOf } from '../../Timetable/describeDeparture';
-import scheduleItems from '../../Timetable/scheduleItems';
+import sectionItems from '../../Timetable/sectionItems';
 import useChosenDay from '../../Timetable/useChosenDay';
 import { useOpenDeparture } from '../../Timetable/useOpeners';
 import Card from '../../common/Card';
@@ -24,14 +25,32 @@ const usesSeveralStops = (legs, end) =>
     legs.flatMap(({ route, boardings }) => boardings.map((each) => route.stops[each[end]].placeId))
   ).size > 1;
 
-const ResultList = ({ answer }) => {
+/** Unverified buses come below verified ones, under a title that explains why time starts again. */
+const sectionsOf = ({ upcoming, earlier, otherDays }, day, today) =>
+  [
+    [day === today ? 'Upcoming' : dayName(day, today), upcoming],
+    ['Earlier today', earlier],
+    ['Other days', otherDays],
+  ].flatMap(([title, departures]) => {
+    const verified = departures.filter(isVerified);
+    const others = departures.slice(verified.length);
+    return [
+      [title, verified],
+      [verified.length > 0 ? `${title}, unverified` : title, others],
+    ];
+  });
+
+const ResultList = ({ answer, linkedDay }) => {
   const { legs, placesById, isWhole } = answer;
-  const { now, today, day, week, chooseDay } = useChosenDay();
+  const { now, today, day, week, chooseDay } = useChosenDay(linkedDay);
   const isToday = day === today;
   const openDeparture = useOpenDeparture(!isToday);
 
   const schedule = useMemo(() => scheduleFor(legs, now, day), [legs, now, day]);
-  const items = useMemo(() => scheduleItems(schedule, day, today), [schedule, day, today]);
+  const items = useMemo(
+    () => sectionItems(sectionsOf(schedule, day, today)),
+    [schedule, day, today]
+  );
   const nextBus = findNextBus(legs, now);
   const lastBusAt = isWhole ? lastBusMinute(schedule.upcoming, day) : undefined;
   const [namesStand, namesAlighting] = ['board', 'alight'].map((end) =>
@@ -77,6 +96,7 @@ const ResultList = ({ answer }) => {
         <Note icon="informationOutline">{dayName(day, today)} has no buses</Note>
       )}
       <OtherStops answer={answer} />
+      <OtherSpelling answer={answer} />
     </>
   );
 

@@ -54,7 +54,7 @@ const describeBoarding = (leg, now, day, options) => {
 };
 
 /** The stops as a line, coloured from where the rider boards to where she gets off. */
-const StopLine = ({ route, places, boardId, alightId, day }) => {
+const StopLine = ({ route, places, boardId, alightId, day, onBoardingLaidOut }) => {
   const styles = useStyles();
   const grey = useTheme().colors.outlineVariant;
   const now = useRecoilValue(nowState);
@@ -84,6 +84,7 @@ const StopLine = ({ route, places, boardId, alightId, day }) => {
             accessible
             role="listitem"
             aria-label={sentence(time, nextDay, name, ...marks(index, { spoken: true }))}
+            onLayout={index === board ? onBoardingLaidOut : undefined}
             style={styles.stop}>
             <View style={styles.rail}>
               <View style={[styles.above, { backgroundColor: stretchColor(index - 1) }]} />

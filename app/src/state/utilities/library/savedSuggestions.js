@@ -1,4 +1,10 @@
-import { cityKey, createMatcher, oncePerObject, suggestionsFrom } from '@local-bus-timetable/rules';
+import {
+  cityKey,
+  createMatcher,
+  DISTRICT_SEATS,
+  oncePerObject,
+  suggestionsFrom,
+} from '@local-bus-timetable/rules';
 
 import { newestCopies } from './heldRoutes';
 import { knownPlaces } from './library';
@@ -8,9 +14,12 @@ const savedSuggestions = oncePerObject((library) => {
   return suggestionsFrom(routes, [...knownPlaces(library).values()]);
 });
 
-/** Finds the cities and stops of the buses that the phone holds. */
+// Ranked as if it had a bus, since it surely has, but shown with no count.
+const uncounted = (city) => ({ ...city, buses: 1, isUncounted: true });
+
+/** Finds the district seats, and the cities and stops of the buses that the phone holds. */
 export const savedPlaceMatcher = oncePerObject((library) =>
-  createMatcher(savedSuggestions(library))
+  createMatcher([...DISTRICT_SEATS.map(uncounted), ...savedSuggestions(library)])
 );
 
 /** The cities whose board is saved, last opened first, each with its count of departures. */
@@ -23,6 +32,6 @@ export const savedCityMatcher = oncePerObject((library) => {
     .filter(
       ({ kind, city, state }) => kind === 'city' && !library.boards.has(cityKey({ city, state }))
     )
-    .map((city) => ({ ...city, isUncounted: true }));
+    .map(uncounted);
   return createMatcher([...savedBoardCities(library), ...others]);
 });
