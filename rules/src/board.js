@@ -22,8 +22,9 @@ export const groupByDestination = (legs, placesById, city) => {
     }
     groupsByLastStop.get(placeId).legs.push(leg);
   }
-  const sortKey = ({ key }) => key.replaceAll('|', ' ');
-  return [...groups.values()].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+  // A space sorts before any letter, which puts Ram before Ramgarh.
+  const sortable = [...groups].map(([key, group]) => [key.replaceAll('|', ' '), group]);
+  return sortable.sort(([a], [b]) => (a < b ? -1 : 1)).map(([, group]) => group);
 };
 
 /** When the first and the last of the legs leave on a day. */

@@ -80,7 +80,7 @@ const ModeratorQueue = ({ navigation }) => {
         <LongList
           data={items}
           renderItem={renderItem}
-          ListHeaderComponent={header}
+          header={header}
           contentContainerStyle={styles.list}
           onRefresh={refresh}
         />

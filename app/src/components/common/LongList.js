@@ -1,17 +1,29 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import WhileFocused from './WhileFocused';
 
 /** About two rows past the screen's edge. Each row drawn is paid for on every keystroke. */
 const DRAW_AHEAD = 120;
 
-const keyOf = (item) => item.key;
-const typeOf = (item) => item.type;
+/** These fill a small phone, and are shown before any others are drawn. */
+const FIRST_ITEMS = 4;
+const FIRST_DRAW = { initialDrawBatchSize: FIRST_ITEMS };
 const NO_ANCHORING = { disabled: true };
 
-/** A virtualised list of { key, type } items. `onRefresh` may return a promise. */
-const LongList = ({ onRefresh, ...props }) => {
+// As an item, the header counts towards filling the screen, and fewer rows are drawn at first.
+const HEADER = { key: 'header', type: 'header' };
+
+const keyOf = (item) => item.key;
+const typeOf = (item) => item.type;
+
+/** A virtualised list of { key, type } items under a `header`. `onRefresh` may return a promise. */
+const LongList = ({ header, data, renderItem, onRefresh, ...props }) => {
+  const isFirstDraw = useDeferredValue(false, true);
+  const items = useMemo(
+    () => [HEADER, ...data].slice(0, isFirstDraw ? FIRST_ITEMS : undefined),
+    [data, isFirstDraw]
+  );
   const [isPulled, setIsPulled] = useState(false);
   const pull = async () => {
     setIsPulled(true);
@@ -21,7 +33,10 @@ const LongList = ({ onRefresh, ...props }) => {
   return (
     <WhileFocused>
       <FlashList
+        data={items}
+        renderItem={(row) => (row.item === HEADER ? header : renderItem(row))}
         drawDistance={DRAW_AHEAD}
+        overrideProps={FIRST_DRAW}
         keyExtractor={keyOf}
         getItemType={typeOf}
         keyboardShouldPersistTaps="handled"

@@ -29,8 +29,13 @@ export const useAnswer = (search) => {
   const refreshAction = useAction(refreshSearch);
   const refresh = () => refreshAction(search);
   const open = useEffectEvent(() => {
-    remember(search);
-    refresh();
+    const catchUp = () => {
+      remember(search);
+      refresh();
+    };
+    // Both redraw the screen, which saved buses should not have to wait for.
+    if (answer.legs.length > 0) requestAnimationFrame(() => setTimeout(catchUp));
+    else catchUp();
   });
   useEffect(() => open(), [key]);
   useOnReconnect(refresh);

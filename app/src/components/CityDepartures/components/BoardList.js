@@ -46,10 +46,7 @@ const BoardList = (props) => {
     );
     // Closing a long group would otherwise leave the rider far below it.
     if (isOpen)
-      list.current.scrollToIndex({
-        index: items.findIndex((item) => item.key === key),
-        animated: false,
-      });
+      list.current.scrollToItem({ item: items.find((item) => item.key === key), animated: false });
   };
   const openPair = (to) =>
     openSearch({
@@ -141,7 +138,7 @@ const BoardList = (props) => {
       ref={list}
       data={items}
       renderItem={({ item }) => renderers[item.type](item)}
-      ListHeaderComponent={header}
+      header={header}
       onRefresh={onRefresh}
     />
   );

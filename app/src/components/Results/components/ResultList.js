@@ -118,7 +118,7 @@ const ResultList = ({ answer, linkedDay }) => {
         key={day}
         data={items}
         renderItem={renderItem}
-        ListHeaderComponent={header}
+        header={header}
         onRefresh={answer.refresh}
       />
     </>
