@@ -73,6 +73,7 @@ test('each row says its next bus plainly, offline, and moves on with the clock',
 test('tapping a search moves it to the top, also after a restart', async () => {
   for (const city of ['Ara', 'Bero', 'Chas']) await visit(city, 'Dumka');
   await tap(/^Ara to Dumka/);
+  await screen.findByText('No buses found');
   await tap('Back');
   const expected = ['Ara to Dumka', 'Chas to Dumka', 'Bero to Dumka'];
   expect(titles()).toEqual(expected);

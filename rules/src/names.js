@@ -8,10 +8,13 @@ export const tidyName = (text) => text.replace(/\s+/g, ' ').trim();
  * and they tell रामपुर from रामपुरा.
  */
 export const normalizeName = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
+  // Most names are plain ASCII, which is several times quicker, and a launch has thousands.
+  /^[ -~]*$/.test(text)
+    ? text.toLowerCase().replace(/[^a-z\d]/g, '')
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 
 // Keys are remembered, as a board asks about the same places thousands of times.
 

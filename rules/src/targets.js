@@ -2,6 +2,7 @@
 // Suggestions have the same shape, with a count of buses.
 
 import { cityKey, isPlaceId, normalizeName, placeKey } from './names.js';
+import { oncePerObject } from './once.js';
 
 export const cityTarget = ({ city, state }) => ({ kind: 'city', name: city, city, state });
 
@@ -9,11 +10,21 @@ export const stopTarget = ({ id, name, city, state }) => ({ kind: 'stop', id, na
 
 export const targetKey = (target) => (target.kind === 'city' ? cityKey(target) : placeKey(target));
 
+const byCity = oncePerObject((places) => {
+  const cities = new Map();
+  for (const place of places) {
+    const key = cityKey(place);
+    if (cities.has(key)) cities.get(key).push(place);
+    else cities.set(key, [place]);
+  }
+  return cities;
+});
+
 /** The ids of those places that the target stands for. */
 export const placeIdsOf = (target, places) => {
-  const keyOf = target.kind === 'city' ? cityKey : placeKey;
-  const key = keyOf(target);
-  return new Set(places.filter((place) => keyOf(place) === key).map((place) => place.id));
+  const inCity = byCity(places).get(cityKey(target)) ?? [];
+  const isMeant = (place) => target.kind === 'city' || placeKey(place) === placeKey(target);
+  return new Set(inCity.filter(isMeant).map((place) => place.id));
 };
 
 const distinct = (targets) => [...new Map(targets.map((t) => [targetKey(t), t])).values()];

@@ -1,4 +1,7 @@
-import { DISTRICT_SEATS as seatsOnThePhone , suggestionsReplySchema } from '@local-bus-timetable/rules';
+import {
+  DISTRICT_SEATS as seatsOnThePhone,
+  suggestionsReplySchema,
+} from '@local-bus-timetable/rules';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 

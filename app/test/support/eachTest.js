@@ -1,5 +1,8 @@
 import { configure } from '@testing-library/react-native';
 
+// A list draws its first rows ahead of the rest. That is tried in Chromium; here it would be a race.
+jest.mock('../../src/components/common/useFirstFew', () => (items) => items);
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Replies from the real server arrive when they like, outside any `act`.

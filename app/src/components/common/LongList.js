@@ -1,14 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import WhileFocused from './WhileFocused';
+import useFirstFew from './useFirstFew';
 
 /** About two rows past the screen's edge. Each row drawn is paid for on every keystroke. */
 const DRAW_AHEAD = 120;
 
-/** These fill a small phone, and are shown before any others are drawn. */
-const FIRST_ITEMS = 4;
-const FIRST_DRAW = { initialDrawBatchSize: FIRST_ITEMS };
+/** With the header, these fill a small phone, and are shown before any others are drawn. */
+const FIRST_ITEMS = 3;
+const FIRST_DRAW = { initialDrawBatchSize: FIRST_ITEMS + 1 };
 const NO_ANCHORING = { disabled: true };
 
 // As an item, the header counts towards filling the screen, and fewer rows are drawn at first.
@@ -19,11 +20,8 @@ const typeOf = (item) => item.type;
 
 /** A virtualised list of { key, type } items under a `header`. `onRefresh` may return a promise. */
 const LongList = ({ header, data, renderItem, onRefresh, ...props }) => {
-  const isFirstDraw = useDeferredValue(false, true);
-  const items = useMemo(
-    () => [HEADER, ...data].slice(0, isFirstDraw ? FIRST_ITEMS : undefined),
-    [data, isFirstDraw]
-  );
+  const shown = useFirstFew(data, FIRST_ITEMS);
+  const items = useMemo(() => [HEADER, ...shown], [shown]);
   const [isPulled, setIsPulled] = useState(false);
   const pull = async () => {
     setIsPulled(true);

@@ -1,12 +1,12 @@
 import { refreshSearch } from './searches';
 import { libraryState, recentSearchesState } from '../atoms';
-import readAnswer from '../utilities/library/readAnswer';
+import { findLists } from '../utilities/library/readAnswer';
 import { whenNothingIsUrgent } from '../utilities/network/priority';
 
 const FRESH_FOR_MS = 6 * 60 * 60 * 1000;
 
 const isDue = (library, search) => {
-  const { saved, board } = readAnswer(library, search);
+  const { saved, board } = findLists(library, search);
   if (!saved || (search.to ? saved : board)?.isOutdated) return true;
   // A time in the future means that the phone's clock was wrong.
   return Math.abs(Date.now() - saved.fetchedAt) >= FRESH_FOR_MS;

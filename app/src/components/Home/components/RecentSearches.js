@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecoilValue, useSetRecoilState } from 'recoil';
 
 import RecentRow from './RecentRow';
 import { searchTitle } from '../../../data/words';
+import { screenFor } from '../../../links';
 import { clearRecents, removeRecent } from '../../../state/actions/recents';
 import { nowState, recentSearchesState, searchFormState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
@@ -19,16 +21,19 @@ import OptionsDialog from '../../common/OptionsDialog';
 import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
 import WhileFocused from '../../common/WhileFocused';
+import useFirstFew from '../../common/useFirstFew';
+
+const ROWS_IN_VIEW = 5;
 
 const styles = StyleSheet.create({
   aside: { marginHorizontal: 20, marginBottom: 12 },
   hint: { marginTop: 8 },
 });
 
+const hasAllItsBuses = ({ isWhole, legs }) => isWhole && legs.length > 0;
+
 const OfflineLegend = ({ recents, timetable }) =>
-  recents
-    .map((recent) => readAnswer(timetable, recent))
-    .some(({ isWhole, legs }) => isWhole && legs.length > 0) && (
+  recents.some((recent) => hasAllItsBuses(readAnswer(timetable, recent))) && (
     <Line aria-hidden style={styles.aside}>
       <Icon name="checkCircleOutline" size={16} color="good" />
       <Text variant="small" tone="muted">
@@ -39,10 +44,14 @@ const OfflineLegend = ({ recents, timetable }) =>
 
 const RecentSearches = ({ showForm }) => {
   const recents = useRecoilValue(recentSearchesState);
+  const drawn = useFirstFew(recents, ROWS_IN_VIEW);
   const timetable = useRecoilValue(timetableState);
   const now = useRecoilValue(nowState);
   const setForm = useSetRecoilState(searchFormState);
   const openSearch = useOpenSearch();
+  const navigation = useNavigation();
+  // It is already on the list, and its screen moves it to the top once the buses are drawn.
+  const reopen = useCallback((recent) => navigation.push(...screenFor(recent)), [navigation]);
   const remove = useAction(removeRecent);
   const clear = useAction(clearRecents);
   const [menuFor, setMenuFor] = useState(null);
@@ -73,7 +82,7 @@ const RecentSearches = ({ showForm }) => {
       </SectionTitle>
       <IndiaTimeNote />
       <WhileFocused>
-        {recents.map((recent, index) => (
+        {drawn.map((recent, index) => (
           <RecentRow
             key={recent.id}
             recent={recent}
@@ -81,11 +90,11 @@ const RecentSearches = ({ showForm }) => {
             now={now}
             isFirst={index === 0}
             isLast={index === recents.length - 1}
-            onOpen={openSearch}
+            onOpen={reopen}
             onMenu={setMenuFor}
           />
         ))}
-        <OfflineLegend recents={recents} timetable={timetable} />
+        <OfflineLegend recents={drawn} timetable={timetable} />
       </WhileFocused>
 
       {menuFor && (

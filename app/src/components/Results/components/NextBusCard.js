@@ -33,6 +33,7 @@ const NextBusCard = ({
   const { boardAt, alightAt } = endsOf(next, placesById);
   const boarding = `Board at ${placeLabel(boardAt)}`;
   const arrival = `Arrives ${placeLabel(alightAt)} at ${arrivalTime(next)}`;
+  const journey = `Arrives ${arrivalTime(next)} · takes ${duration(arrivesAt - leavesAt)}`;
   const beThereAt = leavesAt - ARRIVE_EARLY_MINUTES;
   const advice =
     beThereAt > now ? `Be at the stop by ${clockTime(beThereAt)}` : 'Be at the stop now';
@@ -77,7 +78,7 @@ const NextBusCard = ({
             <Text>{operatorLabel(route)}</Text>
             <StatusBadge withScore route={route} />
           </Line>
-          {[boarding, dotted(arrival, duration(arrivesAt - leavesAt)), advice].map((words) => (
+          {[boarding, journey, advice].map((words) => (
             <Text key={words} variant="small" tone="muted">
               {words}
             </Text>

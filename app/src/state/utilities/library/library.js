@@ -43,6 +43,11 @@ export const withTheirPlaces = (routes, places) => {
 
 /** Every place that the phone knows, by id. The server's own come after those not yet sent. */
 export const knownPlaces = oncePerObject(({ routes, boards, unsent }) => {
-  const sources = [...unsent.values(), ...boards.values(), ...routes.values()];
-  return byId(sources.flatMap((source) => source?.places ?? []));
+  const known = new Map();
+  for (const source of [...unsent.values(), ...boards.values(), ...routes.values()]) {
+    for (const place of source?.places ?? []) if (!known.has(place.id)) known.set(place.id, place);
+  }
+  return known;
 });
+
+export const placeList = oncePerObject((library) => [...knownPlaces(library).values()]);

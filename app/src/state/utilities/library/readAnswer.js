@@ -1,19 +1,15 @@
 import {
   cityKey,
   cityTarget,
-  findLegs,
   meaningsOf,
   oncePerObject,
-  placeIdsOf,
   targetKey,
 } from '@local-bus-timetable/rules';
 
 import { isWholeBoard } from './boardParts';
-import { newestCopies } from './heldRoutes';
-import { knownPlaces } from './library';
+import { heldLegs } from './heldRoutes';
+import { knownPlaces, placeList } from './library';
 import { isTyped, searchKey } from '../../../data/searches';
-
-const placeList = oncePerObject((library) => [...knownPlaces(library).values()]);
 
 const isSameTarget = (a, b) => Boolean(a && b) && targetKey(a) === targetKey(b);
 
@@ -38,17 +34,6 @@ const resolve = (library, search, said) => {
   };
 };
 
-/** The held buses between two targets, or from one. */
-export const heldLegs = (library, from, to) => {
-  const fromIds = placeIdsOf(from, placeList(library));
-  const toIds = to && placeIdsOf(to, placeList(library));
-  const mentions = (board, ids) => !ids || board.places.some(({ id }) => ids.has(id));
-  const boards = [...library.boards.values()].filter(
-    (board) => mentions(board, fromIds) && mentions(board, toIds)
-  );
-  return findLegs([...newestCopies(library, boards).values()], fromIds, toIds);
-};
-
 /** The server's latest answer to this search, whichever way it was spelled: [key, answer]. */
 const latestAnswer = (library, search, { from, to }) =>
   [...library.searches].findLast(
@@ -58,14 +43,17 @@ const latestAnswer = (library, search, { from, to }) =>
         (search.to ? isSameTarget(saved.to, to) : saved.to === undefined))
   ) ?? [];
 
-const compute = (library, search) => {
-  const said = library.searches.get(searchKey(search));
-  const resolved = resolve(library, search, said);
-  const { from, to } = resolved;
-  const legs = from && (to || !search.to) ? heldLegs(library, from, to) : [];
-
+/** What the names mean, and the saved search and board that bear on them. It unpacks nothing. */
+export const findLists = (library, search) => {
+  const resolved = resolve(library, search, library.searches.get(searchKey(search)));
   const [savedKey, saved] = latestAnswer(library, search, resolved);
-  const board = from && library.boards.get(cityKey(from));
+  const board = resolved.from && library.boards.get(cityKey(resolved.from));
+  return { ...resolved, savedKey, saved, board };
+};
+
+const compute = (library, search) => {
+  const lists = findLists(library, search);
+  const { from, to, savedKey, saved, board } = lists;
   // For a city that exists, the saved search holds only its name; the buses are on the board.
   const savedIsWhole =
     saved && (search.to || !saved.from) && saved.routeIds.every((id) => library.routes.has(id));
@@ -73,21 +61,20 @@ const compute = (library, search) => {
     savedIsWhole && { key: savedKey, fetchedAt: saved.fetchedAt },
     board && isWholeBoard(board) && { key: cityKey(from), fetchedAt: board.fetchedAt },
   ].filter(Boolean);
+  const wholeAt = Math.max(0, ...wholeLists.map(({ fetchedAt }) => fetchedAt));
+  // A board that is older than a whole list has nothing to add to it.
+  const legs = from && (to || !search.to) ? heldLegs(library, from, to, wholeAt) : [];
 
   return {
-    ...resolved,
+    ...lists,
     legs,
     placesById: knownPlaces(library),
-    saved,
     savedIsWhole,
-    board,
     /** The lists that prove that no bus is missing. With none, there may be more. */
     wholeLists: wholeLists.map(({ key }) => key),
     isWhole: wholeLists.length > 0,
     fetchedAt:
-      wholeLists.length > 0
-        ? Math.max(...wholeLists.map((list) => list.fetchedAt))
-        : (board ?? library.routes.get(legs[0]?.route.id))?.fetchedAt,
+      wholeLists.length > 0 ? wholeAt : (board ?? library.routes.get(legs[0]?.route.id))?.fetchedAt,
   };
 };
 

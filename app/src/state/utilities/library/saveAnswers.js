@@ -1,8 +1,9 @@
 // Each of these takes the library and a reply, and gives the library that has learnt from it.
 
 import { forgetEdited, forgetMissing, forgetRoutes } from './forget';
+import { heldLegs } from './heldRoutes';
 import { CACHED_ROUTES, SAVED_SEARCHES, withNewest, withTheirPlaces } from './library';
-import readAnswer, { heldLegs } from './readAnswer';
+import { findLists } from './readAnswer';
 import { searchKey } from '../../../data/searches';
 
 const saveRoutes = (library, { routes, places }, fetchedAt) => {
@@ -29,7 +30,7 @@ export const saveSearch = (library, search, saved) => ({
 const legsExpectedIn = (library, search, reply) => {
   if (reply.choices) return [];
   // Once a place's only bus is gone, the server no longer knows the place, but the phone does.
-  const held = readAnswer(library, search);
+  const held = findLists(library, search);
   const [from, to] = [reply.from ?? held.from, reply.to ?? held.to];
   return from && (to || !search.to) ? heldLegs(library, from, to) : [];
 };

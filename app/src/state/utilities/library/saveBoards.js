@@ -2,8 +2,8 @@ import { cityKey } from '@local-bus-timetable/rules';
 
 import { isWholeBoard, packPart, routesOfBoard } from './boardParts';
 import { forgetEdited, forgetMissing } from './forget';
+import { heldLegs } from './heldRoutes';
 import { BOARD_BYTES, byId, bytesOf } from './library';
-import { heldLegs } from './readAnswer';
 
 export const partId = ({ name, tag }) => `${name}@${tag}`;
 

@@ -7,11 +7,11 @@ import {
 } from '@local-bus-timetable/rules';
 
 import { newestCopies } from './heldRoutes';
-import { knownPlaces } from './library';
+import { placeList } from './library';
 
 const savedSuggestions = oncePerObject((library) => {
   const routes = [...newestCopies(library, [...library.boards.values()]).values()];
-  return suggestionsFrom(routes, [...knownPlaces(library).values()]);
+  return suggestionsFrom(routes, placeList(library));
 });
 
 // Ranked as if it had a bus, since it surely has, but shown with no count.
