@@ -5,7 +5,6 @@ import CaseCard from './components/CaseCard';
 import queueItems from './components/queueItems';
 import useRefresh from '../../state/hooks/useRefresh';
 import fetchQueue from '../../state/utilities/request/fetchQueue';
-import Button from '../common/Button';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
@@ -13,6 +12,7 @@ import ListRow from '../common/ListRow';
 import LongList from '../common/LongList';
 import Message from '../common/Message';
 import Note from '../common/Note';
+import OutOfReach from '../common/OutOfReach';
 import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 import SectionTitle from '../common/SectionTitle';
@@ -25,13 +25,7 @@ const NoQueue = ({ error, refresh }) => {
   if (!error) return <Message icon="shieldCheckOutline" title="Loading the queue…" />;
   if (error.status === 403)
     return <Message icon="shieldCheckOutline" title="For moderators only" text={error.message} />;
-  return (
-    <Message icon="cloudOffOutline" title="The queue needs a connection" text={error.message}>
-      <Button filled onPress={refresh}>
-        Try again
-      </Button>
-    </Message>
-  );
+  return <OutOfReach title="The queue needs a connection" text={error.message} onRetry={refresh} />;
 };
 
 /** It holds riders' notes, so it is never saved on the phone. */

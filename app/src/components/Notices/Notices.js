@@ -10,10 +10,10 @@ import useRefresh from '../../state/hooks/useRefresh';
 import UpdateBanner from '../Update/UpdateBanner';
 import UpdateRequired from '../Update/UpdateRequired';
 import useVersions from '../Update/useVersions';
-import Button from '../common/Button';
 import Card from '../common/Card';
 import Message from '../common/Message';
 import OfflineTag from '../common/OfflineTag';
+import OutOfReach from '../common/OutOfReach';
 import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
@@ -29,13 +29,7 @@ const NoNotices = ({ isLoading, error, refresh }) => {
       />
     );
   }
-  return (
-    <Message icon="cloudOffOutline" title="No notices are saved" text={error.message}>
-      <Button filled onPress={refresh}>
-        Try again
-      </Button>
-    </Message>
-  );
+  return <OutOfReach title="No notices are saved" text={error.message} onRetry={refresh} />;
 };
 
 const Notices = () => {

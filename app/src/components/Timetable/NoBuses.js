@@ -12,6 +12,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Message from '../common/Message';
 import OfflineTag from '../common/OfflineTag';
+import OutOfReach from '../common/OutOfReach';
 import SectionTitle from '../common/SectionTitle';
 import SuggestionRow from '../common/SuggestionRow';
 
@@ -72,15 +73,12 @@ const NoBuses = ({ answer, children }) => {
           </Button>
         </Message>
       ) : (
-        <Message
-          icon="cloudOffOutline"
+        <OutOfReach
           title="Nothing is saved for this search"
-          text={`There may well be buses. ${error.message}`}>
-          <Button filled onPress={refresh}>
-            Try again
-          </Button>
+          text={`There may well be buses. ${error.message}`}
+          onRetry={refresh}>
           <Button onPress={addRoute}>Add this route</Button>
-        </Message>
+        </OutOfReach>
       )}
     </ScrollView>
   );

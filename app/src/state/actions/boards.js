@@ -2,7 +2,7 @@ import { cityKey, indiaMinute, minuteOfDay, toTime } from '@local-bus-timetable/
 
 import { libraryState } from '../atoms';
 import { holdsPart, isWholeBoard } from '../utilities/library/boardParts';
-import readAnswer from '../utilities/library/readAnswer';
+import { findLists } from '../utilities/library/readAnswer';
 import { saveSearch, saveWholeAnswer } from '../utilities/library/saveAnswers';
 import {
   dropBoard,
@@ -37,7 +37,7 @@ export const downloadBoard = async ({ get, set }, search, { signal, isQuiet, cur
     return current(request());
   };
 
-  let { board } = readAnswer(get(libraryState), search);
+  let { board } = findLists(get(libraryState), search);
   const isLastOpened = [...get(libraryState).boards.values()].at(-1) === board;
   if (board && !isQuiet && !isLastOpened)
     update((library) => touchBoard(library, board.city, { openedAt }));

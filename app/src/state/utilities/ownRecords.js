@@ -4,7 +4,7 @@
 import { placeSchema, reportSchema, routeSchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
-import { bytesOf } from './library/library';
+import { bytesOf, takeUpTo } from './library/library';
 
 const KEPT_VOTES = 1000;
 
@@ -22,10 +22,7 @@ export const ownVoteSchema = z.object({
 });
 
 /** All are shown, but only these are stored. */
-export const newestThatFit = (ownRoutes) => {
-  let used = 0;
-  return ownRoutes.filter((own) => (used += bytesOf(own)) <= ROUTE_BYTES);
-};
+export const newestThatFit = (ownRoutes) => takeUpTo(ownRoutes, ROUTE_BYTES, bytesOf);
 
 export const withOwnRoute = (ownRoutes, own) => {
   const isIt = ({ route }) => route.id === own.route.id;

@@ -1,5 +1,5 @@
-import Button from '../../common/Button';
 import Message from '../../common/Message';
+import OutOfReach from '../../common/OutOfReach';
 
 /** Why there is no route to show. */
 const Missing = ({ isLoading, isGone, error, refresh }) => {
@@ -13,13 +13,7 @@ const Missing = ({ isLoading, isGone, error, refresh }) => {
       />
     );
   }
-  return (
-    <Message icon="cloudOffOutline" title="This bus is not saved" text={error.message}>
-      <Button filled onPress={refresh}>
-        Try again
-      </Button>
-    </Message>
-  );
+  return <OutOfReach title="This bus is not saved" text={error.message} onRetry={refresh} />;
 };
 
 export default Missing;

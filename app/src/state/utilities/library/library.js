@@ -23,6 +23,12 @@ export const bytesOf = oncePerObject(
   (data) => new TextEncoder().encode(JSON.stringify(data)).length
 );
 
+/** The leading items that fit in so many bytes. */
+export const takeUpTo = (items, bytes, sizeOf) => {
+  let used = 0;
+  return items.filter((item) => (used += sizeOf(item)) <= bytes);
+};
+
 /** A copy of the map with these entries as its newest, and the oldest dropped past the limit. */
 export const withNewest = (map, entries, limit = Infinity) => {
   const renewed = new Set(entries.map(([key]) => key));

@@ -3,7 +3,7 @@ import { cityKey } from '@local-bus-timetable/rules';
 import { isWholeBoard, packPart, routesOfBoard } from './boardParts';
 import { forgetEdited, forgetMissing } from './forget';
 import { heldLegs } from './heldRoutes';
-import { BOARD_BYTES, byId, bytesOf } from './library';
+import { BOARD_BYTES, byId, bytesOf, takeUpTo } from './library';
 
 export const partId = ({ name, tag }) => `${name}@${tag}`;
 
@@ -48,10 +48,8 @@ export const putBoard = (library, board) => {
   const newestFirst = [[key, board], ...others.reverse()].sort(
     ([, a], [, b]) => b.openedAt - a.openedAt
   );
-  let used = 0;
-  const kept = newestFirst.filter(
-    ([, each], index) => (used += boardBytes(each)) <= BOARD_BYTES || index === 0
-  );
+  const fitting = takeUpTo(newestFirst, BOARD_BYTES, ([, each]) => boardBytes(each));
+  const kept = newestFirst.slice(0, Math.max(1, fitting.length));
   return { ...library, boards: new Map(kept.reverse()) };
 };
 

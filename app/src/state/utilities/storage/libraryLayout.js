@@ -5,7 +5,7 @@ import { oncePerObject, suggestionSchema, targetSchema } from '@local-bus-timeta
 import * as z from 'zod';
 
 import { TIMETABLE_PREFIX } from './disk';
-import { BOARD_BYTES, bytesOf, CACHED_ROUTES, emptyLibrary } from '../library/library';
+import { BOARD_BYTES, bytesOf, CACHED_ROUTES, emptyLibrary, takeUpTo } from '../library/library';
 
 const diskKey = (kind, name) => `${TIMETABLE_PREFIX}${kind}/${name}`;
 const partKey = (boardKey, partId) => diskKey('part', `${boardKey}/${partId}`);
@@ -20,10 +20,7 @@ const boardEntries = ([key, board]) => [
   ...board.parts.map((part) => [partKey(key, part.id), part]),
 ];
 
-export const takeUpTo = (entries, bytes) => {
-  let used = 0;
-  return entries.filter(([, data]) => (used += bytesOf(data)) <= bytes);
-};
+export const entryBytes = ([, data]) => bytesOf(data);
 
 /** The [key, data] pairs that belong on the disk, those most worth keeping first. */
 export const toEntries = ({ searches, routes, boards }) => {
@@ -32,7 +29,7 @@ export const toEntries = ({ searches, routes, boards }) => {
   return [
     ...newestFirst('search', searches),
     ...newestFirst('route', routes).slice(0, CACHED_ROUTES),
-    ...takeUpTo([...boards].reverse().flatMap(boardEntries), BOARD_BYTES),
+    ...takeUpTo([...boards].reverse().flatMap(boardEntries), BOARD_BYTES, entryBytes),
   ];
 };
 

@@ -1,8 +1,8 @@
 // Keeps the disk in step with the library, writing only what changed.
 
 import { inTurn, removeKeys, storedAtLaunch, TIMETABLE_PREFIX, writeEntries } from './disk';
-import { fromEntries, listsNotOnDisk, takeUpTo, toEntries } from './libraryLayout';
-import { bytesOf } from '../library/library';
+import { entryBytes, fromEntries, listsNotOnDisk, toEntries } from './libraryLayout';
+import { takeUpTo } from '../library/library';
 
 let mirror;
 
@@ -11,7 +11,7 @@ export const openMirror = () => {
   mirror = { onDisk, library: fromEntries(onDisk), room: Infinity, report: () => {} };
 };
 
-const wantedEntries = () => takeUpTo(toEntries(mirror.library), mirror.room);
+const wantedEntries = () => takeUpTo(toEntries(mirror.library), mirror.room, entryBytes);
 
 const removeUnwanted = async (wanted) => {
   const wantedKeys = new Set(wanted.map(([key]) => key));
@@ -29,7 +29,7 @@ export const writeMakingRoom = async (write) => {
     try {
       return await write();
     } catch (error) {
-      const used = wantedEntries().reduce((sum, [, data]) => sum + bytesOf(data), 0);
+      const used = wantedEntries().reduce((sum, entry) => sum + entryBytes(entry), 0);
       if (used === 0) throw error;
       mirror.room = (used * 2) / 3;
       await removeUnwanted(wantedEntries());

@@ -1,0 +1,14 @@
+import Button from './Button';
+import Message from './Message';
+
+/** What could not be fetched, and is not saved. Children are further ways on. */
+const OutOfReach = ({ title, text, onRetry, children }) => (
+  <Message icon="cloudOffOutline" title={title} text={text}>
+    <Button filled onPress={onRetry}>
+      Try again
+    </Button>
+    {children}
+  </Message>
+);
+
+export default OutOfReach;
