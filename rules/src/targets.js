@@ -10,21 +10,20 @@ export const stopTarget = ({ id, name, city, state }) => ({ kind: 'stop', id, na
 
 export const targetKey = (target) => (target.kind === 'city' ? cityKey(target) : placeKey(target));
 
-const byCity = oncePerObject((places) => {
-  const cities = new Map();
-  for (const place of places) {
-    const key = cityKey(place);
-    if (cities.has(key)) cities.get(key).push(place);
-    else cities.set(key, [place]);
-  }
-  return cities;
+const byFirstLetter = oncePerObject((places) => {
+  const groups = {};
+  places.forEach((place) => (groups[place.city.charAt(0)] ??= []).push(place));
+  return Object.entries(groups).map(([letter, group]) => ({ start: normalizeName(letter), group }));
 });
 
 /** The ids of those places that the target stands for. */
 export const placeIdsOf = (target, places) => {
-  const inCity = byCity(places).get(cityKey(target)) ?? [];
-  const isMeant = (place) => target.kind === 'city' || placeKey(place) === placeKey(target);
-  return new Set(inCity.filter(isMeant).map((place) => place.id));
+  const keyOf = target.kind === 'city' ? cityKey : placeKey;
+  const [city, key] = [cityKey(target), keyOf(target)];
+  // Normalizing every name that a phone holds would slow its launch.
+  const candidates = byFirstLetter(places).filter(({ start }) => city.startsWith(start));
+  const meant = candidates.flatMap(({ group }) => group.filter((place) => keyOf(place) === key));
+  return new Set(meant.map(({ id }) => id));
 };
 
 const distinct = (targets) => [...new Map(targets.map((t) => [targetKey(t), t])).values()];

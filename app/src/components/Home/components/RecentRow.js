@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { describeRecent } from './describeRecent';
 import { dotted, searchTitle, sentence } from '../../../data/words';
 import { useIsStored } from '../../../state/hooks/useAnswer';
-import readAnswer from '../../../state/utilities/library/readAnswer';
+import { readGlance } from '../../../state/utilities/library/readAnswer';
 import Card from '../../common/Card';
 import Disc from '../../common/Disc';
 import Icon from '../../common/Icon';
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 });
 
 const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) => {
-  const answer = readAnswer(timetable, recent);
+  const answer = readGlance(timetable, recent, now);
   const isReadyOffline = useIsStored(answer) && answer.legs.length > 0;
   const { time, left, spokenLeft, remarks } = describeRecent(answer, recent, now);
   // A typed name is shown as the timetable spells it, once that is known.

@@ -16,7 +16,6 @@ const whyNoBus = ({ choicesFor, isWhole }, search) => {
 };
 
 const describeNextBus = ({ next, after, nextVerified }, answer, search, now) => {
-  const lastStop = answer.placesById.get(next.route.stops.at(-1).placeId);
   const timeOf = ({ leavesAt }) =>
     dayOf(leavesAt) === dayOf(next.leavesAt)
       ? clockTime(leavesAt)
@@ -36,7 +35,7 @@ const describeNextBus = ({ next, after, nextVerified }, answer, search, now) => 
     spokenLeft: isWorthCounting && timeLeft(next, now, { spoken: true }),
     remarks: [
       !answer.isWhole && 'Only partly saved',
-      !search.to && `to ${placeLabel(destinationOf(lastStop, answer.from))}`,
+      !search.to && `to ${placeLabel(destinationOf(answer.lastStopOf(next.route), answer.from))}`,
       !isVerified(next) && statusLabel(next.route),
       ...(search.to ? laterBuses : []),
     ],

@@ -1,15 +1,13 @@
-import { findLegs, oncePerObject, placeIdsOf } from '@local-bus-timetable/rules';
-
 import { findInPart, routesOfBoard } from './boardParts';
-import { knownPlaces, placeList } from './library';
+import { knownPlaces } from './library';
 
 /**
  * One copy of each route in the cache and on these boards: the last fetched, or the rider's own
- * unsent one. Returns a map from id to route.
+ * unsent one. Returns a map from id to route. `ids`, if given, are all that is wanted of the boards.
  */
-export const newestCopies = ({ routes, unsent }, boards) => {
+export const newestCopies = ({ routes, unsent }, boards, ids) => {
   const sources = [
-    ...boards.map((board) => ({ fetchedAt: board.fetchedAt, routes: routesOfBoard(board) })),
+    ...boards.map((board) => ({ fetchedAt: board.fetchedAt, routes: routesOfBoard(board, ids) })),
     ...[...routes.values()].map(({ fetchedAt, route }) => ({ fetchedAt, routes: [route] })),
   ];
   const copies = new Map();
@@ -18,30 +16,6 @@ export const newestCopies = ({ routes, unsent }, boards) => {
   }
   unsent.forEach((own, id) => (own ? copies.set(id, own.route) : copies.delete(id)));
   return copies;
-};
-
-const cachedRoutesByPlace = oncePerObject((routes) => {
-  const byPlace = new Map();
-  for (const entry of routes) {
-    for (const { id } of entry[1].places) {
-      if (byPlace.has(id)) byPlace.get(id).push(entry);
-      else byPlace.set(id, [entry]);
-    }
-  }
-  return byPlace;
-});
-
-/** The held buses between two targets, or from one. Boards fetched before `since` stay packed. */
-export const heldLegs = (library, from, to, since = 0) => {
-  const fromIds = placeIdsOf(from, placeList(library));
-  const toIds = to && placeIdsOf(to, placeList(library));
-  const mentions = (board, ids) => !ids || board.places.some(({ id }) => ids.has(id));
-  const boards = [...library.boards.values()].filter(
-    (board) => board.fetchedAt >= since && mentions(board, fromIds) && mentions(board, toIds)
-  );
-  const byPlace = cachedRoutesByPlace(library.routes);
-  const routes = new Map([...fromIds].flatMap((id) => byPlace.get(id) ?? []));
-  return findLegs([...newestCopies({ ...library, routes }, boards).values()], fromIds, toIds);
 };
 
 /** Every saved copy of one route, as { route, fetchedAt }, oldest first. */

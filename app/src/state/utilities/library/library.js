@@ -47,11 +47,22 @@ export const withTheirPlaces = (routes, places) => {
   }));
 };
 
+const placeLists = ({ routes, boards, unsent }) =>
+  [...unsent.values(), ...boards.values(), ...routes.values()].map((held) => held?.places ?? []);
+
+/** One place, without the cost of `knownPlaces`. */
+export const findPlace = (library, id) => {
+  const isIt = (place) => place.id === id;
+  return placeLists(library)
+    .find((places) => places.some(isIt))
+    ?.find(isIt);
+};
+
 /** Every place that the phone knows, by id. The server's own come after those not yet sent. */
-export const knownPlaces = oncePerObject(({ routes, boards, unsent }) => {
+export const knownPlaces = oncePerObject((library) => {
   const known = new Map();
-  for (const source of [...unsent.values(), ...boards.values(), ...routes.values()]) {
-    for (const place of source?.places ?? []) if (!known.has(place.id)) known.set(place.id, place);
+  for (const places of placeLists(library)) {
+    for (const place of places) if (!known.has(place.id)) known.set(place.id, place);
   }
   return known;
 });

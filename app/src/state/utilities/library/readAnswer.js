@@ -6,9 +6,10 @@ import {
   targetKey,
 } from '@local-bus-timetable/rules';
 
-import { isWholeBoard } from './boardParts';
-import { heldLegs } from './heldRoutes';
-import { knownPlaces, placeList } from './library';
+import { isWholeBoard, looksWhole } from './boardParts';
+import { heldLegs } from './heldLegs';
+import { findPlace, knownPlaces, placeList } from './library';
+import soonestLegs from './soonestLegs';
 import { isTyped, searchKey } from '../../../data/searches';
 
 const isSameTarget = (a, b) => Boolean(a && b) && targetKey(a) === targetKey(b);
@@ -51,7 +52,7 @@ export const findLists = (library, search) => {
   return { ...resolved, savedKey, saved, board };
 };
 
-const compute = (library, search) => {
+const compute = (library, search, isWhole, findLegs) => {
   const lists = findLists(library, search);
   const { from, to, savedKey, saved, board } = lists;
   // For a city that exists, the saved search holds only its name; the buses are on the board.
@@ -59,16 +60,16 @@ const compute = (library, search) => {
     saved && (search.to || !saved.from) && saved.routeIds.every((id) => library.routes.has(id));
   const wholeLists = [
     savedIsWhole && { key: savedKey, fetchedAt: saved.fetchedAt },
-    board && isWholeBoard(board) && { key: cityKey(from), fetchedAt: board.fetchedAt },
+    board && isWhole(board) && { key: cityKey(from), fetchedAt: board.fetchedAt },
   ].filter(Boolean);
   const wholeAt = Math.max(0, ...wholeLists.map(({ fetchedAt }) => fetchedAt));
   // A board that is older than a whole list has nothing to add to it.
-  const legs = from && (to || !search.to) ? heldLegs(library, from, to, wholeAt) : [];
+  const legs = from && (to || !search.to) ? findLegs(from, to, wholeAt) : [];
 
   return {
     ...lists,
     legs,
-    placesById: knownPlaces(library),
+    lastStopOf: ({ stops }) => findPlace(library, stops.at(-1).placeId),
     savedIsWhole,
     /** The lists that prove that no bus is missing. With none, there may be more. */
     wholeLists: wholeLists.map(({ key }) => key),
@@ -78,14 +79,34 @@ const compute = (library, search) => {
   };
 };
 
-const answersOf = oncePerObject(() => new Map());
+const memoryOf = oncePerObject(() => new Map());
 
-/** All that the phone can say about a search. Home and the screen that it opens share the work. */
-const readAnswer = (library, search) => {
-  const answers = answersOf(library);
-  const key = `${search.from.kind} ${search.to?.kind} ${searchKey(search)}`;
-  if (!answers.has(key)) answers.set(key, compute(library, search));
-  return answers.get(key);
+const remembered = (library, key, work) => {
+  const memory = memoryOf(library);
+  if (!memory.has(key)) memory.set(key, work());
+  return memory.get(key);
 };
+
+/** They are found once, however the search is spelled. */
+const allLegs = (library, from, to, since) =>
+  remembered(library, `${since} ${targetKey(from)}>${to && targetKey(to)}`, () =>
+    heldLegs(library, from, to, since)
+  );
+
+const answerKey = (search) => `${search.from.kind} ${search.to?.kind} ${searchKey(search)}`;
+
+/** All that the phone can say about a search. */
+const readAnswer = (library, search) =>
+  remembered(library, answerKey(search), () => ({
+    ...compute(library, search, isWholeBoard, (...asked) => allLegs(library, ...asked)),
+    placesById: knownPlaces(library),
+  }));
+
+/** Enough of the answer to tell the next bus: of a city's thousands of legs, only the soonest. */
+export const readGlance = (library, search, now) =>
+  memoryOf(library).get(answerKey(search)) ??
+  compute(library, search, looksWhole, (from, to, since) =>
+    to ? allLegs(library, from, to, since) : soonestLegs(library, from, since, now)
+  );
 
 export default readAnswer;

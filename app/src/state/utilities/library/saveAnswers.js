@@ -1,7 +1,7 @@
 // Each of these takes the library and a reply, and gives the library that has learnt from it.
 
 import { forgetEdited, forgetMissing, forgetRoutes } from './forget';
-import { heldLegs } from './heldRoutes';
+import { heldLegs } from './heldLegs';
 import { CACHED_ROUTES, SAVED_SEARCHES, withNewest, withTheirPlaces } from './library';
 import { findLists } from './readAnswer';
 import { searchKey } from '../../../data/searches';

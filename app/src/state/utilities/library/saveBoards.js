@@ -1,9 +1,10 @@
-import { cityKey } from '@local-bus-timetable/rules';
+import { cityKey, placeIdsOf } from '@local-bus-timetable/rules';
 
 import { isWholeBoard, packPart, routesOfBoard } from './boardParts';
 import { forgetEdited, forgetMissing } from './forget';
-import { heldLegs } from './heldRoutes';
+import { heldLegs } from './heldLegs';
 import { BOARD_BYTES, byId, bytesOf, takeUpTo } from './library';
+import { noteHours } from './partHours';
 
 export const partId = ({ name, tag }) => `${name}@${tag}`;
 
@@ -15,7 +16,7 @@ export const withPart = (board, id, { routes, places }) => ({
   places: [...byId([...board.places, ...places]).values()],
   parts: [
     ...board.parts.filter((part) => partName(part.id) !== partName(id)),
-    packPart(id, routes),
+    { ...packPart(id, routes), hours: noteHours(routes, placeIdsOf(board.city, places)) },
   ],
 });
 

@@ -7,7 +7,7 @@ const FORMAT = 1;
 /** Keys under this prefix hold copies of the server's data, which can be fetched again. */
 export const TIMETABLE_PREFIX = 'timetable/';
 
-let atLaunch = new Map();
+let atLaunch;
 let lastTurn = Promise.resolve();
 
 const encode = (data) => JSON.stringify({ format: FORMAT, data });
@@ -20,6 +20,8 @@ export const decode = (text) => {
     return undefined;
   }
 };
+
+const decodeAll = (entries) => new Map(entries.map(([key, text]) => [key, decode(text)]));
 
 // One unreadable value fails a whole batch, so the rest are then read singly.
 const readTimetables = (keys) =>
@@ -43,10 +45,10 @@ export const readDisk = () =>
       keys.filter((key) => !key.startsWith(TIMETABLE_PREFIX))
     );
     const timetables = await readTimetables(keys.filter((key) => key.startsWith(TIMETABLE_PREFIX)));
-    atLaunch = new Map([...own, ...timetables].map(([key, text]) => [key, decode(text)]));
+    atLaunch = { own: decodeAll(own), timetables: decodeAll(timetables) };
   });
 
-/** What `readDisk` found, by key. A damaged value is undefined. */
+/** What `readDisk` found: { own, timetables }, each by key. A damaged value is undefined. */
 export const storedAtLaunch = () => atLaunch;
 
 export const writeEntries = async (entries) => {

@@ -10,7 +10,7 @@ let installId;
 
 /** Makes the install ID on first launch. It is on the disk before any request can carry it. */
 export const openInstall = async () => {
-  const stored = z.object({ installId: z.guid() }).safeParse(storedAtLaunch().get(KEY)).data;
+  const stored = z.object({ installId: z.guid() }).safeParse(storedAtLaunch().own.get(KEY)).data;
   const install = stored ?? { installId: randomUUID() };
   if (!stored) await save(KEY, install);
   installId = install.installId;

@@ -55,7 +55,11 @@ const searchSchema = z.object({
 
 // Routes and places are checked by hand: a schema would add seconds to a cheap phone's launch.
 const isText = (value) => typeof value === 'string';
-const isPlace = ({ id, name, city, state }) => [id, name, city, state].every(isText);
+const isPlace = ({ id, name, city, state }) =>
+  typeof id === 'string' &&
+  typeof name === 'string' &&
+  typeof city === 'string' &&
+  typeof state === 'string';
 
 const isSound = {
   search: (search) => searchSchema.safeParse(search).success,
@@ -73,6 +77,10 @@ const isSound = {
     [...wanted, ...parts].every(isText),
 };
 
+const isSoundPart = (part) =>
+  isText(part?.text) &&
+  (!part.hours || [part.hours.atCity, part.hours.anywhere].every(Array.isArray));
+
 const soundItems = (stored, kind, orderBy) => {
   const prefix = diskKey(kind, '');
   const passes = (data) => {
@@ -82,16 +90,17 @@ const soundItems = (stored, kind, orderBy) => {
       return false;
     }
   };
-  return [...stored]
-    .filter(([key, data]) => key.startsWith(prefix) && passes(data))
-    .map(([key, data]) => [key.slice(prefix.length), data])
-    .sort(([, a], [, b]) => a[orderBy] - b[orderBy]);
+  const items = [];
+  stored.forEach((data, key) => {
+    if (key.startsWith(prefix) && passes(data)) items.push([key.slice(prefix.length), data]);
+  });
+  return items.sort((a, b) => a[1][orderBy] - b[1][orderBy]);
 };
 
 export const fromEntries = (stored) => {
   const withParts = ([key, header]) => {
     const parts = header.parts.map((id) => stored.get(partKey(key, id)));
-    return [key, { ...header, parts: parts.filter((part) => isText(part?.text)) }];
+    return [key, { ...header, parts: parts.filter(isSoundPart) }];
   };
   return {
     ...emptyLibrary,

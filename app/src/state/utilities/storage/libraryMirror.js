@@ -1,14 +1,14 @@
 // Keeps the disk in step with the library, writing only what changed.
 
-import { inTurn, removeKeys, storedAtLaunch, TIMETABLE_PREFIX, writeEntries } from './disk';
+import { inTurn, removeKeys, storedAtLaunch, writeEntries } from './disk';
 import { entryBytes, fromEntries, listsNotOnDisk, toEntries } from './libraryLayout';
 import { takeUpTo } from '../library/library';
 
 let mirror;
 
 export const openMirror = () => {
-  const onDisk = new Map([...storedAtLaunch()].filter(([key]) => key.startsWith(TIMETABLE_PREFIX)));
-  mirror = { onDisk, library: fromEntries(onDisk), room: Infinity, report: () => {} };
+  const onDisk = storedAtLaunch().timetables;
+  mirror = { onDisk, library: fromEntries(onDisk), room: Infinity, gaps: [], report: () => {} };
 };
 
 const wantedEntries = () => takeUpTo(toEntries(mirror.library), mirror.room, entryBytes);
@@ -20,8 +20,10 @@ const removeUnwanted = async (wanted) => {
   unwanted.forEach((key) => mirror.onDisk.delete(key));
 };
 
-const reportGaps = () =>
-  mirror.report(listsNotOnDisk(mirror.library, (key) => mirror.onDisk.get(key) !== undefined));
+const reportGaps = () => {
+  mirror.gaps = listsNotOnDisk(mirror.library, (key) => mirror.onDisk.get(key) !== undefined);
+  mirror.report();
+};
 
 /** Tries a write and, while it fails, gives up the least wanted third of the timetables. */
 export const writeMakingRoom = async (write) => {
@@ -60,6 +62,7 @@ export const mirroredOnDisk = ({ setSelf, onSet }) => {
 
 /** An atom effect that holds the keys of the searches and boards that would not survive a restart. */
 export const followsDiskGaps = ({ setSelf }) => {
-  mirror.report = (keys) => setSelf((known) => (String(known) === String(keys) ? known : keys));
-  reportGaps();
+  mirror.report = () =>
+    setSelf((known) => (String(known) === String(mirror.gaps) ? known : mirror.gaps));
+  mirror.report();
 };

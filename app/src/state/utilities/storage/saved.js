@@ -21,7 +21,7 @@ export const readFrom =
       const parsed = schema.safeParse(data);
       if (parsed.success) setSelf(parsed.data);
     };
-    take(storedAtLaunch().get(key));
+    take(storedAtLaunch().own.get(key));
     return watchOtherTabs(key, take);
   };
 
