@@ -76,3 +76,71 @@ test('after filtering and scrolling, rows are read in the order that they are se
   );
   expect(tops).toEqual(tops.toSorted((a, b) => a - b));
 });
+
+test("a filter's rows are right and in place from its first frame, and all return after it", async ({
+  page,
+}) => {
+  await page.goto('/city/Dumka');
+  await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
+  await tap(page, 'Going to…');
+  for (const [text, town] of [['town 4', 'Town 40'], ['town 55', 'Town 55'], ['qqqq']]) {
+    const [firstDrawn] = await Promise.all([
+      page.evaluate(async () => {
+        await new Promise((resolve) => document.addEventListener('input', resolve, { once: true }));
+        return [...document.querySelectorAll('[data-testid=departure-row]')]
+          .map((row) => [row.ariaLabel.split(',')[0], Math.round(row.getBoundingClientRect().top)])
+          .filter(([, top]) => top < window.innerHeight);
+      }),
+      page.getByRole('textbox').fill(text),
+    ]);
+    expect(firstDrawn.filter(([label]) => !label.endsWith(town))).toEqual([]);
+    expect(firstDrawn).toHaveLength(town ? 3 : 0);
+    await page.waitForTimeout(300);
+    expect(firstDrawn.slice(0, 2)).toEqual((await rowsInView(page)).slice(0, 2));
+  }
+
+  await tap(page, 'Clear filters');
+  await page.mouse.move(180, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    expect((await rowsInView(page)).at(-1)?.[0]).toMatch(/Town 69/);
+  }).toPass();
+});
+
+test('closing a group that the rider has scrolled through brings its header back', async ({
+  page,
+}) => {
+  await page.goto('/city/Dumka');
+  await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
+  for (const town of ['Town 10', 'Town 11', 'Town 12']) {
+    await tap(page, `Show all 5 to ${town}`);
+    const header = shown(page, 'destination-group').filter({ hasText: town });
+    const fewer = page.getByRole('button', { name: `Show fewer to ${town}` });
+    await fewer.evaluate((button) => button.scrollIntoView());
+    await expect(header).not.toBeInViewport();
+    await fewer.click();
+    await expect(header).toBeInViewport();
+    await page.mouse.move(180, 400);
+    await page.mouse.wheel(0, 300);
+  }
+});
+
+test('once a refresh has failed, nothing goes on animating', async ({ page, context }) => {
+  await page.goto('/city/Dumka');
+  await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
+  await tap(page, 'Back');
+  await context.setOffline(true);
+  await tap(page, /^All buses from Dumka/);
+  await expect(page.getByText(/Offline – cached data/)).toBeVisible();
+
+  const framesAskedFor = () =>
+    page.evaluate(async () => {
+      const { requestAnimationFrame } = window;
+      let count = 0;
+      window.requestAnimationFrame = (callback) => ++count && requestAnimationFrame(callback);
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      window.requestAnimationFrame = requestAnimationFrame;
+      return count;
+    });
+  await expect.poll(framesAskedFor).toBe(0);
+});

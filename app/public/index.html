@@ -21,7 +21,7 @@
       /* A covered screen keeps its layout, as on a phone. Without it, a list loses its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

@@ -202,7 +202,9 @@ test('of eleven buses entered offline, all can be searched, and the last is sent
 
   await phone.restart('/results?from=Dumka&to=Deoghar');
   await screen.findByTestId('next-bus');
-  expect(spoken('departure-row').filter((row) => /Waiting to upload/.test(row))).toHaveLength(11);
+  await waitFor(() =>
+    expect(spoken('departure-row').filter((row) => /Waiting to upload/.test(row))).toHaveLength(11)
+  );
 
   await phone.restart('/contributions');
   await phone.goOnline();

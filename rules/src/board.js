@@ -1,6 +1,6 @@
 import { byTime, departureOn, nextDeparture } from './departures.js';
-import { cityKey } from './names.js';
-import { cityTarget, stopTarget, targetKey } from './targets.js';
+import { cityKey, placeKey } from './names.js';
+import { cityTarget, stopTarget } from './targets.js';
 
 const SAMPLED_BUSES = 300;
 
@@ -14,13 +14,16 @@ export const groupByDestination = (legs, placesById, city) => {
   const groupsByLastStop = new Map();
   for (const leg of legs) {
     const { placeId } = leg.route.stops.at(-1);
-    if (!groupsByLastStop.has(placeId)) {
-      const destination = destinationOf(placesById.get(placeId), city);
-      const key = targetKey(destination);
-      if (!groups.has(key)) groups.set(key, { key, destination, legs: [] });
-      groupsByLastStop.set(placeId, groups.get(key));
+    let group = groupsByLastStop.get(placeId);
+    if (!group) {
+      const place = placesById.get(placeId);
+      const destination = destinationOf(place, city);
+      const key = destination.kind === 'city' ? cityKey(place) : placeKey(place);
+      group = groups.get(key) ?? { key, destination, legs: [] };
+      groups.set(key, group);
+      groupsByLastStop.set(placeId, group);
     }
-    groupsByLastStop.get(placeId).legs.push(leg);
+    group.legs.push(leg);
   }
   // A space sorts before any letter, which puts Ram before Ramgarh.
   const sortable = [...groups].map(([key, group]) => [key.replaceAll('|', ' '), group]);

@@ -48,14 +48,11 @@ export const placesOnward = (legs, placesById) => {
 
 /** The legs that leave from `standId`, reach one of `toIds` and run on `day`. Each is optional. */
 export const filterBoard = (legs, { standId, toIds, day }) => {
-  const fromIds = new Set(standId ? [standId] : standsOf(legs).map(({ placeId }) => placeId));
-  const narrowed =
-    standId || toIds
-      ? findLegs(
-          legs.map(({ route }) => route),
-          fromIds,
-          toIds
-        )
-      : legs;
+  const narrow = () => {
+    const standIds = standId ? [standId] : standsOf(legs).map(({ placeId }) => placeId);
+    const routes = legs.map(({ route }) => route);
+    return findLegs(routes, new Set(standIds), toIds);
+  };
+  const narrowed = standId || toIds ? narrow() : legs;
   return day === undefined ? narrowed : narrowed.filter((leg) => departureOn(leg, day));
 };

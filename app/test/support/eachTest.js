@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
 // A list draws its first rows ahead of the rest. That is tried in Chromium; here it would be a race.
-jest.mock('../../src/components/common/useFirstFew', () => (items) => items);
+jest.mock('../../src/components/common/useIsOpening', () => () => false);
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -1,6 +1,5 @@
 import { dayOf } from '@local-bus-timetable/rules';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { describeWhen, endsOf } from './describeDeparture';
 import { arrivalTime, clockTime } from '../../data/timeWords';
@@ -9,6 +8,7 @@ import themedStyles from '../../styles/themedStyles';
 import StatusBadge from '../common/StatusBadge';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+import { View } from '../common/primitives';
 
 const useStyles = themedStyles((colors) => ({
   row: {

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { View } from './primitives';
 import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -31,4 +33,4 @@ const Button = ({ children, icon, filled, style, ...props }) => {
   );
 };
 
-export default Button;
+export default memo(Button);

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { View } from './primitives';
 import { GUTTER, RADIUS } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 

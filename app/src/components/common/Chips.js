@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import { View } from './primitives';
 import { GUTTER } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Icon from './Icon';
@@ -14,4 +15,4 @@ const IconButton = ({ icon, color, style, ...props }) => (
   </Touchable>
 );
 
-export default IconButton;
+export default memo(IconButton);

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Text from './Text';
 import Touchable from './Touchable';
+import { View } from './primitives';
 import { sentence } from '../../data/words';
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import IconButton from './IconButton';
 import Text from './Text';
+import { View } from './primitives';
 import { GUTTER } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 

@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecoilValue } from 'recoil';
 
+import Hairline from './Hairline';
 import Text from './Text';
 import { configState } from '../../state/atoms';
 import { PAGE_WIDTH } from '../../styles/theme';
@@ -12,7 +12,6 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   underBar: { height: 8, marginHorizontal: 36 },
-  hairline: { height: 2 },
   samples: {
     padding: 3,
     textAlign: 'center',
@@ -38,14 +37,7 @@ const Screen = ({ bar, progress, children }) => {
       <KeyboardAvoidingView behavior="padding" role="main" style={styles.column}>
         {bar}
         <View style={styles.underBar}>
-          {Boolean(progress) && (
-            <ProgressBar
-              aria-label="Loading"
-              indeterminate={progress === true}
-              progress={progress === true ? undefined : progress}
-              style={styles.hairline}
-            />
-          )}
+          {Boolean(progress) && <Hairline share={progress === true ? undefined : progress} />}
         </View>
         {children}
       </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
-import { Text as NativeText } from 'react-native';
+import { memo } from 'react';
 
+import { Text as BareText } from './primitives';
 import themedStyles from '../../styles/themedStyles';
 
 // No line heights are set, so that lines grow with the text and Devanagari is never cut.
@@ -25,7 +26,7 @@ const useStyles = themedStyles((colors) => ({
 
 const Text = ({ variant = 'body', tone = 'plain', style, ...props }) => {
   const styles = useStyles();
-  return <NativeText style={[styles.shrink, styles[variant], styles[tone], style]} {...props} />;
+  return <BareText style={[styles.shrink, styles[variant], styles[tone], style]} {...props} />;
 };
 
-export default Text;
+export default memo(Text);

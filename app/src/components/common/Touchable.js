@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Pressable } from './primitives';
 import { TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import useAction from './useAction';
@@ -28,16 +28,19 @@ export const useAnswer = (search) => {
   const remember = useAction(rememberSearch);
   const refreshAction = useAction(refreshSearch);
   const refresh = () => refreshAction(search);
+  const hasOpened = useRef(false);
   const open = useEffectEvent(() => {
-    const catchUp = () => {
-      remember(search);
-      refresh();
-    };
-    // Both redraw the screen, which saved buses should not have to wait for.
-    if (answer.legs.length > 0) requestAnimationFrame(() => setTimeout(catchUp));
-    else catchUp();
+    if (hasOpened.current) return;
+    hasOpened.current = true;
+    remember(search);
+    refresh();
   });
-  useEffect(() => open(), [key]);
+  // Both redraw the screen, so they wait until saved buses are drawn, or until the rider leaves.
+  const isDrawn = useDeferredValue(true, answer.legs.length === 0);
+  useEffect(() => {
+    if (isDrawn) open();
+    return () => open();
+  }, [isDrawn]);
   useOnReconnect(refresh);
 
   // An answer that never arrived, or that loses a bus while it is open, is asked for each minute.

@@ -1,5 +1,5 @@
 import { busesByCity, dayOf, standsOf, stopTarget } from '@local-bus-timetable/rules';
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import BoardRow from './BoardRow';
@@ -9,10 +9,10 @@ import byTimeItems from './byTimeItems';
 import groupItems from './groupItems';
 import { dayName } from '../../../data/timeWords';
 import { withCommas } from '../../../data/words';
+import TimetableList from '../../Timetable/TimetableList';
 import { useOpenDeparture, useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import LongList from '../../common/LongList';
 import Message from '../../common/Message';
 import SectionTitle from '../../common/SectionTitle';
 
@@ -35,18 +35,12 @@ const BoardList = (props) => {
     [isByTime, shownLegs, groups, openKeys, now, day]
   );
 
-  // A new question starts at the top. The minute's tick and a refresh leave the list where it is.
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [day, standId, goingTo, isByTime]);
-
   const toggle = ({ group: { key }, isOpen }) => {
     setOpenKeys(
       new Set(isOpen ? [...openKeys].filter((open) => open !== key) : [...openKeys, key])
     );
     // Closing a long group would otherwise leave the rider far below it.
-    if (isOpen)
-      list.current.scrollToItem({ item: items.find((item) => item.key === key), animated: false });
+    if (isOpen) list.current.scrollToKey(key);
   };
   const openPair = (to) =>
     openSearch({
@@ -87,6 +81,8 @@ const BoardList = (props) => {
         />
       </Card>
     ),
+    groupRow: ({ departures, index, isLast }) =>
+      renderers.row({ departure: departures()[index], isFirst: false, isLast }),
     toggle: (item) => {
       const words = item.isOpen ? 'Show fewer' : `Show all ${withCommas(item.group.legs.length)}`;
       return (
@@ -134,8 +130,9 @@ const BoardList = (props) => {
   );
 
   return (
-    <LongList
+    <TimetableList
       ref={list}
+      question={`${day} ${standId} ${isByTime} ${goingTo}`}
       data={items}
       renderItem={({ item }) => renderers[item.type](item)}
       header={header}

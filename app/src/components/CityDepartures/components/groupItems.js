@@ -22,28 +22,27 @@ const rowsOf = ({ legs }, isOpen, now, day) => {
 };
 
 /**
- * The board by destination, as the items of a list. Each gets its `departure` only when drawn, as
+ * The board by destination, as the items of a list. A row's departure is `departures()[index]`, as
  * sorting every group up front would hold back a large board's first rows.
  */
-const groupItems = (groups, openKeys, now, day) =>
-  groups.flatMap((group) => {
-    const isOpen = openKeys.has(group.key);
-    const canOpen = group.legs.length > CLOSED_ROWS;
-    const length = isOpen || !canOpen ? group.legs.length : CLOSED_ROWS;
+const groupItems = (groups, openKeys, now, day) => {
+  const items = [];
+  for (const group of groups) {
+    const { key, legs } = group;
+    const canOpen = legs.length > CLOSED_ROWS;
+    const isOpen = canOpen && openKeys.has(key);
+    const length = canOpen && !isOpen ? CLOSED_ROWS : legs.length;
     let rows;
-    return [
-      { type: 'group', key: group.key, group },
-      ...Array.from({ length }, (_, index) => ({
-        type: 'row',
-        key: `${group.key}/${index}`,
-        get departure() {
-          return (rows ??= rowsOf(group, isOpen && canOpen, now, day))[index];
-        },
-        isFirst: false,
-        isLast: !canOpen && index === length - 1,
-      })),
-      ...(canOpen ? [{ type: 'toggle', key: `${group.key}/toggle`, group, isOpen }] : []),
-    ];
-  });
+    const departures = () => (rows ??= rowsOf(group, isOpen, now, day));
+
+    items.push({ type: 'group', key, group });
+    for (let index = 0; index < length; index += 1) {
+      const isLast = !canOpen && index === length - 1;
+      items.push({ type: 'groupRow', key: `${key}/${index}`, departures, index, isLast });
+    }
+    if (canOpen) items.push({ type: 'toggle', key: `${key}/toggle`, group, isOpen });
+  }
+  return items;
+};
 
 export default groupItems;

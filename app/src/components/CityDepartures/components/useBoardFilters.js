@@ -1,5 +1,5 @@
 import { filterBoard, placesOnward, standsOf, tidyName } from '@local-bus-timetable/rules';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import useChosenDay from '../../Timetable/useChosenDay';
 
@@ -16,8 +16,7 @@ const useBoardFilters = ({ legs, placesById }) => {
   useEffect(() => {
     if (isTyping) onward.prepare();
   }, [isTyping, onward]);
-  // The letter shows first and the rows follow, so that fast typing skips lists nobody would see.
-  const text = useDeferredValue(tidyName(goingTo));
+  const text = tidyName(goingTo);
   const found = useMemo(() => (text ? onward.find(text) : undefined), [onward, text]);
 
   const dayFilter = day === today ? undefined : day;

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecoilValue, useSetRecoilState } from 'recoil';
 
+import ReadAhead from './ReadAhead';
 import RecentRow from './RecentRow';
 import { searchTitle } from '../../../data/words';
 import { screenFor } from '../../../links';
@@ -10,20 +11,20 @@ import { clearRecents, removeRecent } from '../../../state/actions/recents';
 import { nowState, recentSearchesState, searchFormState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
 import { timetableState } from '../../../state/selectors';
-import readAnswer from '../../../state/utilities/library/readAnswer';
+import { readGlance } from '../../../state/utilities/library/readAnswer';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import Icon from '../../common/Icon';
 import IndiaTimeNote from '../../common/IndiaTimeNote';
+import Later from '../../common/Later';
 import Line from '../../common/Line';
 import OptionsDialog from '../../common/OptionsDialog';
 import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
 import WhileFocused from '../../common/WhileFocused';
-import useFirstFew from '../../common/useFirstFew';
 
-const ROWS_IN_VIEW = 5;
+const ROWS_IN_VIEW = 6;
 
 const styles = StyleSheet.create({
   aside: { marginHorizontal: 20, marginBottom: 12 },
@@ -32,8 +33,8 @@ const styles = StyleSheet.create({
 
 const hasAllItsBuses = ({ isWhole, legs }) => isWhole && legs.length > 0;
 
-const OfflineLegend = ({ recents, timetable }) =>
-  recents.some((recent) => hasAllItsBuses(readAnswer(timetable, recent))) && (
+const OfflineLegend = ({ recents, timetable, now }) =>
+  recents.some((recent) => hasAllItsBuses(readGlance(timetable, recent, now))) && (
     <Line aria-hidden style={styles.aside}>
       <Icon name="checkCircleOutline" size={16} color="good" />
       <Text variant="small" tone="muted">
@@ -44,7 +45,6 @@ const OfflineLegend = ({ recents, timetable }) =>
 
 const RecentSearches = ({ showForm }) => {
   const recents = useRecoilValue(recentSearchesState);
-  const drawn = useFirstFew(recents, ROWS_IN_VIEW);
   const timetable = useRecoilValue(timetableState);
   const now = useRecoilValue(nowState);
   const setForm = useSetRecoilState(searchFormState);
@@ -70,6 +70,19 @@ const RecentSearches = ({ showForm }) => {
     showForm();
   };
 
+  const rows = recents.map((recent, index) => (
+    <RecentRow
+      key={recent.id}
+      recent={recent}
+      timetable={timetable}
+      now={now}
+      isFirst={index === 0}
+      isLast={index === recents.length - 1}
+      onOpen={reopen}
+      onMenu={setMenuFor}
+    />
+  ));
+
   return (
     <>
       <SectionTitle
@@ -82,19 +95,12 @@ const RecentSearches = ({ showForm }) => {
       </SectionTitle>
       <IndiaTimeNote />
       <WhileFocused>
-        {drawn.map((recent, index) => (
-          <RecentRow
-            key={recent.id}
-            recent={recent}
-            timetable={timetable}
-            now={now}
-            isFirst={index === 0}
-            isLast={index === recents.length - 1}
-            onOpen={reopen}
-            onMenu={setMenuFor}
-          />
-        ))}
-        <OfflineLegend recents={drawn} timetable={timetable} />
+        {rows.slice(0, ROWS_IN_VIEW)}
+        <Later>
+          {rows.slice(ROWS_IN_VIEW)}
+          <OfflineLegend recents={recents} timetable={timetable} now={now} />
+          <ReadAhead recents={recents} timetable={timetable} />
+        </Later>
       </WhileFocused>
 
       {menuFor && (

@@ -1,5 +1,5 @@
 import { dayOf, isUpcoming } from '@local-bus-timetable/rules';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { arrivalTime, clockTime, dayAndTime, dayName, duration } from '../../../data/timeWords';
 import { dotted, operatorLabel, placeLabel, sentence, statusLabel } from '../../../data/words';
@@ -10,6 +10,7 @@ import Line from '../../common/Line';
 import StatusBadge from '../../common/StatusBadge';
 import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
+import { View } from '../../common/primitives';
 
 const ARRIVE_EARLY_MINUTES = 10;
 

@@ -1,0 +1,30 @@
+import { standsOf } from '@local-bus-timetable/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTheme } from 'react-native-paper';
+
+import readAnswer from '../../../state/utilities/library/readAnswer';
+import { prepareStyles } from '../../../styles/themedStyles';
+
+/** Long enough for a tap or a frame to get in between two tasks. */
+const PAUSE_MS = 100;
+
+/** While the rider reads Home, does a piece at a time of what her tap would have to wait for. */
+const ReadAhead = ({ recents, timetable }) => {
+  const isFocused = useIsFocused();
+  const { colors } = useTheme();
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const unpack = (recent) => () => standsOf(readAnswer(timetable, recent).legs);
+    const tasks = [() => prepareStyles(colors), ...recents.map(unpack)];
+    const work = () => {
+      tasks.shift()();
+      if (tasks.length > 0) timer = setTimeout(work, PAUSE_MS);
+    };
+    let timer = setTimeout(work, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [recents, timetable, colors, isFocused]);
+  return null;
+};
+
+export default ReadAhead;
