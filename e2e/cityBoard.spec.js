@@ -144,3 +144,24 @@ test('once a refresh has failed, nothing goes on animating', async ({ page, cont
     });
   await expect.poll(framesAskedFor).toBe(0);
 });
+
+test('a saved board opens and takes quick typing on a slow phone, as its refresh fails', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/city/Dumka');
+  await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
+  await context.setOffline(true);
+  const devtools = await context.newCDPSession(page);
+
+  // At some speed the failure or a key arrives while rows are being drawn.
+  for (const rate of [1, 2, 4, 6]) {
+    await devtools.send('Emulation.setCPUThrottlingRate', { rate });
+    await tap(page, 'Back');
+    await tap(page, /^All buses from Dumka/);
+    await tap(page, 'Going to…');
+    await page.keyboard.type('town 55', { delay: 20 * rate });
+    await expect(page.getByText('5 of 300 buses')).toBeVisible();
+    await page.keyboard.press('Enter');
+  }
+});

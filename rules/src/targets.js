@@ -16,13 +16,14 @@ const byFirstLetter = oncePerObject((places) => {
   return Object.entries(groups).map(([letter, group]) => ({ start: normalizeName(letter), group }));
 });
 
+/** Those whose city may have this key. Normalizing every name that a phone holds would be slow. */
+const mayBeIn = (key, places) =>
+  byFirstLetter(places).flatMap(({ start, group }) => (key.startsWith(start) ? group : []));
+
 /** The ids of those places that the target stands for. */
 export const placeIdsOf = (target, places) => {
   const keyOf = target.kind === 'city' ? cityKey : placeKey;
-  const [city, key] = [cityKey(target), keyOf(target)];
-  // Normalizing every name that a phone holds would slow its launch.
-  const candidates = byFirstLetter(places).filter(({ start }) => city.startsWith(start));
-  const meant = candidates.flatMap(({ group }) => group.filter((place) => keyOf(place) === key));
+  const meant = mayBeIn(cityKey(target), places).filter((place) => keyOf(place) === keyOf(target));
   return new Set(meant.map(({ id }) => id));
 };
 
@@ -35,8 +36,8 @@ const distinct = (targets) => [...new Map(targets.map((t) => [targetKey(t), t]))
 export const meaningsOf = (text, state, places) => {
   if (isPlaceId(text)) return places.filter((place) => place.id === text).map(stopTarget);
   const prefix = `${normalizeName(text)}|`;
-  const named = (keyOf) =>
-    places.filter((place) => keyOf(place).startsWith(prefix) && (!state || place.state === state));
-  const cities = named(cityKey).map(cityTarget);
-  return distinct(cities.length > 0 ? cities : named(placeKey).map(stopTarget));
+  const named = (keyOf, among) =>
+    among.filter((place) => keyOf(place).startsWith(prefix) && (!state || place.state === state));
+  const cities = named(cityKey, mayBeIn(prefix, places)).map(cityTarget);
+  return distinct(cities.length > 0 ? cities : named(placeKey, places).map(stopTarget));
 };

@@ -1,12 +1,4 @@
-import {
-  cloneElement,
-  startTransition,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { cloneElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import LongList from '../common/LongList';
@@ -17,6 +9,9 @@ const HEIGHT_PER_ITEM = 125;
 
 /** What a screen opens with. The others in view come in the next frame. */
 const OPENING_ITEMS = 3;
+
+/** Time for the rows in view to be shown first. */
+const REST_AFTER_MS = 30;
 
 const NOTHING_YET = { data: [], renderItem: () => null };
 const TOP = { offset: 0, animated: false };
@@ -48,8 +43,11 @@ const TimetableList = ({ ref, question, header, data, renderItem, onRefresh }) =
 
   const [rest, setRest] = useState(NOTHING_YET);
   useEffect(() => {
-    if (isOpening) return;
-    startTransition(() => setRest({ question, data: data.slice(inView), renderItem }));
+    if (isOpening) return undefined;
+    // Not a transition: FlashList crashes if a render that changed its data is interrupted.
+    const drawRest = () => setRest({ question, data: data.slice(inView), renderItem });
+    const timer = setTimeout(drawRest, REST_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [question, data, inView, renderItem, isOpening]);
 
   useEffect(() => {
