@@ -31,17 +31,21 @@ export const placesOnward = (legs, placesById) => {
     // Nobody at the stand is going to the city that she is in, though she may be to a stop in it.
     const city = legs.length > 0 && cityKey(placesById.get(standsOf(legs)[0].placeId));
     const onward = suggestionsFrom(rides, places).filter((target) => targetKey(target) !== city);
-    return { places, matcher: createMatcher(onward) };
+    const idsByKey = new Map();
+    for (const place of places) {
+      for (const key of [cityKey(place), placeKey(place)])
+        idsByKey.set(key, [...(idsByKey.get(key) ?? []), place.id]);
+    }
+    return { idsByKey, matcher: createMatcher(onward) };
   });
   return {
     prepare: () => index(legs),
     /** The targets that the text names, and the ids of their stops. */
     find: (text) => {
-      const { places, matcher } = index(legs);
+      const { idsByKey, matcher } = index(legs);
       const targets = matcher.filter(text);
-      const keys = new Set(targets.map(targetKey));
-      const named = places.filter((place) => keys.has(cityKey(place)) || keys.has(placeKey(place)));
-      return { targets, placeIds: new Set(named.map(({ id }) => id)) };
+      const ids = targets.flatMap((target) => idsByKey.get(targetKey(target)));
+      return { targets, placeIds: new Set(ids) };
     },
   };
 };

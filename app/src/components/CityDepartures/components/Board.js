@@ -6,6 +6,7 @@ import BoardList from './BoardList';
 import FilterSummary from './FilterSummary';
 import useBoardFilters from './useBoardFilters';
 import { count, dotted, withCommas } from '../../../data/words';
+import outlineBoard from '../../../state/utilities/library/outlineBoard';
 import AnswerNotes from '../../Timetable/AnswerNotes';
 import OtherSpelling from '../../Timetable/OtherSpelling';
 import IconButton from '../../common/IconButton';
@@ -26,9 +27,10 @@ const Board = ({ answer, title }) => {
   const { from: city, legs, placesById, board, isWhole, isLoading } = answer;
   const filters = useBoardFilters(answer);
   const { shownLegs, isFiltered, goingTo, setGoingTo, isTyping, setIsTyping } = filters;
+  const outline = outlineBoard(answer);
   const groups = useMemo(
-    () => groupByDestination(shownLegs, placesById, city),
-    [shownLegs, placesById, city]
+    () => (shownLegs === legs ? outline.groups : groupByDestination(shownLegs, placesById, city)),
+    [shownLegs, legs, outline, placesById, city]
   );
   const notes = useMemo(
     () => (
@@ -70,10 +72,11 @@ const Board = ({ answer, title }) => {
       bar={bar}
       progress={isLoading && (board && !isWhole ? Math.min(legs.length / board.buses, 1) : true)}>
       <BoardChips filters={filters} placesById={placesById} />
-      {isFiltered && <FilterSummary filters={filters} total={legs.length} />}
+      {/* It comes with the keyboard, so that the first letter does not move the list. */}
+      {(isFiltered || isTyping) && <FilterSummary filters={filters} total={legs.length} />}
       <BoardList
         city={city}
-        legs={legs}
+        outline={outline}
         shownLegs={shownLegs}
         groups={groups}
         placesById={placesById}

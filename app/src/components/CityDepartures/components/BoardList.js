@@ -1,4 +1,4 @@
-import { busesByCity, dayOf, standsOf, stopTarget } from '@local-bus-timetable/rules';
+import { dayOf, stopTarget } from '@local-bus-timetable/rules';
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,16 +19,15 @@ import SectionTitle from '../../common/SectionTitle';
 const styles = StyleSheet.create({ toggle: { justifyContent: 'flex-start', paddingLeft: 27 } });
 
 const BoardList = (props) => {
-  const { city, legs, shownLegs, groups, placesById, isWhole, notes, onRefresh } = props;
+  const { city, outline, shownLegs, groups, placesById, isWhole, notes, onRefresh } = props;
   const { now, day, standId, goingTo } = props;
   const today = dayOf(now);
-  const namesStand = standsOf(legs).length > 1;
+  const { busesAt, namesStand } = outline;
   const [isByTime, setIsByTime] = useState(false);
   const [openKeys, setOpenKeys] = useState(new Set());
   const list = useRef(null);
   const openDeparture = useOpenDeparture(day !== today);
   const openSearch = useOpenSearch();
-  const busesAt = useMemo(() => busesByCity(legs, placesById), [legs, placesById]);
 
   const items = useMemo(
     () => (isByTime ? byTimeItems(shownLegs, now, day) : groupItems(groups, openKeys, now, day)),

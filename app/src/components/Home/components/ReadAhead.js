@@ -1,8 +1,8 @@
-import { standsOf } from '@local-bus-timetable/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import outlineBoard from '../../../state/utilities/library/outlineBoard';
 import readAnswer from '../../../state/utilities/library/readAnswer';
 import { prepareStyles } from '../../../styles/themedStyles';
 
@@ -15,7 +15,10 @@ const ReadAhead = ({ recents, timetable }) => {
   const { colors } = useTheme();
   useEffect(() => {
     if (!isFocused) return undefined;
-    const unpack = (recent) => () => standsOf(readAnswer(timetable, recent).legs);
+    const unpack = (recent) => () => {
+      const answer = readAnswer(timetable, recent);
+      if (!recent.to) outlineBoard(answer);
+    };
     const tasks = [() => prepareStyles(colors), ...recents.map(unpack)];
     const work = () => {
       tasks.shift()();
