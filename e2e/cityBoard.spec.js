@@ -107,21 +107,29 @@ test("a filter's rows are right and in place from its first frame, and all retur
   }).toPass();
 });
 
-test('closing a group that the rider has scrolled through brings its header back', async ({
-  page,
-}) => {
+test('a group opens in one frame, and closing it brings its header back', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await page.goto('/city/Dumka');
   await expect(page.getByText('300 buses · 60 destinations')).toBeVisible();
   for (const town of ['Town 10', 'Town 11', 'Town 12']) {
-    await tap(page, `Show all 5 to ${town}`);
+    const showAll = page.getByRole('button', { name: `Show all 5 to ${town}` });
+    await showAll.evaluate((button) => button.scrollIntoView({ block: 'center' }));
+    await page.waitForTimeout(300);
+    const firstDrawn = await showAll.evaluate(async (button) => {
+      button.click();
+      await Promise.resolve();
+      return [...document.querySelectorAll('[data-testid=departure-row]')].map(
+        ({ ariaLabel }) => ariaLabel
+      );
+    });
+    expect(firstDrawn.filter((label) => label.includes(town))).toHaveLength(5);
+
     const header = shown(page, 'destination-group').filter({ hasText: town });
     const fewer = page.getByRole('button', { name: `Show fewer to ${town}` });
     await fewer.evaluate((button) => button.scrollIntoView());
     await expect(header).not.toBeInViewport();
     await fewer.click();
-    await expect(header).toBeInViewport();
-    await page.mouse.move(180, 400);
-    await page.mouse.wheel(0, 300);
+    await expect.poll(async () => (await header.boundingBox())?.y).toBeCloseTo(118, -1.5);
   }
 });
 

@@ -99,3 +99,14 @@ test('a long route opens at the stop where the rider boards', async ({ page, ser
   await shown(page, 'next-bus').click();
   await expect(page.getByText(/^Board here/)).toBeInViewport();
 });
+
+test('the focus stays with its bus when the one above it leaves', async ({ page, server }) => {
+  const times = ['06:50', '07:30', '08:00'];
+  await server.seed({ routes: times.map((time) => bus(`Dumka ${time} > Deoghar 09:30`)) });
+  await page.goto('/results?from=Dumka&to=Deoghar');
+  const row = shown(page, 'departure-row').filter({ hasText: '7:30' });
+  await row.focus();
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('Earlier today')).toBeVisible();
+  await expect(row).toBeFocused();
+});

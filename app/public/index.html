@@ -21,7 +21,12 @@
       /* A covered screen keeps its layout, as on a phone. Without it, a list loses its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        content-visibility: hidden;
+        visibility: hidden;
+        /* The same, without restyling all that is inside. */
+        @supports (content-visibility: hidden) {
+          visibility: inherit;
+          content-visibility: hidden;
+        }
       }
     </style>
   </head>

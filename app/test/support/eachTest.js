@@ -1,6 +1,6 @@
 import { configure } from '@testing-library/react-native';
 
-// A list draws its first rows ahead of the rest. That is tried in Chromium; here it would be a race.
+// Screens open with a screenful here, as a partial first frame would race with every test.
 jest.mock('../../src/components/common/useIsOpening', () => () => false);
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,5 +1,5 @@
-import { cloneElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Fragment, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import LongList from '../common/LongList';
 import useIsOpening from '../common/useIsOpening';
@@ -14,51 +14,70 @@ const OPENING_ITEMS = 3;
 const REST_AFTER_MS = 30;
 
 const NOTHING_YET = { data: [], renderItem: () => null };
-const TOP = { offset: 0, animated: false };
 
-/** Keys by position among a type, so that new buses redraw the rows that are there. */
-const drawInPlace = (items, renderItem) => {
-  const counts = {};
-  return items.map((item) => {
-    counts[item.type] = (counts[item.type] ?? 0) + 1;
-    return cloneElement(renderItem({ item }), { key: `${item.type} ${counts[item.type]}` });
-  });
+const positionAmongItsType = (items, index) => {
+  const { type } = items[index];
+  return `${type} ${items.slice(0, index).filter((item) => item.type === type).length}`;
 };
 
 /**
- * A long list of rows that hold no state. Its first screenful is part of the header, where nothing
- * has to be measured, and so shows in one frame. The rest is virtualised, and follows.
- * A new `question` starts at the top; any other change leaves the list where it is.
+ * A long list whose first screenful is part of its header, where nothing has to be measured, and so
+ * shows in one frame. A new `question` starts at the top, and its other rows follow a moment later.
+ * Items that are marked `isAnchor` can be scrolled to.
  */
-const TimetableList = ({ ref, question, header, data, renderItem, onRefresh }) => {
+const TimetableList = ({ ref, question, isTyping, header, data, renderItem, onRefresh }) => {
   const list = useRef(null);
+  const top = useRef(null);
+  const [anchors] = useState(() => new Map());
   const { height } = useWindowDimensions();
   const inView = Math.ceil(height / HEIGHT_PER_ITEM);
-
   const isOpening = useIsOpening();
+  // FlashList only notices that its header has grown when it is drawn again.
+  const [, noteTopHeight] = useState();
+
   const firstItems = useMemo(
-    () => drawInPlace(data.slice(0, inView), renderItem),
-    [data, inView, renderItem]
+    () =>
+      data.slice(0, inView).map((item, index) => {
+        // Typing redraws the rows that are there. Otherwise a press or the focus stays with its bus.
+        const key = isTyping ? positionAmongItsType(data, index) : item.key;
+        const keep = (view) => {
+          anchors.set(item.key, view);
+          return () => anchors.delete(item.key);
+        };
+        return item.isAnchor ? (
+          <View key={key} ref={keep} collapsable={false}>
+            {renderItem({ item })}
+          </View>
+        ) : (
+          <Fragment key={key}>{renderItem({ item })}</Fragment>
+        );
+      }),
+    [data, inView, isTyping, anchors, renderItem]
   );
 
-  const [rest, setRest] = useState(NOTHING_YET);
+  const rest = useMemo(
+    () => ({ question, data: data.slice(inView), renderItem }),
+    [question, data, inView, renderItem]
+  );
+  const [lastRest, setLastRest] = useState(NOTHING_YET);
   useEffect(() => {
     if (isOpening) return undefined;
     // Not a transition: FlashList crashes if a render that changed its data is interrupted.
-    const drawRest = () => setRest({ question, data: data.slice(inView), renderItem });
-    const timer = setTimeout(drawRest, REST_AFTER_MS);
+    const timer = setTimeout(() => setLastRest(rest), REST_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [question, data, inView, renderItem, isOpening]);
+  }, [rest, isOpening]);
+  const isCaughtUp = lastRest.question === question;
+  const drawnRest = isCaughtUp ? rest : lastRest;
 
+  const scrollTo = (offset) => list.current.scrollToOffset({ offset, animated: false });
   useEffect(() => {
-    list.current.scrollToOffset(TOP);
+    scrollTo(0);
   }, [question]);
-
   useImperativeHandle(ref, () => ({
-    scrollToKey: (key) => {
-      const index = rest.data.findIndex((item) => item.key === key);
-      if (index < 0) list.current.scrollToOffset(TOP);
-      else list.current.scrollToIndex({ index, animated: false });
+    scrollToAnchor: (key) => {
+      const index = drawnRest.data.findIndex((item) => item.key === key);
+      if (index >= 0) list.current.scrollToIndex({ index, animated: false });
+      else anchors.get(key)?.measureLayout(top.current, (x, y) => scrollTo(y));
     },
   }));
 
@@ -66,15 +85,17 @@ const TimetableList = ({ ref, question, header, data, renderItem, onRefresh }) =
     <LongList
       ref={list}
       header={
-        <>
+        <View
+          ref={top}
+          onLayout={({ nativeEvent }) => noteTopHeight(nativeEvent.layout.height)}
+          // Until they are redrawn, the last question's rows are kept off the screen.
+          style={!isCaughtUp && { marginBottom: height }}>
           {header}
           {isOpening ? firstItems.slice(0, OPENING_ITEMS) : firstItems}
-        </>
+        </View>
       }
-      // Until they are redrawn, the last question's rows are kept off the screen.
-      ListHeaderComponentStyle={rest.question === question ? undefined : { paddingBottom: height }}
-      data={rest.data}
-      renderItem={rest.renderItem}
+      data={drawnRest.data}
+      renderItem={drawnRest.renderItem}
       onRefresh={onRefresh}
     />
   );

@@ -4,10 +4,10 @@ import { AccessibilityInfo } from 'react-native';
 import Text from './Text';
 
 /** Text that a screen reader says as it appears or changes. On a phone, no role does that. */
-const AnnouncedText = ({ text, ...props }) => {
+const AnnouncedText = ({ text, isSilent, ...props }) => {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (!isSilent) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, isSilent]);
   return (
     <Text aria-live="polite" {...props}>
       {text}

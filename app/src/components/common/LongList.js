@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import WhileFocused from './WhileFocused';
 
-/** About two rows past the screen's edge. Each row drawn is paid for on every keystroke. */
+/** About two rows past the screen's edge. More would be redrawn between two keystrokes. */
 const DRAW_AHEAD = 120;
 
 const NO_ANCHORING = { disabled: true };

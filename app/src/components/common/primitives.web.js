@@ -48,6 +48,9 @@ export const Pressable = ({ style, onPress, accessibilityState, ...props }) => {
       type="button"
       onClick={onPress}
       onPointerDown={() => setPressed(true)}
+      onKeyDown={({ key }) => setPressed(key === ' ')}
+      onKeyUp={release}
+      onBlur={release}
       onPointerUp={release}
       onPointerLeave={release}
       {...attributes([styles.box$raw, styles.tappable], { ...props, style: style({ pressed }) })}

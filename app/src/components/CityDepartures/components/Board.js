@@ -84,7 +84,8 @@ const Board = ({ answer, title }) => {
         now={filters.now}
         day={filters.day}
         standId={filters.standId}
-        goingTo={filters.appliedText}
+        goingTo={filters.tidyText}
+        isTyping={isTyping}
         notes={notes}
         onRefresh={answer.refresh}
       />

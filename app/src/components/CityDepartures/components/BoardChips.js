@@ -1,4 +1,3 @@
-import { tidyName } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 
 import { dayName } from '../../../data/timeWords';
@@ -9,11 +8,10 @@ import OptionsDialog from '../../common/OptionsDialog';
 const ALL_STANDS = 'All stands';
 
 const BoardChips = ({ filters, placesById }) => {
-  const { day, today, week, chooseDay, stands, standId, chooseStand, goingTo, setIsTyping } =
+  const { day, today, week, chooseDay, stands, standId, chooseStand, tidyText, setIsTyping } =
     filters;
   const [menu, setMenu] = useState(null);
   const standName = standId ? placesById.get(standId)?.name : ALL_STANDS;
-  const text = tidyName(goingTo);
 
   const dayMenu = () => ({
     title: 'Which day?',
@@ -55,8 +53,8 @@ const BoardChips = ({ filters, placesById }) => {
             {standName}
           </Chip>
         )}
-        <Chip isSelected={text !== ''} onPress={() => setIsTyping(true)}>
-          {text ? `To “${text}”` : 'Going to…'}
+        <Chip isSelected={tidyText !== ''} onPress={() => setIsTyping(true)}>
+          {tidyText ? `To “${tidyText}”` : 'Going to…'}
         </Chip>
       </ChipRow>
       {menu && <OptionsDialog {...menu} onDismiss={() => setMenu(null)} />}

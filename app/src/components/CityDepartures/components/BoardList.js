@@ -20,7 +20,7 @@ const styles = StyleSheet.create({ toggle: { justifyContent: 'flex-start', paddi
 
 const BoardList = (props) => {
   const { city, outline, shownLegs, groups, placesById, isWhole, notes, onRefresh } = props;
-  const { now, day, standId, goingTo } = props;
+  const { now, day, standId, goingTo, isTyping } = props;
   const today = dayOf(now);
   const { busesAt, namesStand } = outline;
   const [isByTime, setIsByTime] = useState(false);
@@ -39,7 +39,7 @@ const BoardList = (props) => {
       new Set(isOpen ? [...openKeys].filter((open) => open !== key) : [...openKeys, key])
     );
     // Closing a long group would otherwise leave the rider far below it.
-    if (isOpen) list.current.scrollToKey(key);
+    if (isOpen) list.current.scrollToAnchor(key);
   };
   const openPair = (to) =>
     openSearch({
@@ -132,6 +132,7 @@ const BoardList = (props) => {
     <TimetableList
       ref={list}
       question={`${day} ${standId} ${isByTime} ${goingTo}`}
+      isTyping={isTyping}
       data={items}
       renderItem={({ item }) => renderers[item.type](item)}
       header={header}

@@ -21,9 +21,10 @@ const describeTargets = (targets = []) => {
   return ` to ${names.length > NAMES_SHOWN ? count(names.length, 'place') : names.join(', ')}`;
 };
 
-const FilterSummary = ({ filters: { shownLegs, goingToTargets, clear }, total }) => (
+const FilterSummary = ({ filters: { shownLegs, goingToTargets, isFiltered, clear }, total }) => (
   <Line spread style={styles.line}>
     <AnnouncedText
+      isSilent={!isFiltered}
       variant="small"
       style={styles.words}
       text={`${withCommas(shownLegs.length)} of ${count(total, 'bus')}${describeTargets(goingToTargets)}`}

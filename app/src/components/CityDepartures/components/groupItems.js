@@ -35,7 +35,7 @@ const groupItems = (groups, openKeys, now, day) => {
     let rows;
     const departures = () => (rows ??= rowsOf(group, isOpen, now, day));
 
-    items.push({ type: 'group', key, group });
+    items.push({ type: 'group', key, group, isAnchor: true });
     for (let index = 0; index < length; index += 1) {
       const isLast = !canOpen && index === length - 1;
       items.push({ type: 'groupRow', key: `${key}/${index}`, departures, index, isLast });

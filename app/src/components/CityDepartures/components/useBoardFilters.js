@@ -32,7 +32,7 @@ const useBoardFilters = ({ legs, placesById }) => {
     chooseStand,
     goingTo,
     setGoingTo,
-    appliedText: text,
+    tidyText: text,
     goingToTargets: found?.targets,
     isTyping,
     setIsTyping,

@@ -21,7 +21,11 @@ const ReadAhead = ({ recents, timetable }) => {
     };
     const tasks = [() => prepareStyles(colors), ...recents.map(unpack)];
     const work = () => {
-      tasks.shift()();
+      try {
+        tasks.shift()();
+      } catch {
+        // The screen will meet the same fault, where `CrashGuard` can catch it.
+      }
       if (tasks.length > 0) timer = setTimeout(work, PAUSE_MS);
     };
     let timer = setTimeout(work, PAUSE_MS);

@@ -17,12 +17,12 @@ import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import Icon from '../../common/Icon';
 import IndiaTimeNote from '../../common/IndiaTimeNote';
-import Later from '../../common/Later';
 import Line from '../../common/Line';
 import OptionsDialog from '../../common/OptionsDialog';
 import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
 import WhileFocused from '../../common/WhileFocused';
+import useIsOpening from '../../common/useIsOpening';
 
 const ROWS_IN_VIEW = 6;
 
@@ -45,6 +45,7 @@ const OfflineLegend = ({ recents, timetable, now }) =>
 
 const RecentSearches = ({ showForm }) => {
   const recents = useRecoilValue(recentSearchesState);
+  const drawn = useIsOpening() ? recents.slice(0, ROWS_IN_VIEW) : recents;
   const timetable = useRecoilValue(timetableState);
   const now = useRecoilValue(nowState);
   const setForm = useSetRecoilState(searchFormState);
@@ -70,19 +71,6 @@ const RecentSearches = ({ showForm }) => {
     showForm();
   };
 
-  const rows = recents.map((recent, index) => (
-    <RecentRow
-      key={recent.id}
-      recent={recent}
-      timetable={timetable}
-      now={now}
-      isFirst={index === 0}
-      isLast={index === recents.length - 1}
-      onOpen={reopen}
-      onMenu={setMenuFor}
-    />
-  ));
-
   return (
     <>
       <SectionTitle
@@ -95,12 +83,20 @@ const RecentSearches = ({ showForm }) => {
       </SectionTitle>
       <IndiaTimeNote />
       <WhileFocused>
-        {rows.slice(0, ROWS_IN_VIEW)}
-        <Later>
-          {rows.slice(ROWS_IN_VIEW)}
-          <OfflineLegend recents={recents} timetable={timetable} now={now} />
-          <ReadAhead recents={recents} timetable={timetable} />
-        </Later>
+        {drawn.map((recent, index) => (
+          <RecentRow
+            key={recent.id}
+            recent={recent}
+            timetable={timetable}
+            now={now}
+            isFirst={index === 0}
+            isLast={index === recents.length - 1}
+            onOpen={reopen}
+            onMenu={setMenuFor}
+          />
+        ))}
+        <OfflineLegend recents={drawn} timetable={timetable} now={now} />
+        <ReadAhead recents={recents} timetable={timetable} />
       </WhileFocused>
 
       {menuFor && (
