@@ -166,3 +166,32 @@ test("two tabs with no signal keep each other's waiting votes", async ({
   await page.goto('/results?from=Dumka&to=Jama');
   await expect(shown(page, 'departure-row')).toContainText(['Verified +4', 'Verified +4']);
 });
+
+test("a tab that writes over another's vote before hearing of it puts the vote back", async ({
+  page,
+  server,
+}) => {
+  const { ids } = await server.seed({
+    routes: [bus('Dumka 07:00 > Jama 07:30'), bus('Dumka 08:00 > Jama 08:30')],
+  });
+  await page.goto('/results?from=Dumka&to=Jama');
+  await shown(page, 'next-bus').waitFor();
+  await cutOffApi(server);
+  const voteAlone = async (id) => {
+    await page.evaluate(() => localStorage.removeItem('outbox'));
+    await page.goto(`/bus/${id}`);
+    await tap(page, /^Vote up/);
+    await expect(words(page, 'saved on this phone')).toBeVisible();
+    return page.evaluate(() => localStorage.outbox);
+  };
+  const newValue = await voteAlone(ids[0]);
+  await voteAlone(ids[1]);
+  await page.evaluate(
+    (newValue) => window.dispatchEvent(new StorageEvent('storage', { key: 'outbox', newValue })),
+    newValue
+  );
+
+  await server.faults({ faults: [] });
+  await page.goto('/results?from=Dumka&to=Jama');
+  await expect(shown(page, 'departure-row')).toContainText(['Verified +4', 'Verified +4']);
+});

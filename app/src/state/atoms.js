@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import followsClock from './utilities/followsClock';
 import { followsConnection } from './utilities/network/connection';
-import { writeSchema } from './utilities/outbox/queue';
+import { withWritesOf, writeSchema } from './utilities/outbox/queue';
 import {
   newestThatFit,
   ownReportSchema,
@@ -61,7 +61,7 @@ export const OUTBOX_KEY = 'outbox';
 export const outboxState = atom({
   key: 'outbox',
   default: [],
-  effects: [readFrom(OUTBOX_KEY, listOf(writeSchema))],
+  effects: [readFrom(OUTBOX_KEY, listOf(writeSchema), withWritesOf)],
 });
 
 /** How often since launch the phone has changed a route on the server, or found one gone. */

@@ -72,6 +72,12 @@ export const withWrite = (outbox, write) => {
   return [...others, ...(add ? followingAdd(add, write) : [write]).map(renewed)];
 };
 
+/** Both tabs' writes. One that was just sent may so go again, which the server takes as a repeat. */
+export const withWritesOf = (outbox, other) => [
+  ...outbox,
+  ...other.filter((write) => !outbox.some(({ id }) => id === write.id)),
+];
+
 export const without = (outbox, id) => outbox.filter((write) => write.id !== id);
 
 export const withRetry = (outbox, id) =>

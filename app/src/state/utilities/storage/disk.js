@@ -10,7 +10,7 @@ export const TIMETABLE_PREFIX = 'timetable/';
 let atLaunch;
 let lastTurn = Promise.resolve();
 
-const encode = (data) => JSON.stringify({ format: FORMAT, data });
+export const encode = (data) => JSON.stringify({ format: FORMAT, data });
 
 export const decode = (text) => {
   try {

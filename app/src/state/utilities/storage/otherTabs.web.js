@@ -1,8 +1,12 @@
 import { decode } from './disk';
 
-/** Calls back with what another tab stores under the key. Returns a function that stops it. */
+/**
+ * Calls back with what another tab has stored under the key, and with the text that is there now.
+ * Returns a function that stops it.
+ */
 const watchOtherTabs = (key, onChange) => {
-  const listener = (event) => event.key === key && onChange(decode(event.newValue));
+  const listener = (event) =>
+    event.key === key && onChange(decode(event.newValue), window.localStorage.getItem(key));
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);
 };

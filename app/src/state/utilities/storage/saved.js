@@ -2,27 +2,42 @@
 
 import * as z from 'zod';
 
-import { inTurn, storedAtLaunch, writeEntries } from './disk';
+import { encode, inTurn, storedAtLaunch, writeEntries } from './disk';
 import { writeMakingRoom } from './libraryMirror';
 import watchOtherTabs from './otherTabs';
 
+const lastSaved = new Map();
+
 /** Resolves once the value is on the disk, and rejects if no room could be made for it. */
-export const save = (key, data) => inTurn(() => writeMakingRoom(() => writeEntries([[key, data]])));
+export const save = (key, data) =>
+  inTurn(async () => {
+    await writeMakingRoom(() => writeEntries([[key, data]]));
+    lastSaved.set(key, data);
+  });
 
 /** A schema for a list in which a damaged item costs only itself. */
 export const listOf = (item) =>
   z.array(item.optional().catch(undefined)).transform((items) => items.filter(Boolean));
 
-/** An atom effect: starts from the stored value, and follows another tab rather than undo its work. */
+/**
+ * An atom effect: starts from the stored value, and follows another tab rather than undo its work.
+ * If this tab wrote over that work before hearing of it, `merge(ours, theirs)` is stored instead.
+ */
 export const readFrom =
-  (key, schema) =>
+  (key, schema, merge = (ours, theirs) => theirs) =>
   ({ setSelf }) => {
-    const take = (data) => {
-      const parsed = schema.safeParse(data);
-      if (parsed.success) setSelf(parsed.data);
-    };
-    take(storedAtLaunch().own.get(key));
-    return watchOtherTabs(key, take);
+    const stored = schema.safeParse(storedAtLaunch().own.get(key));
+    if (stored.success) setSelf(stored.data);
+
+    return watchOtherTabs(key, (data, storedText) => {
+      const theirs = schema.safeParse(data);
+      if (!theirs.success) return;
+      const ours = lastSaved.get(key);
+      const wroteOver = storedText === encode(ours) && storedText !== encode(data);
+      const value = wroteOver ? merge(ours, theirs.data) : theirs.data;
+      setSelf(value);
+      if (wroteOver) save(key, value).catch(() => {});
+    });
   };
 
 /** An atom effect: as `readFrom`, and stores each change, or what `trim` leaves of it. */
