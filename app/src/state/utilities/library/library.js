@@ -52,10 +52,11 @@ const placeLists = ({ routes, boards, unsent }) =>
 
 /** One place, without the cost of `knownPlaces`. */
 export const findPlace = (library, id) => {
-  const isIt = (place) => place.id === id;
-  return placeLists(library)
-    .find((places) => places.some(isIt))
-    ?.find(isIt);
+  for (const places of placeLists(library).reverse()) {
+    const place = places.find((each) => each.id === id);
+    if (place) return place;
+  }
+  return undefined;
 };
 
 /** Every place that the phone knows, by id. The server's own come after those not yet sent. */
