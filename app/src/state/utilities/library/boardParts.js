@@ -3,7 +3,7 @@
 
 import { MINUTES_PER_DAY, oncePerObject, stopMinute, toTime } from '@local-bus-timetable/rules';
 
-// Places in a row. Its calls are a place's index and a minute, in turns.
+// Positions in a packed row. Its calls are a place's index and a minute, in turns.
 const ID = 0;
 const CALLS = 8;
 

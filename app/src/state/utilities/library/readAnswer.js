@@ -1,14 +1,9 @@
-import {
-  cityKey,
-  cityTarget,
-  meaningsOf,
-  oncePerObject,
-  targetKey,
-} from '@local-bus-timetable/rules';
+import { cityKey, cityTarget, meaningsOf, targetKey } from '@local-bus-timetable/rules';
 
 import { isWholeBoard, looksWhole } from './boardParts';
 import { heldLegs } from './heldLegs';
 import { findPlace, knownPlaces, placeList } from './library';
+import { memoryOf, remembered } from './remembered';
 import soonestLegs from './soonestLegs';
 import { isTyped, searchKey } from '../../../data/searches';
 
@@ -79,14 +74,6 @@ const compute = (library, search, isWhole, findLegs) => {
   };
 };
 
-const memoryOf = oncePerObject(() => new Map());
-
-const remembered = (library, key, work) => {
-  const memory = memoryOf(library);
-  if (!memory.has(key)) memory.set(key, work());
-  return memory.get(key);
-};
-
 /** They are found once, however the search is spelled. */
 const allLegs = (library, from, to, since) =>
   remembered(library, `${since} ${targetKey(from)}>${to && targetKey(to)}`, () =>
@@ -105,8 +92,10 @@ const readAnswer = (library, search) =>
 /** Enough of the answer to tell the next bus: of a city's thousands of legs, only the soonest. */
 export const readGlance = (library, search, now) =>
   memoryOf(library).get(answerKey(search)) ??
-  compute(library, search, looksWhole, (from, to, since) =>
-    to ? allLegs(library, from, to, since) : soonestLegs(library, from, since, now)
+  remembered(library, `glance ${now} ${answerKey(search)}`, () =>
+    compute(library, search, looksWhole, (from, to, since) =>
+      to ? allLegs(library, from, to, since) : soonestLegs(library, from, since, now)
+    )
   );
 
 export default readAnswer;
