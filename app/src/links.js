@@ -1,6 +1,5 @@
+import { searchParams } from '@local-bus-timetable/rules';
 import { createURL } from 'expo-linking';
-
-import { searchParams } from './data/searches';
 
 export const linking = {
   prefixes: [createURL('/')],

@@ -1,9 +1,8 @@
-import { cityTarget } from '@local-bus-timetable/rules';
+import { cityTarget, typedPlace } from '@local-bus-timetable/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
 import { launchStore, typed } from './support/store';
-import { typedPlace } from '../src/data/searches';
 import { clearRecents, rememberSearch, removeRecent } from '../src/state/actions/recents';
 import { recentSearchesState, toastState } from '../src/state/atoms';
 import openStorage from '../src/state/utilities/storage/openStorage';

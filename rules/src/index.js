@@ -16,6 +16,7 @@ export * from './schemas/community.js';
 export * from './schemas/fields.js';
 export * from './schemas/replies.js';
 export * from './schemas/route.js';
+export * from './searches.js';
 export * from './serviceDays.js';
 export * from './states.js';
 export * from './status.js';

@@ -16,7 +16,7 @@ import { COMPRESSION } from './send.js';
 import { serveWebApp, WEB_APP_FOLDER } from './web.js';
 import { logError } from '../log.js';
 import { badInput } from '../refusal.js';
-import suggestions from '../suggestions/routes.js';
+import suggestions from './handlers/suggestions.js';
 import { createLists } from '../timetable/lists.js';
 import { VERSION } from '../version.js';
 

@@ -1,8 +1,7 @@
-import { targetKey } from '@local-bus-timetable/rules';
+import { targetKey, isTyped } from '@local-bus-timetable/rules';
 import { selector } from 'recoil';
 
 import { libraryState, outboxState, recentSearchesState } from './atoms';
-import { isTyped } from '../data/searches';
 import { waitingRouteWrites, withUnsent } from './utilities/outbox/unsentRoutes';
 
 // By default a selector keeps every value that it ever had.

@@ -1,7 +1,7 @@
+import { typedPlace } from '@local-bus-timetable/rules';
 import { act, renderHook } from '@testing-library/react-native';
 import { RecoilRoot, useRecoilValue } from 'recoil';
 
-import { typedPlace } from '../../src/data/searches';
 import { libraryState, recentSearchesState, unstoredListsState } from '../../src/state/atoms';
 import useAction from '../../src/state/hooks/useAction';
 import readAnswer from '../../src/state/utilities/library/readAnswer';

@@ -1,7 +1,7 @@
+import { createSearch, searchKey } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import Board from './components/Board';
-import { createSearch, searchKey } from '../../data/searches';
 import { placeLabel } from '../../data/words';
 import { useAnswer } from '../../state/hooks/useAnswer';
 import Redirect from '../Shell/Redirect';

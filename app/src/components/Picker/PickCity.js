@@ -1,9 +1,8 @@
-import { cityKey, tidyName } from '@local-bus-timetable/rules';
+import { cityKey, tidyName, createSearch, typedPlace } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import SuggestionList from './components/SuggestionList';
-import { createSearch, typedPlace } from '../../data/searches';
 import { libraryState } from '../../state/atoms';
 import useSuggestions, { CITIES } from '../../state/hooks/useSuggestions';
 import { useOpenSearch } from '../Timetable/useOpeners';

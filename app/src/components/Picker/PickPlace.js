@@ -1,7 +1,7 @@
+import { isTyped } from '@local-bus-timetable/rules';
 import { useRecoilState } from 'recoil';
 
 import PlacePicker from './PlacePicker';
-import { isTyped } from '../../data/searches';
 import { searchFormState } from '../../state/atoms';
 import Card from '../common/Card';
 import Icon from '../common/Icon';

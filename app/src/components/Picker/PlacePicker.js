@@ -1,9 +1,8 @@
-import { tidyName } from '@local-bus-timetable/rules';
+import { tidyName, asTarget, typedPlace } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import SuggestionList from './components/SuggestionList';
-import { asTarget, typedPlace } from '../../data/searches';
 import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
 import { recentPlacesState } from '../../state/selectors';
 import Card from '../common/Card';

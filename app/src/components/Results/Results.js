@@ -1,8 +1,8 @@
+import { createSearch, searchKey } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import OtherStops from './components/OtherStops';
 import ResultList from './components/ResultList';
-import { createSearch, searchKey } from '../../data/searches';
 import { count, placeLabel } from '../../data/words';
 import { screenFor } from '../../links';
 import { useAnswer } from '../../state/hooks/useAnswer';

@@ -1,7 +1,6 @@
-import { normalizeName } from '@local-bus-timetable/rules';
+import { normalizeName, asTarget, createSearch, searchKey } from '@local-bus-timetable/rules';
 
 import { useOpenSearch } from './useOpeners';
-import { asTarget, createSearch, searchKey } from '../../data/searches';
 import { dotted, searchTitle, sentence } from '../../data/words';
 import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
 import Card from '../common/Card';

@@ -1,11 +1,10 @@
-import { targetKey } from '@local-bus-timetable/rules';
+import { targetKey, asTarget, createSearch, isTyped } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 
 import DidYouMean from './DidYouMean';
 import OtherSpelling from './OtherSpelling';
 import { useOpenSearch } from './useOpeners';
-import { asTarget, createSearch, isTyped } from '../../data/searches';
 import { formLink } from '../../links';
 import { Refusal } from '../../state/utilities/network/errors';
 import Button from '../common/Button';

@@ -1,7 +1,6 @@
-import { findState, isPlaceId, stopTarget } from '@local-bus-timetable/rules';
+import { findState, isPlaceId, stopTarget, typedPlace } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
-import { typedPlace } from '../../data/searches';
 import { libraryState, recentSearchesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import { knownPlaces } from '../../state/utilities/library/library';

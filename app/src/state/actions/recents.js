@@ -1,7 +1,7 @@
+import { isTyped, searchKey } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
 import { showToast } from './toast';
-import { isTyped, searchKey } from '../../data/searches';
 import { libraryState, recentSearchesState } from '../atoms';
 import { withMeaning, withRestored, withSearch } from '../utilities/recentList';
 

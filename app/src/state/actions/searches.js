@@ -1,7 +1,8 @@
+import { searchKey } from '@local-bus-timetable/rules';
+
 import { downloadBoard } from './boards';
 import { readAfterCorrections } from './corrections';
 import { settleRecent } from './recents';
-import { searchKey } from '../../data/searches';
 import { libraryState, refreshesState } from '../atoms';
 import readAnswer from '../utilities/library/readAnswer';
 import { renewAnswer, saveWholeAnswer } from '../utilities/library/saveAnswers';

@@ -1,10 +1,10 @@
+import { searchKey } from '@local-bus-timetable/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import useAction from './useAction';
 import { useOnReconnect } from './useWakeUps';
-import { searchKey } from '../../data/searches';
 import { rememberSearch } from '../actions/recents';
 import { refreshSearch } from '../actions/searches';
 import { isOnlineState, nowState, refreshesState, unstoredListsState } from '../atoms';

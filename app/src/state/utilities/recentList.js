@@ -1,7 +1,5 @@
-import { normalizeName, targetKey, targetSchema } from '@local-bus-timetable/rules';
+import { normalizeName, targetKey, targetSchema, isTyped } from '@local-bus-timetable/rules';
 import * as z from 'zod';
-
-import { isTyped } from '../../data/searches';
 
 const RECENT_SEARCHES = 10;
 

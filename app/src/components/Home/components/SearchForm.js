@@ -1,9 +1,9 @@
+import { createSearch } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRecoilState } from 'recoil';
 
-import { createSearch } from '../../../data/searches';
 import { placeLabel } from '../../../data/words';
 import { searchFormState } from '../../../state/atoms';
 import { GUTTER } from '../../../styles/theme';

@@ -1,7 +1,7 @@
+import { isTyped } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 
 import NewPlace from './NewPlace';
-import { isTyped } from '../../../data/searches';
 import PlacePicker from '../../Picker/PlacePicker';
 import FullScreenModal from '../../common/FullScreenModal';
 import { placeFields } from '../formValues';

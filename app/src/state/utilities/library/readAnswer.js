@@ -1,11 +1,17 @@
-import { cityKey, cityTarget, meaningsOf, targetKey } from '@local-bus-timetable/rules';
+import {
+  cityKey,
+  cityTarget,
+  meaningsOf,
+  targetKey,
+  isTyped,
+  searchKey,
+} from '@local-bus-timetable/rules';
 
 import { isWholeBoard, looksWhole } from './boardParts';
 import { heldLegs } from './heldLegs';
 import { findPlace, knownPlaces, placeList } from './library';
 import { memoryOf, remembered } from './remembered';
 import soonestLegs from './soonestLegs';
-import { isTyped, searchKey } from '../../../data/searches';
 
 const isSameTarget = (a, b) => Boolean(a && b) && targetKey(a) === targetKey(b);
 

@@ -1,10 +1,11 @@
 // Each of these takes the library and a reply, and gives the library that has learnt from it.
 
+import { searchKey } from '@local-bus-timetable/rules';
+
 import { forgetEdited, forgetMissing, forgetRoutes } from './forget';
 import { heldLegs } from './heldLegs';
 import { CACHED_ROUTES, SAVED_SEARCHES, withNewest, withTheirPlaces } from './library';
 import { findLists } from './readAnswer';
-import { searchKey } from '../../../data/searches';
 
 const saveRoutes = (library, { routes, places }, fetchedAt) => {
   const entries = withTheirPlaces(routes, places).map((held) => [

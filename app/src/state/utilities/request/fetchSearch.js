@@ -1,6 +1,5 @@
-import { searchReplySchema } from '@local-bus-timetable/rules';
+import { searchReplySchema, searchParams } from '@local-bus-timetable/rules';
 
-import { searchParams } from '../../../data/searches';
 import callServer from '../network/callServer';
 
 const fetchSearch = (search, options) =>

@@ -1,13 +1,8 @@
 // A search is { from, to }, where `to` is null for a city's board. Each side is a target, or
 // { kind: 'typed', name, state? } for text whose meaning is not known yet.
 
-import {
-  cityTarget,
-  isPlaceId,
-  normalizeName,
-  stopTarget,
-  tidyName,
-} from '@local-bus-timetable/rules';
+import { isPlaceId, normalizeName, tidyName } from './names.js';
+import { cityTarget, stopTarget } from './targets.js';
 
 export const typedPlace = (text, state) => ({ kind: 'typed', name: tidyName(text), state });
 

@@ -1,8 +1,8 @@
 import { cityTarget, normalizeName, suggestionsReplySchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
-import { createDirectory } from './directory.js';
-import { replies } from '../http/fields.js';
+import { createDirectory } from '../../suggestions/directory.js';
+import { replies } from '../fields.js';
 
 const MAX_PLACES = 15;
 const MAX_CITIES = 50;
