@@ -1,25 +1,11 @@
 import { searchParams } from '@local-bus-timetable/rules';
 import { createURL } from 'expo-linking';
 
+import screenPaths from './screenPaths.json';
+
 export const linking = {
   prefixes: [createURL('/')],
-  config: {
-    initialRouteName: 'Home',
-    screens: {
-      Home: '',
-      PickPlace: 'pick/:side',
-      PickCity: 'browse',
-      Results: 'results',
-      CityDepartures: 'city/:name',
-      RouteDetail: 'bus/:id',
-      RouteForm: 'add',
-      Contributions: 'contributions',
-      Notices: 'notices',
-      ModeratorQueue: 'moderator',
-      Announce: 'announce',
-      About: 'about',
-    },
-  },
+  config: { initialRouteName: 'Home', screens: screenPaths },
 };
 
 /** The name and parameters of the screen that shows a search, on a `day` if one was chosen. */
