@@ -8,6 +8,7 @@ export * from './limits.js';
 export * from './matching/matcher.js';
 export * from './matching/otherNames.js';
 export * from './matching/suggestions.js';
+export * from './matching/twins.js';
 export * from './names.js';
 export * from './nextBus.js';
 export * from './once.js';
