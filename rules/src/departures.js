@@ -1,4 +1,8 @@
-// A departure is a leg on one date: { route, board, alight, leavesAt, arrivesAt }.
+// A departure is a leg on one date: { route, board, alight, serviceDay }, with minutes that are
+//   to show:    `leavesAt` and `arrivesAt`, each undefined where its stop is untimed. In place of
+//               `leavesAt` comes `untimed`: { afterStop, afterAt, beforeAt }, the index and time of
+//               the last timed stop before, and the time of the next one, if there is one.
+//   to compare: `sortsAt`, which also gives its day, and `goneAfter`, its last minute as upcoming.
 
 import { dayOf, MINUTES_PER_DAY } from './clock.js';
 import { startsOn } from './serviceDays.js';
@@ -6,43 +10,86 @@ import { startsOn } from './serviceDays.js';
 /** A bus after midnight still counts as upcoming when it is this close. */
 const LATE_NIGHT_MINUTES = 4 * 60;
 
-const departure = (route, { board, alight, leaves, arrives }, serviceDay) => ({
-  route,
-  board,
-  alight,
-  leavesAt: serviceDay * MINUTES_PER_DAY + leaves,
-  arrivesAt: serviceDay * MINUTES_PER_DAY + arrives,
-});
+const departure = (route, { board, alight, earliest, until, arrives, untimed }, serviceDay) => {
+  const midnight = serviceDay * MINUTES_PER_DAY;
+  const sortsAt = midnight + earliest;
+  return {
+    route,
+    board,
+    alight,
+    serviceDay,
+    sortsAt,
+    goneAfter: midnight + until,
+    leavesAt: untimed ? undefined : sortsAt,
+    arrivesAt: arrives === undefined ? undefined : midnight + arrives,
+    untimed: untimed && {
+      afterStop: untimed.afterStop,
+      afterAt: sortsAt,
+      beforeAt: untimed.before === undefined ? undefined : midnight + untimed.before,
+    },
+  };
+};
 
-/** The leg's first departure at or after `now`. Every route runs within a week, so there is one. */
-export const nextDeparture = ({ route, boardings }, now) => {
-  let soonest;
+export const isTimed = ({ untimed }) => !untimed;
+
+/** The day on which a departure that has not gone is waited for. */
+export const dayDue = ({ sortsAt }, now) => dayOf(Math.max(sortsAt, now));
+
+/**
+ * The leg's first departure that has not gone by `now`, on a trip of `firstServiceDay` or later.
+ * Every route runs within a week, so there is one. A bus that has a time at one of its stands that
+ * day is given there.
+ */
+export const nextDeparture = ({ route, boardings }, now, firstServiceDay = -Infinity) => {
+  let timed;
+  let untimed;
   for (const boarding of boardings) {
-    let serviceDay = Math.ceil((now - boarding.leaves) / MINUTES_PER_DAY);
+    let serviceDay = Math.max(Math.ceil((now - boarding.until) / MINUTES_PER_DAY), firstServiceDay);
     for (let tries = 0; tries < 7 && !startsOn(route, serviceDay); tries += 1) serviceDay += 1;
     const candidate = departure(route, boarding, serviceDay);
-    if (!soonest || candidate.leavesAt < soonest.leavesAt) soonest = candidate;
+    if (boarding.untimed) untimed = untimed?.sortsAt <= candidate.sortsAt ? untimed : candidate;
+    else timed = timed?.sortsAt <= candidate.sortsAt ? timed : candidate;
   }
-  return soonest;
+  if (!timed || !untimed) return timed ?? untimed;
+  const isSameCall =
+    timed.serviceDay === untimed.serviceDay && dayDue(timed, now) === dayDue(untimed, now);
+  return isSameCall || timed.sortsAt <= untimed.sortsAt ? timed : untimed;
 };
 
-/** The leg's departure on a calendar day, which may belong to the previous day's trip. */
-export const departureOn = ({ route, boardings }, day) => {
-  const serviceDayOf = (boarding) => day - dayOf(boarding.leaves);
-  const boarding = boardings.find((each) => startsOn(route, serviceDayOf(each)));
-  return boarding && departure(route, boarding, serviceDayOf(boarding));
+/**
+ * The leg's departures on a calendar day, one for each stand, which may belong to the previous
+ * day's trip. Its untimed stands count only if it has no timed one.
+ */
+export const departuresOn = ({ route, boardings }, day) => {
+  const departures = [];
+  for (const boarding of boardings) {
+    const serviceDay = day - dayOf(boarding.earliest);
+    if (startsOn(route, serviceDay)) departures.push(departure(route, boarding, serviceDay));
+  }
+  return departures.some(isTimed) ? departures.filter(isTimed) : departures;
 };
 
-export const isUpcoming = ({ leavesAt }, now) =>
-  dayOf(leavesAt) === dayOf(now) || leavesAt - now <= LATE_NIGHT_MINUTES;
+export const departureOn = (leg, day) => departuresOn(leg, day)[0];
+
+export const isUpcoming = ({ sortsAt }, now) =>
+  dayOf(sortsAt) <= dayOf(now) || sortsAt - now <= LATE_NIGHT_MINUTES;
+
+export const hasGone = ({ goneAfter }, now) => goneAfter < now;
+
+/** How long the ride takes. Undefined unless both of its ends are timed. */
+export const rideMinutes = ({ leavesAt, arrivesAt }) =>
+  leavesAt === undefined || arrivesAt === undefined ? undefined : arrivesAt - leavesAt;
 
 export const isVerified = ({ route }) => route.status === 'verified';
 
+const timedFirst = (a, b) => isTimed(b) - isTimed(a);
 const verifiedFirst = (a, b) => isVerified(b) - isVerified(a);
-const byArrivalThenId = (a, b) => a.arrivesAt - b.arrivesAt || (a.route.id < b.route.id ? -1 : 1);
+const arrivalOrder = ({ arrivesAt }) => arrivesAt ?? Number.MAX_SAFE_INTEGER;
+const byArrivalThenId = (a, b) =>
+  arrivalOrder(a) - arrivalOrder(b) || (a.route.id < b.route.id ? -1 : 1);
 
 export const byTime = (a, b) =>
-  a.leavesAt - b.leavesAt || verifiedFirst(a, b) || byArrivalThenId(a, b);
+  a.sortsAt - b.sortsAt || timedFirst(a, b) || verifiedFirst(a, b) || byArrivalThenId(a, b);
 
 export const byTrustThenTime = (a, b) => verifiedFirst(a, b) || byTime(a, b);
 

@@ -1,5 +1,12 @@
 import { dayOf, MINUTES_PER_DAY } from './clock.js';
-import { byTrustThenTime, departureOn, isUpcoming, nextDeparture } from './departures.js';
+import {
+  byTrustThenTime,
+  departureOn,
+  departuresOn,
+  isTimed,
+  isUpcoming,
+  nextDeparture,
+} from './departures.js';
 
 /**
  * Puts each leg in exactly one group, as the departure that a rider would ask about.
@@ -14,7 +21,8 @@ export const scheduleFor = (legs, now, day = dayOf(now)) => {
       schedule.upcoming.push(next);
       continue;
     }
-    const onTheDay = departureOn(leg, day);
+    const mayComeAfterMidnight = dayOf(next.sortsAt) < day;
+    const onTheDay = departureOn(leg, day) ?? (mayComeAfterMidnight && next);
     if (onTheDay) schedule[isToday ? 'earlier' : 'upcoming'].push(onTheDay);
     else schedule.otherDays.push(next);
   }
@@ -22,8 +30,36 @@ export const scheduleFor = (legs, now, day = dayOf(now)) => {
   return schedule;
 };
 
-/** When the day's last bus leaves. Undefined if a later one, past midnight, is listed with it. */
+const furthest = (departures, pick, field) =>
+  departures.reduce((minute, each) => pick(minute ?? each[field], each[field]), null);
+
+/** The earliest or latest minute of them all, if a timed bus is the one that leaves then. */
+const timedEdge = (departures, pick, field) => {
+  const minute = furthest(departures.filter(isTimed), pick, field);
+  return minute === furthest(departures, pick, field) ? minute : null;
+};
+
+/**
+ * When the day's last bus leaves. Null if an untimed bus may come later, or if a later one, past
+ * midnight, is listed with it.
+ */
 export const lastBusMinute = (upcoming, day) => {
-  const latest = upcoming.reduce((minute, { leavesAt }) => Math.max(minute, leavesAt), -Infinity);
-  return dayOf(latest) === day ? latest : undefined;
+  const latest = timedEdge(upcoming, Math.max, 'goneAfter');
+  return dayOf(latest) === day ? latest : null;
+};
+
+/**
+ * When a day's first and last buses leave, from any of their stands. Each is null if there is no
+ * bus, or if an untimed one may come before the first or after the last.
+ */
+export const firstAndLastOn = (legs, day) => {
+  const fromLastNight = legs
+    .filter(({ boardings }) => boardings.some(({ untimed }) => untimed))
+    .flatMap((leg) => departuresOn(leg, day - 1))
+    .filter(({ goneAfter }) => dayOf(goneAfter) >= day);
+  const departures = [...fromLastNight, ...legs.flatMap((leg) => departuresOn(leg, day))];
+  return {
+    first: timedEdge(departures, Math.min, 'sortsAt'),
+    last: timedEdge(departures, Math.max, 'goneAfter'),
+  };
 };

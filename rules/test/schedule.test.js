@@ -3,8 +3,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { bus, UNVERIFIED, WEEKDAYS_ONLY } from './support/bus.js';
-import { at, randomBus, randomMinute, randomName, timetable } from './support/timetable.js';
-import { dayOf, lastBusMinute, scheduleFor } from '../src/index.js';
+import {
+  at,
+  randomMinute,
+  randomName,
+  randomPartlyTimedBus,
+  timetable,
+} from './support/timetable.js';
+import {
+  dayOf,
+  firstAndLastOn,
+  hasGone,
+  lastBusMinute,
+  scheduleFor,
+  toTime,
+} from '../src/index.js';
 
 const schedule = (buses, time, daysAhead = 0) =>
   scheduleFor(timetable(...buses).legs('Dumka', 'Deoghar'), at(time), dayOf(at(time)) + daysAhead);
@@ -59,14 +72,29 @@ test('no bus is called the last while one after midnight is listed below it', ()
   const buses = [bus('Dumka 23:00 > Deoghar 23:50'), bus('Dumka 00:30 > Deoghar 01:30')];
   const last = (time) => lastBusMinute(schedule(buses, time).upcoming, dayOf(at(time)));
   assert.equal(last('2027-01-06 18:00'), at('2027-01-06 23:00'));
-  assert.equal(last('2027-01-06 22:00'), undefined);
+  assert.equal(last('2027-01-06 22:00'), null);
+});
+
+test('no bus is called the first or the last while an untimed one may come before or after', () => {
+  const day = dayOf(at('2027-01-06 00:00'));
+  const timed = [bus('Dumka 07:00 > Deoghar 09:00'), bus('Dumka 17:00 > Deoghar 19:00')];
+  const ends = (stops) => {
+    const legs = timetable(...timed, bus(stops)).legs('Dumka', 'Deoghar');
+    const { first, last } = firstAndLastOn(legs, day);
+    assert.equal(lastBusMinute(scheduleFor(legs, at('2027-01-06 05:00')).upcoming, day), last);
+    return [first, last].map((minute) => minute && toTime(minute));
+  };
+  assert.deepEqual(ends('Pakur 09:00 > Dumka ? > Deoghar 14:00'), ['07:00', '17:00']);
+  assert.deepEqual(ends('Pakur 06:00 > Dumka ? > Deoghar 11:00'), [null, '17:00']);
+  assert.deepEqual(ends('Pakur 15:00 > Dumka ? > Deoghar ?'), ['07:00', null]);
+  assert.deepEqual(ends('Pakur 22:00 > Dumka ? > Deoghar 03:00+1'), [null, null]);
 });
 
 test('on any day and at any hour, each bus is in exactly one group, and the right one', () => {
   const daysAhead = fc.integer({ min: 0, max: 6 });
   fc.assert(
     fc.property(
-      fc.array(randomBus),
+      fc.array(randomPartlyTimedBus),
       randomName,
       randomMinute,
       daysAhead,
@@ -75,9 +103,9 @@ test('on any day and at any hour, each bus is in exactly one group, and the righ
         const day = dayOf(now) + ahead;
         const { upcoming, earlier, otherDays } = scheduleFor(legs, now, day);
         assert.deepEqual(ids([...upcoming, ...earlier, ...otherDays]).sort(), ids(legs).sort());
-        assert.ok(upcoming.every(({ leavesAt }) => leavesAt >= now));
-        assert.ok(earlier.every(({ leavesAt }) => leavesAt < now && dayOf(leavesAt) === day));
-        assert.ok(otherDays.every(({ leavesAt }) => dayOf(leavesAt) > day));
+        assert.ok(upcoming.every((each) => !hasGone(each, now)));
+        assert.ok(earlier.every((each) => hasGone(each, now) && dayOf(each.sortsAt) === day));
+        assert.ok(otherDays.every(({ sortsAt }) => dayOf(sortsAt) > day));
       }
     ),
     { seed: 2, numRuns: 300 }

@@ -1,14 +1,15 @@
 const STOP =
-  /^(?<name>.+?)(?:, (?<city>.+?))?(?: \[(?<state>.+)\])? (?<time>\d\d:\d\d)(?<nextDay>\+1)?$/;
+  /^(?<name>.+?)(?:, (?<city>.+?))?(?: \[(?<state>.+)\])? (?<time>\d\d:\d\d|\?)(?<nextDay>\+1)?$/;
 
 const toStop = (text) => {
   const { name, city = name, state = 'Jharkhand', time, nextDay } = text.match(STOP).groups;
-  return { place: { name, city, state }, time, dayOffset: nextDay ? 1 : 0 };
+  const place = { name, city, state };
+  return time === '?' ? { place, isUntimed: true } : { place, time, dayOffset: nextDay ? 1 : 0 };
 };
 
 /**
  * A bus for any test to seed, from "Dumka 23:30 > Bus Stand, Deoghar 00:40+1 > Gaya [Bihar] 04:00+1".
- * It is verified and daily unless told otherwise.
+ * An untimed stop is "Jama ?". The bus is verified and daily unless told otherwise.
  */
 export const bus = (stops, { upVotes = 3, daysOfService = 127, operatorName = null } = {}) => ({
   body: { operatorName, daysOfService, stops: stops.split(' > ').map(toStop) },

@@ -9,6 +9,7 @@ import {
   routeBodySchema,
   statusAfterVote,
   toTime,
+  withStandInTimes,
 } from '../../src/index.js';
 
 /** "2027-01-06 06:50" as a minute on India's clock. That day is a Wednesday. */
@@ -17,13 +18,14 @@ export const at = (time) => indiaMinute(Date.parse(`${time.replace(' ', 'T')}:00
 /** Buses made by `bus`, as the server would list them. Their ids are "bus-0" and so on. */
 export const timetable = (...buses) => {
   const placesById = new Map();
-  const toStop = ({ place, time, dayOffset }) => {
+  const toStop = ({ place, ...timing }) => {
     const id = placeKey(place);
     if (!placesById.has(id)) placesById.set(id, { id, ...place });
-    return { placeId: id, time, dayOffset };
+    return { placeId: id, ...timing };
   };
   const routes = buses.map(({ body, upVotes }, index) => {
-    const { stops, ...route } = routeBodySchema.parse(body);
+    const stops = withStandInTimes(body.stops);
+    const route = routeBodySchema.parse({ ...body, stops });
     const status = statusAfterVote('pending', upVotes);
     return { ...route, id: `bus-${index}`, status, stops: stops.map(toStop) };
   });
@@ -76,3 +78,13 @@ export const randomMinute = fc.integer({
   min: at('2027-01-04 00:00'),
   max: at('2027-01-11 00:00'),
 });
+
+/** The same, with about half of the stops after the first untimed. */
+export const randomPartlyTimedBus = fc
+  .tuple(randomBus, fc.array(fc.boolean(), { minLength: 5, maxLength: 5 }))
+  .map(([bus, untimed]) => {
+    const stops = bus.body.stops.map((stop, index) =>
+      index > 0 && untimed[index] ? { place: stop.place, isUntimed: true } : stop
+    );
+    return { ...bus, body: { ...bus.body, stops } };
+  });

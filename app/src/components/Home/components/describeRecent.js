@@ -15,16 +15,18 @@ const whyNoBus = ({ choicesFor, isWhole }, search) => {
   return isWhole ? 'No buses found yet' : 'Not saved: needs a connection';
 };
 
-const describeNextBus = ({ next, after, nextVerified }, answer, search, now) => {
+const describeNextBus = ({ next, following: [after], nextVerified }, answer, search, now) => {
   const timeOf = ({ leavesAt }) =>
     dayOf(leavesAt) === dayOf(next.leavesAt)
       ? clockTime(leavesAt)
       : dayAndTime(leavesAt, now, { midSentence: true });
   // The bus after is only labelled where it differs from the next.
   const afterStatus =
-    isVerified(after) === isVerified(next) ? '' : ` (${statusLabel(after.route).toLowerCase()})`;
+    !after || isVerified(after) === isVerified(next)
+      ? ''
+      : ` (${statusLabel(after.route).toLowerCase()})`;
   const laterBuses = [
-    `then ${timeOf(after)}${afterStatus}`,
+    after && `then ${timeOf(after)}${afterStatus}`,
     nextVerified && nextVerified !== after && `next verified ${timeOf(nextVerified)}`,
   ];
   // Of part of an answer, a bus that is many hours away is unlikely to be the next.
