@@ -1,11 +1,19 @@
 /** With the SDK's own two retries, a call still ends before its batch's claim does. */
 const TIMEOUT_MS = 20_000;
 
+/** Expo's default is four weeks, long after a strike or a closed bridge is news. */
+const LIFETIME_SECONDS = 24 * 60 * 60;
+
 const messageOf = (token, { id, title, body, createdAt }) => ({
   to: token,
   title,
   body,
   channelId: 'updates',
+  // A sleeping Android phone puts off anything less.
+  priority: 'high',
+  ttl: LIFETIME_SECONDS,
+  // For iOS, which is otherwise silent. Android takes its sound from the channel.
+  sound: 'default',
   // The text is not repeated here: in Hindi, twice would pass Expo's 4,096 bytes.
   data: { announcement: { id, createdAt } },
 });

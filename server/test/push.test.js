@@ -49,7 +49,8 @@ test('posting sends nothing itself, and then every token gets one message', asyn
   assert.equal(Math.max(...mock.batchSizes), 100);
   const { id, createdAt } = announcement;
   const data = { announcement: { id, createdAt } };
-  assert.deepEqual(mock.accepted[0], { to: tokens[0], ...notice, channelId: 'updates', data });
+  const delivery = { channelId: 'updates', priority: 'high', ttl: 86_400, sound: 'default' };
+  assert.deepEqual(mock.accepted[0], { to: tokens[0], ...notice, ...delivery, data });
 
   await sendAfter(15 * MINUTE_MS);
   assert.deepEqual([reached(), await countRows(api.db, 'pushDeliveries')], [tokens, 0]);
