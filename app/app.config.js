@@ -50,7 +50,18 @@ module.exports = {
         { image: './assets/adaptive-icon.png', imageWidth: 288, backgroundColor: RED },
       ],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: RED }],
+      ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+      [
+        'expo-build-properties',
+        {
+          // Older Androids don't trust Let's Encrypt, so they could never reach the server.
+          android: { minSdkVersion: 25 },
+          // Without it, an app built with Xcode 27 doesn't launch on iOS 27.
+          ios: { enableSceneSupport: true },
+        },
+      ],
       './plugins/withNoDeviceTransfer',
+      './plugins/withPatchyNetwork',
       './plugins/withPushOnRequest',
     ],
     extra: {

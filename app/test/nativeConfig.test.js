@@ -1,26 +1,11 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { version } from '../package.json';
+import { APP_FOLDER, runExpo } from './support/expoCli';
 import { readSettings } from '../plugins/settings';
 
-const APP_FOLDER = join(__dirname, '..');
 const PROJECT_ID = '3f1c9b52-7d4e-4a86-9c01-5e2b8a6d7f30';
-
-// None of the developer's own settings, from the shell or from a .env file.
-const runExpo = (args, settings) =>
-  spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: APP_FOLDER,
-    encoding: 'utf8',
-    env: {
-      PATH: process.env.PATH,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DOTENV: '1',
-      ...settings,
-    },
-  });
 
 describe('the introspected config', () => {
   let config, manifest, application, ios;
