@@ -1,7 +1,18 @@
 import { oncePerObject } from './once.js';
 
-/** A name as it is stored and shown. */
-export const tidyName = (text) => text.replace(/\s+/g, ' ').trim();
+// Format characters, some of which reverse a line, and the blanks that pass for letters or marks.
+const INVISIBLE =
+  /(?![\u200c\u200d])\p{Cf}|[\u115f\u1160\u2800\u3164\uffa0]|\u034f|\u17b4|\u17b5|[\u180b-\u180f]|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu;
+
+/** Joiners shape the letters of Indian scripts, and mean nothing after a space or a Latin letter. */
+const STRAY_JOINERS = /(^|[\s!-~])[\u200c\u200d]+/g;
+
+/** One line of text as it is stored and shown. */
+export const tidyName = (text) =>
+  text.replace(INVISIBLE, '').replace(STRAY_JOINERS, '$1').replace(/\s+/g, ' ').trim();
+
+/** A place's name, which may have been cut from an address, commas and all. */
+export const tidyPlaceName = (text) => tidyName(text).match(/[^, ](.*[^, ])?/)?.[0] ?? '';
 
 /**
  * A name as it is compared. Only Latin accents are dropped: Devanagari's vowel signs are marks too,

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 
 import { bus } from './support/bus.js';
 import { timetable } from './support/timetable.js';
-import { findState, meaningsOf, normalizeName, STATES } from '../src/index.js';
+import {
+  findState,
+  meaningsOf,
+  normalizeName,
+  STATES,
+  tidyName,
+  tidyPlaceName,
+} from '../src/index.js';
 
 test('case, spacing, punctuation and Latin accents make no difference to a name', () => {
   const names = ['Bus-Stand', ' bus  stand ', 'BUSSTAND', 'Būs Stānd'];
@@ -13,6 +20,20 @@ test('case, spacing, punctuation and Latin accents make no difference to a name'
 test('Hindi names that differ by a vowel sign are different places', () => {
   const { places } = timetable(bus('रामपुर, Dumka 07:00 > रामपुरा, Dumka 07:10'));
   assert.equal(places.length, 2);
+});
+
+test('invisible and direction-changing characters are dropped', () => {
+  assert.equal(tidyName('\u202eDum\u200bka\u2069 \u200d Chowk\ufe0f'), 'Dumka Chowk');
+  assert.equal(tidyName('\u3164\u3164 \u2800\uffa0\u200d'), '');
+});
+
+test('the joiners of Indian scripts are kept', () => {
+  for (const name of ['कोल्\u200dहान', 'കണ്ണൂര്\u200d']) assert.equal(tidyName(name), name);
+});
+
+test("a place's name loses the commas at its ends, and no others", () => {
+  assert.equal(tidyPlaceName(' , Naya More, Bokaro , ,'), 'Naya More, Bokaro');
+  assert.equal(tidyPlaceName(', ,'), '');
 });
 
 test('a state is found whatever its case, among all 36', () => {

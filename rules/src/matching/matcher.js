@@ -23,11 +23,14 @@ const namesOf = (suggestion) => {
   return [...own.map((text) => ({ text })), ...others.map((text) => ({ text, otherName: text }))];
 };
 
-const rankOf = ({ buses, state }, otherName, cost) =>
+/** Only such a place comes first just for being exact: "ran" is Ranchi sooner than Ran in Gujarat. */
+export const isLikely = ({ buses, state }) => buses > 0 || state === DEFAULT_STATE;
+
+const rankOf = (place, otherName, cost) =>
   cost +
-  (cost === EXACT ? IS_EXACT : 0) +
-  (buses > 0 ? HAS_BUSES : 0) +
-  (state === DEFAULT_STATE ? IN_HOME_STATE : 0) +
+  (cost === EXACT && isLikely(place) ? IS_EXACT : 0) +
+  (place.buses > 0 ? HAS_BUSES : 0) +
+  (place.state === DEFAULT_STATE ? IN_HOME_STATE : 0) +
   (otherName ? BY_OTHER_NAME : 0);
 
 // The last resort makes the order the same however the matcher was filled.
@@ -105,7 +108,7 @@ export const createMatcher = (suggestions = []) => {
   };
 
   /**
-   * Exact names first; among close ones, places that have buses, then Jharkhand's.
+   * Likely exact names first; among close ones, places that have buses, then Jharkhand's.
    * `view`, if given, changes each suggestion before it is ranked, or leaves it out with null.
    */
   const suggest = (text, limit, view) =>
