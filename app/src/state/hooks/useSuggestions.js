@@ -1,4 +1,4 @@
-import { normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
+import { isLikely, normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
 import { useEffect, useMemo, useState } from 'react';
 
 import useAction from './useAction';
@@ -40,7 +40,7 @@ const join = (shown, later = []) => [
 
 const exactFirst = (suggestions, key) =>
   join(
-    suggestions.filter(({ name }) => normalizeName(name) === key),
+    suggestions.filter((each) => normalizeName(each.name) === key && isLikely(each)),
     suggestions
   );
 
