@@ -25,7 +25,7 @@ const soonestVerified = (legs, departures, now) =>
   chooseNext(legs.filter(isVerified), departures.filter(isVerified), now).next;
 
 /** The bus that left its last stand most lately, if it may only be late. */
-const findJustDue = (legs, now) => {
+export const findJustDue = (legs, now) => {
   let latest;
   for (const { route, boardings } of legs) {
     const last = boardings.at(-1);
