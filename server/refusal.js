@@ -1,8 +1,10 @@
+import { problemCodeOf, PROBLEMS } from '@local-bus-timetable/rules';
+
 /** A request that we turn down. Its message is fit to show a rider. */
 export class Refusal extends Error {
   constructor(status, code, message, field) {
     super(message);
-    Object.assign(this, { status, code, field });
+    Object.assign(this, { status, code, field, problem: problemCodeOf(message) });
   }
 }
 
@@ -16,10 +18,11 @@ const describeField = (path) => {
   return words[0].toUpperCase() + words.slice(1);
 };
 
-export const badInput = (path, message) =>
-  path.length === 0
-    ? new Refusal(400, 'bad_input', message, 'body')
-    : new Refusal(400, 'bad_input', `${describeField(path)}: ${message}`, path.join('.'));
+export const badInput = (path, message) => {
+  const refusal = new Refusal(400, 'bad_input', message, path.join('.') || 'body');
+  if (path.length > 0) refusal.message = `${describeField(path)}: ${message}`;
+  return refusal;
+};
 
 /** The first of a zod error's issues, unless there is one about the whole list of stops. */
 export const refusalOfIssues = ({ issues }) => {
@@ -33,5 +36,4 @@ export const notFound = (message) => new Refusal(404, 'not_found', message);
 
 export const conflict = (code, message) => new Refusal(409, code, message);
 
-export const idTaken = () =>
-  conflict('id_taken', 'Something else already has this id. Send it again as a new one.');
+export const idTaken = () => conflict('id_taken', PROBLEMS.request.idTaken);

@@ -14,15 +14,13 @@ import Toast from './components/Shell/Toast';
 import UpdateGate from './components/Update/UpdateGate';
 import { APP_NAME } from './data/statements';
 import { linking } from './links';
+import useLanguage from './state/hooks/useLanguage';
 
 const Stack = createNativeStackNavigator();
 
 const screenOptions = { headerShown: false, animation: 'fade', animationDuration: 150 };
 const documentTitle = { formatter: () => APP_NAME };
 const gated = ({ children }) => <UpdateGate>{children}</UpdateGate>;
-const guarded = ({ navigation, children }) => (
-  <CrashGuard navigation={navigation}>{children}</CrashGuard>
-);
 
 // Most launches only look up a bus, so these screens are loaded when they are first opened.
 const LATER_SCREENS = {
@@ -36,6 +34,13 @@ const LATER_SCREENS = {
 
 const Navigator = () => {
   const { dark, colors } = useTheme();
+  const language = useLanguage();
+  // The key redraws each screen whole in a new language, so no component has to watch for one.
+  const guarded = ({ navigation, children }) => (
+    <CrashGuard key={language} navigation={navigation}>
+      {children}
+    </CrashGuard>
+  );
   const theme = {
     ...DefaultTheme,
     dark,

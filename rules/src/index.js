@@ -12,6 +12,7 @@ export * from './matching/twins.js';
 export * from './names.js';
 export * from './nextBus.js';
 export * from './once.js';
+export * from './problems.js';
 export * from './schedule.js';
 export * from './schemas/community.js';
 export * from './schemas/fields.js';

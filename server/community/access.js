@@ -1,10 +1,12 @@
 // Who may see a route.
 
+import { PROBLEMS } from '@local-bus-timetable/rules';
+
 import { isModerator } from './moderators.js';
 import { notFound } from '../refusal.js';
 import { findRoute } from '../timetable/routeStore.js';
 
-export const routeNotFound = () => notFound('This bus is no longer listed.');
+export const routeNotFound = () => notFound(PROBLEMS.route.gone);
 
 export const isCreator = (route, installId) => Boolean(installId) && route.createdBy === installId;
 

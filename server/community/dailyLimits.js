@@ -1,4 +1,4 @@
-import { DAILY_LIMITS, dayOf, indiaMinute } from '@local-bus-timetable/rules';
+import { DAILY_LIMITS, dayOf, indiaMinute, PROBLEMS } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
 import { Refusal } from '../refusal.js';
@@ -14,7 +14,6 @@ export const countTowardsLimit = async (change, installId, kind) => {
     .returning('count')
     .executeTakeFirst();
   if (count > DAILY_LIMITS[kind]) {
-    const message = `The limit is ${DAILY_LIMITS[kind]} ${kind}s a day. Send this one again on another day.`;
-    throw new Refusal(429, 'daily_limit', message);
+    throw new Refusal(429, 'daily_limit', PROBLEMS.dailyLimit[kind]);
   }
 };

@@ -1,4 +1,4 @@
-import { RESTORE_GRACE_DAYS } from '@local-bus-timetable/rules';
+import { PROBLEMS, RESTORE_GRACE_DAYS } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
 import { requireRoute } from './access.js';
@@ -38,7 +38,7 @@ export const restoreRoute = async (change, id) => {
 export const closeReport = async (change, id, status) => {
   const query = change.db.updateTable('reports').set({ status }).where('id', '=', id);
   const { numUpdatedRows } = await query.executeTakeFirst();
-  if (numUpdatedRows === 0n) throw notFound('There is no such report.');
+  if (numUpdatedRows === 0n) throw notFound(PROBLEMS.report.unknown);
 };
 
 /** Routes that riders hid, then reported ones, then low scores, then those that a moderator hid. */

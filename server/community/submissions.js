@@ -1,6 +1,7 @@
 // What a contributor does with her own routes. The phone repeats a write whose reply it lost, so
 // each of these recognises a repeat before anything else can refuse it.
 
+import { PROBLEMS } from '@local-bus-timetable/rules';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -26,17 +27,17 @@ const requireOwnRoute = async (db, id, installId) => {
   const route = await requireRoute(db, id);
   await requireSightOf(db, route, installId);
   if (!isCreator(route, installId)) {
-    throw forbidden('not_yours', 'Only the person who added this route can change it.');
+    throw forbidden('not_yours', PROBLEMS.route.notYours);
   }
   return route;
 };
 
 const requirePending = ({ status }) => {
   if (status === 'verified') {
-    throw conflict('verified', "A verified route can't be changed. Report what is wrong instead.");
+    throw conflict('verified', PROBLEMS.route.verified);
   }
   if (status === 'hidden') {
-    throw conflict('hidden', "This route is hidden, and can't be changed until it is restored.");
+    throw conflict('hidden', PROBLEMS.route.hidden);
   }
 };
 

@@ -1,4 +1,4 @@
-import { statusAfterVote } from '@local-bus-timetable/rules';
+import { PROBLEMS, statusAfterVote } from '@local-bus-timetable/rules';
 
 import { isCreator, requireRoute, routeNotFound } from './access.js';
 import { countTowardsLimit } from './dailyLimits.js';
@@ -26,14 +26,14 @@ export const clearVotes = async (change, route) => {
 export const castVote = async (change, installId, routeId, { value, revision }) => {
   const route = await requireRoute(change.db, routeId);
   if (isCreator(route, installId)) {
-    throw forbidden('own_route', "You can't vote on a route that you added.");
+    throw forbidden('own_route', PROBLEMS.vote.ownRoute);
   }
   const earlier = await findVote(change.db, route, installId);
   const isOutdated = revision !== undefined && revision !== route.revision;
   if (earlier === value && !isOutdated) return route;
   if (route.status === 'hidden') throw routeNotFound();
   if (isOutdated) {
-    throw conflict('old_revision', 'This route has been edited. Check it again, then vote.');
+    throw conflict('old_revision', PROBLEMS.vote.oldRevision);
   }
 
   await countTowardsLimit(change, installId, 'vote');

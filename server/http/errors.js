@@ -1,4 +1,4 @@
-// Every failure leaves the server as { error: { code, message, field? } }.
+// Every failure leaves the server as { error: { code, message, field?, problem? } }.
 
 import { LIMITS } from '@local-bus-timetable/rules';
 import { STATUS_CODES } from 'node:http';
@@ -19,7 +19,9 @@ export const unavailable = () =>
 
 const unreadable = (status) => new Refusal(status, 'bad_request', "This request can't be read.");
 
-const errorBody = ({ code, message, field }) => ({ error: { code, message, field } });
+const errorBody = ({ code, message, field, problem }) => ({
+  error: { code, message, field, problem },
+});
 
 export const validatorCompiler =
   ({ schema }) =>

@@ -1,11 +1,17 @@
-import { errorReplySchema, LIMITS, stateField, uuidField } from '@local-bus-timetable/rules';
+import {
+  errorReplySchema,
+  LIMITS,
+  PROBLEMS,
+  stateField,
+  uuidField,
+} from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
 /** A place id, or whatever a rider typed. */
 export const searchField = z
   .string({ error: 'Give one name or place id.' })
   .trim()
-  .max(LIMITS.searchText, `Keep it to ${LIMITS.searchText} characters.`);
+  .max(LIMITS.searchText, PROBLEMS.request.searchTooLong);
 
 /** In a query, "state=" is the same as no state. */
 export const optionalStateField = z.preprocess(

@@ -1,6 +1,6 @@
 // Route options that say who may make a call.
 
-import { uuidField } from '@local-bus-timetable/rules';
+import { PROBLEMS, uuidField } from '@local-bus-timetable/rules';
 
 import { isModerator } from '../community/moderators.js';
 import { forbidden, Refusal } from '../refusal.js';
@@ -33,7 +33,7 @@ export const forModerators = (db, schema) => ({
   onRequest: async (request, reply) => {
     requireInstallId(request, reply);
     if (!(await isModerator(db, request.installId))) {
-      throw forbidden('not_moderator', 'Only a moderator can do this.');
+      throw forbidden('not_moderator', PROBLEMS.request.notModerator);
     }
   },
 });

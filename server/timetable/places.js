@@ -1,4 +1,4 @@
-import { cityKey, normalizeName, placeKey, REPEATED_STOP } from '@local-bus-timetable/rules';
+import { cityKey, normalizeName, placeKey, PROBLEMS } from '@local-bus-timetable/rules';
 
 import { newVersion } from './counts.js';
 import { inChunks, insertRows } from '../database/chunks.js';
@@ -27,9 +27,9 @@ export const checkStops = (stops, placesById) => {
   const seen = new Set();
   for (const [index, { placeId, place }] of stops.entries()) {
     if (!place && !placesById.has(placeId)) {
-      return badInput(['stops', index, 'placeId'], 'No place has this id. Choose the place again.');
+      return badInput(['stops', index, 'placeId'], PROBLEMS.stop.unknownPlace);
     }
-    if (seen.has(placeId)) return badInput(['stops', index, 'place'], REPEATED_STOP);
+    if (seen.has(placeId)) return badInput(['stops', index, 'place'], PROBLEMS.stop.repeated);
     seen.add(placeId);
   }
   return null;

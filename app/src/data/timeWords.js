@@ -1,66 +1,112 @@
 import {
   dayOf,
+  EVERY_DAY,
   INDIA_OFFSET_MINUTES,
   indiaMinute,
   minuteOfDay,
+  weekdayBit,
   weekdayOf,
-  WEEKDAYS,
 } from '@local-bus-timetable/rules';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-import { count } from './words';
+import { dateLocale, t } from './translate';
+
+const hourOf = (minute) => Math.floor(minuteOfDay(minute) / 60);
+
+/** What Hindi says in place of AM and PM. */
+export const partOfDay = (minute) => {
+  const hour = hourOf(minute);
+  if (hour < 4 || hour >= 20) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 16 ? 'afternoon' : 'evening';
+};
+
+const withPartOfDay = (time, minute) =>
+  t(`time.clock.${partOfDay(minute)}`, { time, amOrPm: hourOf(minute) < 12 ? 'AM' : 'PM' });
+
+/** "7:55", for where the part of the day has just been said. */
+export const bareTime = (minute) =>
+  `${hourOf(minute) % 12 || 12}:${String(minute % 60).padStart(2, '0')}`;
 
 /** "7:55 AM". Its space never breaks, so that a time stays whole. */
-export const clockTime = (minute) => {
-  const hour = Math.floor(minuteOfDay(minute) / 60);
-  const minutes = String(minute % 60).padStart(2, '0');
-  return `${hour % 12 || 12}:${minutes}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
-};
+export const clockTime = (minute) => withPartOfDay(bareTime(minute), minute);
+
+/** "5 PM". */
+export const hourName = (minute) =>
+  withPartOfDay(t('time.hour', { hour: hourOf(minute) % 12 || 12 }), minute);
 
 /** "1 h 10 min" or, for a screen reader, "1 hour 10 minutes". */
 export const duration = (length, { spoken } = {}) => {
   const [hours, minutes] = [Math.floor(length / 60), length % 60];
   return [
-    hours > 0 && (spoken ? count(hours, 'hour') : `${hours}\u00a0h`),
-    (minutes > 0 || hours === 0) && (spoken ? count(minutes, 'minute') : `${minutes}\u00a0min`),
+    hours > 0 && t(spoken ? 'time.spokenHours' : 'time.hours', { count: hours }),
+    (minutes > 0 || hours === 0) &&
+      t(spoken ? 'time.spokenMinutes' : 'time.minutes', { count: minutes }),
   ]
     .filter(Boolean)
-    .join(spoken ? ' ' : '\u00a0');
+    .join(' ');
 };
 
 export const countdown = (minutes, options) =>
   minutes === 0
-    ? 'Leaving now'
-    : `in${options?.spoken ? ' ' : '\u00a0'}${duration(minutes, options)}`;
+    ? t('time.leavingNow')
+    : t('time.countdown', { duration: duration(minutes, options) });
+
+/** 0 is Monday. `width` is 'wide' or 'abbreviated'. */
+export const weekdayName = (weekday, width = 'wide') =>
+  dateLocale().localize.day((weekday + 1) % 7, { width });
 
 /** "Today", "Tomorrow", "Friday" or, a week on, "Next Wednesday". */
 export const dayName = (day, today) => {
-  if (day === today) return 'Today';
-  if (day === today + 1) return 'Tomorrow';
-  return `${day - today >= 7 ? 'Next ' : ''}${WEEKDAYS[weekdayOf(day)]}`;
+  if (day === today) return t('time.today');
+  if (day === today + 1) return t('time.tomorrow');
+  const weekday = weekdayName(weekdayOf(day));
+  return day - today >= 7 ? t('time.nextWeek', { weekday }) : weekday;
 };
 
 /** "7:55 AM" today, else "Tomorrow 7:55 AM". */
 export const dayAndTime = (minute, now, { midSentence } = {}) => {
-  if (dayOf(minute) === dayOf(now)) return clockTime(minute);
-  const day = dayName(dayOf(minute), dayOf(now));
-  const start = midSentence ? day.replace(/^(Tomorrow|Next)/, (word) => word.toLowerCase()) : day;
-  return `${start} ${clockTime(minute)}`;
+  const daysAhead = dayOf(minute) - dayOf(now);
+  if (daysAhead === 0) return clockTime(minute);
+  const when = daysAhead === 1 ? 'tomorrow' : daysAhead < 7 ? 'thisWeek' : 'nextWeek';
+  const values = { time: clockTime(minute), weekday: weekdayName(weekdayOf(dayOf(minute))) };
+  return t(midSentence ? `time.midSentence.${when}` : `time.on.${when}`, values);
+};
+
+/** "Every day", "Mon–Fri" or "Mon, Wed, Fri–Sun". */
+export const daysLabel = (daysOfService) => {
+  if (daysOfService === EVERY_DAY) return t('time.everyDay');
+  const runs = [];
+  for (let weekday = 0; weekday < 7; weekday += 1) {
+    if (!(daysOfService & weekdayBit(weekday))) continue;
+    if (weekday === 0 || !(daysOfService & weekdayBit(weekday - 1))) runs.push([]);
+    runs.at(-1).push(weekdayName(weekday, 'abbreviated'));
+  }
+  return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
 };
 
 /** "9:45 AM" or "12:40 AM next day". */
 export const arrivalTime = ({ leavesAt, arrivesAt }) =>
-  clockTime(arrivesAt) + (dayOf(arrivesAt) > dayOf(leavesAt) ? ' next\u00a0day' : '');
+  dayOf(arrivesAt) > dayOf(leavesAt)
+    ? t('time.nextDay', { time: clockTime(arrivesAt) })
+    : clockTime(arrivesAt);
 
 /** "2 Jan 2027", by India's calendar. */
 export const calendarDate = (isoTime) =>
-  format(new Date(1970, 0, 1 + dayOf(indiaMinute(Date.parse(isoTime)))), 'd MMM yyyy');
+  format(new Date(1970, 0, 1 + dayOf(indiaMinute(Date.parse(isoTime)))), t('time.datePattern'), {
+    locale: dateLocale(),
+  });
+
+// date-fns's own Hindi has Devanagari digits.
+const agoLocale = { formatDistance: (unit, count) => t(`time.ago.${unit}`, { count }) };
 
 /** "2 hours ago". */
 export const age = (epochMs, now) => {
   const minutes = now - indiaMinute(epochMs);
-  return minutes < 1 ? 'just now' : `${formatDistanceStrict(0, minutes * 60_000)} ago`;
+  return minutes < 1
+    ? t('time.justNow')
+    : formatDistanceStrict(0, minutes * 60_000, { locale: agoLocale });
 };
 
 export const isPhoneOnIndiaTime = () => new Date().getTimezoneOffset() === -INDIA_OFFSET_MINUTES;

@@ -1,34 +1,44 @@
-import { isPlaceId, normalizeName } from '@local-bus-timetable/rules';
+import { cityKey, isPlaceId, normalizeName } from '@local-bus-timetable/rules';
+
+import { placeNames, t, withCommas } from './translate';
+
+export { withCommas };
 
 /** "1 bus", "2,481 buses". */
 export const count = (number, noun, plural = noun.endsWith('s') ? `${noun}es` : `${noun}s`) =>
   `${withCommas(number)} ${number === 1 ? noun : plural}`;
 
-/** India's grouping: 1,00,000. */
-export const withCommas = (number) => String(number).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+/** Lists separate facts, with dots between. */
+export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
 
-/** Joins what there is to say with dots between. */
-export const dotted = (...phrases) => phrases.filter(Boolean).join(' · ');
+/** Lists separate facts as one sentence for a screen reader. */
+export const sentence = (...facts) => `${facts.filter(Boolean).join(', ').replaceAll(' ·', ',')}.`;
 
-/** Joins what there is to say as one sentence for a screen reader. */
-export const sentence = (...phrases) =>
-  `${phrases.filter(Boolean).join(', ').replaceAll(' ·', ',')}.`;
+export const stateName = (state) => placeNames()?.states[state] ?? state;
+
+export const cityName = (place) => placeNames()?.cities[cityKey(place)] ?? place.city;
+
+/** As it was entered, unless it is named for a city that has a name in the language in use. */
+export const placeName = (place) =>
+  (place.name === place.city && placeNames()?.cities[cityKey(place)]) || place.name;
 
 /** "Dumka", or "Bus Stand, Dumka" for a stop whose name does not say where it is. */
-export const placeLabel = ({ name, city }) => {
+export const placeLabel = (place) => {
+  const { name, city } = place;
   // Until the server names it, a stop from a link is only an id.
-  if (isPlaceId(name)) return 'Unknown stop';
-  return !city || normalizeName(name).includes(normalizeName(city)) ? name : `${name}, ${city}`;
+  if (isPlaceId(name)) return t('bus.unknownStop');
+  const saysWhere = !city || normalizeName(name).includes(normalizeName(city));
+  return saysWhere ? placeName(place) : `${name}, ${cityName(place)}`;
 };
 
-export const searchTitle = ({ from, to }, joiner = '→') =>
-  to ? `${placeLabel(from)} ${joiner} ${placeLabel(to)}` : `All buses from ${placeLabel(from)}`;
+export const searchTitle = ({ from, to }, isSpoken) => {
+  if (!to) return t('bus.allFrom', { city: placeLabel(from) });
+  const names = { from: placeLabel(from), to: placeLabel(to) };
+  return isSpoken ? t('bus.spokenTrip', names) : `${names.from} → ${names.to}`;
+};
 
-export const operatorLabel = ({ operatorName }) => operatorName ?? 'Local bus';
+export const operatorLabel = ({ operatorName }) => operatorName ?? t('bus.unnamedOperator');
 
 export const scoreLabel = (score) => (score < 0 ? `−${-score}` : `+${score}`);
 
-const STATUS_LABELS = { verified: 'Verified', pending: 'Unverified', hidden: 'Hidden' };
-
-export const statusLabel = (route) =>
-  route.isWaiting ? 'Waiting to upload' : STATUS_LABELS[route.status];
+export const statusLabel = (route) => t(`bus.status.${route.isWaiting ? 'waiting' : route.status}`);

@@ -12,6 +12,7 @@ import {
   ownVoteSchema,
 } from './utilities/ownRecords';
 import { recentSearchSchema } from './utilities/recentList';
+import { LANGUAGES } from '../data/translate';
 import { followsDiskGaps, mirroredOnDisk } from './utilities/storage/libraryMirror';
 import { listOf, readFrom, savedAs } from './utilities/storage/saved';
 
@@ -90,6 +91,13 @@ export const dismissedVersionState = atom({
   key: 'dismissedVersion',
   default: null,
   effects: [savedAs('dismissedVersion', z.string())],
+});
+
+/** The language that the rider chose. Until she does, it is the phone's. */
+export const languageState = atom({
+  key: 'language',
+  default: null,
+  effects: [savedAs('language', z.enum(Object.keys(LANGUAGES)))],
 });
 
 /** How many forms hold input that has not been saved. */

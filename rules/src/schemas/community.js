@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { PROBLEMS } from '../problems.js';
 import { lineField, paragraphField, uuidField } from './fields.js';
 import { LIMITS } from '../limits.js';
 
@@ -15,8 +16,8 @@ export const reportBodySchema = z
   .object({
     id: uuidField.optional(),
     routeId: uuidField.nullable().default(null),
-    reason: z.enum(REPORT_REASONS, { error: 'Choose a reason.' }),
-    note: paragraphField('the note', LIMITS.note)
+    reason: z.enum(REPORT_REASONS, { error: PROBLEMS.report.noReason }),
+    note: paragraphField(PROBLEMS.note, LIMITS.note)
       .nullish()
       .transform((note) => note ?? ''),
   })
@@ -26,11 +27,11 @@ export const reportBodySchema = z
   })
   .refine(({ routeId, note }) => routeId || note, {
     path: ['note'],
-    error: 'Write your feedback first.',
+    error: PROBLEMS.report.noFeedback,
   });
 
 export const announcementBodySchema = z.object({
   id: uuidField.optional(),
-  title: lineField('the title', LIMITS.noticeTitle).min(1, 'Enter the title.'),
-  body: paragraphField('the message', LIMITS.noticeBody).min(1, 'Enter the message.'),
+  title: lineField(PROBLEMS.noticeTitle, LIMITS.noticeTitle).min(1, PROBLEMS.noticeTitle.missing),
+  body: paragraphField(PROBLEMS.noticeBody, LIMITS.noticeBody).min(1, PROBLEMS.noticeBody.missing),
 });

@@ -1,9 +1,8 @@
-// Every message here can be shown to a rider, beside the field that it is about.
-
 import * as z from 'zod';
 
 import { LIMITS } from '../limits.js';
 import { normalizeName, tidyName } from '../names.js';
+import { PROBLEMS } from '../problems.js';
 import { findState } from '../states.js';
 
 const length = (text) => [...text].length;
@@ -11,39 +10,36 @@ const length = (text) => [...text].length;
 // Control characters and halves of surrogate pairs can't be stored alike in every database.
 const isStorable = (text) => !/[^\P{Cc}\n\t]|\p{Cs}/u.test(text);
 
-const text = (label, tidy, max) =>
+const text = (problems, tidy, max) =>
   z
-    .string({ error: `Enter ${label}.` })
+    .string({ error: problems.missing })
     .overwrite(tidy)
-    .refine(isStorable, { error: `Remove the hidden characters from ${label}.`, abort: true })
-    .refine((value) => length(value) <= max, `Keep ${label} to ${max} characters.`);
+    .refine(isStorable, { error: problems.hiddenCharacters, abort: true })
+    .refine((value) => length(value) <= max, problems.tooLong);
 
 /** One line of text, trimmed, with single spaces. */
-export const lineField = (label, max) => text(label, tidyName, max);
+export const lineField = (problems, max) => text(problems, tidyName, max);
 
 /** Text that may have several lines, whichever way they were ended. */
-export const paragraphField = (label, max) =>
-  text(label, (value) => value.replace(/\r\n?/g, '\n').trim(), max);
+export const paragraphField = (problems, max) =>
+  text(problems, (value) => value.replace(/\r\n?/g, '\n').trim(), max);
 
-export const nameField = (label) =>
-  lineField(label, LIMITS.nameMax)
+export const nameField = (problems) =>
+  lineField(problems, LIMITS.nameMax)
     .refine((value) => length(value) >= LIMITS.nameMin, {
-      error: `Give ${label} at least ${LIMITS.nameMin} characters.`,
+      error: problems.tooShort,
       abort: true,
     })
-    .refine(
-      (value) => /[\p{L}\p{N}]/u.test(normalizeName(value)),
-      `Put a letter or a digit in ${label}.`
-    );
+    .refine((value) => /[\p{L}\p{N}]/u.test(normalizeName(value)), problems.noLetter);
 
 export const stateField = z
-  .string({ error: 'Choose a state.' })
+  .string({ error: PROBLEMS.state.missing })
   .overwrite((value) => findState(value) ?? value)
-  .refine(findState, "Name one of India's states or union territories, in English.");
+  .refine(findState, PROBLEMS.state.unknown);
 
 export const uuidField = z.guid({ error: 'This must be a UUID.' }).toLowerCase();
 
 export const timeField = z
-  .string({ error: 'Enter a time.' })
+  .string({ error: PROBLEMS.time.missing })
   .trim()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a 24-hour time, such as 07:30 or 18:05.');
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, PROBLEMS.time.unreadable);

@@ -104,5 +104,10 @@ export const configReplySchema = z.object({
 export const okReplySchema = z.object({ ok: z.literal(true) });
 
 export const errorReplySchema = z.object({
-  error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }),
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    field: z.string().optional(),
+    problem: z.string().optional(),
+  }),
 });

@@ -1,19 +1,18 @@
+import { refusalText, t } from '../../../data/translate';
+
 /** No usable answer came: no network, too slow, a fault of the server's, or not our server. */
 export class Unreachable extends Error {
   constructor(status) {
-    super(
-      status
-        ? 'The server has a problem. Try again in a little while.'
-        : "Can't reach the server. Check your connection."
-    );
+    super(status ? t('network.serverProblem') : t('network.unreachable'));
     this.status = status;
   }
 }
 
-/** Our server understood and said no, so asking again is no use. */
+/** Our server understood and said no, so asking again is no use. `reason` is its reply's error. */
 export class Refusal extends Error {
-  constructor(status, { message }) {
-    super(message);
+  constructor(status, reason) {
+    super(refusalText(reason));
     this.status = status;
+    this.reason = reason;
   }
 }

@@ -1,0 +1,74 @@
+// What a rider can be told is wrong, by a form or by the server. The API sends the sentence and its
+// code, and the app's English catalogue takes these as they are. What only a program can get wrong
+// needs no code.
+
+import { DAILY_LIMITS, LIMITS } from './limits.js';
+
+const textProblems = (label, max) => ({
+  missing: `Enter ${label}.`,
+  hiddenCharacters: `Remove the hidden characters from ${label}.`,
+  tooLong: `Keep ${label} to ${max} characters.`,
+});
+
+const nameProblems = (label) => ({
+  ...textProblems(label, LIMITS.nameMax),
+  tooShort: `Give ${label} at least ${LIMITS.nameMin} characters.`,
+  noLetter: `Put a letter or a digit in ${label}.`,
+});
+
+const overLimit = (kind) =>
+  `The limit is ${DAILY_LIMITS[kind]} ${kind}s a day. Send this one again on another day.`;
+
+export const PROBLEMS = {
+  placeName: nameProblems("the place's name"),
+  cityName: nameProblems("the city's name"),
+  operatorName: textProblems("the operator's name", LIMITS.operatorName),
+  note: textProblems('the note', LIMITS.note),
+  noticeTitle: textProblems('the title', LIMITS.noticeTitle),
+  noticeBody: textProblems('the message', LIMITS.noticeBody),
+  state: {
+    missing: 'Choose a state.',
+    unknown: "Name one of India's states or union territories, in English.",
+  },
+  time: { missing: 'Enter a time.', unreadable: 'Enter a 24-hour time, such as 07:30 or 18:05.' },
+  stop: {
+    noPlace: 'Choose a place.',
+    unknownPlace: 'No place has this id. Choose the place again.',
+    repeated: 'This place is already a stop on this route.',
+    firstAfterMidnight: "The first stop can't be after midnight. Choose the day that it leaves.",
+    tooEarly: 'This is earlier than the stop before. Correct it, or mark it after midnight.',
+  },
+  route: {
+    noDays: 'Choose at least one day of the week.',
+    tooFewStops: `A route needs at least ${LIMITS.stopsMin} stops.`,
+    tooManyStops: `A route can have at most ${LIMITS.stopsMax} stops.`,
+    gone: 'This bus is no longer listed.',
+    notYours: 'Only the person who added this route can change it.',
+    verified: "A verified route can't be changed. Report what is wrong instead.",
+    hidden: "This route is hidden, and can't be changed until it is restored.",
+  },
+  vote: {
+    ownRoute: "You can't vote on a route that you added.",
+    oldRevision: 'This route has been edited. Check it again, then vote.',
+  },
+  report: {
+    noReason: 'Choose a reason.',
+    noFeedback: 'Write your feedback first.',
+    unknown: 'There is no such report.',
+  },
+  dailyLimit: { route: overLimit('route'), vote: overLimit('vote'), report: overLimit('report') },
+  request: {
+    searchTooLong: `Keep it to ${LIMITS.searchText} characters.`,
+    notModerator: 'Only a moderator can do this.',
+    idTaken: 'Something else already has this id. Send it again as a new one.',
+  },
+};
+
+const codes = new Map(
+  Object.entries(PROBLEMS).flatMap(([subject, problems]) =>
+    Object.entries(problems).map(([name, sentence]) => [sentence, `${subject}.${name}`])
+  )
+);
+
+/** The code of one of these sentences, such as "stop.repeated". */
+export const problemCodeOf = (sentence) => codes.get(sentence);
