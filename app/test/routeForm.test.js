@@ -94,7 +94,7 @@ test('stops can be moved and removed, and a place or the days cannot be wrong', 
   await fillRoute('Dumka 07:00 > Deoghar 09:30 > Jama 08:00 > DUMKA 10:00');
   for (const day of screen.getAllByRole('checkbox')) fireEvent.press(day);
   await tap('Save route');
-  await screen.findByText('This place is already a stop on this route.');
+  await screen.findByText(/^This place is already a stop on this route.*as two trips/);
   expect(screen.getByText('Choose at least one day of the week.')).toBeOnTheScreen();
 
   await choose('checkbox', 'Monday');

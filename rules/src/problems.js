@@ -30,11 +30,14 @@ export const PROBLEMS = {
     missing: 'Choose a state.',
     unknown: "Name one of India's states or union territories, in English.",
   },
-  time: { missing: 'Enter a time.', unreadable: 'Enter a 24-hour time, such as 07:30 or 18:05.' },
+  time: { missing: 'Enter a time.', unreadable: 'Enter a time such as 07:30 or 18:05.' },
   stop: {
     noPlace: 'Choose a place.',
     unknownPlace: 'No place has this id. Choose the place again.',
-    repeated: 'This place is already a stop on this route.',
+    repeated:
+      'This place is already a stop on this route. Enter a ring, or a bus that passes a stop twice, as two trips.',
+    firstUntimed: 'The first stop needs a time. Start at the first stop whose time you know.',
+    notAfterMidnight: 'This stop is marked after midnight, which puts it later than the next stop.',
     firstAfterMidnight: "The first stop can't be after midnight. Choose the day that it leaves.",
     tooEarly: 'This is earlier than the stop before. Correct it, or mark it after midnight.',
   },

@@ -24,6 +24,38 @@ test('an earlier time is refused unless it is marked as after midnight', () => {
   assert.deepEqual(routeFaults('Dumka 00:10+1 > Jama 00:40+1'), ['stops.0.dayOffset']);
 });
 
+test('a stop that is wrongly marked after midnight is blamed, and not the one after it', () => {
+  assert.deepEqual(routeFaults('Ara 22:00 > Bihta 23:10+1 > Gaya 04:30+1'), ['stops.1.dayOffset']);
+  assert.deepEqual(routeFaults('Ara 22:00 > Bihta 05:00+1 > Gaya 04:30+1'), ['stops.2.time']);
+});
+
+test('an untimed stop takes the last known time, whatever was sent with it', () => {
+  const { body } = bus('Ara 22:00 > Bihta ? > Patna 00:30+1 > Gaya ?');
+  Object.assign(body.stops[1], { time: 'noon', dayOffset: 1 });
+  body.stops[2].isUntimed = false;
+  const route = routeBodySchema.parse(body);
+  assert.deepEqual(
+    route.stops.map(({ place, ...timing }) => timing),
+    [
+      { time: '22:00', dayOffset: 0 },
+      { time: '22:00', dayOffset: 0, isUntimed: true },
+      { time: '00:30', dayOffset: 1 },
+      { time: '00:30', dayOffset: 1, isUntimed: true },
+    ]
+  );
+  assert.deepEqual(routeBodySchema.parse(route), route);
+});
+
+test('a blank time is not taken as unknown, the first stop needs one, and order still holds', () => {
+  for (const time of [undefined, null, '']) {
+    const { body } = bus('Ara 07:00 > Gaya 09:00');
+    body.stops[1].time = time;
+    assert.deepEqual([...new Set(faultyFields(routeBodySchema, body))], ['stops.1.time']);
+  }
+  assert.deepEqual(routeFaults('Ara ? > Gaya 09:00'), ['stops.0.time']);
+  assert.deepEqual(routeFaults('Ara 09:00 > Bihta ? > Gaya 08:00'), ['stops.2.time']);
+});
+
 test('a place is refused the second time, however it is spelled', () => {
   assert.deepEqual(routeFaults('Dumka 07:00 > Jama 07:30 > DUM-KA 08:00'), ['stops.2.place']);
 });

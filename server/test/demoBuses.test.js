@@ -1,4 +1,4 @@
-import { routeBodySchema, VERIFY_AT_SCORE } from '@local-bus-timetable/rules';
+import { routeBodySchema, VERIFY_AT_SCORE, withStandInTimes } from '@local-bus-timetable/rules';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -10,7 +10,10 @@ const places = bodies.flatMap(({ stops }) => stops.map(({ place }) => place));
 
 test('the samples are a few hundred valid routes with ids of their own, the same every time', () => {
   assert.ok(bodies.length >= 300);
-  for (const body of bodies) assert.deepEqual(routeBodySchema.parse(body), body);
+  for (const body of bodies) {
+    const stops = withStandInTimes(body.stops);
+    assert.deepEqual(routeBodySchema.parse(body), { ...body, stops });
+  }
   assert.equal(new Set(bodies.map(({ id }) => id)).size, bodies.length);
   assert.deepEqual(sampleBuses(), buses);
 });
@@ -35,4 +38,10 @@ test('the samples have night buses, weekday buses, local trips and a stop name i
     new Set(places.filter(({ name }) => name === 'Bus Stand').map(({ city }) => city)),
     new Set(['Dumka', 'Deoghar'])
   );
+});
+
+test('some samples time only a few of their stops, and some only the first', () => {
+  const untimed = bodies.map(({ stops }) => stops.map(({ isUntimed }) => Boolean(isUntimed)));
+  assert.ok(untimed.some((stops) => stops[1] && !stops.at(-1)));
+  assert.ok(untimed.some((stops) => stops.slice(1).every(Boolean)));
 });

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { PROBLEMS } from '../problems.js';
 import { lineField, nameField, stateField, timeField, uuidField } from './fields.js';
 import { stopMinute } from '../clock.js';
+import { withStandInTimes } from '../legs.js';
 import { LIMITS } from '../limits.js';
 import { isPlaceId, placeKey } from '../names.js';
 import { EVERY_DAY } from '../serviceDays.js';
@@ -12,13 +13,14 @@ export const newPlaceSchema = z.object(
   { error: PROBLEMS.stop.noPlace }
 );
 
-const stopSchema = z
+const stopFields = z
   .object(
     {
       placeId: z.string().refine(isPlaceId, 'No place has this id.').optional(),
       place: newPlaceSchema.optional(),
-      time: timeField,
+      time: timeField.optional(),
       dayOffset: z.literal([0, 1], { error: 'Give the number 0, or 1 after midnight.' }).default(0),
+      isUntimed: z.boolean({ error: 'Give true or false.' }).optional(),
     },
     { error: 'Give each stop a place and a time.' }
   )
@@ -26,24 +28,47 @@ const stopSchema = z
   .refine((stop) => !(stop.place && stop.placeId), {
     path: ['place'],
     error: 'Give a place or a placeId, not both.',
-  });
+  })
+  .refine((stop) => stop.time || stop.isUntimed, { path: ['time'], error: PROBLEMS.time.missing })
+  .overwrite(({ isUntimed, ...stop }) => (isUntimed ? { ...stop, isUntimed } : stop));
 
-const checkOrder = (stops, context) => {
+/** Whatever time comes with an untimed stop is ignored, so that a reply can be sent back. */
+const stopSchema = z.preprocess(
+  (stop) => (stop?.isUntimed === true ? { ...stop, time: undefined, dayOffset: 0 } : stop),
+  stopFields
+);
+
+const checkRepeats = (stops, refuse) => {
   const seen = new Set();
   stops.forEach((stop, index) => {
-    const refuse = (field, message) =>
-      context.addIssue({ code: 'custom', path: [index, field], message });
-
     const key = stop.place ? placeKey(stop.place) : stop.placeId;
-    if (key && seen.has(key)) refuse('place', PROBLEMS.stop.repeated);
+    if (key && seen.has(key)) refuse(index, 'place', PROBLEMS.stop.repeated);
     seen.add(key);
-
-    if (index === 0 && stop.dayOffset === 1) {
-      refuse('dayOffset', PROBLEMS.stop.firstAfterMidnight);
-    } else if (index > 0 && stopMinute(stop) < stopMinute(stops[index - 1])) {
-      refuse('time', PROBLEMS.stop.tooEarly);
-    }
   });
+};
+
+/** Whether a stop would lie between its neighbours, were it not marked after midnight. */
+const isWronglyMarked = (before, stop, after) =>
+  before?.dayOffset === 0 && after.dayOffset === 1 && stop.time >= before.time;
+
+const checkTimes = (stops, refuse) => {
+  if (stops[0]?.isUntimed) refuse(0, 'time', PROBLEMS.stop.firstUntimed);
+  if (stops[0]?.dayOffset === 1) refuse(0, 'dayOffset', PROBLEMS.stop.firstAfterMidnight);
+  const timed = stops.filter(({ time }) => time);
+  timed.forEach((stop, index) => {
+    const before = timed[index - 1];
+    if (!before || !(stopMinute(stop) < stopMinute(before))) return;
+    if (isWronglyMarked(timed[index - 2], before, stop)) {
+      refuse(stops.indexOf(before), 'dayOffset', PROBLEMS.stop.notAfterMidnight);
+    } else refuse(stops.indexOf(stop), 'time', PROBLEMS.stop.tooEarly);
+  });
+};
+
+const checkStops = (stops, context) => {
+  const refuse = (index, field, message) =>
+    context.addIssue({ code: 'custom', path: [index, field], message });
+  checkRepeats(stops, refuse);
+  checkTimes(stops, refuse);
 };
 
 const daysMessage = ({ input }) =>
@@ -63,7 +88,8 @@ export const routeBodySchema = z.object(
       .array(stopSchema, { error: 'List the stops.' })
       .min(LIMITS.stopsMin, PROBLEMS.route.tooFewStops)
       .max(LIMITS.stopsMax, PROBLEMS.route.tooManyStops)
-      .superRefine(checkOrder),
+      .superRefine(checkStops)
+      .overwrite(withStandInTimes),
   },
   { error: 'Send the route as a JSON object.' }
 );

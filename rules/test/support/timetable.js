@@ -9,7 +9,6 @@ import {
   routeBodySchema,
   statusAfterVote,
   toTime,
-  withStandInTimes,
 } from '../../src/index.js';
 
 /** "2027-01-06 06:50" as a minute on India's clock. That day is a Wednesday. */
@@ -24,8 +23,7 @@ export const timetable = (...buses) => {
     return { placeId: id, ...timing };
   };
   const routes = buses.map(({ body, upVotes }, index) => {
-    const stops = withStandInTimes(body.stops);
-    const route = routeBodySchema.parse({ ...body, stops });
+    const { stops, ...route } = routeBodySchema.parse(body);
     const status = statusAfterVote('pending', upVotes);
     return { ...route, id: `bus-${index}`, status, stops: stops.map(toStop) };
   });

@@ -1,0 +1,41 @@
+// Help with entering a trip. Here a stop has a `time`, which may still be blank, and a `dayOffset`.
+
+import { dayOf, MINUTES_PER_DAY, parseTime, stopMinute, toTime } from './clock.js';
+import { knownMinute } from './legs.js';
+
+const HALF_DAY = MINUTES_PER_DAY / 2;
+
+const timingAt = (minute) => ({ time: toTime(minute), dayOffset: dayOf(minute) });
+
+/** The same stops for a bus that sets out at `time`, with the same minutes between them. */
+export const shiftTrip = (stops, time) => {
+  const shift = parseTime(time) - stopMinute(stops[0]);
+  return stops.map((stop) => ({ ...stop, ...timingAt(stopMinute(stop) + shift) }));
+};
+
+/**
+ * The stops in reverse, for a bus that sets out at `time`. The way back may be quicker or slower,
+ * so nothing is known of its other times.
+ */
+export const returnTrip = (stops, time) =>
+  [...stops]
+    .reverse()
+    .map((stop, index) => ({ ...stop, time, dayOffset: 0, isUntimed: index > 0 }));
+
+/**
+ * What looks wrong in a stop's time, given the last timed stop before it: it `goesBack`, or comes
+ * after a `longGap` of that many minutes. `likely` is the same reading of a 12-hour clock at its
+ * first chance, such as 17:00 for a 5:00 that follows 11:00. Null if nothing looks wrong.
+ */
+export const doubtAbout = (stop, before) => {
+  const gap = knownMinute(stop) - knownMinute(before);
+  if (!(gap < 0 || gap > HALF_DAY)) return null;
+  const likely = timingAt(stopMinute(before) + (((gap % HALF_DAY) + HALF_DAY) % HALF_DAY));
+  // Where only the day differs, the "After midnight" switch is the answer.
+  const isWorthOffering = likely.time !== stop.time && likely.dayOffset <= 1;
+  return {
+    goesBack: gap < 0,
+    longGap: gap > 0 ? gap : undefined,
+    likely: isWorthOffering ? likely : undefined,
+  };
+};
