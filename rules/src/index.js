@@ -1,5 +1,7 @@
 export * from './board.js';
 export * from './boardFilters.js';
+export * from './boardPlaces.js';
+export * from './boardTimes.js';
 export * from './clock.js';
 export * from './departures.js';
 export * from './districtSeats.js';

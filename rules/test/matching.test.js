@@ -180,9 +180,9 @@ test('the filter reads first letters in either script', () => {
   assert.deepEqual(names(filter('dum', [city('दुमका'), city('देवघर')])), ['दुमका']);
 });
 
-test('the filter guesses only when nothing is plainly named, and keeps the closest guess', () => {
-  assert.deepEqual(names(filter('Rachi')), ['Ranchi']);
-  assert.deepEqual(names(filter('Devghar')), ['Deoghar']);
+test('the filter does not guess, even when nothing is plainly named', () => {
+  assert.deepEqual(filter('Rachi'), []);
+  assert.deepEqual(filter('Devghar'), []);
 });
 
 const latinName = fc.stringMatching(/^[A-Z][acehkorwy]{1,9}( [a-z]{2,6})?$/);

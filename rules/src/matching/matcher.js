@@ -13,7 +13,6 @@ const BY_OTHER_NAME = 0.3;
 
 /** How much worse than the best a loose match can be and still be listed. */
 const SUGGEST_WITHIN = 2;
-const FILTER_WITHIN = 0.3;
 
 // A twin town, "Gobindpur (Dhanbad)", is also known without its district.
 const namesOf = (suggestion) => {
@@ -114,11 +113,8 @@ export const createMatcher = (suggestions = []) => {
   const suggest = (text, limit, view) =>
     closest(find(text, LOOSELY, limit, view), SUGGEST_WITHIN).map(shown);
 
-  /** All that the text plainly names or, only when there is none, the closest guesses. */
-  const filter = (text) => {
-    const plain = find(text, PLAINLY);
-    return (plain.length > 0 ? plain : closest(find(text, LOOSELY), FILTER_WITHIN)).map(shown);
-  };
+  /** All that the text plainly names, with no guess among them. */
+  const filter = (text) => find(text, PLAINLY).map(shown);
 
   suggestions.forEach(put);
   return { suggest, filter, put, remove };
