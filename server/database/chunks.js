@@ -2,7 +2,7 @@
 
 const CHUNK = 500;
 
-const chunksOf = (items) =>
+export const chunksOf = (items) =>
   Array.from({ length: Math.ceil(items.length / CHUNK) }, (_, index) =>
     items.slice(index * CHUNK, (index + 1) * CHUNK)
   );

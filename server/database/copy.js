@@ -9,6 +9,8 @@ export const TABLES = {
   places: ['number'],
   routes: ['number'],
   routeStops: ['cityNumber', 'routeNumber', 'sequence'],
+  cityCalls: ['cityNumber', 'routeNumber'],
+  versions: ['changeNumber'],
   votes: ['routeNumber', 'installId'],
   reports: ['number'],
   dailyCounts: ['installId', 'kind'],

@@ -1,8 +1,12 @@
 import { Migrator } from 'kysely';
 
 import createTables from './migrations/001-create-tables.js';
+import addCityCalls from './migrations/002-add-city-calls.js';
 
-const MIGRATIONS = { '001-create-tables': createTables };
+const MIGRATIONS = {
+  '001-create-tables': createTables,
+  '002-add-city-calls': addCityCalls,
+};
 
 export const migrate = async (db, isPostgres) => {
   const entries = Object.entries(MIGRATIONS).map(([name, up]) => [

@@ -5,8 +5,8 @@ import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { clientErrorHandler, errorHandler, validatorCompiler } from './errors.js';
-import boards from './handlers/boards.js';
 import contributions from './handlers/contributions.js';
+import lists from './handlers/lists.js';
 import moderation from './handlers/moderation.js';
 import notices from './handlers/notices.js';
 import routes from './handlers/routes.js';
@@ -74,7 +74,7 @@ export const buildApp = async ({
   await serveWebApp(app, webAppFolder);
 
   const context = { db, clock, isDemo, lists: createLists(db) };
-  const subjects = [service, routes, boards, contributions, moderation, notices, suggestions];
+  const subjects = [service, routes, lists, contributions, moderation, notices, suggestions];
   for (const subject of subjects) app.register(subject, context);
   await app.ready();
   return app;

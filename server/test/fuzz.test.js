@@ -83,10 +83,13 @@ test('no body, query or header makes any call fail with a 500', async (t) => {
     const { report } = await api.rider.report({ id });
     const body = { ...route, value: 1, revision: 1, routeId: id, reason: 'other', note: 'Late' };
     Object.assign(body, { title: 'Strike', body: 'No buses', token: tokenOf('a') });
-    const good = { from: 'Dumka', to: 'Deoghar', q: 'Du', at: '07:00', part: '0-1440' };
+    const good = { from: 'Dumka', to: 'Deoghar', q: 'Du', startAt: '07:00', cursor: '0-0-0' };
     const query = parameters
       .filter((parameter) => parameter.in === 'query')
-      .map(({ name }) => inUrl(good[name] ?? '').map((value) => `${name}=${value}`));
+      .map(({ name, required }) => {
+        const given = inUrl(good[name] ?? '').map((value) => `${name}=${value}`);
+        return required ? given : fc.oneof(given, fc.constant(''));
+      });
     const requests = fc.record({
       segment: inUrl(path.includes('{city}') ? 'Dumka' : path.includes('reports') ? report.id : id),
       query: fc.tuple(...query),

@@ -78,7 +78,17 @@ test('a stop means that stop alone, and counts the buses from the rest of its ci
   assert.deepEqual([wholeCity.routes.length, wholeCity.moreFromOtherStops], [3, undefined]);
 });
 
-test("a search's ETag changes with its answer, and only then", async (t) => {
+test('a search within one city offers no other stops, whose buses may go the other way', async (t) => {
+  const { seed, rider } = await startApi(t);
+  await seed(
+    bus('Kantatoli, Ranchi 07:00', 'Dhurwa, Ranchi 07:40'),
+    bus('Dhurwa, Ranchi 08:00', 'Kantatoli, Ranchi 08:40')
+  );
+  const { routes, moreFromOtherStops } = await rider.search('Kantatoli', 'Dhurwa');
+  assert.deepEqual([routes.length, moreFromOtherStops], [1, undefined]);
+});
+
+test("a search's ETag changes with its answer, and not with a bus to elsewhere", async (t) => {
   const { seed, rider } = await startApi(t);
   const [route] = await seed(dumkaToDeoghar());
   const { headers } = await rider.search('Dumka', 'Deoghar');

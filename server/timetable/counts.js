@@ -1,12 +1,8 @@
 // Keeps what places and cities say about their routes in step with the routes.
 
 import { sql } from 'kysely';
-import { randomBytes } from 'node:crypto';
 
 import { inChunks } from '../database/chunks.js';
-
-/** Random rather than counted, so that another database or a restored backup never repeats one. */
-export const newVersion = () => randomBytes(12).toString('base64url');
 
 const tally = (steps, numbers, step) =>
   numbers.forEach((number) => steps.set(number, (steps.get(number) ?? 0) + step));
@@ -48,7 +44,4 @@ export const updateCounts = async (change, { removed = [], added }, placesById) 
   await addToColumn(change, 'places', 'routeCount', placeRoutes);
   await addToColumn(change, 'cities', 'routeCount', cityRoutes);
   await addToColumn(change, 'cities', 'departureCount', cityDepartures);
-  await inChunks([...cityDepartures.keys()], (chunk) =>
-    change.db.updateTable('cities').set({ version: newVersion() }).where('number', 'in', chunk)
-  );
 };

@@ -1,9 +1,7 @@
 // The one place where stored routes become replies. Their documents are joined as text, because
 // parsing and rewriting them would be most of the cost of a search.
 
-import { LRUCache } from 'lru-cache';
-
-import { inChunks } from '../database/chunks.js';
+import { createPlaceTexts } from './placeTexts.js';
 
 /** Quotes in riders' text are escaped, so only a real stop can match. */
 const STOP_START = '{"placeId":"p_';
@@ -28,31 +26,11 @@ export const placeCodesIn = (documents, codes = new Set()) => {
 export const joinDocuments = (rows) => rows.map(({ document }) => document).join(',');
 
 export const createLists = (db) => {
-  // A stored place never changes, so its text is good for ever.
-  const placeTexts = new LRUCache({ max: 50_000 });
-
-  const placesOf = async (codes) => {
-    const texts = new Map();
-    const missingIds = [];
-    for (const code of codes) {
-      const text = placeTexts.get(code);
-      texts.set(code, text);
-      if (!text) missingIds.push(`p_${code}`);
-    }
-    const places = await inChunks(missingIds, (chunk) =>
-      db.selectFrom('places').select(['id', 'name', 'city', 'state']).where('id', 'in', chunk)
-    );
-    for (const place of places) {
-      const code = place.id.slice(-CODE_LENGTH);
-      texts.set(code, JSON.stringify(place));
-      placeTexts.set(code, texts.get(code));
-    }
-    return `"places":[${[...texts.values()].join(',')}]`;
-  };
+  const textsOf = createPlaceTexts(db);
 
   /** What follows the routes. There must be at least one field. */
   const endOf = async (codes, fields) =>
-    `,${await placesOf(codes)},${JSON.stringify(fields).slice(1)}`;
+    `,"places":[${(await textsOf(codes)).join(',')}],${JSON.stringify(fields).slice(1)}`;
 
   return {
     /** { routes, places, ...fields } as JSON, from `documents` that are joined by commas. */

@@ -8,7 +8,7 @@ const MAX_CHOICES = 50;
 
 const CITY_COLUMNS = sql`
   cities."number" as "cityNumber", cities."name" as "city", cities."state",
-  cities."routeCount" as "cityRouteCount", "departureCount", "version"`;
+  cities."routeCount" as "cityRouteCount", "departureCount", "version", "arrivalVersion"`;
 
 const citiesNamed = reusable(sql`
   select ${CITY_COLUMNS}, "name", "routeCount" from "cities"
@@ -28,7 +28,7 @@ const keyOf = ({ id, state }) => id ?? state;
 
 /**
  * The rules' `meaningsOf`, over the few rows that could match. Each meaning is its row, with
- * counts, the city's version, `cityNumber` and a stop's `placeNumber`, and its `target`.
+ * counts, the city's versions, `cityNumber` and a stop's `placeNumber`, and its `target`.
  */
 export const findMeanings = async (db, text, state) => {
   const among = (rows) => {

@@ -1,6 +1,5 @@
 import { cityKey, normalizeName, placeKey, PROBLEMS } from '@local-bus-timetable/rules';
 
-import { newVersion } from './counts.js';
 import { inChunks, insertRows } from '../database/chunks.js';
 import { nextNumber } from '../database/write.js';
 import { shortHash } from '../hash.js';
@@ -63,7 +62,7 @@ const findOrAddCities = async (change, places) => {
       routeCount: 0,
       departureCount: 0,
       changeNumber: change.number,
-      version: newVersion(),
+      version: '',
     });
     cities.set(cityKey(place), added.at(-1));
   }

@@ -1,14 +1,20 @@
-// The only code that writes routes and routeStops, so that a route's row, its document, its stops
-// and the counts always agree. Here a route is its row, with `stops` as replies give them.
+// The only code that writes routes and routeStops, so that a route's row, its document, its stops,
+// the counts and the lists' change log always agree.
+// Here a route is its row, with `stops` as replies give them.
 
+import { logEdits, logVotes } from './cityCalls.js';
 import { updateCounts } from './counts.js';
 import { findPlaces } from './places.js';
-import { insertRows } from '../database/chunks.js';
+import { chunksOf, inChunks, insertRows } from '../database/chunks.js';
 import { nextNumber } from '../database/write.js';
-import { shortHash } from '../hash.js';
 
 export const publicStops = (stops) =>
-  stops.map(({ placeId, time, dayOffset }) => ({ placeId, time, dayOffset }));
+  stops.map(({ placeId, time, dayOffset, isUntimed }) => ({
+    placeId,
+    time,
+    dayOffset,
+    ...(isUntimed && { isUntimed }),
+  }));
 
 /** The route with all that follows from its other fields. */
 const completed = (route) => {
@@ -26,7 +32,18 @@ const completed = (route) => {
     updatedAt: route.updatedAt,
     stops: publicStops(route.stops),
   });
-  return { ...route, score, stopCount: route.stops.length, document, digest: shortHash(document) };
+  return { ...route, score, stopCount: route.stops.length, document };
+};
+
+const withStops = (row) => ({ ...row, stops: JSON.parse(row.document).stops });
+
+/** Hiding and restoring don't count, since they take a route off its lists and put it back. */
+const differOnlyInVotes = (before, after) => {
+  const { status, upVotes, downVotes } = before;
+  return (
+    (status === 'hidden') === (after.status === 'hidden') &&
+    completed({ ...after, status, upVotes, downVotes }).document === before.document
+  );
 };
 
 const rowOf = ({ stops, ...row }) => row;
@@ -40,7 +57,7 @@ const stopRowsOf = (route, placesById) =>
 /** Finds hidden and deleted routes too. */
 export const findRoute = async (db, id) => {
   const row = await db.selectFrom('routes').selectAll().where('id', '=', id).executeTakeFirst();
-  return row && { ...row, stops: JSON.parse(row.document).stops };
+  return row && withStops(row);
 };
 
 export const insertRoutes = async (change, drafts, placesById) => {
@@ -62,6 +79,11 @@ export const insertRoutes = async (change, drafts, placesById) => {
   const stopRows = routes.flatMap((route) => stopRowsOf(route, placesById));
   await insertRows(change.db, 'routeStops', stopRows);
   await updateCounts(change, { added: routes }, placesById);
+  await logEdits(
+    change,
+    routes.map((after) => ({ after })),
+    placesById
+  );
   return routes;
 };
 
@@ -83,5 +105,28 @@ export const updateRoute = async (change, before, changes) => {
   }
   if (changes.stops) await insertRows(db, 'routeStops', stopRowsOf(after, placesById));
   await updateCounts(change, { removed: [before], added: [after] }, placesById);
+  if (differOnlyInVotes(before, after)) await logVotes(change, after, placesById);
+  else await logEdits(change, [{ before, after }], placesById);
   return after;
+};
+
+/** After places are renamed: sends their routes, and so their new names, to every saved list. */
+export const markRoutesAt = async (change, placeNumbers) => {
+  const { db } = change;
+  const calls = await inChunks(placeNumbers, (chunk) =>
+    db.selectFrom('routeStops').select('routeNumber').where('placeNumber', 'in', chunk).distinct()
+  );
+  for (const chunk of chunksOf([...new Set(calls.map(({ routeNumber }) => routeNumber))])) {
+    const rows = await db.selectFrom('routes').selectAll().where('number', 'in', chunk).execute();
+    const routes = rows.map(withStops);
+    const placesById = await findPlaces(
+      db,
+      routes.flatMap(({ stops }) => stops)
+    );
+    await logEdits(
+      change,
+      routes.map((after) => ({ after })),
+      placesById
+    );
+  }
 };

@@ -33,13 +33,37 @@ export const routeSchema = z.object({
   downVotes: z.int(),
   revision: z.int(),
   updatedAt: z.string(),
-  stops: z.array(z.object({ placeId: z.string(), time: timeField, dayOffset: z.int() })).min(2),
+  stops: z
+    .array(
+      z.object({
+        placeId: z.string(),
+        time: timeField,
+        dayOffset: z.int(),
+        isUntimed: z.literal(true).optional(),
+      })
+    )
+    .min(2),
 });
 
 const listSchema = z.object({ routes: z.array(routeSchema), places: z.array(placeSchema) });
 
+/**
+ * A list that can be downloaded in pages, which have `total` and perhaps `next`, or as what has
+ * changed, which has `since`, `votes` and `goneIds`.
+ */
+const downloadSchema = listSchema.extend({
+  version: z.string(),
+  total: z.int().optional(),
+  next: z.string().optional(),
+  since: z.string().optional(),
+  votes: z
+    .array(routeSchema.pick({ id: true, status: true, upVotes: true, downVotes: true }))
+    .optional(),
+  goneIds: z.array(z.string()).optional(),
+});
+
 /** `from` and `to` are what the names were taken to mean, or null for a name with no one meaning. */
-export const searchReplySchema = listSchema.extend({
+export const searchReplySchema = downloadSchema.extend({
   from: targetSchema.nullable(),
   to: targetSchema.nullable(),
   choices: z.array(suggestionSchema).optional(),
@@ -47,15 +71,10 @@ export const searchReplySchema = listSchema.extend({
   moreFromOtherStops: z.int().optional(),
 });
 
-/** With `parts`, the routes are only the next departures, and the parts make up the whole board. */
-export const boardReplySchema = listSchema.extend({
+export const boardReplySchema = downloadSchema.extend({
   from: targetSchema.nullable(),
   choices: z.array(suggestionSchema).optional(),
-  version: z.string().optional(),
-  parts: z.array(z.object({ name: z.string(), tag: z.string(), buses: z.int() })).optional(),
 });
-
-export const boardPartReplySchema = listSchema.extend({ version: z.string(), tag: z.string() });
 
 export const detailReplySchema = z.object({
   route: routeSchema,

@@ -2,27 +2,17 @@ import {
   detailReplySchema,
   okReplySchema,
   routeBodySchema,
-  searchReplySchema,
   voteBodySchema,
 } from '@local-bus-timetable/rules';
-import * as z from 'zod';
 
 import { isCreator, requireRoute, requireSightOf } from '../../community/access.js';
 import { deleteRoute, editRoute, submitRoute } from '../../community/submissions.js';
 import { castVote, findVote } from '../../community/votes.js';
 import { write } from '../../database/write.js';
 import { badInput } from '../../refusal.js';
-import { searchRoutes } from '../../timetable/search.js';
-import { idParams, optionalStateField, replies, searchField } from '../fields.js';
+import { idParams, replies } from '../fields.js';
 import { forAnyone, forInstalls } from '../guards.js';
-import { sendJson, sendTagged } from '../send.js';
-
-const searchQuerySchema = z.object({
-  from: searchField,
-  to: searchField,
-  fromState: optionalStateField,
-  toState: optionalStateField,
-});
+import { sendJson } from '../send.js';
 
 export default async (app, context) => {
   const { db, lists } = context;
@@ -32,19 +22,6 @@ export default async (app, context) => {
     const isMine = isCreator(route, installId);
     return sendJson(reply, await lists.detail({ document: route.document, isMine, myVote }));
   };
-
-  app.get(
-    '/routes',
-    {
-      schema: {
-        summary: 'The buses from one place to another',
-        querystring: searchQuerySchema,
-        response: replies(searchReplySchema),
-      },
-    },
-    async (request, reply) =>
-      sendTagged(request, reply, await lists.list(await searchRoutes(db, request.query)))
-  );
 
   app.get(
     '/routes/:id',

@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 
 const REPLY_SCHEMAS = [
   [/^GET \/routes\?/, rules.searchReplySchema],
-  [/^GET \/cities\/.*part=/, rules.boardPartReplySchema],
   [/^GET \/cities\//, rules.boardReplySchema],
   [/^(GET|POST|PUT) \/routes/, rules.detailReplySchema],
   [/^POST \/reports/, rules.reportReplySchema],

@@ -1,4 +1,4 @@
-import { boardPartReplySchema, boardReplySchema } from '@local-bus-timetable/rules';
+import { boardReplySchema } from '@local-bus-timetable/rules';
 
 import callServer from '../network/callServer';
 
@@ -15,7 +15,7 @@ export const fetchBoardStart = (city, at, options) =>
   });
 
 export const fetchBoardPart = (city, part, options) =>
-  callServer(boardPartReplySchema, {
+  callServer({
     url: boardUrl(city),
     params: { state: city.state, part },
     ...options,

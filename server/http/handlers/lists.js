@@ -1,0 +1,44 @@
+import { boardReplySchema, searchReplySchema } from '@local-bus-timetable/rules';
+import * as z from 'zod';
+
+import { findBoard } from '../../timetable/boards.js';
+import { findSearch } from '../../timetable/search.js';
+import { optionalStateField, replies, searchField } from '../fields.js';
+import { createListSender, downloadFields } from '../sendList.js';
+
+const searchQuerySchema = z.object({
+  from: searchField,
+  to: searchField,
+  fromState: optionalStateField,
+  toState: optionalStateField,
+  ...downloadFields,
+});
+
+export default async (app, { db, lists }) => {
+  const sendList = createListSender(db, lists);
+  const serveList = (path, schema, findList) =>
+    app.get(path, { schema }, async (request, reply) =>
+      sendList(request, reply, await findList(request))
+    );
+
+  serveList(
+    '/routes',
+    {
+      summary: 'The buses from one place to another',
+      querystring: searchQuerySchema,
+      response: replies(searchReplySchema),
+    },
+    ({ query }) => findSearch(db, query)
+  );
+
+  serveList(
+    '/cities/:city/departures',
+    {
+      summary: 'Every bus that leaves a city',
+      params: z.object({ city: searchField }),
+      querystring: z.object({ state: optionalStateField, ...downloadFields }),
+      response: replies(boardReplySchema),
+    },
+    ({ params, query }) => findBoard(db, params.city, query.state)
+  );
+};

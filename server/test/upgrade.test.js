@@ -1,0 +1,77 @@
+import Database from 'better-sqlite3';
+import { Kysely, Migrator } from 'kysely';
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+
+import { startApi } from './support/api.js';
+import { idsOf } from './support/builders.js';
+import { POSTGRES_URL, sharedDatabase } from './support/database.js';
+import { insertRows } from '../database/chunks.js';
+import createTables from '../database/migrations/001-create-tables.js';
+import { createDialect } from '../database/postgres.js';
+
+// Invented buses, as release 1.0.1 stored them. Install 1 added routes, 2–4 voted and reported,
+// and 9 is a moderator.
+const DUMP = gunzipSync(readFileSync(new URL('support/database-1.0.1.sql.gz', import.meta.url)));
+
+const installId = (number) => `00000000-0000-4000-8000-00000000000${number}`;
+
+const copyToPostgres = async (sqlite, url) => {
+  const db = new Kysely({ dialect: createDialect(url) });
+  const migrations = { '001-create-tables': { up: (each) => createTables(each, true) } };
+  await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const names = "select name from sqlite_master where type = 'table' and name not like 'kysely%'";
+  for (const table of sqlite.prepare(names).pluck().all()) {
+    await db.deleteFrom(table).execute();
+    await insertRows(db, table, sqlite.prepare(`select * from "${table}"`).all());
+  }
+  await db.destroy();
+};
+
+const openReleasedDatabase = async (t) => {
+  const url = await sharedDatabase(t);
+  const sqlite = new Database(POSTGRES_URL ? ':memory:' : url).exec(`begin; ${DUMP} commit;`);
+  const documents = sqlite.prepare('select document from routes order by id').pluck().all();
+  if (POSTGRES_URL) await copyToPostgres(sqlite, url);
+  sqlite.close();
+  return { ...(await startApi(t, { url })), stored: documents.map((text) => JSON.parse(text)) };
+};
+
+const operatorsOf = ({ routes }) => routes.map(({ operatorName }) => operatorName);
+
+test("release 1.0.1's database opens with every bus, vote, report and notice", async (t) => {
+  const { rider, install, stored } = await openReleasedDatabase(t);
+  const { routes } = await rider.board('Dumka');
+  assert.equal(routes.length, 204);
+  assert.deepEqual(
+    routes.sort((a, b) => (a.id < b.id ? -1 : 1)),
+    stored.filter(({ status }) => status !== 'hidden')
+  );
+  const search = await rider.search('Dumka', 'Deoghar');
+  assert.deepEqual(operatorsOf(search), ['Verified', 'Edited', 'Restored', 'रात की बस']);
+  assert.deepEqual(operatorsOf(await rider.search('Tin Bazar', 'Tower Chowk')), ['रात की बस']);
+  const [nextBus] = operatorsOf(await rider.board('Dumka', { startAt: '23:40' }));
+  assert.equal(nextBus, 'रात की बस');
+
+  const [author, voter, moderator] = [1, 2, 9].map((number) => install(installId(number)));
+  assert.equal((await author.get('/me/contributions')).routes.length, 7);
+  assert.equal((await voter.get('/me/contributions')).reports.length, 3);
+  assert.equal((await voter.open(search.routes[0])).myVote, 1);
+  const queue = await moderator.get('/moderation/queue');
+  assert.deepEqual(operatorsOf(queue).sort(), ['Edited', 'Hidden', 'Reported', 'Voted down']);
+  assert.equal((await rider.get('/announcements')).announcements[0].title, 'Strike on Monday');
+});
+
+test("lists from release 1.0.1's database tell what changes after the upgrade", async (t) => {
+  const { rider, install, stored } = await openReleasedDatabase(t);
+  const [hidden, restored] = ['Hidden', 'Restored'].map((name) =>
+    stored.find(({ operatorName }) => operatorName === name)
+  );
+  const { version } = await rider.search('Dumka', 'Deoghar');
+  await rider.vote(restored, 1);
+  await install(installId(9)).post(`/moderation/routes/${hidden.id}/restore`);
+  const { routes, votes } = await rider.search('Dumka', 'Deoghar', { since: version });
+  assert.deepEqual([idsOf(routes), idsOf(votes)], [[hidden.id], [restored.id]]);
+});

@@ -1,0 +1,88 @@
+// Keeps the cityCalls table, and the cities' versions, in step with the routes.
+
+import { stopMinute } from '@local-bus-timetable/rules';
+
+import { renewVersions } from './versions.js';
+import { inChunks } from '../database/chunks.js';
+
+const NOT_LISTED = {
+  firstStop: null,
+  lastStop: null,
+  stopCount: null,
+  firstMinute: null,
+  lastMinute: null,
+};
+
+const REPLACED_COLUMNS = [...Object.keys(NOT_LISTED), 'changeNumber', 'editNumber'];
+
+/** By city number. A hidden route calls nowhere. */
+const callsOf = ({ status, stops }, placesById) => {
+  const calls = new Map();
+  if (status === 'hidden') return calls;
+  stops.forEach((stop, index) => {
+    const { cityNumber } = placesById.get(stop.placeId);
+    const minute = stopMinute(stop);
+    if (!calls.has(cityNumber)) {
+      const stopCount = stops.length;
+      calls.set(cityNumber, { ...NOT_LISTED, firstStop: index, stopCount, firstMinute: minute });
+    }
+    const call = calls.get(cityNumber);
+    call.lastStop = index;
+    if (index < stops.length - 1) call.lastMinute = minute;
+  });
+  return calls;
+};
+
+const renewCities = async (change, callsOfRoutes) => {
+  const [left, reached] = [new Set(), new Set()];
+  for (const calls of callsOfRoutes) {
+    for (const [cityNumber, { firstStop, lastStop, stopCount }] of calls) {
+      if (firstStop < stopCount - 1) left.add(cityNumber);
+      if (lastStop > 0) reached.add(cityNumber);
+    }
+  }
+  await renewVersions(change, 'version', left);
+  await renewVersions(change, 'arrivalVersion', reached);
+};
+
+/** Each edit is { before, after }: a route as it was, unless it is new, and as it is now. */
+export const logEdits = async (change, edits, placesById) => {
+  const stamp = { changeNumber: change.number, editNumber: change.number };
+  const callsOfRoutes = [];
+  const rows = [];
+  for (const { before, after } of edits) {
+    const old = before ? callsOf(before, placesById) : new Map();
+    const current = callsOf(after, placesById);
+    callsOfRoutes.push(old, current);
+    for (const cityNumber of new Set([...old.keys(), ...current.keys()])) {
+      const call = current.get(cityNumber) ?? NOT_LISTED;
+      rows.push({ cityNumber, routeNumber: after.number, ...call, ...stamp });
+    }
+  }
+  await inChunks(rows, (chunk) =>
+    change.db
+      .insertInto('cityCalls')
+      .values(chunk)
+      .onConflict((row) =>
+        row
+          .columns(['cityNumber', 'routeNumber'])
+          .doUpdateSet(({ ref }) =>
+            Object.fromEntries(REPLACED_COLUMNS.map((name) => [name, ref(`excluded.${name}`)]))
+          )
+      )
+  );
+  await renewCities(change, callsOfRoutes);
+};
+
+/** For a route of which nothing has changed but its votes, and the status that they give it. */
+export const logVotes = async (change, route, placesById) => {
+  const calls = callsOf(route, placesById);
+  await inChunks([...calls.keys()], (chunk) =>
+    change.db
+      .updateTable('cityCalls')
+      .set({ changeNumber: change.number })
+      .where('cityNumber', 'in', chunk)
+      .where('routeNumber', '=', route.number)
+  );
+  await renewCities(change, [calls]);
+};

@@ -1,0 +1,114 @@
+// The ways to download a list: whole, in pages, or as what has changed. A list is
+// { version, fields, findTrips(), findChanges(version)?, findMoreFields()? }. Its version is read
+// before its routes, so a reply is never older than it says. If it's newer, the next check sends
+// those changes again, which does no harm.
+
+import { parseTime } from '@local-bus-timetable/rules';
+import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+
+import { joinDocuments } from './lists.js';
+import {
+  BYTES,
+  cursorOf,
+  fitInto,
+  inTimeOrder,
+  isSmallList,
+  PAGE_BYTES,
+  positionOf,
+  startPosition,
+  tripsAfter,
+} from './pages.js';
+import { reusable } from '../database/reusable.js';
+
+const selectRoutes = (columns) =>
+  reusable(
+    (numbersIn) =>
+      sql`select "number", ${columns} from "routes" where "number" in (${numbersIn('numbers')})`
+  );
+
+const selectDocuments = selectRoutes(sql`"status", "document"`);
+const selectVotes = selectRoutes(sql`"id", "status", "upVotes", "downVotes"`);
+
+const rowsByNumber = async (select, db, routes) => {
+  const numbers = JSON.stringify(routes.map(({ number }) => number));
+  return new Map((await select(db, { numbers })).map((row) => [row.number, row]));
+};
+
+const isListed = ({ status }) => status !== 'hidden';
+
+/** The trips with their documents, but for any that has been hidden since it was found. */
+const withDocuments = async (db, trips) => {
+  const rows = await rowsByNumber(selectDocuments, db, trips);
+  return trips.map((trip) => ({ ...trip, ...rows.get(trip.number) })).filter(isListed);
+};
+
+/** A page's worth at a time. Other requests get a turn in between. */
+async function* documentsInPieces(db, trips) {
+  for (let rest = trips; rest.length > 0;) {
+    await setImmediate();
+    const piece = fitInto(rest, PAGE_BYTES.later);
+    const documents = joinDocuments(await withDocuments(db, piece));
+    if (documents) yield documents;
+    rest = rest.slice(piece.length);
+  }
+}
+
+const findPage = async (db, trips, position, bytes) => {
+  const rest = tripsAfter(trips, position);
+  const candidates = fitInto(rest, bytes);
+  const page = fitInto(await withDocuments(db, candidates), bytes);
+  const last = page.at(-1) ?? candidates.at(-1);
+  const isLast = last?.number === rest.at(-1)?.number;
+  return {
+    documents: joinDocuments(page),
+    total: trips.length,
+    next: isLast ? undefined : cursorOf({ ...last, start: position.start }),
+  };
+};
+
+/** Null when the list can't tell what has changed, or it is too much for one reply. */
+const findChangesSince = async (db, list, since) => {
+  const changed = await list.findChanges?.(since);
+  if (!changed) return null;
+  const changes = { since, votes: [], goneIds: [] };
+  if (changed.length === 0) return changes;
+
+  const trips = new Map((await list.findTrips()).map((trip) => [trip.number, trip]));
+  const [edited, others] = [[], []];
+  for (const { number, isEdited } of changed) {
+    if (isEdited && trips.has(number)) edited.push(trips.get(number));
+    else if (isEdited || trips.has(number)) others.push({ number });
+  }
+  const room = PAGE_BYTES.changes - others.length * BYTES.vote;
+  const fits = (routes) => room > 0 && fitInto(routes, room).length === routes.length;
+  if (!fits(edited)) return null;
+  const routes = await withDocuments(db, edited);
+  if (!fits(routes)) return null;
+
+  for (const { number, ...route } of (await rowsByNumber(selectVotes, db, others)).values()) {
+    if (trips.has(number) && isListed(route)) changes.votes.push(route);
+    else changes.goneIds.push(route.id);
+  }
+  return { ...changes, documents: joinDocuments(routes) };
+};
+
+const findRoutes = async (db, list, { since, cursor, startAt }) => {
+  const changes = since && !cursor && (await findChangesSince(db, list, since));
+  if (changes) return changes;
+  const trips = await list.findTrips();
+  if (cursor) return findPage(db, trips, positionOf(cursor), PAGE_BYTES.later);
+  if (isSmallList(trips)) {
+    return { documents: joinDocuments(await withDocuments(db, inTimeOrder(trips))) };
+  }
+  if (startAt) return findPage(db, trips, startPosition(parseTime(startAt)), PAGE_BYTES.first);
+  return { pieces: documentsInPieces(db, inTimeOrder(trips)) };
+};
+
+/** A reply's fields, with its routes as `documents` or, for all of a large list, as `pieces`. */
+export const download = async (db, list, query) => ({
+  ...(await findRoutes(db, list, query)),
+  ...list.fields,
+  ...(await list.findMoreFields?.()),
+  version: list.version,
+});
