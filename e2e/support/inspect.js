@@ -5,7 +5,7 @@ export const doubleTextSize = (page) =>
   page.evaluate(() => {
     window.doubled ??= new WeakSet();
     const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
-    for (const { style } of rules) {
+    for (const { style } of [...rules, ...document.querySelectorAll('[style]')]) {
       if (!style || window.doubled.has(style)) continue;
       window.doubled.add(style);
       for (const name of ['fontSize', 'lineHeight'].filter((name) => style[name].endsWith('px'))) {

@@ -5,13 +5,30 @@ export const GUTTER = 12;
 export const RADIUS = 16;
 export const TOUCH_SIZE = 48;
 
+const font = (fontSize, fontWeight) => ({ ...MD3LightTheme.fonts.default, fontSize, fontWeight });
+
+const fonts = {
+  // Paper's fixed line heights would clip Devanagari's vowel marks.
+  ...Object.fromEntries(
+    Object.entries(MD3LightTheme.fonts).map(([name, { lineHeight, ...rest }]) => [name, rest])
+  ),
+  hero: font(30, '700'),
+  time: font(18, '700'),
+  title: font(16, '700'),
+  body: font(16, '400'),
+  strong: font(14, '700'),
+  small: font(14, '400'),
+  badge: font(12, '700'),
+};
+
 const createTheme = (base, colors) => ({
   ...base,
+  fonts,
   colors: {
     ...base.colors,
     amber: '#F5C04E',
     onAmber: '#1C1B1F',
-    onDisc: '#FFFFFF',
+    onCityColor: '#FFFFFF',
     backdrop: 'rgba(0, 0, 0, 0.5)',
     error: colors.primary,
     outline: colors.onSurfaceVariant,

@@ -1,8 +1,5 @@
 import { configure } from '@testing-library/react-native';
 
-// Screens open with a screenful here, as a partial first frame would race with every test.
-jest.mock('../../src/components/common/useIsOpening', () => () => false);
-
 configure({ asyncUtilTimeout: 15_000 });
 
 // Replies from the real server arrive when they like, outside any `act`.

@@ -11,11 +11,11 @@ import {
 } from '../../data/statements';
 import useVersions from '../Update/useVersions';
 import Card from '../common/Card';
-import FormScroller from '../common/FormScroller';
-import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 import SectionTitle from '../common/SectionTitle';
 import Text from '../common/Text';
+import TopBar from '../common/TopBar';
+import FormScroller from '../form/FormScroller';
 
 const styles = StyleSheet.create({ paragraphs: { gap: 10 } });
 
@@ -32,7 +32,7 @@ const Paragraphs = ({ texts }) => (
 const About = () => {
   const { installed } = useVersions();
   return (
-    <Screen bar={<PillBar title="About" subtitle={`${APP_NAME}, version ${installed}`} />}>
+    <Screen bar={<TopBar title="About" subtitle={`${APP_NAME}, version ${installed}`} />}>
       <FormScroller>
         <Paragraphs texts={[INDEPENDENCE, TIMING_WARNING]} />
         <SectionTitle>Tell us what to improve</SectionTitle>

@@ -4,18 +4,18 @@ import { useMemo } from 'react';
 import Board from './components/Board';
 import { placeLabel } from '../../data/words';
 import { useAnswer } from '../../state/hooks/useAnswer';
-import Redirect from '../Shell/Redirect';
 import NoBuses from '../Timetable/NoBuses';
 import useLinkedPlace from '../Timetable/useLinkedPlace';
-import PillBar from '../common/PillBar';
+import Redirect from '../common/Redirect';
 import Screen from '../common/Screen';
+import TopBar from '../common/TopBar';
 
 const Answer = ({ search }) => {
   const answer = useAnswer(search);
   const title = `Buses from ${placeLabel(answer.from ?? search.from)}`;
   if (answer.legs.length > 0) return <Board answer={answer} title={title} />;
   return (
-    <Screen bar={<PillBar title={title} />} progress={answer.isLoading}>
+    <Screen bar={<TopBar title={title} />} progress={answer.isLoading}>
       <NoBuses answer={answer} />
     </Screen>
   );

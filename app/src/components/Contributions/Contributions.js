@@ -11,15 +11,15 @@ import { refreshContributions } from '../../state/actions/contributions';
 import { libraryState, outboxState, ownReportsState, ownRoutesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
+import OfflineTag from '../Timetable/OfflineTag';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import LongList from '../common/LongList';
 import Message from '../common/Message';
-import OfflineTag from '../common/OfflineTag';
-import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 import SectionTitle from '../common/SectionTitle';
+import TopBar from '../common/TopBar';
 
 const styles = StyleSheet.create({ list: { paddingBottom: 72 } });
 
@@ -51,7 +51,7 @@ const Contributions = ({ navigation }) => {
     <Screen
       progress={isLoading}
       bar={
-        <PillBar
+        <TopBar
           title="My contributions"
           right={<IconButton icon="plus" label="Add a route" onPress={addRoute} />}
         />

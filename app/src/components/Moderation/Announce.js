@@ -8,13 +8,13 @@ import { announce } from '../../state/actions/moderation';
 import useAction from '../../state/hooks/useAction';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import FieldError from '../common/FieldError';
-import FormScroller from '../common/FormScroller';
-import LeaveGuard from '../common/LeaveGuard';
 import Note from '../common/Note';
-import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
-import TextField from '../common/TextField';
+import TopBar from '../common/TopBar';
+import FieldError from '../form/FieldError';
+import FormScroller from '../form/FormScroller';
+import LeaveGuard from '../form/LeaveGuard';
+import TextField from '../form/TextField';
 
 const Announce = ({ navigation }) => {
   // Posted again after a lost reply, it is still one announcement.
@@ -35,7 +35,7 @@ const Announce = ({ navigation }) => {
   });
 
   return (
-    <Screen bar={<PillBar title="Post an announcement" />} progress={isSubmitting}>
+    <Screen bar={<TopBar title="Post an announcement" />} progress={isSubmitting}>
       <FormScroller>
         <Note caution icon="informationOutline">
           Every rider sees this in Notices, and those with alerts get a notification. It cannot be

@@ -9,13 +9,13 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
+import LoadFailed from '../common/LoadFailed';
 import LongList from '../common/LongList';
 import Message from '../common/Message';
 import Note from '../common/Note';
-import OutOfReach from '../common/OutOfReach';
-import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 import SectionTitle from '../common/SectionTitle';
+import TopBar from '../common/TopBar';
 
 const styles = StyleSheet.create({ list: { paddingBottom: 72 } });
 
@@ -25,7 +25,7 @@ const NoQueue = ({ error, refresh }) => {
   if (!error) return <Message icon="shieldCheckOutline" title="Loading the queue…" />;
   if (error.status === 403)
     return <Message icon="shieldCheckOutline" title="For moderators only" text={error.message} />;
-  return <OutOfReach title="The queue needs a connection" text={error.message} onRetry={refresh} />;
+  return <LoadFailed title="The queue needs a connection" text={error.message} onRetry={refresh} />;
 };
 
 /** It holds riders' notes, so it is never saved on the phone. */
@@ -65,7 +65,7 @@ const ModeratorQueue = ({ navigation }) => {
     <Screen
       progress={isLoading}
       bar={
-        <PillBar
+        <TopBar
           title="Moderator queue"
           right={<IconButton icon="refresh" label="Refresh" onPress={refresh} />}
         />

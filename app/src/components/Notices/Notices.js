@@ -7,16 +7,16 @@ import { refreshNotices } from '../../state/actions/notices';
 import { noticesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
+import OfflineTag from '../Timetable/OfflineTag';
 import UpdateBanner from '../Update/UpdateBanner';
 import UpdateRequired from '../Update/UpdateRequired';
 import useVersions from '../Update/useVersions';
 import Card from '../common/Card';
+import LoadFailed from '../common/LoadFailed';
 import Message from '../common/Message';
-import OfflineTag from '../common/OfflineTag';
-import OutOfReach from '../common/OutOfReach';
-import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
+import TopBar from '../common/TopBar';
 
 const NoNotices = ({ isLoading, error, refresh }) => {
   if (isLoading) return <Message icon="bellOutline" title="Looking for notices…" />;
@@ -29,7 +29,7 @@ const NoNotices = ({ isLoading, error, refresh }) => {
       />
     );
   }
-  return <OutOfReach title="No notices are saved" text={error.message} onRetry={refresh} />;
+  return <LoadFailed title="No notices are saved" text={error.message} onRetry={refresh} />;
 };
 
 const Notices = () => {
@@ -38,7 +38,7 @@ const Notices = () => {
   const { isRequired } = useVersions();
 
   return (
-    <Screen bar={<PillBar title="Notices" />} progress={status.isLoading}>
+    <Screen bar={<TopBar title="Notices" />} progress={status.isLoading}>
       <ScrollView>
         {status.error && notices.length > 0 && <OfflineTag />}
         {isRequired ? <UpdateRequired /> : <UpdateBanner />}

@@ -9,12 +9,12 @@ import useReportForm from './useReportForm';
 import { REASON_LABELS } from '../../data/contributionWords';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
-import Choices from '../common/Choices';
-import DiscardDialog from '../common/DiscardDialog';
-import FieldError from '../common/FieldError';
-import LeaveGuard from '../common/LeaveGuard';
+import RadioGroup from '../common/RadioGroup';
 import Text from '../common/Text';
-import TextField from '../common/TextField';
+import DiscardDialog from '../form/DiscardDialog';
+import FieldError from '../form/FieldError';
+import LeaveGuard from '../form/LeaveGuard';
+import TextField from '../form/TextField';
 
 const styles = StyleSheet.create({ underToast: { height: 80 } });
 
@@ -38,7 +38,7 @@ const ReportSheet = ({ routeId, subject, onClose }) => {
       <Text variant="small" tone="muted">
         {subject}
       </Text>
-      <Choices
+      <RadioGroup
         label="Reason"
         labels={REASON_LABELS}
         value={field.value}

@@ -6,13 +6,13 @@ import ResultList from './components/ResultList';
 import { count, placeLabel } from '../../data/words';
 import { screenFor } from '../../links';
 import { useAnswer } from '../../state/hooks/useAnswer';
-import Redirect from '../Shell/Redirect';
 import NoBuses from '../Timetable/NoBuses';
 import useLinkedPlace from '../Timetable/useLinkedPlace';
 import { useOpenSearch } from '../Timetable/useOpeners';
 import IconButton from '../common/IconButton';
-import PillBar from '../common/PillBar';
+import Redirect from '../common/Redirect';
 import Screen from '../common/Screen';
+import TopBar from '../common/TopBar';
 
 const Answer = ({ search, linkedDay }) => {
   const answer = useAnswer(search);
@@ -24,7 +24,7 @@ const Answer = ({ search, linkedDay }) => {
     <Screen
       progress={answer.isLoading}
       bar={
-        <PillBar
+        <TopBar
           title={names.join(' → ')}
           subtitle={answer.isWhole && answer.legs.length > 0 && count(answer.legs.length, 'bus')}
           spokenTitle={names.join(' to ')}

@@ -11,17 +11,17 @@ import { describeRoute, routeEnds } from '../../data/contributionWords';
 import { TIMING_WARNING } from '../../data/statements';
 import { calendarDate } from '../../data/timeWords';
 import { operatorLabel } from '../../data/words';
+import IndiaTimeNote from '../Timetable/IndiaTimeNote';
+import OfflineTag from '../Timetable/OfflineTag';
+import StatusBadge from '../Timetable/StatusBadge';
 import AmberBand from '../common/AmberBand';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import IndiaTimeNote from '../common/IndiaTimeNote';
-import Line from '../common/Line';
 import Note from '../common/Note';
-import OfflineTag from '../common/OfflineTag';
-import PillBar from '../common/PillBar';
+import Row from '../common/Row';
 import Screen from '../common/Screen';
-import StatusBadge from '../common/StatusBadge';
 import Text from '../common/Text';
+import TopBar from '../common/TopBar';
 
 /** A boarding stop further down the line than this is scrolled to. */
 const BOARDING_IN_VIEW = 260;
@@ -46,7 +46,7 @@ const Detail = ({ detail, params, onReport }) => {
   };
   if (!route) {
     return (
-      <Screen bar={<PillBar title="Bus" />} progress={isLoading}>
+      <Screen bar={<TopBar title="Bus" />} progress={isLoading}>
         <Missing {...detail} />
       </Screen>
     );
@@ -55,14 +55,14 @@ const Detail = ({ detail, params, onReport }) => {
   const ends = routeEnds(places);
   return (
     <Screen
-      bar={<PillBar title={ends.join(' → ')} spokenTitle={ends.join(' to ')} />}
+      bar={<TopBar title={ends.join(' → ')} spokenTitle={ends.join(' to ')} />}
       progress={isLoading}>
       <ScrollView ref={scroller}>
         {isOffline && fetchedAt && <OfflineTag fetchedAt={fetchedAt} />}
         <IndiaTimeNote />
         <Card>
           <AmberBand>
-            <Line spread>
+            <Row spread>
               <View style={styles.operator}>
                 <Text role="heading" aria-level={2} variant="time" tone="onAmber">
                   {operatorLabel(route)}
@@ -72,7 +72,7 @@ const Detail = ({ detail, params, onReport }) => {
                 </Text>
               </View>
               {!(route.isWaiting && write?.refusal) && <StatusBadge route={route} />}
-            </Line>
+            </Row>
           </AmberBand>
           <StopLine
             route={route}
@@ -88,14 +88,14 @@ const Detail = ({ detail, params, onReport }) => {
         </Note>
         <VoteCard route={route} places={places} isMine={isMine} />
         {isMine && <OwnRouteCard route={route} places={places} write={write} />}
-        <Line spread style={styles.footer}>
+        <Row spread style={styles.footer}>
           <Text variant="small" tone="muted">
             Updated {calendarDate(route.updatedAt)}
           </Text>
           {!route.isWaiting && (
             <Button onPress={() => onReport(describeRoute(detail))}>Report wrong info</Button>
           )}
-        </Line>
+        </Row>
       </ScrollView>
     </Screen>
   );

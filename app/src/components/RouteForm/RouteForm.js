@@ -7,8 +7,8 @@ import { recentPlacesState } from '../../state/selectors';
 import Missing from '../RouteDetail/components/Missing';
 import useRouteDetail from '../RouteDetail/useRouteDetail';
 import Message from '../common/Message';
-import PillBar from '../common/PillBar';
 import Screen from '../common/Screen';
+import TopBar from '../common/TopBar';
 
 const TITLES = { edit: 'Edit route', copy: 'Add a corrected copy', like: 'Add another trip' };
 
@@ -32,7 +32,7 @@ const FromRoute = ({ purpose, id }) => {
   if (!source && detail.route && isAllowed) setSource(detail.draft ?? detail);
   if (!source) {
     return (
-      <Screen bar={<PillBar title={TITLES[purpose]} />} progress={detail.isLoading}>
+      <Screen bar={<TopBar title={TITLES[purpose]} />} progress={detail.isLoading}>
         {detail.route && !detail.isLoading ? (
           <Message
             icon="pencilOutline"

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-import Setback from './Setback';
+import ErrorScreen from './ErrorScreen';
 
 /** Keeps a fault in one screen from taking the app, and its state, with it. */
 class CrashGuard extends Component {
@@ -13,7 +13,7 @@ class CrashGuard extends Component {
     if (!this.state.hasCrashed) return children;
     const canGoBack = navigation.canGoBack();
     return (
-      <Setback
+      <ErrorScreen
         title="This screen ran into a problem"
         text="Your saved buses, searches and contributions are safe."
         actionLabel={canGoBack ? 'Go back' : 'Try again'}

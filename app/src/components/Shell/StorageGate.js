@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import Setback from './Setback';
+import ErrorScreen from './ErrorScreen';
 import openStorage from '../../state/utilities/storage/openStorage';
 
 /** Holds the app back for the moment that it takes to read what the phone has stored. */
@@ -17,7 +17,7 @@ const StorageGate = ({ children }) => {
   if (status === 'open') return children;
   return (
     status === 'failed' && (
-      <Setback
+      <ErrorScreen
         title="Can't use this phone's storage"
         text="Nothing has been lost. Free some space, then try again."
         actionLabel="Try again"

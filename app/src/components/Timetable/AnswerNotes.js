@@ -1,6 +1,6 @@
-import IndiaTimeNote from '../common/IndiaTimeNote';
+import IndiaTimeNote from './IndiaTimeNote';
+import OfflineTag from './OfflineTag';
 import Note from '../common/Note';
-import OfflineTag from '../common/OfflineTag';
 
 /** How far to trust the buses on show. `partial` words an answer that may be missing some. */
 const AnswerNotes = ({ answer, partial }) => (

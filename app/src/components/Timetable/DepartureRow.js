@@ -1,14 +1,14 @@
 import { dayOf } from '@local-bus-timetable/rules';
 import { memo } from 'react';
+import { View } from 'react-native';
 
+import StatusBadge from './StatusBadge';
 import { describeWhen, endsOf } from './describeDeparture';
 import { arrivalTime, clockTime } from '../../data/timeWords';
 import { operatorLabel, placeLabel, sentence, statusLabel } from '../../data/words';
 import themedStyles from '../../styles/themedStyles';
-import StatusBadge from '../common/StatusBadge';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { View } from '../common/primitives';
 
 const useStyles = themedStyles((colors) => ({
   row: {

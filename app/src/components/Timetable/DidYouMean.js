@@ -1,10 +1,10 @@
 import { normalizeName, asTarget, createSearch, searchKey } from '@local-bus-timetable/rules';
 
+import PlaceAvatar from './PlaceAvatar';
 import { useOpenSearch } from './useOpeners';
 import { dotted, searchTitle, sentence } from '../../data/words';
 import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
 import Card from '../common/Card';
-import Disc from '../common/Disc';
 import ListRow from '../common/ListRow';
 import SectionTitle from '../common/SectionTitle';
 
@@ -46,7 +46,7 @@ const Offers = ({
             <ListRow
               key={key}
               label={sentence(searchTitle(offer, 'to'), states)}
-              left={<Disc place={offer.to ?? offer.from} icon="bus" />}
+              left={<PlaceAvatar place={offer.to ?? offer.from} icon="bus" />}
               title={searchTitle(offer)}
               description={states}
               onPress={() => openSearch(offer, search)}

@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 
 import DidYouMean from './DidYouMean';
+import OfflineTag from './OfflineTag';
 import OtherSpelling from './OtherSpelling';
+import SuggestionRow from './SuggestionRow';
 import { useOpenSearch } from './useOpeners';
 import { formLink } from '../../links';
 import { Refusal } from '../../state/utilities/network/errors';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import LoadFailed from '../common/LoadFailed';
 import Message from '../common/Message';
-import OfflineTag from '../common/OfflineTag';
-import OutOfReach from '../common/OutOfReach';
 import SectionTitle from '../common/SectionTitle';
-import SuggestionRow from '../common/SuggestionRow';
 
 /** Why a search or a board has no rows, and what to do next. Children are further ways on. */
 const NoBuses = ({ answer, children }) => {
@@ -72,12 +72,12 @@ const NoBuses = ({ answer, children }) => {
           </Button>
         </Message>
       ) : (
-        <OutOfReach
+        <LoadFailed
           title="Nothing is saved for this search"
           text={`There may well be buses. ${error.message}`}
           onRetry={refresh}>
           <Button onPress={addRoute}>Add this route</Button>
-        </OutOfReach>
+        </LoadFailed>
       )}
     </ScrollView>
   );

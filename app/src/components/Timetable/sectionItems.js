@@ -6,7 +6,8 @@ const sectionItems = (sections) =>
       { type: 'title', key: title, title },
       ...departures.map((departure, index) => ({
         type: 'row',
-        key: departure.route.id,
+        // A bus that moves to another section is a new item, so the list does not scroll after it.
+        key: `${title} ${departure.route.id}`,
         departure,
         isFirst: index === 0,
         isLast: index === departures.length - 1,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { fetchUpdate } from './store';
 import Button from '../common/Button';
-import FieldError from '../common/FieldError';
+import FieldError from '../form/FieldError';
 
 const UpdateButton = ({ filled }) => {
   const [hasFailed, setHasFailed] = useState(false);

@@ -1,4 +1,5 @@
-import { View } from './primitives';
+import { View } from 'react-native';
+
 import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -17,20 +15,23 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 6,
     borderRadius: TOUCH_SIZE / 2,
   },
-  filled: { backgroundColor: colors.primary, paddingHorizontal: 2 * GUTTER },
+  boxed: { paddingHorizontal: 18, borderWidth: 1, borderColor: colors.primary },
+  filled: { backgroundColor: colors.primary },
 }));
 
-/** Paper's own button is under 48 dp, and cuts its label short when the text is large. */
-const Button = ({ children, icon, filled, style, ...props }) => {
+/** Paper's own button keeps its label to one line, which cuts it short at 200% text. */
+const Button = ({ children, icon, filled, outlined, style, ...props }) => {
   const styles = useStyles();
   return (
-    <Touchable style={[styles.button, filled && styles.filled, style]} {...props}>
+    <Touchable
+      style={[styles.button, (filled || outlined) && styles.boxed, filled && styles.filled, style]}
+      {...props}>
       {icon && <Icon name={icon} size={20} color={filled ? 'onPrimary' : 'primary'} />}
-      <Text variant={filled ? 'title' : 'strong'} tone={filled ? 'onAccent' : 'accent'}>
+      <Text variant={filled || outlined ? 'title' : 'strong'} tone={filled ? 'onAccent' : 'accent'}>
         {children}
       </Text>
     </Touchable>
   );
 };
 
-export default memo(Button);
+export default Button;

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import Line from './Line';
+import Row from './Row';
 
 const styles = StyleSheet.create({ row: { justifyContent: 'flex-end', paddingHorizontal: 4 } });
 
 /** The actions at the foot of a card. */
-const ButtonRow = (props) => <Line style={styles.row} {...props} />;
+const ButtonRow = (props) => <Row style={styles.row} {...props} />;
 
 export default ButtonRow;

@@ -1,4 +1,5 @@
-import { View } from './primitives';
+import { Surface } from 'react-native-paper';
+
 import { GUTTER, RADIUS } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
@@ -14,7 +15,9 @@ const useStyles = themedStyles((colors) => ({
 const Card = ({ isFirst = true, isLast = true, padded, style, ...props }) => {
   const styles = useStyles();
   return (
-    <View
+    <Surface
+      elevation={0}
+      container
       style={[
         styles.card,
         isFirst ? styles.first : styles.ruled,

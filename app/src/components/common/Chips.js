@@ -1,30 +1,24 @@
 import { ScrollView } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 
-import Icon from './Icon';
-import Text from './Text';
-import Touchable from './Touchable';
-import { View } from './primitives';
-import { GUTTER } from '../../styles/theme';
+import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginBottom: 6 },
-  row: { gap: 6, paddingHorizontal: GUTTER },
-  target: { justifyContent: 'center', paddingVertical: 4 },
+  row: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: 2 },
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    minHeight: 40,
-    paddingHorizontal: 14,
-    borderRadius: 40,
+    borderRadius: TOUCH_SIZE,
+    borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
-    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.25)',
   },
-  withMenu: { paddingRight: 6 },
+  // A chip is as high as its label, so these add up to a thumb's height.
+  label: { lineHeight: 24, marginVertical: 12, fontWeight: '700', color: colors.onSurface },
   selected: { backgroundColor: colors.onSurface },
+  selectedLabel: { color: colors.surface },
 }));
 
+/** A chip's label never wraps, so chips go in this row, which scrolls sideways. */
 export const ChipRow = ({ children }) => {
   const styles = useStyles();
   return (
@@ -39,18 +33,18 @@ export const ChipRow = ({ children }) => {
   );
 };
 
-export const Chip = ({ children, isSelected, opensMenu, ...props }) => {
+export const Chip = ({ children, label = children, isSelected, opensMenu, ...props }) => {
   const styles = useStyles();
   return (
-    <Touchable style={styles.target} {...props}>
-      <View style={[styles.chip, opensMenu && styles.withMenu, isSelected && styles.selected]}>
-        <Text variant="strong" tone={isSelected ? 'inverse' : 'plain'}>
-          {children}
-        </Text>
-        {opensMenu && (
-          <Icon name="menuDown" size={20} color={isSelected ? 'surface' : 'onSurface'} />
-        )}
-      </View>
-    </Touchable>
+    <PaperChip
+      mode="outlined"
+      accessibilityLabel={label}
+      selected={isSelected}
+      showSelectedCheck={false}
+      style={[styles.chip, isSelected && styles.selected]}
+      textStyle={[styles.label, isSelected && styles.selectedLabel]}
+      {...props}>
+      {opensMenu ? `${children} ▾` : children}
+    </PaperChip>
   );
 };

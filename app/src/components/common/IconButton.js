@@ -1,18 +1,20 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton, useTheme } from 'react-native-paper';
 
-import Icon from './Icon';
-import Touchable from './Touchable';
 import { TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
-  round: { alignItems: 'center', justifyContent: 'center', borderRadius: TOUCH_SIZE / 2 },
+  round: { width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0, borderRadius: TOUCH_SIZE / 2 },
 });
 
-const IconButton = ({ icon, color, style, ...props }) => (
-  <Touchable style={[styles.round, style]} {...props}>
-    <Icon name={icon} color={color} />
-  </Touchable>
+const IconButton = ({ label, color = 'onSurface', style, ...props }) => (
+  <PaperIconButton
+    accessibilityLabel={label}
+    iconColor={useTheme().colors[color]}
+    hitSlop={0}
+    style={[styles.round, style]}
+    {...props}
+  />
 );
 
-export default memo(IconButton);
+export default IconButton;

@@ -1,39 +1,42 @@
 import { StyleSheet } from 'react-native';
+import { List } from 'react-native-paper';
 
 import Text from './Text';
-import Touchable from './Touchable';
-import { View } from './primitives';
 import { sentence } from '../../data/words';
+import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
     paddingVertical: 9,
+    paddingLeft: GUTTER,
+    paddingRight: GUTTER,
   },
-  words: { flex: 1 },
+  parts: { alignItems: 'center', gap: GUTTER, marginVertical: 0 },
+  words: { flex: 1, paddingLeft: 0 },
 });
 
-/** A row to tap: a disc or icon, a title, and under it a description or other children. */
-const ListRow = ({ left, right, title, titleVariant, description, children, style, ...props }) => (
-  <Touchable
-    label={description ? sentence(title, description) : title}
-    style={[styles.row, style]}
-    {...props}>
-    {left}
-    <View style={styles.words}>
-      <Text variant={titleVariant}>{title}</Text>
-      {children}
-      {description && (
-        <Text variant="small" tone="muted">
-          {description}
-        </Text>
-      )}
-    </View>
-    {right}
-  </Touchable>
+/** A row to tap: an avatar or icon, a title, and under it any children and a description. */
+const ListRow = ({ label, left, right, title, titleVariant, description, children, ...props }) => (
+  <List.Item
+    role="button"
+    aria-label={label ?? (description ? sentence(title, description) : title)}
+    left={() => left}
+    right={() => right}
+    title={() => (
+      <>
+        <Text variant={titleVariant}>{title}</Text>
+        {children}
+      </>
+    )}
+    description={description}
+    descriptionNumberOfLines={0}
+    containerStyle={styles.parts}
+    contentStyle={styles.words}
+    {...props}
+    style={[styles.row, props.style]}
+  />
 );
 
 export default ListRow;

@@ -1,38 +1,56 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 
-import WhileFocused from './WhileFocused';
+import PausedWhileCovered from './PausedWhileCovered';
 
 /** About two rows past the screen's edge. More would be redrawn between two keystrokes. */
 const DRAW_AHEAD = 120;
 
-const NO_ANCHORING = { disabled: true };
+// As an item, the header too can grow above the reader's row without moving it.
+const HEADER = { key: 'header', type: 'header' };
 
-const keyOf = (item) => item.key;
 const typeOf = (item) => item.type;
 
-/** A virtualised list of { key, type } items under a `header`. `onRefresh` may return a promise. */
-const LongList = ({ header, onRefresh, ...props }) => {
+/**
+ * A list of { key, type } items under a `header`, which draws only those in view. The top row in
+ * view stays in place when rows above it come or go. A new `resetKey` starts again at the top.
+ * `onRefresh` may return a promise, and `ref` gets `scrollToKey(key)`.
+ */
+const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props }) => {
+  const list = useRef(null);
+  const items = useMemo(() => [HEADER, ...data], [data]);
+  useLayoutEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [resetKey]);
+  useImperativeHandle(ref, () => ({
+    scrollToKey: (key) =>
+      list.current.scrollToIndex({ index: items.findIndex((item) => item.key === key) }),
+  }));
+
   const [isPulled, setIsPulled] = useState(false);
   const pull = async () => {
     setIsPulled(true);
     await onRefresh();
     setIsPulled(false);
   };
+
   return (
-    <WhileFocused>
+    <PausedWhileCovered>
       <FlashList
-        ListHeaderComponent={header}
-        drawDistance={DRAW_AHEAD}
-        keyExtractor={keyOf}
+        ref={list}
+        data={items}
+        renderItem={({ item }) => (item === HEADER ? <View>{header}</View> : renderItem({ item }))}
+        // After a reset no key is the same, so the list has no row to follow away from the top.
+        keyExtractor={(item) => (item === HEADER ? item.key : `${resetKey} ${item.key}`)}
         getItemType={typeOf}
+        drawDistance={DRAW_AHEAD}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_ANCHORING}
         refreshing={isPulled}
         onRefresh={onRefresh && pull}
         {...props}
       />
-    </WhileFocused>
+    </PausedWhileCovered>
   );
 };
 

@@ -1,6 +1,7 @@
+import { View } from 'react-native';
+
 import Icon from './Icon';
 import Text from './Text';
-import { View } from './primitives';
 import { GUTTER, RADIUS } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 

@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecoilValue } from 'recoil';
 
-import Hairline from './Hairline';
+import ProgressBar from './ProgressBar';
 import Text from './Text';
 import { configState } from '../../state/atoms';
 import { PAGE_WIDTH } from '../../styles/theme';
@@ -37,7 +37,7 @@ const Screen = ({ bar, progress, children }) => {
       <KeyboardAvoidingView behavior="padding" role="main" style={styles.column}>
         {bar}
         <View style={styles.underBar}>
-          {Boolean(progress) && <Hairline share={progress === true ? undefined : progress} />}
+          {Boolean(progress) && <ProgressBar share={progress === true ? undefined : progress} />}
         </View>
         {children}
       </KeyboardAvoidingView>

@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import IconButton from './IconButton';
-import PillBar from './PillBar';
+import TopBar from './TopBar';
 import { TOUCH_SIZE } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
@@ -34,7 +34,7 @@ const SearchBar = ({
     input.current.focus();
   };
   return (
-    <PillBar
+    <TopBar
       onBack={onBack}
       right={value !== '' && <IconButton icon="close" label="Clear text" onPress={clear} />}>
       <TextInput
@@ -53,7 +53,7 @@ const SearchBar = ({
         enterKeyHint="search"
         style={useStyles().input}
       />
-    </PillBar>
+    </TopBar>
   );
 };
 

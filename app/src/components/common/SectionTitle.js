@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import Line from './Line';
+import Row from './Row';
 import Text from './Text';
 import { GUTTER } from '../../styles/theme';
 
@@ -10,12 +10,12 @@ const styles = StyleSheet.create({
 });
 
 const SectionTitle = ({ children, action }) => (
-  <Line spread style={styles.line}>
+  <Row spread style={styles.line}>
     <Text role="heading" aria-level={2} variant="title" style={styles.title}>
       {children}
     </Text>
     {action}
-  </Line>
+  </Row>
 );
 
 export default SectionTitle;

@@ -1,30 +1,23 @@
 import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-import { Pressable } from './primitives';
 import { TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
-  pressed: { opacity: 0.55 },
   disabled: { opacity: 0.45 },
 });
 
-/** Anything that is tapped: large enough for a thumb, and dimmed while pressed. */
-const Touchable = ({ label, style, disabled, ...props }) => (
-  <Pressable
+/** A tap target with a layout of its own. `label` is what a screen reader says of it. */
+const Touchable = ({ label, style, children, ...props }) => (
+  <TouchableRipple
+    borderless
     role="button"
     aria-label={label}
-    // Phones don't read `aria-current`.
-    accessibilityState={{ selected: props['aria-current'] }}
-    disabled={disabled}
-    style={({ pressed }) => [
-      styles.target,
-      style,
-      pressed && styles.pressed,
-      disabled && styles.disabled,
-    ]}
-    {...props}
-  />
+    style={[styles.target, style, props.disabled && styles.disabled]}
+    {...props}>
+    <>{children}</>
+  </TouchableRipple>
 );
 
 export default Touchable;

@@ -3,9 +3,9 @@ import { LIMITS } from '@local-bus-timetable/rules';
 import useReportForm from '../../Report/useReportForm';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import FieldError from '../../common/FieldError';
-import LeaveGuard from '../../common/LeaveGuard';
-import TextField from '../../common/TextField';
+import FieldError from '../../form/FieldError';
+import LeaveGuard from '../../form/LeaveGuard';
+import TextField from '../../form/TextField';
 
 const FeedbackForm = () => {
   const { control, submit, hasNote, isSending, problem } = useReportForm({ reason: 'other' });

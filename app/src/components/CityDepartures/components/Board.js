@@ -10,10 +10,10 @@ import outlineBoard from '../../../state/utilities/library/outlineBoard';
 import AnswerNotes from '../../Timetable/AnswerNotes';
 import OtherSpelling from '../../Timetable/OtherSpelling';
 import IconButton from '../../common/IconButton';
-import PillBar from '../../common/PillBar';
 import Screen from '../../common/Screen';
 import SearchBar from '../../common/SearchBar';
-import useBackFirst from '../../common/useBackFirst';
+import TopBar from '../../common/TopBar';
+import useCloseOnBack from '../../common/useCloseOnBack';
 
 const describePartial = ({ board, legs, isLoading }) => {
   if (!board || legs.length >= board.buses) return 'These are the saved buses. There may be more';
@@ -42,7 +42,7 @@ const Board = ({ answer, title }) => {
     [answer]
   );
   const stopTyping = () => setIsTyping(false);
-  useBackFirst(isTyping, stopTyping);
+  useCloseOnBack(isTyping, stopTyping);
 
   const bar = isTyping ? (
     <SearchBar
@@ -54,7 +54,7 @@ const Board = ({ answer, title }) => {
       onBack={stopTyping}
     />
   ) : (
-    <PillBar
+    <TopBar
       title={title}
       subtitle={
         isWhole
@@ -85,7 +85,6 @@ const Board = ({ answer, title }) => {
         day={filters.day}
         standId={filters.standId}
         goingTo={filters.tidyText}
-        isTyping={isTyping}
         notes={notes}
         onRefresh={answer.refresh}
       />

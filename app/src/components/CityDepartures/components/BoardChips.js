@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { dayName } from '../../../data/timeWords';
 import { count } from '../../../data/words';
 import { Chip, ChipRow } from '../../common/Chips';
-import OptionsDialog from '../../common/OptionsDialog';
+import MenuDialog from '../../common/MenuDialog';
 
 const ALL_STANDS = 'All stands';
 
@@ -57,7 +57,7 @@ const BoardChips = ({ filters, placesById }) => {
           {tidyText ? `To “${tidyText}”` : 'Going to…'}
         </Chip>
       </ChipRow>
-      {menu && <OptionsDialog {...menu} onDismiss={() => setMenu(null)} />}
+      {menu && <MenuDialog {...menu} onDismiss={() => setMenu(null)} />}
     </>
   );
 };

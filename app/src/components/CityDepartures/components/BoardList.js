@@ -9,10 +9,10 @@ import byTimeItems from './byTimeItems';
 import groupItems from './groupItems';
 import { dayName } from '../../../data/timeWords';
 import { withCommas } from '../../../data/words';
-import TimetableList from '../../Timetable/TimetableList';
 import { useOpenDeparture, useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
+import LongList from '../../common/LongList';
 import Message from '../../common/Message';
 import SectionTitle from '../../common/SectionTitle';
 
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({ toggle: { justifyContent: 'flex-start', paddi
 
 const BoardList = (props) => {
   const { city, outline, shownLegs, groups, placesById, isWhole, notes, onRefresh } = props;
-  const { now, day, standId, goingTo, isTyping } = props;
+  const { now, day, standId, goingTo } = props;
   const today = dayOf(now);
   const { busesAt, namesStand } = outline;
   const [isByTime, setIsByTime] = useState(false);
@@ -39,7 +39,7 @@ const BoardList = (props) => {
       new Set(isOpen ? [...openKeys].filter((open) => open !== key) : [...openKeys, key])
     );
     // Closing a long group would otherwise leave the rider far below it.
-    if (isOpen) list.current.scrollToAnchor(key);
+    if (isOpen) list.current.scrollToKey(key);
   };
   const openPair = (to) =>
     openSearch({
@@ -80,8 +80,6 @@ const BoardList = (props) => {
         />
       </Card>
     ),
-    groupRow: ({ departures, index, isLast }) =>
-      renderers.row({ departure: departures()[index], isFirst: false, isLast }),
     toggle: (item) => {
       const words = item.isOpen ? 'Show fewer' : `Show all ${withCommas(item.group.legs.length)}`;
       return (
@@ -129,10 +127,9 @@ const BoardList = (props) => {
   );
 
   return (
-    <TimetableList
+    <LongList
       ref={list}
-      question={`${day} ${standId} ${isByTime} ${goingTo}`}
-      isTyping={isTyping}
+      resetKey={`${day} ${standId} ${isByTime} ${goingTo}`}
       data={items}
       renderItem={({ item }) => renderers[item.type](item)}
       header={header}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { count, withCommas } from '../../../data/words';
 import AnnouncedText from '../../common/AnnouncedText';
 import Button from '../../common/Button';
-import Line from '../../common/Line';
+import Row from '../../common/Row';
 
 const NAMES_SHOWN = 3;
 
@@ -22,7 +22,7 @@ const describeTargets = (targets = []) => {
 };
 
 const FilterSummary = ({ filters: { shownLegs, goingToTargets, isFiltered, clear }, total }) => (
-  <Line spread style={styles.line}>
+  <Row spread style={styles.line}>
     <AnnouncedText
       isSilent={!isFiltered}
       variant="small"
@@ -30,7 +30,7 @@ const FilterSummary = ({ filters: { shownLegs, goingToTargets, isFiltered, clear
       text={`${withCommas(shownLegs.length)} of ${count(total, 'bus')}${describeTargets(goingToTargets)}`}
     />
     <Button onPress={clear}>Clear filters</Button>
-  </Line>
+  </Row>
 );
 
 export default FilterSummary;

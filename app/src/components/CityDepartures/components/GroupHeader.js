@@ -2,8 +2,8 @@ import { dayOf, findNextBus, summarizeDay } from '@local-bus-timetable/rules';
 
 import { clockTime, dayAndTime } from '../../../data/timeWords';
 import { count, dotted, placeLabel, sentence } from '../../../data/words';
+import PlaceAvatar from '../../Timetable/PlaceAvatar';
 import Card from '../../common/Card';
-import Disc from '../../common/Disc';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import Text from '../../common/Text';
@@ -27,7 +27,7 @@ const GroupHeader = ({ group: { destination, legs }, city, now, day, isWhole, on
       <ListRow
         testID="destination-group"
         label={sentence(`To ${title}`, summary, span)}
-        left={<Disc place={destination} />}
+        left={<PlaceAvatar place={destination} />}
         title={title}
         titleVariant="title"
         description={span}

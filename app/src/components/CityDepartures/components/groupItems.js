@@ -21,28 +21,21 @@ const rowsOf = ({ legs }, isOpen, now, day) => {
   ];
 };
 
-/**
- * The board by destination, as the items of a list. A row's departure is `departures()[index]`, as
- * sorting every group up front would hold back a large board's first rows.
- */
-const groupItems = (groups, openKeys, now, day) => {
-  const items = [];
-  for (const group of groups) {
+/** The board by destination, as the items of a list. */
+const groupItems = (groups, openKeys, now, day) =>
+  groups.flatMap((group) => {
     const { key, legs } = group;
     const canOpen = legs.length > CLOSED_ROWS;
     const isOpen = canOpen && openKeys.has(key);
-    const length = canOpen && !isOpen ? CLOSED_ROWS : legs.length;
-    let rows;
-    const departures = () => (rows ??= rowsOf(group, isOpen, now, day));
-
-    items.push({ type: 'group', key, group, isAnchor: true });
-    for (let index = 0; index < length; index += 1) {
-      const isLast = !canOpen && index === length - 1;
-      items.push({ type: 'groupRow', key: `${key}/${index}`, departures, index, isLast });
-    }
-    if (canOpen) items.push({ type: 'toggle', key: `${key}/toggle`, group, isOpen });
-  }
-  return items;
-};
+    const rows = rowsOf(group, isOpen, now, day).map((departure, index, all) => ({
+      type: 'row',
+      key: `${key} ${departure.route.id} ${departure.leavesAt}`,
+      departure,
+      isFirst: false,
+      isLast: !canOpen && index === all.length - 1,
+    }));
+    const toggle = canOpen ? [{ type: 'toggle', key: `${key} toggle`, group, isOpen }] : [];
+    return [{ type: 'group', key, group }, ...rows, ...toggle];
+  });
 
 export default groupItems;

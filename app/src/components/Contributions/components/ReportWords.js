@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { calendarDate } from '../../../data/timeWords';
 import { dotted } from '../../../data/words';
-import Line from '../../common/Line';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
 
 const styles = StyleSheet.create({ words: { paddingHorizontal: 14, paddingVertical: 10, gap: 2 } });
@@ -10,14 +10,14 @@ const styles = StyleSheet.create({ words: { paddingHorizontal: 14, paddingVertic
 /** What a report, or a vote, says and is about. */
 const ReportWords = ({ title, status, subject, createdAt, note }) => (
   <View style={styles.words}>
-    <Line spread>
+    <Row spread>
       <Text variant="title">{title}</Text>
       {status && (
         <Text variant="strong" tone="muted">
           {status}
         </Text>
       )}
-    </Line>
+    </Row>
     <Text variant="small" tone="muted">
       {dotted(subject, calendarDate(createdAt))}
     </Text>

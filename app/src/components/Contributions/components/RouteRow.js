@@ -10,11 +10,11 @@ import {
   sentence,
   statusLabel,
 } from '../../../data/words';
-import Disc from '../../common/Disc';
+import PlaceAvatar from '../../Timetable/PlaceAvatar';
+import StatusBadge from '../../Timetable/StatusBadge';
 import Icon from '../../common/Icon';
-import Line from '../../common/Line';
 import ListRow from '../../common/ListRow';
-import StatusBadge from '../../common/StatusBadge';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
 
 /** A whole route in one row, which opens it. */
@@ -33,19 +33,19 @@ const RouteRow = ({ route, places, remark }) => {
       label={sentence(title.replace('→', 'to'), ...facts, ...standing, remark)}
       title={title}
       titleVariant="title"
-      left={<Disc place={places.at(-1)} icon="bus" />}
+      left={<PlaceAvatar place={places.at(-1)} icon="bus" />}
       right={<Icon name="chevronRight" color="onSurfaceVariant" />}
       onPress={() => navigation.navigate('RouteDetail', { id: route.id })}>
       <Text variant="small" tone="muted">
         {dotted(...facts)}
       </Text>
       {!route.isWaiting && (
-        <Line>
+        <Row>
           <StatusBadge route={route} />
           <Text variant="small" tone="muted">
             {dotted(scoreLabel(route.score), remark)}
           </Text>
-        </Line>
+        </Row>
       )}
     </ListRow>
   );

@@ -7,8 +7,8 @@ import { APP_NAME } from '../../../data/statements';
 import { configState } from '../../../state/atoms';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
-import OptionsDialog from '../../common/OptionsDialog';
-import PillBar from '../../common/PillBar';
+import MenuDialog from '../../common/MenuDialog';
+import TopBar from '../../common/TopBar';
 
 const styles = StyleSheet.create({ logo: { paddingLeft: 14, paddingRight: 8 } });
 
@@ -24,7 +24,7 @@ const HomeBar = () => {
 
   return (
     <>
-      <PillBar
+      <TopBar
         title={APP_NAME}
         left={
           <View style={styles.logo}>
@@ -43,7 +43,7 @@ const HomeBar = () => {
         }
       />
       {isMenuOpen && (
-        <OptionsDialog
+        <MenuDialog
           title="Menu"
           dismissLabel="Close"
           onDismiss={() => setIsMenuOpen(false)}

@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTheme } from 'react-native-paper';
 
 import outlineBoard from '../../../state/utilities/library/outlineBoard';
 import readAnswer from '../../../state/utilities/library/readAnswer';
-import { prepareStyles } from '../../../styles/themedStyles';
 
 /** Long enough for a tap or a frame to get in between two tasks. */
 const PAUSE_MS = 100;
@@ -12,14 +10,13 @@ const PAUSE_MS = 100;
 /** While the rider reads Home, does a piece at a time of what her tap would have to wait for. */
 const ReadAhead = ({ recents, timetable }) => {
   const isFocused = useIsFocused();
-  const { colors } = useTheme();
   useEffect(() => {
     if (!isFocused) return undefined;
     const unpack = (recent) => () => {
       const answer = readAnswer(timetable, recent);
       if (!recent.to) outlineBoard(answer);
     };
-    const tasks = [() => prepareStyles(colors), ...recents.map(unpack)];
+    const tasks = recents.map(unpack);
     const work = () => {
       try {
         tasks.shift()();
@@ -30,7 +27,7 @@ const ReadAhead = ({ recents, timetable }) => {
     };
     let timer = setTimeout(work, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [recents, timetable, colors, isFocused]);
+  }, [recents, timetable, isFocused]);
   return null;
 };
 

@@ -5,12 +5,12 @@ import { describeRecent } from './describeRecent';
 import { dotted, searchTitle, sentence } from '../../../data/words';
 import { useIsStored } from '../../../state/hooks/useAnswer';
 import { readGlance } from '../../../state/utilities/library/readAnswer';
+import PlaceAvatar from '../../Timetable/PlaceAvatar';
 import Card from '../../common/Card';
-import Disc from '../../common/Disc';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
-import Line from '../../common/Line';
 import ListRow from '../../common/ListRow';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
 
 const styles = StyleSheet.create({
@@ -39,13 +39,16 @@ const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) 
           isReadyOffline && 'available offline'
         )}
         left={
-          <Disc place={named.to ?? named.from} icon={named.to ? 'bus' : 'cityVariantOutline'} />
+          <PlaceAvatar
+            place={named.to ?? named.from}
+            icon={named.to ? 'bus' : 'cityVariantOutline'}
+          />
         }
         title={searchTitle(named)}
         right={isReadyOffline && <Icon name="checkCircleOutline" size={18} color="good" />}
         style={styles.row}
         onPress={() => onOpen(recent)}>
-        <Line style={styles.facts}>
+        <Row style={styles.facts}>
           {time && (
             <Text variant="strong" tone="accent">
               {dotted(time, left)}
@@ -54,7 +57,7 @@ const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) 
           <Text variant="small" tone="muted">
             {dotted(...remarks)}
           </Text>
-        </Line>
+        </Row>
       </ListRow>
       <IconButton
         icon="dotsVertical"

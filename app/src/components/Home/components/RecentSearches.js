@@ -12,19 +12,16 @@ import { nowState, recentSearchesState, searchFormState } from '../../../state/a
 import useAction from '../../../state/hooks/useAction';
 import { timetableState } from '../../../state/selectors';
 import { readGlance } from '../../../state/utilities/library/readAnswer';
+import IndiaTimeNote from '../../Timetable/IndiaTimeNote';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import Icon from '../../common/Icon';
-import IndiaTimeNote from '../../common/IndiaTimeNote';
-import Line from '../../common/Line';
-import OptionsDialog from '../../common/OptionsDialog';
+import MenuDialog from '../../common/MenuDialog';
+import PausedWhileCovered from '../../common/PausedWhileCovered';
+import Row from '../../common/Row';
 import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
-import WhileFocused from '../../common/WhileFocused';
-import useIsOpening from '../../common/useIsOpening';
-
-const ROWS_IN_VIEW = 6;
 
 const styles = StyleSheet.create({
   aside: { marginHorizontal: 20, marginBottom: 12 },
@@ -35,17 +32,16 @@ const hasAllItsBuses = ({ isWhole, legs }) => isWhole && legs.length > 0;
 
 const OfflineLegend = ({ recents, timetable, now }) =>
   recents.some((recent) => hasAllItsBuses(readGlance(timetable, recent, now))) && (
-    <Line aria-hidden style={styles.aside}>
+    <Row aria-hidden style={styles.aside}>
       <Icon name="checkCircleOutline" size={16} color="good" />
       <Text variant="small" tone="muted">
         marks a search that works offline
       </Text>
-    </Line>
+    </Row>
   );
 
 const RecentSearches = ({ showForm }) => {
   const recents = useRecoilValue(recentSearchesState);
-  const drawn = useIsOpening() ? recents.slice(0, ROWS_IN_VIEW) : recents;
   const timetable = useRecoilValue(timetableState);
   const now = useRecoilValue(nowState);
   const setForm = useSetRecoilState(searchFormState);
@@ -82,8 +78,8 @@ const RecentSearches = ({ showForm }) => {
         Recent searches
       </SectionTitle>
       <IndiaTimeNote />
-      <WhileFocused>
-        {drawn.map((recent, index) => (
+      <PausedWhileCovered>
+        {recents.map((recent, index) => (
           <RecentRow
             key={recent.id}
             recent={recent}
@@ -95,12 +91,12 @@ const RecentSearches = ({ showForm }) => {
             onMenu={setMenuFor}
           />
         ))}
-        <OfflineLegend recents={drawn} timetable={timetable} now={now} />
+        <OfflineLegend recents={recents} timetable={timetable} now={now} />
         <ReadAhead recents={recents} timetable={timetable} />
-      </WhileFocused>
+      </PausedWhileCovered>
 
       {menuFor && (
-        <OptionsDialog
+        <MenuDialog
           title={searchTitle(menuFor)}
           onDismiss={() => setMenuFor(null)}
           options={[

@@ -11,12 +11,12 @@ import themedStyles from '../../../styles/themedStyles';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import FieldError from '../../common/FieldError';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
-import Line from '../../common/Line';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
+import FieldError from '../../form/FieldError';
 
 const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER, gap: 8 },
@@ -94,12 +94,12 @@ const SearchForm = () => {
           onPress={() => setForm({ from: to, to: from })}
         />
       </Card>
-      <Line spread style={styles.actions}>
+      <Row spread style={styles.actions}>
         <Button onPress={() => navigation.navigate('PickCity')}>Browse from city</Button>
         <Button filled style={styles.search} onPress={search}>
           Search
         </Button>
-      </Line>
+      </Row>
     </>
   );
 };

@@ -1,10 +1,10 @@
 import { targetKey } from '@local-bus-timetable/rules';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import SuggestionRow from '../../Timetable/SuggestionRow';
 import Card from '../../common/Card';
 import Note from '../../common/Note';
 import SectionTitle from '../../common/SectionTitle';
-import SuggestionRow from '../../common/SuggestionRow';
 import Text from '../../common/Text';
 
 const styles = StyleSheet.create({

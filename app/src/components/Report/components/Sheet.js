@@ -8,7 +8,7 @@ import { useResetRecoilState } from 'recoil';
 import { toastState } from '../../../state/atoms';
 import { PAGE_WIDTH, RADIUS } from '../../../styles/theme';
 import themedStyles from '../../../styles/themedStyles';
-import useBackFirst from '../../common/useBackFirst';
+import useCloseOnBack from '../../common/useCloseOnBack';
 
 const useStyles = themedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
@@ -36,7 +36,7 @@ const Grip = () => <View style={useStyles().grip} />;
 const Sheet = ({ label, canSwipeAway, onClose, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  useBackFirst(true, onClose);
+  useCloseOnBack(true, onClose);
   // An earlier toast would lie over the sheet's buttons.
   const clearToast = useResetRecoilState(toastState);
   useEffect(() => clearToast(), [clearToast]);

@@ -1,16 +1,15 @@
 import { dayOf, isUpcoming } from '@local-bus-timetable/rules';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { arrivalTime, clockTime, dayAndTime, dayName, duration } from '../../../data/timeWords';
 import { dotted, operatorLabel, placeLabel, sentence, statusLabel } from '../../../data/words';
+import StatusBadge from '../../Timetable/StatusBadge';
 import { endsOf, timeLeft } from '../../Timetable/describeDeparture';
 import AmberBand from '../../common/AmberBand';
 import Card from '../../common/Card';
-import Line from '../../common/Line';
-import StatusBadge from '../../common/StatusBadge';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
-import { View } from '../../common/primitives';
 
 const ARRIVE_EARLY_MINUTES = 10;
 
@@ -65,20 +64,20 @@ const NextBusCard = ({
           <Text variant="small" tone="onAmber">
             {dotted(...heading)}
           </Text>
-          <Line spread>
+          <Row spread>
             <Text variant="hero" tone="onAmber" maxFontSizeMultiplier={2}>
               {clockTime(leavesAt)}
             </Text>
             <Text variant="title" tone="onAmber">
               {dotted(day, timeLeft(next, now))}
             </Text>
-          </Line>
+          </Row>
         </AmberBand>
         <View style={styles.body}>
-          <Line>
+          <Row>
             <Text>{operatorLabel(route)}</Text>
             <StatusBadge withScore route={route} />
-          </Line>
+          </Row>
           {[boarding, journey, advice].map((words) => (
             <Text key={words} variant="small" tone="muted">
               {words}

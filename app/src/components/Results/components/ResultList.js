@@ -9,13 +9,13 @@ import { colorOfCity } from '../../../styles/theme';
 import AnswerNotes from '../../Timetable/AnswerNotes';
 import DepartureRow from '../../Timetable/DepartureRow';
 import OtherSpelling from '../../Timetable/OtherSpelling';
-import TimetableList from '../../Timetable/TimetableList';
 import { endsOf } from '../../Timetable/describeDeparture';
 import sectionItems from '../../Timetable/sectionItems';
 import useChosenDay from '../../Timetable/useChosenDay';
 import { useOpenDeparture } from '../../Timetable/useOpeners';
 import Card from '../../common/Card';
 import { Chip, ChipRow } from '../../common/Chips';
+import LongList from '../../common/LongList';
 import Note from '../../common/Note';
 import SectionTitle from '../../common/SectionTitle';
 
@@ -114,8 +114,8 @@ const ResultList = ({ answer, linkedDay }) => {
           </Chip>
         ))}
       </ChipRow>
-      <TimetableList
-        question={day}
+      <LongList
+        resetKey={day}
         data={items}
         renderItem={renderItem}
         header={header}

@@ -1,5 +1,5 @@
+import LoadFailed from '../../common/LoadFailed';
 import Message from '../../common/Message';
-import OutOfReach from '../../common/OutOfReach';
 
 /** Why there is no route to show. */
 const Missing = ({ isLoading, isGone, error, refresh }) => {
@@ -13,7 +13,7 @@ const Missing = ({ isLoading, isGone, error, refresh }) => {
       />
     );
   }
-  return <OutOfReach title="This bus is not saved" text={error.message} onRetry={refresh} />;
+  return <LoadFailed title="This bus is not saved" text={error.message} onRetry={refresh} />;
 };
 
 export default Missing;

@@ -9,7 +9,7 @@ import themedStyles from '../../../styles/themedStyles';
 import WriteStatus from '../../Contributions/components/WriteStatus';
 import Card from '../../common/Card';
 import IconButton from '../../common/IconButton';
-import Line from '../../common/Line';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
 
 const useStyles = themedStyles((colors) => ({
@@ -63,7 +63,7 @@ const VoteCard = ({ route, places, isMine }) => {
 
   return (
     <Card>
-      <Line spread style={styles.line}>
+      <Row spread style={styles.line}>
         <View style={styles.words}>
           <Text variant={reason && 'small'} tone={reason && 'muted'}>
             {reason ?? 'Are these times right?'}
@@ -76,7 +76,7 @@ const VoteCard = ({ route, places, isMine }) => {
           </Text>
           {button(-1)}
         </View>
-      </Line>
+      </Row>
       {unsent && <WriteStatus write={unsent} />}
     </Card>
   );

@@ -1,10 +1,10 @@
 import { describeDays, weekdayBit, WEEKDAYS } from '@local-bus-timetable/rules';
 import { useController } from 'react-hook-form';
 
-import { Chip } from '../../common/Chips';
-import FieldError from '../../common/FieldError';
-import Line from '../../common/Line';
+import Button from '../../common/Button';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
+import FieldError from '../../form/FieldError';
 
 const DaysField = ({ control }) => {
   const { field, fieldState } = useController({ control, name: 'daysOfService' });
@@ -13,22 +13,23 @@ const DaysField = ({ control }) => {
       <Text variant="small" tone="muted">
         Days that it leaves the first stop: {describeDays(field.value) || 'none'}
       </Text>
-      <Line role="group" aria-label="Days of service">
+      <Row role="group" aria-label="Days of service">
         {WEEKDAYS.map((name, weekday) => {
           const runs = Boolean(field.value & weekdayBit(weekday));
           return (
-            <Chip
+            <Button
               key={name}
               role="checkbox"
               label={name}
               aria-checked={runs}
-              isSelected={runs}
+              outlined
+              filled={runs}
               onPress={() => field.onChange(field.value ^ weekdayBit(weekday))}>
               {name.slice(0, 3)}
-            </Chip>
+            </Button>
           );
         })}
-      </Line>
+      </Row>
       <FieldError message={fieldState.error?.message} />
     </>
   );

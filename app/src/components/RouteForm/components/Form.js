@@ -12,17 +12,17 @@ import { count } from '../../../data/words';
 import { saveRoute } from '../../../state/actions/contributions';
 import useAction from '../../../state/hooks/useAction';
 import { GUTTER } from '../../../styles/theme';
+import IndiaTimeNote from '../../Timetable/IndiaTimeNote';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 import ConfirmDialog from '../../common/ConfirmDialog';
-import FieldError from '../../common/FieldError';
-import FormScroller from '../../common/FormScroller';
-import IndiaTimeNote from '../../common/IndiaTimeNote';
-import LeaveGuard from '../../common/LeaveGuard';
 import Note from '../../common/Note';
-import PillBar from '../../common/PillBar';
 import Screen from '../../common/Screen';
-import TextField from '../../common/TextField';
+import TopBar from '../../common/TopBar';
+import FieldError from '../../form/FieldError';
+import FormScroller from '../../form/FormScroller';
+import LeaveGuard from '../../form/LeaveGuard';
+import TextField from '../../form/TextField';
 
 const styles = StyleSheet.create({ foot: { marginHorizontal: GUTTER, marginTop: 6, gap: 8 } });
 
@@ -61,7 +61,7 @@ const Form = ({ title, values, edited, advice }) => {
   const warn = form.handleSubmit(() => setIsWarning(true));
 
   return (
-    <Screen bar={<PillBar title={title} />} progress={isSubmitting}>
+    <Screen bar={<TopBar title={title} />} progress={isSubmitting}>
       <FormScroller>
         {advice && (
           <Note caution icon="informationOutline">

@@ -1,9 +1,9 @@
 import { cityKey, targetKey } from '@local-bus-timetable/rules';
 
 import useSuggestions, { PLACES } from '../../../state/hooks/useSuggestions';
+import SuggestionRow from '../../Timetable/SuggestionRow';
 import Card from '../../common/Card';
 import SectionTitle from '../../common/SectionTitle';
-import SuggestionRow from '../../common/SuggestionRow';
 
 /** The stops that a city already has, so that one stand does not get a second name. */
 const KnownStands = ({ town, onPick }) => {

@@ -8,13 +8,13 @@ import StatePicker from './StatePicker';
 import PlacePicker from '../../Picker/PlacePicker';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import Choices from '../../common/Choices';
-import FieldError from '../../common/FieldError';
-import FormScroller from '../../common/FormScroller';
-import PickerField from '../../common/PickerField';
-import PillBar from '../../common/PillBar';
+import RadioGroup from '../../common/RadioGroup';
 import Screen from '../../common/Screen';
-import TextField from '../../common/TextField';
+import TopBar from '../../common/TopBar';
+import FieldError from '../../form/FieldError';
+import FormScroller from '../../form/FormScroller';
+import PickerField from '../../form/PickerField';
+import TextField from '../../form/TextField';
 
 const KINDS = { town: 'A town or village of its own', stop: 'A stop in a city' };
 
@@ -50,7 +50,7 @@ const NewPlace = ({ draft, openField, onOpenField, onPick, onBack }) => {
 
   return (
     <Screen
-      bar={<PillBar title={draft.city ? `Stand in ${draft.city}` : 'New place'} onBack={onBack} />}>
+      bar={<TopBar title={draft.city ? `Stand in ${draft.city}` : 'New place'} onBack={onBack} />}>
       <FormScroller>
         <Card padded>
           <TextField
@@ -62,7 +62,7 @@ const NewPlace = ({ draft, openField, onOpenField, onPick, onBack }) => {
           />
           {!draft.city && (
             <>
-              <Choices
+              <RadioGroup
                 label="What is this place?"
                 labels={KINDS}
                 value={kind}

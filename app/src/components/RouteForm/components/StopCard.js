@@ -2,16 +2,16 @@ import { stopMinute, timeField } from '@local-bus-timetable/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import MidnightSwitch from './MidnightSwitch';
 import TimeField from './TimeField';
 import { placeLabel } from '../../../data/words';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import FieldError from '../../common/FieldError';
 import IconButton from '../../common/IconButton';
-import Line from '../../common/Line';
-import PickerField from '../../common/PickerField';
+import Row from '../../common/Row';
+import SwitchRow from '../../common/SwitchRow';
 import Text from '../../common/Text';
+import FieldError from '../../form/FieldError';
+import PickerField from '../../form/PickerField';
 import { isWholeTown } from '../formValues';
 
 const styles = StyleSheet.create({
@@ -44,14 +44,14 @@ const StopCard = ({ number, stop, before, errors, ...on }) => {
       <PickerField
         label={`Stop ${number}`}
         heading={
-          <Line spread>
+          <Row spread>
             <Text variant="strong">Stop {number}</Text>
             <View style={styles.tools}>
               {tool('arrowUp', `Move stop ${number} up`, on.onUp)}
               {tool('arrowDown', `Move stop ${number} down`, on.onDown)}
               {tool('deleteOutline', `Remove stop ${number}`, on.onRemove)}
             </View>
-          </Line>
+          </Row>
         }
         placeholder="Choose a town or stop"
         value={describePlace(place)}
@@ -59,7 +59,7 @@ const StopCard = ({ number, stop, before, errors, ...on }) => {
         error={placeError(place, errors?.place)}
         onPress={on.onPickPlace}
       />
-      <Line spread>
+      <Row spread>
         <TimeField
           label={`Time at stop ${number}`}
           value={stop.time}
@@ -72,10 +72,15 @@ const StopCard = ({ number, stop, before, errors, ...on }) => {
             Name the stand
           </Button>
         )}
-      </Line>
+      </Row>
       <FieldError message={(errors?.time ?? errors?.dayOffset)?.message} />
       {(goesBack || stop.dayOffset === 1) && (
-        <MidnightSwitch number={number} isOn={stop.dayOffset === 1} onChange={on.onMidnight} />
+        <SwitchRow
+          title="After midnight"
+          label={`After midnight, at stop ${number}`}
+          isOn={stop.dayOffset === 1}
+          onChange={on.onMidnight}
+        />
       )}
     </Card>
   );

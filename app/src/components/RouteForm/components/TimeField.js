@@ -6,7 +6,7 @@ import { clockTime } from '../../../data/timeWords';
 import Icon from '../../common/Icon';
 import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
-import useFieldStyles from '../../common/useFieldStyles';
+import useFieldStyles from '../../form/useFieldStyles';
 
 // The picker deals in dates. Only the face of the clock matters, on a day when no zone changes it.
 const toDate = (time) => new Date(2026, 0, 14, 0, parseTime(time));

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import readTypedTime from './readTypedTime';
 import { clockTime } from '../../../data/timeWords';
 import Text from '../../common/Text';
-import useFieldStyles from '../../common/useFieldStyles';
+import useFieldStyles from '../../form/useFieldStyles';
 
 const own = StyleSheet.create({ input: { width: '4.6em', paddingHorizontal: 8 } });
 

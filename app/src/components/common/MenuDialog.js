@@ -3,7 +3,7 @@ import Icon from './Icon';
 import ListRow from './ListRow';
 
 /** A menu of [{ title, description?, icon?, isChosen?, onPress }]. Falsy entries are left out. */
-const OptionsDialog = ({ options, ...props }) => (
+const MenuDialog = ({ options, ...props }) => (
   <Dialog {...props}>
     {options.filter(Boolean).map(({ title, description, icon, isChosen, onPress }) => (
       <ListRow
@@ -13,6 +13,7 @@ const OptionsDialog = ({ options, ...props }) => (
         left={icon && <Icon name={icon} />}
         right={isChosen && <Icon name="check" color="primary" />}
         aria-current={isChosen}
+        accessibilityState={{ selected: isChosen }}
         onPress={() => {
           props.onDismiss();
           onPress();
@@ -22,4 +23,4 @@ const OptionsDialog = ({ options, ...props }) => (
   </Dialog>
 );
 
-export default OptionsDialog;
+export default MenuDialog;

@@ -1,8 +1,8 @@
 import { useRecoilValue } from 'recoil';
 
-import Note from './Note';
 import { clockTime, isPhoneOnIndiaTime } from '../../data/timeWords';
 import { nowState } from '../../state/atoms';
+import Note from '../common/Note';
 
 const IndiaTimeNote = () => {
   const now = useRecoilValue(nowState);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
 /** While something is open on a screen, Android's Back closes it and leaves the screen alone. */
-const useBackFirst = (isOpen, close) => {
+const useCloseOnBack = (isOpen, close) => {
   const isOnTop = useIsFocused() && isOpen;
   const onBack = useEffectEvent(close);
   useEffect(() => {
@@ -16,4 +16,4 @@ const useBackFirst = (isOpen, close) => {
   }, [isOnTop]);
 };
 
-export default useBackFirst;
+export default useCloseOnBack;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import IconButton from './IconButton';
 import Text from './Text';
-import { View } from './primitives';
 import { GUTTER } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
@@ -27,7 +27,7 @@ const BackButton = ({ onPress }) => {
 };
 
 /** The bar on top of every screen. Children take the title's place, and `left` that of Back. */
-const PillBar = ({ title, spokenTitle, subtitle, left, right, onBack, children }) => {
+const TopBar = ({ title, spokenTitle, subtitle, left, right, onBack, children }) => {
   const styles = useStyles();
   return (
     <View style={styles.pill}>
@@ -54,4 +54,4 @@ const PillBar = ({ title, spokenTitle, subtitle, left, right, onBack, children }
   );
 };
 
-export default PillBar;
+export default TopBar;

@@ -1,9 +1,9 @@
 import { useRecoilValue } from 'recoil';
 
-import Note from './Note';
 import { age } from '../../data/timeWords';
 import { dotted } from '../../data/words';
 import { nowState } from '../../state/atoms';
+import Note from '../common/Note';
 
 const OfflineTag = ({ fetchedAt }) => {
   const now = useRecoilValue(nowState);

@@ -14,7 +14,7 @@ const useStyles = themedStyles((colors) => ({
  * A thin progress bar, filled to `share` or else sweeping. Paper's goes on animating for ever if it
  * is removed before it is measured, as it is each time that a refresh fails at once.
  */
-const Hairline = ({ share }) => {
+const ProgressBar = ({ share }) => {
   const styles = useStyles();
   const [filled] = useState(() => new Animated.Value(0));
 
@@ -43,4 +43,4 @@ const Hairline = ({ share }) => {
   );
 };
 
-export default Hairline;
+export default ProgressBar;

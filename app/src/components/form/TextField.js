@@ -1,20 +1,21 @@
 import { useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { TextInput as BareInput, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
 
 import FieldError from './FieldError';
-import Line from './Line';
-import Text from './Text';
 import useFieldStyles from './useFieldStyles';
+import Row from '../common/Row';
+import Text from '../common/Text';
 
 /** A form's labelled text. What runs past `limit` is counted and refused, never cut off. */
-const TextField = ({ control, name, label, limit, multiline, Input = TextInput, ...props }) => {
+const TextField = ({ control, name, label, limit, multiline, Input = BareInput, ...props }) => {
   const styles = useFieldStyles();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
   const length = [...value].length;
   return (
     <View style={styles.field}>
-      <Line spread>
+      <Row spread>
         <Text variant="small" tone="muted">
           {label}
         </Text>
@@ -23,8 +24,11 @@ const TextField = ({ control, name, label, limit, multiline, Input = TextInput, 
             {length}/{limit}
           </Text>
         )}
-      </Line>
-      <Input
+      </Row>
+      <TextInput
+        mode="outlined"
+        render={(inputProps) => <Input {...inputProps} />}
+        error={fieldState.invalid}
         ref={ref}
         aria-label={label}
         aria-invalid={fieldState.invalid}
@@ -32,12 +36,9 @@ const TextField = ({ control, name, label, limit, multiline, Input = TextInput, 
         onChangeText={onChange}
         multiline={multiline}
         autoComplete="off"
-        style={[
-          styles.box,
-          styles.typed,
-          multiline && styles.tall,
-          fieldState.invalid && styles.wrong,
-        ]}
+        style={styles.input}
+        outlineStyle={styles.outline}
+        contentStyle={multiline ? styles.tall : styles.oneLine}
         {...props}
       />
       <FieldError message={fieldState.error?.message} />

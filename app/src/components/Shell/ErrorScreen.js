@@ -17,7 +17,7 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** A whole screen with one message and one way on. It needs no state, so it works when that fails. */
-const Setback = ({ icon = 'alertCircleOutline', title, text, actionLabel, onAction }) => {
+const ErrorScreen = ({ icon = 'alertCircleOutline', title, text, actionLabel, onAction }) => {
   const styles = useStyles();
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.middle}>
@@ -30,4 +30,4 @@ const Setback = ({ icon = 'alertCircleOutline', title, text, actionLabel, onActi
   );
 };
 
-export default Setback;
+export default ErrorScreen;

@@ -1,6 +1,6 @@
-import Disc from './Disc';
-import ListRow from './ListRow';
+import PlaceAvatar from './PlaceAvatar';
 import { count, dotted } from '../../data/words';
+import ListRow from '../common/ListRow';
 
 const describeBuses = (buses) => (buses === 0 ? 'no buses yet' : count(buses, 'bus'));
 
@@ -9,7 +9,9 @@ const SuggestionRow = ({ suggestion, note, onPress }) => {
   return (
     <ListRow
       testID="suggestion"
-      left={<Disc place={suggestion} icon={kind === 'city' ? 'cityVariantOutline' : 'busStop'} />}
+      left={
+        <PlaceAvatar place={suggestion} icon={kind === 'city' ? 'cityVariantOutline' : 'busStop'} />
+      }
       title={otherName ? `${name} (${otherName})` : name}
       description={dotted(
         kind === 'city' ? state : `${city}, ${state}`,

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ row: { paddingLeft: 0 } });
 
-/** Radio buttons for `labels`, which is an object from each value to its words. */
-const Choices = ({ label, labels, value, onChange }) => (
+/**
+ * Radio buttons for `labels`, an object from values to words. Paper's own don't tell a browser
+ * which of them is checked.
+ */
+const RadioGroup = ({ label, labels, value, onChange }) => (
   <View role="radiogroup" aria-label={label}>
     {Object.entries(labels).map(([each, title]) => (
       <ListRow
@@ -28,4 +31,4 @@ const Choices = ({ label, labels, value, onChange }) => (
   </View>
 );
 
-export default Choices;
+export default RadioGroup;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import FieldError from './FieldError';
-import Text from './Text';
-import Touchable from './Touchable';
 import useFieldStyles from './useFieldStyles';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
 
 /** A form's field whose value is chosen elsewhere. An `error` takes the place of the `hint`. */
 const PickerField = ({ label, heading, value, placeholder, hint, error, onPress }) => {

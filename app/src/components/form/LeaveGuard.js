@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useSetRecoilState } from 'recoil';
 
 import DiscardDialog from './DiscardDialog';
-import guardPage from './guardPage';
+import warnBeforeUnload from './warnBeforeUnload';
 import { unsavedFormsState } from '../../state/atoms';
 
 /** While a form holds unsaved input, asks before its screen is left. */
@@ -15,7 +15,7 @@ const LeaveGuard = ({ what, isUnsaved }) => {
   const setUnsavedForms = useSetRecoilState(unsavedFormsState);
   useEffect(() => {
     if (!isUnsaved) return undefined;
-    const releasePage = guardPage();
+    const releasePage = warnBeforeUnload();
     setUnsavedForms((forms) => forms + 1);
     return () => {
       releasePage();

@@ -1,4 +1,4 @@
-import ConfirmDialog from './ConfirmDialog';
+import ConfirmDialog from '../common/ConfirmDialog';
 
 const DiscardDialog = ({ what, ...props }) => (
   <ConfirmDialog

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-
-import { View } from './primitives';
+import { StyleSheet, View } from 'react-native';
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
@@ -8,8 +6,8 @@ const styles = StyleSheet.create({
 });
 
 /** Things side by side, which wrap when the text is large or the screen narrow. */
-const Line = ({ spread, style, ...props }) => (
+const Row = ({ spread, style, ...props }) => (
   <View style={[styles.line, spread && styles.spread, style]} {...props} />
 );
 
-export default Line;
+export default Row;

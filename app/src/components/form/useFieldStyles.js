@@ -15,7 +15,11 @@ const useFieldStyles = themedStyles((colors) => ({
   inRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   typed: { fontSize: 16, color: colors.onSurface },
   hint: { color: colors.onSurfaceVariant },
-  tall: { minHeight: 2 * TOUCH_SIZE, textAlignVertical: 'top' },
+  input: { backgroundColor: colors.surface },
+  outline: { borderRadius: 10 },
+  // Paper's fixed height would clip large text.
+  oneLine: { height: 'auto', minHeight: TOUCH_SIZE, paddingVertical: 10 },
+  tall: { minHeight: 2 * TOUCH_SIZE, paddingTop: 10, paddingBottom: 10 },
   wrong: { borderColor: colors.error },
 }));
 

@@ -1,8 +1,8 @@
 /** Has the browser ask before a reload or a close, until the function that this gives is called. */
-const guardPage = () => {
+const warnBeforeUnload = () => {
   const ask = (event) => event.preventDefault();
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 };
 
-export default guardPage;
+export default warnBeforeUnload;

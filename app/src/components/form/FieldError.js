@@ -1,4 +1,4 @@
-import AnnouncedText from './AnnouncedText';
+import AnnouncedText from '../common/AnnouncedText';
 
 const FieldError = ({ message }) =>
   message ? <AnnouncedText role="alert" variant="strong" tone="accent" text={message} /> : null;

@@ -2,7 +2,7 @@ import Button from './Button';
 import Message from './Message';
 
 /** What could not be fetched, and is not saved. Children are further ways on. */
-const OutOfReach = ({ title, text, onRetry, children }) => (
+const LoadFailed = ({ title, text, onRetry, children }) => (
   <Message icon="cloudOffOutline" title={title} text={text}>
     <Button filled onPress={onRetry}>
       Try again
@@ -11,4 +11,4 @@ const OutOfReach = ({ title, text, onRetry, children }) => (
   </Message>
 );
 
-export default OutOfReach;
+export default LoadFailed;

@@ -1,1 +1,0 @@
-export { Pressable, Text, View } from 'react-native';

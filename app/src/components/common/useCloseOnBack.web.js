@@ -1,0 +1,4 @@
+// A browser has no hardware Back to intercept.
+const useCloseOnBack = () => {};
+
+export default useCloseOnBack;
