@@ -56,7 +56,7 @@ const Announce = ({ navigation }) => {
           </Button>
         </Card>
       </FormScroller>
-      <LeaveGuard what="this announcement" isUnsaved={isDirty && !isSubmitSuccessful} />
+      <LeaveGuard title="Discard this announcement?" isUnsaved={isDirty && !isSubmitSuccessful} />
     </Screen>
   );
 };

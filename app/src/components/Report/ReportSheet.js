@@ -61,10 +61,10 @@ const ReportSheet = ({ routeId, subject, onClose }) => {
         </Button>
       </ButtonRow>
       {problem && <View style={styles.underToast} />}
-      <LeaveGuard what="this report" isUnsaved={hasNote} />
+      <LeaveGuard title="Discard this report?" isUnsaved={hasNote} />
       {isDiscarding && (
         <DiscardDialog
-          what="this report"
+          title="Discard this report?"
           onConfirm={onClose}
           onDismiss={() => setIsDiscarding(false)}
         />

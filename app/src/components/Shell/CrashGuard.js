@@ -1,6 +1,7 @@
 import { Component } from 'react';
 
 import ErrorScreen from './ErrorScreen';
+import { t } from '../../data/translate';
 
 /** Keeps a fault in one screen from taking the app, and its state, with it. */
 class CrashGuard extends Component {
@@ -14,9 +15,9 @@ class CrashGuard extends Component {
     const canGoBack = navigation.canGoBack();
     return (
       <ErrorScreen
-        title="This screen ran into a problem"
-        text="Your saved buses, searches and contributions are safe."
-        actionLabel={canGoBack ? 'Go back' : 'Try again'}
+        title={t('shell.crashed')}
+        text={t('shell.dataIsSafe')}
+        actionLabel={canGoBack ? t('shell.goBack') : t('common.tryAgain')}
         onAction={() => (canGoBack ? navigation.goBack() : this.setState({ hasCrashed: false }))}
       />
     );

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import ErrorScreen from './ErrorScreen';
+import { t } from '../../data/translate';
 import openStorage from '../../state/utilities/storage/openStorage';
 
 /** Holds the app back for the moment that it takes to read what the phone has stored. */
@@ -18,9 +19,9 @@ const StorageGate = ({ children }) => {
   return (
     status === 'failed' && (
       <ErrorScreen
-        title="Can't use this phone's storage"
-        text="Nothing has been lost. Free some space, then try again."
-        actionLabel="Try again"
+        title={t('shell.storageFailed')}
+        text={t('shell.freeSpace')}
+        actionLabel={t('common.tryAgain')}
         onAction={() => setStatus('opening')}
       />
     )

@@ -1,6 +1,7 @@
 import { useRecoilValue } from 'recoil';
 
 import { age } from '../../data/timeWords';
+import { t } from '../../data/translate';
 import { dotted } from '../../data/words';
 import { nowState } from '../../state/atoms';
 import Note from '../common/Note';
@@ -9,7 +10,7 @@ const OfflineTag = ({ fetchedAt }) => {
   const now = useRecoilValue(nowState);
   return (
     <Note icon="cloudOffOutline">
-      {dotted('Offline – cached data', fetchedAt && `saved ${age(fetchedAt, now)}`)}
+      {dotted(t('common.offline'), fetchedAt && t('common.savedAgo', { age: age(fetchedAt, now) }))}
     </Note>
   );
 };

@@ -3,6 +3,7 @@ import { useRecoilState } from 'recoil';
 
 import UpdateButton from './UpdateButton';
 import useVersions from './useVersions';
+import { t } from '../../data/translate';
 import { dismissedVersionState } from '../../state/atoms';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
@@ -18,9 +19,9 @@ const UpdateBanner = ({ isDismissible }) => {
   if (!isAvailable || (isDismissible && dismissed === latest)) return null;
   return (
     <Card>
-      <Text style={styles.words}>Version {latest} of this app is available.</Text>
+      <Text style={styles.words}>{t('update.available', { latest })}</Text>
       <ButtonRow>
-        {isDismissible && <Button onPress={() => dismiss(latest)}>Not now</Button>}
+        {isDismissible && <Button onPress={() => dismiss(latest)}>{t('update.notNow')}</Button>}
         <UpdateButton />
       </ButtonRow>
     </Card>

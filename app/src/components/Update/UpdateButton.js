@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { fetchUpdate } from './store';
+import { t } from '../../data/translate';
 import Button from '../common/Button';
 import FieldError from '../form/FieldError';
 
@@ -9,11 +10,9 @@ const UpdateButton = ({ filled }) => {
   return (
     <>
       <Button filled={filled} onPress={() => fetchUpdate().catch(() => setHasFailed(true))}>
-        Update now
+        {t('update.now')}
       </Button>
-      <FieldError
-        message={hasFailed && "The store won't open. Update the app from where you installed it."}
-      />
+      <FieldError message={hasFailed && t('update.storeFailed')} />
     </>
   );
 };

@@ -1,5 +1,6 @@
 import UpdateButton from './UpdateButton';
 import useVersions from './useVersions';
+import { t } from '../../data/translate';
 import Message from '../common/Message';
 
 const UpdateRequired = () => {
@@ -7,8 +8,8 @@ const UpdateRequired = () => {
   return (
     <Message
       icon="update"
-      title="Update required"
-      text={`Version ${installed} is too old to go on with. Update to ${latest}. Your saved buses and contributions will be kept.`}>
+      title={t('update.required')}
+      text={t('update.tooOld', { installed, latest })}>
       <UpdateButton filled />
     </Message>
   );

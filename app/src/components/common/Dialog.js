@@ -5,6 +5,7 @@ import Button from './Button';
 import ButtonRow from './ButtonRow';
 import FullScreenModal from './FullScreenModal';
 import Text from './Text';
+import { t } from '../../data/translate';
 import { GUTTER, PAGE_WIDTH, RADIUS } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
@@ -24,14 +25,21 @@ const useStyles = themedStyles((colors) => ({
  * A question at the foot of the screen, in reach of a thumb. Back and the backdrop dismiss it.
  * Paper draws it, and React Native's modal keeps a screen reader and the keyboard inside it.
  */
-const Dialog = ({ title, text, dismissLabel = 'Cancel', onDismiss, action, children }) => {
+const Dialog = ({
+  title,
+  text,
+  dismissLabel = t('common.cancel'),
+  onDismiss,
+  action,
+  children,
+}) => {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   return (
     <FullScreenModal transparent label={title} onBack={onDismiss}>
       <Modal
         visible
-        overlayAccessibilityLabel="Dismiss"
+        overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.atFoot}
         contentContainerStyle={styles.panel}
         onDismiss={onDismiss}>

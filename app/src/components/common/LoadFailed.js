@@ -1,11 +1,12 @@
 import Button from './Button';
 import Message from './Message';
+import { t } from '../../data/translate';
 
 /** What could not be fetched, and is not saved. Children are further ways on. */
 const LoadFailed = ({ title, text, onRetry, children }) => (
   <Message icon="cloudOffOutline" title={title} text={text}>
     <Button filled onPress={onRetry}>
-      Try again
+      {t('common.tryAgain')}
     </Button>
     {children}
   </Message>

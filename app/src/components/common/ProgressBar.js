@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 
+import { t } from '../../data/translate';
 import themedStyles from '../../styles/themedStyles';
 
 const SWEEP_MS = 900;
@@ -33,7 +34,7 @@ const ProgressBar = ({ share }) => {
     <View
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={t('common.loading')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={share === undefined ? undefined : Math.round(share * 100)}

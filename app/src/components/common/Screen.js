@@ -4,6 +4,7 @@ import { useRecoilValue } from 'recoil';
 
 import ProgressBar from './ProgressBar';
 import Text from './Text';
+import { t } from '../../data/translate';
 import { configState } from '../../state/atoms';
 import { PAGE_WIDTH } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
@@ -43,7 +44,7 @@ const Screen = ({ bar, progress, children }) => {
       </KeyboardAvoidingView>
       {isDemo && (
         <Text variant="badge" tone="caution" maxFontSizeMultiplier={1.4} style={styles.samples}>
-          Demo: these are sample buses, not real ones
+          {t('common.demo')}
         </Text>
       )}
     </View>

@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 
 import IconButton from './IconButton';
 import TopBar from './TopBar';
+import { t } from '../../data/translate';
 import { TOUCH_SIZE } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
@@ -36,7 +37,9 @@ const SearchBar = ({
   return (
     <TopBar
       onBack={onBack}
-      right={value !== '' && <IconButton icon="close" label="Clear text" onPress={clear} />}>
+      right={
+        value !== '' && <IconButton icon="close" label={t('common.clearText')} onPress={clear} />
+      }>
       <TextInput
         ref={input}
         aria-label={label}

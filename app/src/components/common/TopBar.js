@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import IconButton from './IconButton';
 import Text from './Text';
+import { t } from '../../data/translate';
 import { GUTTER } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
@@ -23,7 +24,9 @@ const useStyles = themedStyles((colors) => ({
 
 const BackButton = ({ onPress }) => {
   const navigation = useNavigation();
-  return <IconButton icon="arrowLeft" label="Back" onPress={onPress ?? navigation.goBack} />;
+  return (
+    <IconButton icon="arrowLeft" label={t('common.back')} onPress={onPress ?? navigation.goBack} />
+  );
 };
 
 /** The bar on top of every screen. Children take the title's place, and `left` that of Back. */

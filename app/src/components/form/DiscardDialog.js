@@ -1,11 +1,12 @@
+import { t } from '../../data/translate';
 import ConfirmDialog from '../common/ConfirmDialog';
 
-const DiscardDialog = ({ what, ...props }) => (
+const DiscardDialog = ({ title = t('common.discardTitle'), ...props }) => (
   <ConfirmDialog
-    title={`Discard ${what}?`}
-    text="What you entered has not been saved."
-    dismissLabel="Keep editing"
-    confirmLabel="Discard"
+    title={title}
+    text={t('common.notSaved')}
+    dismissLabel={t('common.keepEditing')}
+    confirmLabel={t('common.discard')}
     {...props}
   />
 );

@@ -7,7 +7,7 @@ import warnBeforeUnload from './warnBeforeUnload';
 import { unsavedFormsState } from '../../state/atoms';
 
 /** While a form holds unsaved input, asks before its screen is left. */
-const LeaveGuard = ({ what, isUnsaved }) => {
+const LeaveGuard = ({ title, isUnsaved }) => {
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState(null);
   usePreventRemove(isUnsaved, ({ data }) => setWayOut(data.action));
@@ -26,7 +26,7 @@ const LeaveGuard = ({ what, isUnsaved }) => {
   return (
     wayOut && (
       <DiscardDialog
-        what={what}
+        title={title}
         onConfirm={() => navigation.dispatch(wayOut)}
         onDismiss={() => setWayOut(null)}
       />

@@ -22,7 +22,7 @@ const FeedbackForm = () => {
       <Button filled disabled={isSending} onPress={submit}>
         Send feedback
       </Button>
-      <LeaveGuard what="your feedback" isUnsaved={hasNote} />
+      <LeaveGuard title="Discard your feedback?" isUnsaved={hasNote} />
     </Card>
   );
 };

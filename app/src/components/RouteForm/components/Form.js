@@ -87,7 +87,10 @@ const Form = ({ title, values, edited, advice }) => {
           </Button>
         </View>
       </FormScroller>
-      <LeaveGuard what={edited ? 'your changes' : 'this route'} isUnsaved={isDirty && !isSaved} />
+      <LeaveGuard
+        title={edited ? 'Discard your changes?' : 'Discard this route?'}
+        isUnsaved={isDirty && !isSaved}
+      />
       {isWarning && (
         <ConfirmDialog
           title={`Clear ${count(votes, 'vote')}?`}
