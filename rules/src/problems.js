@@ -63,6 +63,8 @@ export const PROBLEMS = {
   request: {
     searchTooLong: `Keep it to ${LIMITS.searchText} characters.`,
     notModerator: 'Only a moderator can do this.',
+    blocked:
+      'A moderator has blocked this phone from posting, under the rules for posting. You can still look up buses.',
     idTaken: 'Something else already has this id. Send it again as a new one.',
   },
 };

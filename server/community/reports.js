@@ -1,34 +1,26 @@
-import { statusAfterReport } from '@local-bus-timetable/rules';
+import { PROBLEMS } from '@local-bus-timetable/rules';
 import { randomUUID } from 'node:crypto';
 
-import { requireRoute, requireSightOf } from './access.js';
+import { requireRoute, requireUnblocked } from './access.js';
 import { countTowardsLimit } from './dailyLimits.js';
-import { idTaken } from '../refusal.js';
+import { hidingByReports, isMuted } from './hiders.js';
+import { idTaken, notFound } from '../refusal.js';
 import { updateRoute } from '../timetable/routeStore.js';
 
 /** What replies say of a report. Its author is never among it. */
 export const REPORT_COLUMNS = ['id', 'routeId', 'reason', 'note', 'status', 'createdAt'];
 
-const isMuted = async (change, installId, routeId) =>
-  Boolean(
-    await change.db
-      .selectFrom('reports')
-      .select('id')
-      .where('routeId', '=', routeId)
-      .where('installId', '=', installId)
-      .where('mutedUntil', '>', change.time)
-      .executeTakeFirst()
-  );
-
-const hideIfReportedEnough = async (change, route) => {
-  const { reporters } = await change.db
+const findReport = (db, id) =>
+  db
     .selectFrom('reports')
-    .select((eb) => eb.fn.count('installId').distinct().as('reporters'))
-    .where('routeId', '=', route.id)
-    .where('status', '=', 'open')
+    .select([...REPORT_COLUMNS, 'installId'])
+    .where('id', '=', id)
     .executeTakeFirst();
-  const status = statusAfterReport(route.status, reporters);
-  if (status !== route.status) await updateRoute(change, route, { status, hiddenBy: 'reports' });
+
+export const requireReport = async (db, id) => {
+  const report = await findReport(db, id);
+  if (!report) throw notFound(PROBLEMS.report.unknown);
+  return report;
 };
 
 export const closeOpenReports = (change, route, changes) =>
@@ -39,28 +31,35 @@ export const closeOpenReports = (change, route, changes) =>
     .where('status', '=', 'open')
     .execute();
 
-export const fileReport = async (change, installId, { id = randomUUID(), ...content }) => {
+/** A hidden route takes reports too: one that waited offline may be what explains the hiding. */
+export const fileReport = async (
+  change,
+  installId,
+  { id = randomUUID(), revision, ...content }
+) => {
   const { db } = change;
-  const stored = await db
-    .selectFrom('reports')
-    .select([...REPORT_COLUMNS, 'installId'])
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const stored = await findReport(db, id);
   if (stored) {
     const { installId: author, ...report } = stored;
     if (author !== installId) throw idTaken();
     return { report, isNew: false };
   }
 
+  await requireUnblocked(db, installId);
   const route = content.routeId && (await requireRoute(db, content.routeId));
-  if (route) await requireSightOf(db, route, installId);
   await countTowardsLimit(change, installId, 'report');
-  const status = route && (await isMuted(change, installId, route.id)) ? 'dismissed' : 'open';
+  const status = route && (await isMuted(change, route, installId)) ? 'dismissed' : 'open';
   const report = { id, ...content, status, createdAt: change.time };
   await db
     .insertInto('reports')
-    .values({ ...report, number: change.number, installId })
+    .values({
+      ...report,
+      number: change.number,
+      installId,
+      revision: route && Math.min(revision ?? Infinity, route.revision),
+    })
     .execute();
-  if (route) await hideIfReportedEnough(change, route);
+  const hiding = route && route.status !== 'hidden' && (await hidingByReports(change, route));
+  if (hiding) await updateRoute(change, route, hiding);
   return { report, isNew: true };
 };

@@ -5,10 +5,17 @@ import { PROBLEMS } from '@local-bus-timetable/rules';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { isCreator, requireRoute, requireSightOf } from './access.js';
+import {
+  isCreator,
+  requireModerator,
+  requireRoute,
+  requireSightOf,
+  requireUnblocked,
+} from './access.js';
 import { countTowardsLimit } from './dailyLimits.js';
 import { closeOpenReports, REPORT_COLUMNS } from './reports.js';
 import { clearVotes } from './votes.js';
+import { withWhyHidden } from './whyHidden.js';
 import { conflict, forbidden, idTaken } from '../refusal.js';
 import { addRoutes } from '../timetable/addRoutes.js';
 import { joinDocuments } from '../timetable/lists.js';
@@ -47,13 +54,27 @@ const contentOf = ({ operatorName, daysOfService, stops }) => ({
   stops: publicStops(stops),
 });
 
-export const submitRoute = async (change, installId, { id = randomUUID(), ...content }) => {
+const hideOriginal = async (change, installId, id) => {
+  await requireModerator(change.db, installId);
+  const original = await findRoute(change.db, id);
+  if (!original || original.deletedAt) return;
+  await updateRoute(change, original, { status: 'hidden', hiddenBy: 'copy' });
+};
+
+/** A moderator's corrected copy `replaces` a route, so that the two are never listed together. */
+export const submitRoute = async (
+  change,
+  installId,
+  { id = randomUUID(), replaces, ...content }
+) => {
   const stored = await findRoute(change.db, id);
   if (stored) {
     if (!isCreator(stored, installId)) throw idTaken();
     return { route: stored, isNew: false };
   }
+  await requireUnblocked(change.db, installId);
   await countTowardsLimit(change, installId, 'route');
+  if (replaces) await hideOriginal(change, installId, replaces);
   const [{ route, refusal }] = await addRoutes(change, [{ id, ...content }], installId);
   if (refusal) throw refusal;
   return { route, isNew: true };
@@ -64,6 +85,7 @@ export const editRoute = async (change, installId, id, body) => {
   const stops = identifyStops(body.stops);
   const content = contentOf({ ...body, stops });
   if (isDeepStrictEqual(content, contentOf(route))) return route;
+  await requireUnblocked(change.db, installId);
   requirePending(route);
 
   const placesById = await findPlaces(change.db, stops);
@@ -74,6 +96,7 @@ export const editRoute = async (change, installId, id, body) => {
   return updateRoute(change, route, {
     ...content,
     ...(await clearVotes(change, route)),
+    clearedVotes: route.upVotes + route.downVotes,
     revision: route.revision + 1,
     updatedAt: change.time,
   });
@@ -83,6 +106,7 @@ export const deleteRoute = async (change, installId, id) => {
   const stored = await findRoute(change.db, id);
   if (stored?.deletedAt && isCreator(stored, installId)) return;
   const route = await requireOwnRoute(change.db, id, installId);
+  await requireUnblocked(change.db, installId);
   requirePending(route);
   await closeOpenReports(change, route, { status: 'resolved' });
   await updateRoute(change, route, {
@@ -98,12 +122,12 @@ export const findContributions = async (db, installId) => {
   const routes = await newest(
     db
       .selectFrom('routes')
-      .select('document')
+      .select(['id', 'hiddenBy', 'document'])
       .where('createdBy', '=', installId)
       .where('deletedAt', 'is', null)
   );
   const reports = await newest(
     db.selectFrom('reports').select(REPORT_COLUMNS).where('installId', '=', installId)
   );
-  return { documents: joinDocuments(routes), reports };
+  return { documents: joinDocuments(await withWhyHidden(db, routes)), reports };
 };

@@ -1,7 +1,8 @@
-import { PROBLEMS, statusAfterVote } from '@local-bus-timetable/rules';
+import { PROBLEMS } from '@local-bus-timetable/rules';
 
-import { isCreator, requireRoute, routeNotFound } from './access.js';
+import { isCreator, requireRoute, requireUnblocked, routeNotFound } from './access.js';
 import { countTowardsLimit } from './dailyLimits.js';
+import { standingByVotes } from './hiders.js';
 import { conflict, forbidden } from '../refusal.js';
 import { updateRoute } from '../timetable/routeStore.js';
 
@@ -31,6 +32,7 @@ export const castVote = async (change, installId, routeId, { value, revision }) 
   const earlier = await findVote(change.db, route, installId);
   const isOutdated = revision !== undefined && revision !== route.revision;
   if (earlier === value && !isOutdated) return route;
+  await requireUnblocked(change.db, installId);
   if (route.status === 'hidden') throw routeNotFound();
   if (isOutdated) {
     throw conflict('old_revision', PROBLEMS.vote.oldRevision);
@@ -45,9 +47,7 @@ export const castVote = async (change, installId, routeId, { value, revision }) 
     .execute();
 
   const gained = (side) => Number(value === side) - Number(earlier === side);
-  const upVotes = route.upVotes + gained(1);
-  const downVotes = route.downVotes + gained(-1);
-  const status = statusAfterVote(route.status, upVotes - downVotes);
-  const hiddenBy = status === 'hidden' ? 'votes' : null;
-  return updateRoute(change, route, { upVotes, downVotes, status, hiddenBy });
+  const votes = { upVotes: route.upVotes + gained(1), downVotes: route.downVotes + gained(-1) };
+  const standing = await standingByVotes(change, { ...route, ...votes });
+  return updateRoute(change, route, { ...votes, ...standing });
 };

@@ -2,10 +2,12 @@ import { Migrator } from 'kysely';
 
 import createTables from './migrations/001-create-tables.js';
 import addCityCalls from './migrations/002-add-city-calls.js';
+import addBlocks from './migrations/004-add-blocks.js';
 
 const MIGRATIONS = {
   '001-create-tables': createTables,
   '002-add-city-calls': addCityCalls,
+  '004-add-blocks': addBlocks,
 };
 
 export const migrate = async (db, isPostgres) => {

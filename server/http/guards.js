@@ -1,9 +1,9 @@
 // Route options that say who may make a call.
 
-import { PROBLEMS, uuidField } from '@local-bus-timetable/rules';
+import { uuidField } from '@local-bus-timetable/rules';
 
-import { isModerator } from '../community/moderators.js';
-import { forbidden, Refusal } from '../refusal.js';
+import { requireModerator } from '../community/access.js';
+import { Refusal } from '../refusal.js';
 
 const readInstallId = (request, reply) => {
   request.installId = uuidField.safeParse(request.headers['x-install-id']).data ?? null;
@@ -32,8 +32,6 @@ export const forModerators = (db, schema) => ({
   ...forInstalls(schema),
   onRequest: async (request, reply) => {
     requireInstallId(request, reply);
-    if (!(await isModerator(db, request.installId))) {
-      throw forbidden('not_moderator', PROBLEMS.request.notModerator);
-    }
+    await requireModerator(db, request.installId);
   },
 });

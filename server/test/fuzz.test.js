@@ -80,9 +80,9 @@ test('no body, query or header makes any call fail with a 500', async (t) => {
 
   for (const { path, method, parameters } of calls) {
     const { id } = (await moderator.add(route)).route;
-    const { report } = await api.rider.report({ id });
+    const { report } = await api.install().report({ id });
     const body = { ...route, value: 1, revision: 1, routeId: id, reason: 'other', note: 'Late' };
-    Object.assign(body, { title: 'Strike', body: 'No buses', token: tokenOf('a') });
+    Object.assign(body, { title: 'Strike', body: 'No buses', token: tokenOf('a'), who: 'author' });
     const good = { from: 'Dumka', to: 'Deoghar', q: 'Du', startAt: '07:00', cursor: '0-0-0' };
     const query = parameters
       .filter((parameter) => parameter.in === 'query')

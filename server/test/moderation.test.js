@@ -22,13 +22,13 @@ test('reports from three installs hide a verified route and put it in the queue'
   const { report } = await third.report(route);
   assert.equal((await rider.open(route)).status, 404);
   assert.deepEqual((await third.report(route, { id: report.id })).report, report);
-  assert.equal((await install().report(route)).status, 404);
+  assert.equal((await install().report(route, { note: 'Sent late' })).status, 201);
 
   const { routes, reports } = await (await api.moderator()).get('/moderation/queue');
   assert.deepEqual([idsOf(routes), routes[0].hiddenBy], [[route.id], 'reports']);
   assert.deepEqual(
     reports.map(({ note }) => note),
-    ['Leaves at 7:15', 'And skips\nBasukinath', '', '']
+    ['Leaves at 7:15', 'And skips\nBasukinath', '', '', 'Sent late']
   );
 });
 
@@ -73,6 +73,103 @@ test('a restore starts a route afresh, and mutes its reporters for seven days', 
   assert.equal((await api.rider.board('Dumka')).routes.length, 1);
   api.now += 1;
   assert.equal((await reporters[0].report(route)).report.status, 'open');
+});
+
+test('those whose votes hid a route cannot hide it again, either way, for seven days', async (t) => {
+  const api = await startApi(t);
+  const moderator = await api.moderator();
+  const [route] = await api.seed(dumkaToDeoghar());
+  const [hiders, others] = times(2, () => times(3, () => api.install()));
+  const statusAfter = async (installs, act) => {
+    await Promise.all(installs.map(act));
+    return (await moderator.open(route)).route.status;
+  };
+  const voteDown = (each) => each.vote(route, -1);
+  assert.equal(await statusAfter(hiders, voteDown), 'hidden');
+  await moderator.post(`/moderation/routes/${route.id}/restore`);
+
+  assert.equal(await statusAfter(hiders, voteDown), 'pending');
+  assert.equal(await statusAfter(hiders, (each) => each.report(route)), 'pending');
+  assert.equal(await statusAfter(others.slice(1), voteDown), 'pending');
+  assert.equal(await statusAfter(others, voteDown), 'hidden');
+  await moderator.post(`/moderation/routes/${route.id}/restore`);
+  api.now += 7 * DAY_MS;
+  assert.equal(await statusAfter(hiders, voteDown), 'hidden');
+});
+
+test('a decision made from an old queue changes nothing, and says so', async (t) => {
+  const api = await startApi(t);
+  const moderator = await api.moderator();
+  const [route] = await api.seed({ body: dumkaToDeoghar(), upVotes: 4 });
+  const { report } = await api.rider.report(route);
+  const decide = async (path, body) => (await moderator.post(`/moderation/${path}`, body)).changed;
+  const before = await moderator.get('/moderation/queue');
+
+  assert.equal(await decide(`routes/${route.id}/restore`), false);
+  assert.equal(await decide(`routes/${route.id}/hide`, { status: 'hidden' }), false);
+  const after = await moderator.get('/moderation/queue');
+  assert.deepEqual([after.routes, after.reports], [before.routes, before.reports]);
+
+  assert.equal(await decide(`reports/${report.id}/resolve`), true);
+  assert.equal(await decide(`reports/${report.id}/dismiss`), false);
+  assert.equal((await api.rider.get('/me/contributions')).reports[0].status, 'resolved');
+});
+
+test('reports of a route as it was before an edit do not help to hide it', async (t) => {
+  const api = await startApi(t);
+  const route = dumkaToDeoghar();
+  await api.rider.add(route);
+  await Promise.all(times(2, () => api.install().report(route)));
+  await api.install().vote(route, 1);
+  const edited = { ...route, operatorName: 'Corrected' };
+  assert.equal((await api.rider.edit(edited)).clearedVotes, 1);
+  assert.equal((await api.rider.edit(edited)).clearedVotes, 1);
+  await api.install().report(route, { revision: 1 });
+  await Promise.all(times(2, () => api.install().report(route)));
+  assert.equal((await api.rider.open(route)).route.status, 'pending');
+
+  const { reports, routes } = await (await api.moderator()).get('/moderation/queue');
+  assert.deepEqual(
+    reports.map(({ isBeforeEdit }) => isBeforeEdit),
+    [true, true, true, false, false]
+  );
+  assert.deepEqual(routes[0].behind, { installs: 5, hidIt: false, otherRoutesHidden: 0 });
+  await api.install().report(route, { reason: 'duplicate' });
+  const { hiddenBy, hiddenFor } = (await api.rider.open(route)).route;
+  assert.deepEqual([hiddenBy, hiddenFor], ['reports', ['duplicate', 'wrong_time']]);
+});
+
+test("a moderator's corrected copy hides the original in the same write", async (t) => {
+  const api = await startApi(t);
+  const moderator = await api.moderator();
+  const original = dumkaToDeoghar();
+  await api.rider.add(original);
+  const copy = { ...dumkaToDeoghar(), replaces: original.id };
+  const listed = async () => idsOf((await api.rider.board('Dumka')).routes);
+
+  assert.equal((await api.install().add(copy)).status, 403);
+  assert.deepEqual(await listed(), [original.id]);
+  await moderator.add(copy);
+  assert.deepEqual(await listed(), [copy.id]);
+  assert.deepEqual((await api.rider.open(original)).route.hiddenFor, ['replaced']);
+
+  await moderator.post(`/moderation/routes/${original.id}/restore`);
+  await moderator.add(copy);
+  assert.equal((await listed()).length, 2);
+});
+
+test('old feedback, however much, keeps no report out of the queue', async (t) => {
+  const api = await startApi(t);
+  for (const install of times(16, () => api.install())) {
+    await Promise.all(times(20, () => install.post('/reports', { reason: 'other', note: 'Hi' })));
+  }
+  const [route] = await api.seed(dumkaToDeoghar());
+  const { report } = await api.rider.report(route);
+  const { routes, reports } = await (await api.moderator()).get('/moderation/queue');
+  assert.deepEqual(
+    [idsOf(routes), reports.length, reports.at(-1).id],
+    [[route.id], 301, report.id]
+  );
 });
 
 test('the queue has hidden routes, then reported ones, low scores, and its own', async (t) => {
@@ -134,7 +231,7 @@ test('every moderator call refuses other installs, and a former moderator', asyn
   const calls = Object.keys(paths)
     .filter((path) => path.startsWith('/moderation'))
     .map((path) => [paths[path].get ? 'GET' : 'POST', path.replace('{id}', route.id)]);
-  assert.equal(calls.length, 5);
+  assert.equal(calls.length, 9);
   for (const [method, url] of [...calls, ['POST', '/announcements']]) {
     for (const install of [api.rider, former]) {
       assert.equal((await install.call(method, url)).status, 403, url);

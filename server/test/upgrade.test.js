@@ -75,3 +75,17 @@ test("lists from release 1.0.1's database tell what changes after the upgrade", 
   const { routes, votes } = await rider.search('Dumka', 'Deoghar', { since: version });
   assert.deepEqual([idsOf(routes), idsOf(votes)], [[hidden.id], [restored.id]]);
 });
+
+test("release 1.0.1's database knows who hid each route, and who may not hide one again", async (t) => {
+  const { install, stored } = await openReleasedDatabase(t);
+  const moderator = install(installId(9));
+  const { routes } = await moderator.get('/moderation/queue');
+  const hiddenByRiders = routes.filter(({ behind }) => behind.hidIt);
+  assert.deepEqual(operatorsOf({ routes: hiddenByRiders }), ['Reported', 'Voted down']);
+
+  const restored = stored.find(({ operatorName }) => operatorName === 'Restored');
+  assert.equal((await install(installId(2)).report(restored)).report.status, 'dismissed');
+  const url = `/moderation/routes/${hiddenByRiders[0].id}/block`;
+  const { block } = await moderator.post(url, { who: 'hiders' });
+  assert.deepEqual([block.installs, block.routesRestored], [3, 2]);
+});

@@ -43,6 +43,9 @@ export const routeSchema = z.object({
       })
     )
     .min(2),
+  /** Why it is hidden, for its author and moderators: report reasons, "blocked" or "replaced". */
+  hiddenBy: z.enum(['votes', 'reports', 'moderator']).nullish(),
+  hiddenFor: z.array(z.string()).optional(),
 });
 
 const listSchema = z.object({ routes: z.array(routeSchema), places: z.array(placeSchema) });
@@ -81,6 +84,8 @@ export const detailReplySchema = z.object({
   places: z.array(placeSchema),
   isMine: z.boolean(),
   myVote: z.literal([1, -1]).nullable(),
+  /** After an edit: how many votes it cleared. */
+  clearedVotes: z.int().optional(),
 });
 
 export const reportSchema = z.object({
@@ -96,10 +101,32 @@ export const reportReplySchema = z.object({ report: reportSchema });
 
 export const contributionsReplySchema = listSchema.extend({ reports: z.array(reportSchema) });
 
-export const queueReplySchema = contributionsReplySchema.extend({
+export const queueReplySchema = listSchema.extend({
   routes: z.array(
-    routeSchema.extend({ hiddenBy: z.enum(['votes', 'reports', 'moderator']).nullable() })
+    routeSchema.extend({
+      hasAuthor: z.boolean(),
+      behind: z.object({ installs: z.int(), hidIt: z.boolean(), otherRoutesHidden: z.int() }),
+    })
   ),
+  reports: z.array(reportSchema.extend({ isBeforeEdit: z.boolean() })),
+});
+
+const blockSchema = z.object({
+  id: z.string(),
+  who: z.enum(['author', 'hiders', 'reporter']),
+  routeId: z.string().nullable(),
+  installs: z.int(),
+  routesHidden: z.int(),
+  routesRestored: z.int(),
+  createdAt: z.string(),
+});
+
+export const blocksReplySchema = listSchema.extend({ blocks: z.array(blockSchema) });
+
+export const decisionReplySchema = z.object({
+  ok: z.literal(true),
+  changed: z.boolean(),
+  block: blockSchema.optional(),
 });
 
 export const announcementSchema = z.object({

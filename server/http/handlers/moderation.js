@@ -1,36 +1,67 @@
-import { okReplySchema, queueReplySchema } from '@local-bus-timetable/rules';
+import {
+  blocksReplySchema,
+  decisionReplySchema,
+  hideBodySchema,
+  queueReplySchema,
+  reportBlockBodySchema,
+  routeBlockBodySchema,
+} from '@local-bus-timetable/rules';
 
-import { closeReport, findQueue, hideRoute, restoreRoute } from '../../community/moderation.js';
+import { blockForReport, blockForRoute, findBlocks, liftBlock } from '../../community/blocks.js';
+import { closeReport, hideRoute, restoreRoute } from '../../community/moderation.js';
+import { findQueue } from '../../community/queue.js';
 import { write } from '../../database/write.js';
 import { idParams, replies } from '../fields.js';
 import { forModerators } from '../guards.js';
 import { sendJson } from '../send.js';
 
+/** Fastify gives a missing body to its schema as null. */
+const orNoBody = (schema) => schema.nullish().transform((body) => body ?? {});
+
 export default async (app, context) => {
   const { db, lists } = context;
 
-  app.get(
-    '/moderation/queue',
-    forModerators(db, { summary: 'What needs a moderator', response: replies(queueReplySchema) }),
-    async (request, reply) => sendJson(reply, await lists.list(await findQueue(db)))
-  );
+  const list = (path, summary, schema, find) =>
+    app.get(
+      `/moderation/${path}`,
+      forModerators(db, { summary, response: replies(schema) }),
+      async (request, reply) => sendJson(reply, await lists.list(await find(db)))
+    );
 
-  const action = (path, summary, act) =>
+  list('queue', 'What needs a moderator', queueReplySchema, findQueue);
+  list('blocks', 'The blocks in force, newest first', blocksReplySchema, findBlocks);
+
+  /** `decide` resolves to whether it changed anything, or to the block that it made. */
+  const decision = (path, decide, schema) =>
     app.post(
       `/moderation/${path}`,
-      forModerators(db, { summary, params: idParams, response: replies(okReplySchema) }),
-      async ({ params }) => {
-        await write(context, (change) => act(change, params.id));
-        return { ok: true };
+      forModerators(db, { ...schema, params: idParams, response: replies(decisionReplySchema) }),
+      async ({ params, body }) => {
+        const outcome = await write(context, (change) => decide(change, params.id, body));
+        return { ok: true, changed: Boolean(outcome), ...(outcome?.id && { block: outcome }) };
       }
     );
 
-  action('routes/:id/hide', 'Hide a route', hideRoute);
-  action('routes/:id/restore', 'Make a route pending, with no votes or reports', restoreRoute);
-  action('reports/:id/resolve', 'Close a report as dealt with', (change, id) =>
-    closeReport(change, id, 'resolved')
-  );
-  action('reports/:id/dismiss', 'Close a report as mistaken', (change, id) =>
-    closeReport(change, id, 'dismissed')
-  );
+  decision('routes/:id/hide', hideRoute, {
+    summary: 'Hide a route',
+    body: orNoBody(hideBodySchema),
+  });
+  decision('routes/:id/restore', restoreRoute, {
+    summary: 'Make a hidden route pending, with no votes or reports',
+  });
+  decision('routes/:id/block', blockForRoute, {
+    summary: 'Block whoever wrote a route, or hid it',
+    body: routeBlockBodySchema,
+  });
+  decision('reports/:id/resolve', (change, id) => closeReport(change, id, 'resolved'), {
+    summary: 'Close a report as dealt with',
+  });
+  decision('reports/:id/dismiss', (change, id) => closeReport(change, id, 'dismissed'), {
+    summary: 'Close a report as mistaken',
+  });
+  decision('reports/:id/block', blockForReport, {
+    summary: 'Block whoever wrote a report',
+    body: orNoBody(reportBlockBodySchema),
+  });
+  decision('blocks/:id/lift', liftBlock, { summary: 'Lift a block' });
 };

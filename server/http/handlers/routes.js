@@ -2,12 +2,14 @@ import {
   detailReplySchema,
   okReplySchema,
   routeBodySchema,
+  submissionBodySchema,
   voteBodySchema,
 } from '@local-bus-timetable/rules';
 
 import { isCreator, requireRoute, requireSightOf } from '../../community/access.js';
 import { deleteRoute, editRoute, submitRoute } from '../../community/submissions.js';
 import { castVote, findVote } from '../../community/votes.js';
+import { withWhyHidden } from '../../community/whyHidden.js';
 import { write } from '../../database/write.js';
 import { badInput } from '../../refusal.js';
 import { idParams, replies } from '../fields.js';
@@ -18,9 +20,12 @@ export default async (app, context) => {
   const { db, lists } = context;
   const oneRoute = { params: idParams, response: replies(detailReplySchema) };
 
-  const sendDetail = async (reply, route, installId, myVote = null) => {
+  const sendDetail = async (reply, route, installId, more) => {
     const isMine = isCreator(route, installId);
-    return sendJson(reply, await lists.detail({ document: route.document, isMine, myVote }));
+    return sendJson(
+      reply,
+      await lists.detail({ document: route.document, isMine, myVote: null, ...more })
+    );
   };
 
   app.get(
@@ -29,7 +34,8 @@ export default async (app, context) => {
     async ({ params, installId }, reply) => {
       const route = await requireRoute(db, params.id);
       await requireSightOf(db, route, installId);
-      return sendDetail(reply, route, installId, await findVote(db, route, installId));
+      const [shown] = await withWhyHidden(db, [route]);
+      return sendDetail(reply, shown, installId, { myVote: await findVote(db, route, installId) });
     }
   );
 
@@ -37,7 +43,7 @@ export default async (app, context) => {
     '/routes',
     forInstalls({
       summary: 'Add a route',
-      body: routeBodySchema,
+      body: submissionBodySchema,
       response: replies(detailReplySchema, [200, 201]),
     }),
     async ({ body, installId }, reply) => {
@@ -56,7 +62,7 @@ export default async (app, context) => {
         throw badInput(['id'], 'This must be the id of the route that is being edited.');
       }
       const route = await write(context, (change) => editRoute(change, installId, params.id, body));
-      return sendDetail(reply, route, installId);
+      return sendDetail(reply, route, installId, { clearedVotes: route.clearedVotes });
     }
   );
 
@@ -78,7 +84,7 @@ export default async (app, context) => {
     forInstalls({ summary: 'Vote on a route', body: voteBodySchema, ...oneRoute }),
     async ({ params, body, installId }, reply) => {
       const route = await write(context, (change) => castVote(change, installId, params.id, body));
-      return sendDetail(reply, route, installId, body.value);
+      return sendDetail(reply, route, installId, { myVote: body.value });
     }
   );
 };

@@ -9,6 +9,8 @@ const REPLY_SCHEMAS = [
   [/^POST \/reports/, rules.reportReplySchema],
   [/^GET \/me\/contributions/, rules.contributionsReplySchema],
   [/^GET \/moderation\/queue/, rules.queueReplySchema],
+  [/^GET \/moderation\/blocks/, rules.blocksReplySchema],
+  [/^POST \/moderation\/(routes|reports|blocks)/, rules.decisionReplySchema],
   [/^GET \/announcements/, rules.announcementsReplySchema],
   [/^POST \/announcements/, rules.announcementReplySchema],
   [/^GET \/config/, rules.configReplySchema],
