@@ -1,0 +1,48 @@
+// A ride is one bus's part of a journey: { route, board, alight }, with indexes of its stops and
+// `stopMinute`s. `ends` is { fromIds, toIds, changeCityOf(placeId) }, where the last names a
+// place's city if a rider may change there.
+
+import { stopMinute } from '../clock.js';
+import { isTimed } from '../departures.js';
+import { findLeg, knownMinute } from '../legs.js';
+
+const changeAt = (stop, { changeCityOf }) =>
+  stop.isUntimed ? undefined : changeCityOf(stop.placeId);
+
+/** From the last stand in From to each place of change. A direct bus needs no change, so has none. */
+export const firstRidesOf = (route, ends) => {
+  const leg = findLeg(route, ends.fromIds);
+  if (!leg || findLeg(route, ends.fromIds, ends.toIds)) return [];
+  const rides = [];
+  route.stops.forEach((stop, alight) => {
+    const city = alight > leg.boardings[0].board ? changeAt(stop, ends) : undefined;
+    if (city === undefined) return;
+    const stands = leg.boardings.filter(({ board }) => board < alight);
+    const { board, earliest, until } = stands.findLast(isTimed) ?? stands.at(-1);
+    rides.push({ route, board, alight, city, earliest, until, arrives: stopMinute(stop) });
+  });
+  return rides;
+};
+
+/** From each place of change to the next stop in To, which it reaches at `arrivesAfter` or later. */
+export const secondRidesOf = (route, ends) => {
+  const { stops } = route;
+  const rides = [];
+  let alight;
+  for (let board = stops.length - 1; board >= 0; board -= 1) {
+    const stop = stops[board];
+    if (ends.toIds.has(stop.placeId)) alight = board;
+    const city = alight > board ? changeAt(stop, ends) : undefined;
+    if (city === undefined) continue;
+    rides.push({
+      route,
+      board,
+      alight,
+      city,
+      leaves: stopMinute(stop),
+      arrives: knownMinute(stops[alight]),
+      arrivesAfter: stopMinute(stops[alight]),
+    });
+  }
+  return rides;
+};
