@@ -17,3 +17,14 @@ export const countTowardsLimit = async (change, installId, kind) => {
     throw new Refusal(429, 'daily_limit', PROBLEMS.dailyLimit[kind]);
   }
 };
+
+export const findRoutesLeft = async (db, installId, now) => {
+  const today = await db
+    .selectFrom('dailyCounts')
+    .select('count')
+    .where('installId', '=', installId)
+    .where('kind', '=', 'route')
+    .where('day', '=', dayOf(indiaMinute(now)))
+    .executeTakeFirst();
+  return DAILY_LIMITS.route - (today?.count ?? 0);
+};

@@ -147,6 +147,8 @@ export const configReplySchema = z.object({
   isDemo: z.boolean(),
 });
 
+export const limitsReplySchema = z.object({ routesLeft: z.int() });
+
 export const okReplySchema = z.object({ ok: z.literal(true) });
 
 export const errorReplySchema = z.object({

@@ -1,9 +1,11 @@
 import {
   contributionsReplySchema,
+  limitsReplySchema,
   reportBodySchema,
   reportReplySchema,
 } from '@local-bus-timetable/rules';
 
+import { findRoutesLeft } from '../../community/dailyLimits.js';
 import { fileReport } from '../../community/reports.js';
 import { findContributions } from '../../community/submissions.js';
 import { write } from '../../database/write.js';
@@ -12,7 +14,7 @@ import { forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
 
 export default async (app, context) => {
-  const { db, lists } = context;
+  const { db, lists, clock } = context;
 
   app.post(
     '/reports',
@@ -37,5 +39,14 @@ export default async (app, context) => {
     }),
     async ({ installId }, reply) =>
       sendJson(reply, await lists.list(await findContributions(db, installId)))
+  );
+
+  app.get(
+    '/me/limits',
+    forInstalls({
+      summary: 'How many more routes one may add today',
+      response: replies(limitsReplySchema),
+    }),
+    async ({ installId }) => ({ routesLeft: await findRoutesLeft(db, installId, clock()) })
   );
 };

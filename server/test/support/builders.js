@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-/** "Dumka 07:00", "Bus Stand, Dumka 07:00", "Aurangabad, Aurangabad, Bihar 00:40+1". */
+/** "Dumka 07:00", "Bus Stand, Dumka 07:00", "Aurangabad, Aurangabad, Bihar 00:40+1", "Jama ?". */
 export const stop = (text) => {
-  const [, where, time, nextDay] = text.match(/^(.*) (\d\d:\d\d)(\+1)?$/);
+  const [, where, time, nextDay] = text.match(/^(.*) (\d\d:\d\d|\?)(\+1)?$/);
   const [name, city = name, state = 'Jharkhand'] = where.split(', ');
-  return { place: { name, city, state }, time, dayOffset: nextDay ? 1 : 0 };
+  const place = { name, city, state };
+  return time === '?' ? { place, isUntimed: true } : { place, time, dayOffset: nextDay ? 1 : 0 };
 };
 
 /** The body of a POST /routes. */

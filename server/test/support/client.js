@@ -8,6 +8,7 @@ const REPLY_SCHEMAS = [
   [/^(GET|POST|PUT) \/routes/, rules.detailReplySchema],
   [/^POST \/reports/, rules.reportReplySchema],
   [/^GET \/me\/contributions/, rules.contributionsReplySchema],
+  [/^GET \/me\/limits/, rules.limitsReplySchema],
   [/^GET \/moderation\/queue/, rules.queueReplySchema],
   [/^GET \/moderation\/blocks/, rules.blocksReplySchema],
   [/^POST \/moderation\/(routes|reports|blocks)/, rules.decisionReplySchema],
