@@ -102,8 +102,13 @@ export const search = async (from, to) => {
   await tap('Search');
 };
 
-/** What a screen reader would say of each element with this test id. */
+/** A long list reuses its rows in any order, and puts each on the screen by its index. */
+const indexInList = (node) =>
+  node ? (node.type === 'View' && node.props.index) || indexInList(node.parent) : 0;
+
+/** What a screen reader would say of each element with this test id, from the top down. */
 export const spoken = (testId) =>
   screen
     .queryAllByTestId(testId)
+    .sort((a, b) => indexInList(a) - indexInList(b))
     .map((node) => node.props.accessibilityLabel.replaceAll('\u00a0', ' '));

@@ -4,6 +4,7 @@ import { useRecoilState } from 'recoil';
 
 import { toastState } from '../../state/atoms';
 import { PAGE_WIDTH, TOUCH_SIZE } from '../../styles/theme';
+import useGuardedPress from '../common/useGuardedPress';
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
@@ -14,6 +15,7 @@ const styles = StyleSheet.create({
 
 const Toast = () => {
   const [toast, setToast] = useRecoilState(toastState);
+  const onPress = useGuardedPress(toast?.action?.onPress);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
       <View style={styles.aboveKeyboard}>
@@ -22,7 +24,7 @@ const Toast = () => {
           <Snackbar
             key={toast.id}
             visible
-            action={toast.action && { ...toast.action, contentStyle: styles.action }}
+            action={toast.action && { ...toast.action, onPress, contentStyle: styles.action }}
             wrapperStyle={styles.wrapper}
             onDismiss={() => setToast((shown) => (shown === toast ? null : shown))}>
             {toast.message}

@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
+import useGuardedPress from './useGuardedPress';
 import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
 
@@ -43,7 +44,8 @@ export const Chip = ({ children, label = children, isSelected, opensMenu, ...pro
       showSelectedCheck={false}
       style={[styles.chip, isSelected && styles.selected]}
       textStyle={[styles.label, isSelected && styles.selectedLabel]}
-      {...props}>
+      {...props}
+      onPress={useGuardedPress(props.onPress)}>
       {opensMenu ? `${children} ▾` : children}
     </PaperChip>
   );

@@ -5,6 +5,7 @@ import Button from './Button';
 import ButtonRow from './ButtonRow';
 import FullScreenModal from './FullScreenModal';
 import Text from './Text';
+import useGuardedPress from './useGuardedPress';
 import { t } from '../../data/translate';
 import { GUTTER, PAGE_WIDTH, RADIUS } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
@@ -42,7 +43,7 @@ const Dialog = ({
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.atFoot}
         contentContainerStyle={styles.panel}
-        onDismiss={onDismiss}>
+        onDismiss={useGuardedPress(onDismiss)}>
         <ScrollView style={{ maxHeight: 0.8 * height }} contentContainerStyle={styles.content}>
           <View style={styles.words}>
             <Text role="heading" aria-level={2} variant="time">

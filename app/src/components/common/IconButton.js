@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton, useTheme } from 'react-native-paper';
 
+import useGuardedPress from './useGuardedPress';
 import { TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
@@ -14,6 +15,7 @@ const IconButton = ({ label, color = 'onSurface', style, ...props }) => (
     hitSlop={0}
     style={[styles.round, style]}
     {...props}
+    onPress={useGuardedPress(props.onPress)}
   />
 );
 

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { List } from 'react-native-paper';
 
 import Text from './Text';
+import useGuardedPress from './useGuardedPress';
 import { sentence } from '../../data/words';
 import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
 
@@ -35,6 +36,7 @@ const ListRow = ({ label, left, right, title, titleVariant, description, childre
     containerStyle={styles.parts}
     contentStyle={styles.words}
     {...props}
+    onPress={useGuardedPress(props.onPress)}
     style={[styles.row, props.style]}
   />
 );

@@ -3,6 +3,7 @@ import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 
 import { View } from 'react-native';
 
 import PausedWhileCovered from './PausedWhileCovered';
+import useFallbackAnchor from './useFallbackAnchor';
 
 /** About two rows past the screen's edge. More would be redrawn between two keystrokes. */
 const DRAW_AHEAD = 120;
@@ -48,6 +49,7 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
         keyboardShouldPersistTaps="handled"
         refreshing={isPulled}
         onRefresh={onRefresh && pull}
+        {...useFallbackAnchor(list)}
         {...props}
       />
     </PausedWhileCovered>

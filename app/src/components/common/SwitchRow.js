@@ -17,7 +17,7 @@ const SwitchRow = ({ title, label = title, isOn, onChange }) => (
     style={styles.row}
     onPress={() => onChange(!isOn)}>
     <Text aria-hidden>{title}</Text>
-    <Switch aria-label={label} value={isOn} onValueChange={onChange} />
+    <Switch accessible aria-label={label} value={isOn} onValueChange={onChange} />
   </Touchable>
 );
 

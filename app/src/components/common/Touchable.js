@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import useGuardedPress from './useGuardedPress';
 import { TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
@@ -15,7 +16,8 @@ const Touchable = ({ label, style, children, ...props }) => (
     role="button"
     aria-label={label}
     style={[styles.target, style, props.disabled && styles.disabled]}
-    {...props}>
+    {...props}
+    onPress={useGuardedPress(props.onPress)}>
     <>{children}</>
   </TouchableRipple>
 );

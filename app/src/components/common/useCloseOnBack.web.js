@@ -1,4 +1,0 @@
-// A browser has no hardware Back to intercept.
-const useCloseOnBack = () => {};
-
-export default useCloseOnBack;
