@@ -13,7 +13,7 @@ import {
   sendReport,
 } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
-import { isOnlineState, libraryState, ownRoutesState } from '../src/state/atoms';
+import { isOnlineState, savedTimetableState, ownRoutesState } from '../src/state/atoms';
 import { timetableState } from '../src/state/selectors';
 
 withPhoneAndServer();
@@ -173,7 +173,7 @@ test('a refusal is never retried, leaves the searches, and can be discarded', as
 });
 
 test('the timetable stays the same object while only attempts are counted', async () => {
-  expect(app.get(timetableState)).toBe(app.get(libraryState));
+  expect(app.get(timetableState)).toBe(app.get(savedTimetableState));
   await server.fail({ kind: 'dropRequest' });
   await add('First');
   const timetable = app.get(timetableState);
@@ -202,7 +202,7 @@ test('discarding a delete that is stuck behind its add keeps the route', async (
     ownRoutes: [],
     ownReports: [],
     outbox: app.outbox(),
-    library: app.get(libraryState),
+    timetable: app.get(savedTimetableState),
   };
   await discardWrite(app, contributionItems(state).at(-1).write);
   expect(app.outbox().map(({ action }) => action)).toEqual(['add']);

@@ -13,7 +13,7 @@ import { bus } from '../../rules/test/support/bus';
 import contributionItems from '../src/components/Contributions/components/contributionItems';
 import { castVote, removeRoute, saveRoute, sendReport } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
-import { emptyLibrary, withTheirPlaces } from '../src/state/utilities/library/library';
+import { emptyTimetable, withTheirPlaces } from '../src/state/timetable/timetable';
 import { isStuck } from '../src/state/utilities/outbox/queue';
 
 withPhoneAndServer();
@@ -99,7 +99,12 @@ const differences = async () => {
 };
 
 const idsShownAsStuck = () =>
-  contributionItems({ ownRoutes: [], ownReports: [], outbox: app.outbox(), library: emptyLibrary })
+  contributionItems({
+    ownRoutes: [],
+    ownReports: [],
+    outbox: app.outbox(),
+    timetable: emptyTimetable,
+  })
     .filter(({ write }) => write && isStuck(write))
     .map(({ write }) => write.routeId ?? write.id);
 

@@ -236,7 +236,7 @@ describe('the picker', () => {
       await phone.goOffline();
       await phone.restart('/pick/to');
       await type('To', text);
-      expect(firstOffer()).toBe('Deoghar, Jharkhand, 1 bus.');
+      expect(firstOffer()).toBe('Deoghar, Jharkhand.');
     }
   );
 
@@ -270,8 +270,8 @@ describe('the picker', () => {
     await screen.findByRole('button', { name: /^Deori, Jharkhand/ });
     await server.release();
     await server.log();
-    expect(atOnce).toEqual(['Deoghar, Jharkhand, 1 bus.']);
-    expect(firstOffer()).toBe(atOnce[0]);
+    expect(atOnce).toEqual(['Deoghar, Jharkhand.']);
+    expect(firstOffer()).toBe('Deoghar, Jharkhand, 1 bus.');
     expect(screen.queryByText('Pakur')).toBeNull();
   });
 });

@@ -13,8 +13,9 @@ import {
 } from './utilities/ownRecords';
 import { recentSearchSchema } from './utilities/recentList';
 import { LANGUAGES } from '../data/translate';
-import { followsDiskGaps, mirroredOnDisk } from './utilities/storage/libraryMirror';
-import { listOf, readFrom, savedAs } from './utilities/storage/saved';
+import { followsDisk, storedOnDisk } from './timetable/persist';
+import { createPlaceIndex } from './timetable/savedSuggestions';
+import { followsUnstored, listOf, readFrom, savedAs } from './utilities/storage/saved';
 
 const savedList = (key, item, trim) =>
   atom({ key, default: [], effects: [savedAs(key, listOf(item), trim)] });
@@ -32,22 +33,34 @@ export const configState = atom({
 });
 
 /** The timetable as fetched. Screens read `timetableState`, which adds what is not sent yet. */
-export const libraryState = atom({
-  key: 'library',
-  effects: [mirroredOnDisk],
+export const savedTimetableState = atom({
+  key: 'savedTimetable',
+  effects: [storedOnDisk],
   // Spares development builds from deep-freezing thousands of routes.
   dangerouslyAllowMutability: true,
 });
 
-export const unstoredListsState = atom({
-  key: 'unstoredLists',
-  default: [],
-  effects: [followsDiskGaps],
+export const placeIndexState = atom({
+  key: 'placeIndex',
+  effects: [({ setSelf }) => setSelf(createPlaceIndex())],
 });
 
-/** By search key: { controller, isQuiet } while it is being fetched, or { error } if that failed. */
-export const refreshesState = atom({
-  key: 'refreshes',
+export const timetableDiskState = atom({
+  key: 'timetableDisk',
+  default: { isFull: false, unstoredKeys: [] },
+  effects: [followsDisk],
+});
+
+/** Whether any of the rider's own data is waiting for room on the disk. */
+export const hasUnstoredDataState = atom({
+  key: 'hasUnstoredData',
+  default: false,
+  effects: [followsUnstored],
+});
+
+/** By list key, its latest check since launch: `running` until it ends, and `error` if it failed. */
+export const checksState = atom({
+  key: 'checks',
   default: {},
   dangerouslyAllowMutability: true,
 });
@@ -64,9 +77,6 @@ export const outboxState = atom({
   default: [],
   effects: [readFrom(OUTBOX_KEY, listOf(writeSchema), withWritesOf)],
 });
-
-/** How often since launch the phone has changed a route on the server, or found one gone. */
-export const correctionsState = atom({ key: 'corrections', default: 0 });
 
 export const ownRoutesState = savedList('ownRoutes', ownRouteSchema, newestThatFit);
 

@@ -1,7 +1,14 @@
 import { targetKey, isTyped } from '@local-bus-timetable/rules';
 import { selector } from 'recoil';
 
-import { libraryState, outboxState, recentSearchesState } from './atoms';
+import {
+  hasUnstoredDataState,
+  savedTimetableState,
+  timetableDiskState,
+  outboxState,
+  recentSearchesState,
+} from './atoms';
+import { savedCities } from './timetable/savedSuggestions';
 import { waitingRouteWrites, withUnsent } from './utilities/outbox/unsentRoutes';
 
 // By default a selector keeps every value that it ever had.
@@ -19,7 +26,7 @@ const waitingRoutesState = derived('waitingRoutes', ({ get }) =>
 
 /** All that the phone can search. */
 export const timetableState = derived('timetable', ({ get }) =>
-  withUnsent(get(libraryState), get(waitingRoutesState))
+  withUnsent(get(savedTimetableState), get(waitingRoutesState))
 );
 
 export const recentPlacesState = derived('recentPlaces', ({ get }) => {
@@ -29,10 +36,14 @@ export const recentPlacesState = derived('recentPlaces', ({ get }) => {
   return [...new Map(places.map((place) => [targetKey(place), place])).values()];
 });
 
-/** Names the saved lists that have lost a bus, and so have to be fetched afresh. */
-export const outdatedListsState = derived('outdatedLists', ({ get }) => {
-  const { searches, boards } = get(libraryState);
-  return [...searches, ...boards]
-    .flatMap(([key, { isOutdated }]) => (isOutdated ? key : []))
-    .join();
-});
+/** The searches whose lists are checked behind the screens and evicted last, most wanted first. */
+export const keptSearchesState = derived('keptSearches', ({ get }) => get(recentSearchesState));
+
+export const savedCitiesState = derived('savedCities', ({ get }) =>
+  savedCities(get(savedTimetableState))
+);
+
+export const isStorageFullState = derived(
+  'isStorageFull',
+  ({ get }) => get(timetableDiskState).isFull || get(hasUnstoredDataState)
+);

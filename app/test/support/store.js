@@ -2,17 +2,18 @@ import { typedPlace } from '@local-bus-timetable/rules';
 import { act, renderHook } from '@testing-library/react-native';
 import { RecoilRoot, useRecoilValue } from 'recoil';
 
-import { libraryState, recentSearchesState, unstoredListsState } from '../../src/state/atoms';
+import { recentSearchesState } from '../../src/state/atoms';
 import useAction from '../../src/state/hooks/useAction';
-import readAnswer from '../../src/state/utilities/library/readAnswer';
+import { isStorageFullState, timetableState } from '../../src/state/selectors';
+import readAnswer from '../../src/state/timetable/readAnswer';
 import { inTurn } from '../../src/state/utilities/storage/disk';
 import openStorage from '../../src/state/utilities/storage/openStorage';
 
 const itself = (store) => store;
 
 const useStore = () => {
-  useRecoilValue(libraryState);
-  useRecoilValue(unstoredListsState);
+  useRecoilValue(timetableState);
+  useRecoilValue(isStorageFullState);
   useRecoilValue(recentSearchesState);
   return useAction(itself);
 };
@@ -30,7 +31,7 @@ export const launchStore = async () => {
       await act(async () => action(store, ...args));
       await settle();
     },
-    answer: (search) => readAnswer(store.get(libraryState), search),
+    answer: (search) => readAnswer(store.get(timetableState), search),
     restart: () => {
       unmount();
       return launchStore();

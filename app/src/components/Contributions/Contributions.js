@@ -8,7 +8,12 @@ import RouteRow from './components/RouteRow';
 import WriteStatus from './components/WriteStatus';
 import contributionItems from './components/contributionItems';
 import { refreshContributions } from '../../state/actions/contributions';
-import { libraryState, outboxState, ownReportsState, ownRoutesState } from '../../state/atoms';
+import {
+  savedTimetableState,
+  outboxState,
+  ownReportsState,
+  ownRoutesState,
+} from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
 import OfflineTag from '../Timetable/OfflineTag';
@@ -39,11 +44,11 @@ const Contributions = ({ navigation }) => {
   const ownRoutes = useRecoilValue(ownRoutesState);
   const ownReports = useRecoilValue(ownReportsState);
   const outbox = useRecoilValue(outboxState);
-  const library = useRecoilValue(libraryState);
+  const timetable = useRecoilValue(savedTimetableState);
   const { isLoading, error, refresh } = useRefresh(useAction(refreshContributions));
   const items = useMemo(
-    () => contributionItems({ ownRoutes, ownReports, outbox, library }),
-    [ownRoutes, ownReports, outbox, library]
+    () => contributionItems({ ownRoutes, ownReports, outbox, timetable }),
+    [ownRoutes, ownReports, outbox, timetable]
   );
   const addRoute = () => navigation.navigate('RouteForm');
 

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import SuggestionList from './components/SuggestionList';
-import { libraryState } from '../../state/atoms';
+import { t } from '../../data/translate';
 import useSuggestions, { CITIES } from '../../state/hooks/useSuggestions';
+import { savedCitiesState } from '../../state/selectors';
 import { useOpenSearch } from '../Timetable/useOpeners';
 import Screen from '../common/Screen';
 import SearchBar from '../common/SearchBar';
@@ -13,7 +14,11 @@ const PickCity = () => {
   const [text, setText] = useState('');
   const name = tidyName(text);
   const { suggestions, isLoading, isOffline } = useSuggestions(text, CITIES);
-  const { boards } = useRecoilValue(libraryState);
+  const savedCities = useRecoilValue(savedCitiesState);
+  const noteSaved = (city) => {
+    const saved = savedCities.find((each) => cityKey(each) === cityKey(city));
+    return saved && (saved.isWhole ? t('saved.whole') : t('saved.partly'));
+  };
   const openSearch = useOpenSearch('replace');
   const browse = (city) => openSearch(createSearch(city));
 
@@ -32,7 +37,7 @@ const PickCity = () => {
       }>
       <SuggestionList
         suggestions={suggestions}
-        noteFor={(city) => boards.has(cityKey(city)) && 'saved'}
+        noteFor={noteSaved}
         isOffline={isOffline}
         whenEmpty={
           !isLoading &&

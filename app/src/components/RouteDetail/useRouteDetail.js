@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import { refreshRoute } from '../../state/actions/routes';
@@ -5,12 +6,12 @@ import { isOnlineState, outboxState, ownRoutesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
 import { timetableState } from '../../state/selectors';
-import { readRoute } from '../../state/utilities/library/heldRoutes';
-import { withTheirPlaces } from '../../state/utilities/library/library';
+import { readRoute } from '../../state/timetable/routes';
+import { withTheirPlaces } from '../../state/timetable/timetable';
 import { routeWrites } from '../../state/utilities/outbox/queue';
 import { draftOf } from '../../state/utilities/outbox/unsentRoutes';
 
-/** A hidden route is not in the library, so a moderator sees it straight from the reply. */
+/** A hidden route is never saved, so a moderator sees it straight from the reply. */
 const hiddenCopy = (reply) =>
   reply?.route.status === 'hidden' ? withTheirPlaces([reply.route], reply.places)[0] : undefined;
 
@@ -33,11 +34,19 @@ const useRouteDetail = (id) => {
     id
   );
 
+  // A route that has left a list may only have been edited.
+  const hasLeftAList = Boolean(timetable.routes.get(id)?.revision);
+  const askAgain = useEffectEvent(() => isLoading || refresh());
+  useEffect(() => {
+    if (hasLeftAList) askAgain();
+  }, [hasLeftAList]);
+
   const isGone = error?.status === 404 || error?.status === 400;
   const isBeingDeleted = timetable.unsent.get(id) === null;
-  const held = readRoute(timetable, id) ?? own ?? draft ?? (isGone ? undefined : hiddenCopy(reply));
+  const saved =
+    readRoute(timetable, id) ?? own ?? draft ?? (isGone ? undefined : hiddenCopy(reply));
   return {
-    ...(!isBeingDeleted && held),
+    ...(!isBeingDeleted && saved),
     write,
     draft,
     isMine: Boolean(own ?? write),

@@ -1,14 +1,14 @@
 import { findState, isPlaceId, stopTarget, typedPlace } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
-import { libraryState, recentSearchesState } from '../../state/atoms';
+import { savedTimetableState, recentSearchesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
-import { knownPlaces } from '../../state/utilities/library/library';
+import { findPlace } from '../../state/timetable/timetable';
 
 const findStop = ({ get }, id) =>
   get(recentSearchesState)
     .flatMap(({ from, to }) => [from, to])
-    .find((place) => place?.id === id) ?? knownPlaces(get(libraryState)).get(id);
+    .find((place) => place?.id === id) ?? findPlace(get(savedTimetableState), id);
 
 /** One side of a search, from a link's id or name. Undefined if the link leaves it out. */
 const useLinkedPlace = (text, state) => {

@@ -1,5 +1,5 @@
-import { configState, isConfigLiveState, libraryState, ownRoutesState } from '../atoms';
-import { emptyLibrary } from '../utilities/library/library';
+import { configState, isConfigLiveState, savedTimetableState, ownRoutesState } from '../atoms';
+import { emptyTimetable } from '../timetable/timetable';
 import fetchConfig from '../utilities/request/fetchConfig';
 
 /** Offline, the saved configuration stands. */
@@ -8,7 +8,7 @@ export const refreshConfig = async ({ get, set }) => {
   if (!reply) return;
   // The demo and a real server can share an address, and sample buses must not pass for real ones.
   if (get(configState)?.isDemo && !reply.isDemo) {
-    set(libraryState, emptyLibrary);
+    set(savedTimetableState, emptyTimetable);
     set(ownRoutesState, []);
   }
   set(configState, reply);

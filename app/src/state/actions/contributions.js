@@ -1,9 +1,8 @@
-import { readAfterCorrections } from './corrections';
 import { dropWrite, queueWrite } from './outbox';
 import { describeRoute, routeSubject } from '../../data/contributionWords';
-import { libraryState, ownReportsState, ownRoutesState } from '../atoms';
-import { forgetRoutes } from '../utilities/library/forget';
-import { byId, withTheirPlaces } from '../utilities/library/library';
+import { savedTimetableState, ownReportsState, ownRoutesState } from '../atoms';
+import { withGoneRoutes } from '../timetable/routes';
+import { byId, thisMoment, withTheirPlaces } from '../timetable/timetable';
 import { urgently } from '../utilities/network/priority';
 import fetchContributions from '../utilities/request/fetchContributions';
 
@@ -44,15 +43,19 @@ export const discardWrite = (store, write) =>
     : dropWrite(store, write.discardId ?? write.id);
 
 export const refreshContributions = async (store) => {
-  const { reply } = await urgently(
-    readAfterCorrections(store, (current) => current(fetchContributions()))
-  );
+  const moment = thisMoment();
+  const before = [ownRoutesState, ownReportsState].map((state) => [state, store.get(state)]);
+  const { reply } = await urgently(fetchContributions());
+  // The reply may be from before a write that has landed meanwhile.
+  if (before.some(([state, value]) => store.get(state) !== value))
+    return refreshContributions(store);
+
   const known = byId(store.get(ownReportsState));
   store.set(
     ownReportsState,
     reply.reports.map((report) => ({ ...report, subject: known.get(report.id)?.subject }))
   );
   store.set(ownRoutesState, withTheirPlaces(reply.routes, reply.places));
-  const hiddenIds = reply.routes.filter(({ status }) => status === 'hidden').map(({ id }) => id);
-  store.set(libraryState, (library) => forgetRoutes(library, hiddenIds));
+  const hidden = reply.routes.filter(({ status }) => status === 'hidden');
+  store.set(savedTimetableState, (timetable) => withGoneRoutes(timetable, hidden, moment));
 };

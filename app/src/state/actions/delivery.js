@@ -1,4 +1,3 @@
-import { noteCorrection } from './corrections';
 import { changeOutbox, noteAttempt } from './outbox';
 import { forgetRoute, receiveDetail, refreshRoute } from './routes';
 import { showToast } from './toast';
@@ -34,7 +33,6 @@ const requests = {
 };
 
 const receiveReply = async (store, { id, kind, action, routeId, subject }, reply) => {
-  noteCorrection(store);
   if (action === 'delete') forgetRoute(store, routeId);
   else if (kind !== 'report') receiveDetail(store, reply);
   else {

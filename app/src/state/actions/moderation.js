@@ -1,4 +1,3 @@
-import { noteCorrection } from './corrections';
 import { receiveNotice } from './notices';
 import { refreshRoute } from './routes';
 import { showToast } from './toast';
@@ -26,7 +25,6 @@ const attempt = async (store, work, done) => {
 
 export const judgeRoute = async (store, id, verdict) => {
   if (await attempt(store, postVerdict('routes', id, verdict), DONE[verdict])) return;
-  noteCorrection(store);
   await refreshRoute(store, id).catch(() => {});
 };
 

@@ -1,13 +1,14 @@
-import { isTyped, searchKey } from '@local-bus-timetable/rules';
+import { isTyped } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
 import { showToast } from './toast';
-import { libraryState, recentSearchesState } from '../atoms';
+import { savedTimetableState, recentSearchesState } from '../atoms';
+import { listsFor } from '../timetable/lists';
 import { withMeaning, withRestored, withSearch } from '../utilities/recentList';
 
 /** The search with each typed name replaced by what the server has said that it means. */
-const meaningOf = (library, { from, to }) => {
-  const said = library.searches.get(searchKey({ from, to }));
+const meaningOf = (timetable, { from, to }) => {
+  const said = listsFor(timetable, { from, to })[0]?.fields;
   return {
     from: (isTyped(from) && said?.from) || from,
     to: (to && isTyped(to) && said?.to) || to,
@@ -18,7 +19,7 @@ const meaningOf = (library, { from, to }) => {
 export const rememberSearch = ({ get, set }, search, inPlaceOf = search) => {
   const entry = {
     id: randomUUID(),
-    ...meaningOf(get(libraryState), search),
+    ...meaningOf(get(savedTimetableState), search),
     searchedAt: Date.now(),
   };
   set(recentSearchesState, (recents) => withSearch(recents, entry, inPlaceOf));
@@ -26,7 +27,7 @@ export const rememberSearch = ({ get, set }, search, inPlaceOf = search) => {
 
 /** Once a typed name has a meaning, its recent search keeps that meaning. */
 export const settleRecent = ({ get, set }, search) => {
-  const meaning = meaningOf(get(libraryState), search);
+  const meaning = meaningOf(get(savedTimetableState), search);
   set(recentSearchesState, (recents) => withMeaning(recents, search, meaning));
 };
 

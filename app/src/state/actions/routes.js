@@ -1,35 +1,36 @@
-import { noteCorrection, readAfterCorrections } from './corrections';
-import { libraryState, ownRoutesState, ownVotesState } from '../atoms';
-import { forgetRoutes } from '../utilities/library/forget';
-import { withTheirPlaces } from '../utilities/library/library';
-import { saveDetail } from '../utilities/library/saveAnswers';
+import { ownRoutesState, ownVotesState, savedTimetableState } from '../atoms';
+import { withFetchedRoutes, withGoneRoutes } from '../timetable/routes';
+import { thisMoment, withTheirPlaces } from '../timetable/timetable';
 import { urgently } from '../utilities/network/priority';
 import { withOwnRoute, withOwnVote } from '../utilities/ownRecords';
 import fetchRoute from '../utilities/request/fetchRoute';
 
 /** Takes in the server's latest word on one route, from a read or a write. */
-export const receiveDetail = ({ set }, detail) => {
+export const receiveDetail = ({ set }, detail, moment = thisMoment()) => {
   const { route, places, isMine, myVote } = detail;
-  set(libraryState, (library) => saveDetail(library, detail, Date.now()));
+  set(savedTimetableState, (timetable) =>
+    withFetchedRoutes(timetable, { routes: [route], places }, moment)
+  );
   set(ownVotesState, (votes) => withOwnVote(votes, route, myVote));
   if (isMine) set(ownRoutesState, (own) => withOwnRoute(own, withTheirPlaces([route], places)[0]));
 };
 
-export const forgetRoute = ({ set }, id) => {
-  noteCorrection({ set });
-  set(libraryState, (library) => forgetRoutes(library, [id]));
+export const forgetRoute = ({ set }, id, moment = thisMoment()) => {
+  set(savedTimetableState, (timetable) => withGoneRoutes(timetable, [{ id }], moment));
   set(ownRoutesState, (own) => own.filter(({ route }) => route.id !== id));
 };
 
 export const refreshRoute = async (store, id) => {
-  try {
-    const { reply } = await urgently(
-      readAfterCorrections(store, (current) => current(fetchRoute(id)))
-    );
-    receiveDetail(store, reply);
-    return reply;
-  } catch (error) {
-    if (error.status === 404) forgetRoute(store, id);
+  const moment = thisMoment();
+  const { reply, error } = await urgently(fetchRoute(id)).catch((error) => ({ error }));
+  if (error && error.status !== 404) throw error;
+  // The reply may be from before a write that has landed meanwhile.
+  if (store.get(savedTimetableState).routes.get(id)?.stamp > moment.stamp)
+    return refreshRoute(store, id);
+  if (error) {
+    forgetRoute(store, id, moment);
     throw error;
   }
+  receiveDetail(store, reply, moment);
+  return reply;
 };

@@ -1,39 +1,66 @@
-import { searchKey } from '@local-bus-timetable/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import useAction from './useAction';
-import { useOnReconnect } from './useWakeUps';
+import { checkIfDue, hurryCheck, lastCheckOf, refreshSearch } from '../actions/checks';
 import { rememberSearch } from '../actions/recents';
-import { refreshSearch } from '../actions/searches';
-import { isOnlineState, nowState, refreshesState, unstoredListsState } from '../atoms';
+import { checksState, isOnlineState, nowState, timetableDiskState } from '../atoms';
 import { timetableState } from '../selectors';
-import readAnswer from '../utilities/library/readAnswer';
-import { Refusal } from '../utilities/network/errors';
+import { listKey } from '../timetable/lists';
+import readAnswer from '../timetable/readAnswer';
 
-/** Whether the whole answer would still be there after a restart with no network. */
-export const useIsStored = ({ wholeLists }) => {
-  const unstored = useRecoilValue(unstoredListsState);
-  return wholeLists.some((key) => !unstored.includes(key));
+const useReadAnswer = (search) => {
+  const timetable = useRecoilValue(timetableState);
+  const saved = useMemo(() => search && readAnswer(timetable, search), [timetable, search]);
+  const checks = useRecoilValue(checksState);
+  const { unstoredKeys } = useRecoilValue(timetableDiskState);
+  const isOnline = useRecoilValue(isOnlineState);
+  const refresh = useAction(refreshSearch);
+
+  if (!search) return undefined;
+  const { running, error } = lastCheckOf(timetable, checks, search) ?? {};
+  return {
+    ...saved,
+    search,
+    refresh: () => refresh(search),
+    error,
+    isLoading: Boolean(running),
+    isOffline: !isOnline || Boolean(error),
+    /** Whether the whole answer would still be there after a restart with no network. */
+    isStored: saved.wholeLists.some((key) => !unstoredKeys.includes(key)),
+  };
 };
 
-/** Opens a search: gives what is saved at once, refreshes it behind, and records it as recent. */
-export const useAnswer = (search) => {
-  const key = searchKey(search);
-  const answer = readAnswer(useRecoilValue(timetableState), search);
-  const { controller, error } = useRecoilValue(refreshesState)[key] ?? {};
+/** Keeps an answer checked while its screen is in view. */
+const useChecks = (answer, { isUrgent }) => {
+  const check = useAction(checkIfDue);
+  const lookOver = useEffectEvent(() => check(answer.search, { isUrgent }));
+  const keyInView = useIsFocused() && answer && listKey(answer.search);
+  const now = useRecoilValue(nowState);
   const isOnline = useRecoilValue(isOnlineState);
+  useEffect(() => {
+    if (keyInView) lookOver();
+  }, [keyInView, now, isOnline, answer?.isWhole]);
+};
 
+/** The answer to a search that is only shown in passing, as on Home. Undefined with no search. */
+export const useSavedAnswer = (search) => {
+  const answer = useReadAnswer(search);
+  useChecks(answer, { isUrgent: false });
+  return answer;
+};
+
+/** Opens a search: gives what is saved at once, checks it behind, and records it as recent. */
+export const useAnswer = (search) => {
+  const answer = useReadAnswer(search);
   const remember = useAction(rememberSearch);
-  const refreshAction = useAction(refreshSearch);
-  const refresh = () => refreshAction(search);
   const hasOpened = useRef(false);
   const open = useEffectEvent(() => {
     if (hasOpened.current) return;
     hasOpened.current = true;
     remember(search);
-    refresh();
+    answer.refresh();
   });
   // Both redraw the screen, so they wait until saved buses are drawn, or until the rider leaves.
   const isDrawn = useDeferredValue(true, answer.legs.length === 0);
@@ -41,23 +68,17 @@ export const useAnswer = (search) => {
     if (isDrawn) open();
     return () => open();
   }, [isDrawn]);
-  useOnReconnect(refresh);
+  useChecks(isDrawn ? answer : undefined, { isUrgent: true });
 
-  // An answer that never arrived, or that loses a bus while it is open, is asked for each minute.
-  const isLacking = useIsFocused() && isOnline && !answer.isWhole && !(error instanceof Refusal);
-  const now = useRecoilValue(nowState);
-  const makeWhole = useEffectEvent(refresh);
-  useEffect(() => {
-    if (isLacking) makeWhole();
-  }, [isLacking, now]);
-
-  return {
-    ...answer,
-    search,
-    refresh,
-    error,
-    isLoading: Boolean(controller),
-    isOffline: !isOnline || Boolean(error),
-    isStored: useIsStored(answer),
-  };
+  // Once she has left, the rest of a long list gives way to whatever she opens next.
+  const isFocused = useIsFocused();
+  const hurry = useAction(hurryCheck);
+  const leave = useEffectEvent(() => hurry(search, false));
+  useEffect(
+    () => () => {
+      if (isFocused) leave();
+    },
+    [isFocused]
+  );
+  return answer;
 };

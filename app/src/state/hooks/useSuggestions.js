@@ -1,13 +1,10 @@
 import { isLikely, normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import useAction from './useAction';
+import { placeIndexState } from '../atoms';
 import { timetableState } from '../selectors';
-import {
-  savedBoardCities,
-  savedCityMatcher,
-  savedPlaceMatcher,
-} from '../utilities/library/savedSuggestions';
+import { savedCities } from '../timetable/savedSuggestions';
 import { urgently } from '../utilities/network/priority';
 import fetchCities from '../utilities/request/fetchCities';
 import fetchPlaces from '../utilities/request/fetchPlaces';
@@ -20,18 +17,18 @@ const RETRY_MS = 4000;
 const REACTION_MS = 350;
 
 export const PLACES = {
-  findSaved: (library, text) => (text ? savedPlaceMatcher(library).suggest(text, SAVED_ROWS) : []),
+  findSaved: ({ index }, text) => (text ? index.suggest(text, SAVED_ROWS) : []),
   fetch: fetchPlaces,
 };
 
 export const CITIES = {
-  findSaved: (library, text) =>
-    text ? savedCityMatcher(library).suggest(text, SAVED_ROWS) : savedBoardCities(library),
+  findSaved: ({ index, timetable }, text) =>
+    text ? index.suggestCities(text, SAVED_ROWS, savedCities(timetable)) : savedCities(timetable),
   fetch: fetchCities,
   listsAllAtFirst: true,
 };
 
-const readTimetable = ({ get }) => get(timetableState);
+const readSaved = ({ get }) => ({ index: get(placeIndexState), timetable: get(timetableState) });
 
 /** Later suggestions join below, so that no row moves under a finger. */
 const join = (shown, later = []) => [
@@ -44,12 +41,23 @@ const exactFirst = (suggestions, key) =>
     suggestions
   );
 
+/** The phone's own suggestions. Those that were not yet indexed as the text was typed are `late`. */
+const useSavedSuggestions = (text, source) => {
+  // Read once, since a check in the background must not reorder the rows either.
+  const [known] = useState(useAction(readSaved));
+  const saved = useMemo(() => source.findSaved(known, text), [source, known, text]);
+  const [late, setLate] = useState({});
+  const findLate = useEffectEvent(
+    () => text && setLate({ text, all: source.findSaved(known, text) })
+  );
+  useEffect(() => known.index.update(known.timetable, () => findLate()), [known]);
+  return { saved, late: late.text === text ? late.all : [] };
+};
+
 /** Suggestions for what is typed: the phone's own at once, then the server's. */
 const useSuggestions = (typed, source) => {
   const text = tidyName(typed);
-  // Read once, since a refresh in the background must not reorder the rows either.
-  const [library] = useState(useAction(readTimetable));
-  const saved = useMemo(() => source.findSaved(library, text), [source, library, text]);
+  const { saved, late } = useSavedSuggestions(text, source);
 
   const asksServer = Boolean(text || source.listsAllAtFirst);
   const [fetched, setFetched] = useState({});
@@ -82,7 +90,9 @@ const useSuggestions = (typed, source) => {
   const earlier = (isAnswered ? fetched.before : fetched.suggestions) ?? [];
   const stillFitting = earlier.filter(({ name }) => key && normalizeName(name).startsWith(key));
   const atOnce = exactFirst(join(saved, stillFitting), key);
-  const all = isAnswered ? join(atOnce, fetched.suggestions) : atOnce;
+  const all = isAnswered
+    ? join(join(atOnce, fetched.suggestions), join(late, fetched.suggestions))
+    : join(atOnce, late);
   return {
     suggestions: isAnswered && fetched.isPrompt ? exactFirst(all, key) : all,
     isLoading: asksServer && !isAnswered,

@@ -1,10 +1,8 @@
 // What the server has confirmed of this install: its routes, reports and votes, newest first.
-// They are kept apart from the library, which drops hidden routes and old ones.
+// They are kept apart from the saved timetable, which drops hidden routes and old ones.
 
-import { placeSchema, reportSchema, routeSchema } from '@local-bus-timetable/rules';
+import { oncePerObject, placeSchema, reportSchema, routeSchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
-
-import { bytesOf, takeUpTo } from './library/library';
 
 const KEPT_VOTES = 1000;
 
@@ -21,8 +19,13 @@ export const ownVoteSchema = z.object({
   revision: z.int(),
 });
 
+const bytesOf = oncePerObject((own) => new TextEncoder().encode(JSON.stringify(own)).length);
+
 /** All are shown, but only these are stored. */
-export const newestThatFit = (ownRoutes) => takeUpTo(ownRoutes, ROUTE_BYTES, bytesOf);
+export const newestThatFit = (ownRoutes) => {
+  let used = 0;
+  return ownRoutes.filter((own) => (used += bytesOf(own)) <= ROUTE_BYTES);
+};
 
 export const withOwnRoute = (ownRoutes, own) => {
   const isIt = ({ route }) => route.id === own.route.id;

@@ -1,4 +1,4 @@
-import { groupByDestination } from '@local-bus-timetable/rules';
+import { busesByCity, groupByDestination, standsOf } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import BoardChips from './BoardChips';
@@ -6,7 +6,6 @@ import BoardList from './BoardList';
 import FilterSummary from './FilterSummary';
 import useBoardFilters from './useBoardFilters';
 import { count, dotted, withCommas } from '../../../data/words';
-import outlineBoard from '../../../state/utilities/library/outlineBoard';
 import AnswerNotes from '../../Timetable/AnswerNotes';
 import OtherSpelling from '../../Timetable/OtherSpelling';
 import IconButton from '../../common/IconButton';
@@ -15,19 +14,26 @@ import SearchBar from '../../common/SearchBar';
 import TopBar from '../../common/TopBar';
 import useCloseOnBack from '../../common/useCloseOnBack';
 
-const describePartial = ({ board, legs, isLoading }) => {
-  if (!board || legs.length >= board.buses) return 'These are the saved buses. There may be more';
-  const share = `${withCommas(legs.length)} of ${count(board.buses, 'bus')}`;
+const describePartial = ({ total, legs, isLoading }) => {
+  if (!total || legs.length >= total) return 'These are the saved buses. There may be more';
+  const share = `${withCommas(legs.length)} of ${count(total, 'bus')}`;
   return isLoading
     ? `Loading the rest: ${share} so far`
     : `Only part of this board is saved: ${share}`;
 };
 
 const Board = ({ answer, title }) => {
-  const { from: city, legs, placesById, board, isWhole, isLoading } = answer;
+  const { from: city, legs, placesById, total, isWhole, isLoading } = answer;
   const filters = useBoardFilters(answer);
   const { shownLegs, isFiltered, goingTo, setGoingTo, isTyping, setIsTyping } = filters;
-  const outline = outlineBoard(answer);
+  const outline = useMemo(
+    () => ({
+      groups: groupByDestination(legs, placesById, city),
+      busesAt: busesByCity(legs, placesById),
+      namesStand: standsOf(legs).length > 1,
+    }),
+    [legs, placesById, city]
+  );
   const groups = useMemo(
     () => (shownLegs === legs ? outline.groups : groupByDestination(shownLegs, placesById, city)),
     [shownLegs, legs, outline, placesById, city]
@@ -68,9 +74,7 @@ const Board = ({ answer, title }) => {
   );
 
   return (
-    <Screen
-      bar={bar}
-      progress={isLoading && (board && !isWhole ? Math.min(legs.length / board.buses, 1) : true)}>
+    <Screen bar={bar} progress={isLoading && (total ? Math.min(legs.length / total, 1) : true)}>
       <BoardChips filters={filters} placesById={placesById} />
       {/* It comes with the keyboard, so that the first letter does not move the list. */}
       {(isFiltered || isTyping) && <FilterSummary filters={filters} total={legs.length} />}

@@ -1,9 +1,9 @@
 import { REPORT_STATUS_LABELS, reportTitle } from '../../../data/contributionWords';
-import { byId } from '../../../state/utilities/library/library';
+import { byId } from '../../../state/timetable/timetable';
 import { routeWrites } from '../../../state/utilities/outbox/queue';
 import { draftOf } from '../../../state/utilities/outbox/unsentRoutes';
 
-const routeItems = (ownRoutes, outbox, library) => {
+const routeItems = (ownRoutes, outbox, timetable) => {
   const confirmed = new Map(ownRoutes.map((own) => [own.route.id, own]));
   const unsentIds = outbox.filter(({ kind }) => kind === 'route').map(({ routeId }) => routeId);
   return [...new Set([...unsentIds.reverse(), ...confirmed.keys()])].flatMap((id) => {
@@ -11,7 +11,7 @@ const routeItems = (ownRoutes, outbox, library) => {
     const [write] = writes;
     const isDeleted = writes.at(-1)?.action === 'delete' && !write.refusal;
     const showsDraft = write?.payload && !(write.refusal && confirmed.has(id));
-    const held = showsDraft ? draftOf(write, library) : confirmed.get(id);
+    const held = showsDraft ? draftOf(write, timetable) : confirmed.get(id);
     if (held && !isDeleted) return { type: 'route', key: id, ...held, write };
     // While it is deleted, what holds that up is spoken of, and retried, as the delete.
     const shown = { ...write, action: 'delete', discardId: writes.at(-1).id };
@@ -46,9 +46,9 @@ const voteItems = (outbox) =>
     }));
 
 /** The list of My Contributions. In each section, what the server has not accepted comes first. */
-const contributionItems = ({ ownRoutes, ownReports, outbox, library }) =>
+const contributionItems = ({ ownRoutes, ownReports, outbox, timetable }) =>
   Object.entries({
-    Routes: routeItems(ownRoutes, outbox, library),
+    Routes: routeItems(ownRoutes, outbox, timetable),
     Reports: reportItems(ownReports, outbox),
     'Votes to upload': voteItems(outbox),
   })

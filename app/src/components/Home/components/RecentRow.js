@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { describeRecent } from './describeRecent';
 import { dotted, searchTitle, sentence } from '../../../data/words';
-import { useIsStored } from '../../../state/hooks/useAnswer';
-import { readGlance } from '../../../state/utilities/library/readAnswer';
+import { useSavedAnswer } from '../../../state/hooks/useAnswer';
 import PlaceAvatar from '../../Timetable/PlaceAvatar';
 import Card from '../../common/Card';
 import Icon from '../../common/Icon';
@@ -19,9 +18,9 @@ const styles = StyleSheet.create({
   facts: { rowGap: 0 },
 });
 
-const RecentRow = ({ recent, timetable, now, isFirst, isLast, onOpen, onMenu }) => {
-  const answer = readGlance(timetable, recent, now);
-  const isReadyOffline = useIsStored(answer) && answer.legs.length > 0;
+const RecentRow = ({ recent, now, isFirst, isLast, onOpen, onMenu }) => {
+  const answer = useSavedAnswer(recent);
+  const isReadyOffline = answer.isStored && answer.legs.length > 0;
   const { time, left, spokenLeft, remarks } = describeRecent(answer, recent, now);
   // A typed name is shown as the timetable spells it, once that is known.
   const named = { from: answer.from ?? recent.from, to: answer.to ?? recent.to };

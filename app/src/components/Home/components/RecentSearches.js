@@ -3,23 +3,18 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecoilValue, useSetRecoilState } from 'recoil';
 
-import ReadAhead from './ReadAhead';
 import RecentRow from './RecentRow';
 import { searchTitle } from '../../../data/words';
 import { screenFor } from '../../../links';
 import { clearRecents, removeRecent } from '../../../state/actions/recents';
 import { nowState, recentSearchesState, searchFormState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
-import { timetableState } from '../../../state/selectors';
-import { readGlance } from '../../../state/utilities/library/readAnswer';
 import IndiaTimeNote from '../../Timetable/IndiaTimeNote';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
-import Icon from '../../common/Icon';
 import MenuDialog from '../../common/MenuDialog';
 import PausedWhileCovered from '../../common/PausedWhileCovered';
-import Row from '../../common/Row';
 import SectionTitle from '../../common/SectionTitle';
 import Text from '../../common/Text';
 
@@ -28,21 +23,8 @@ const styles = StyleSheet.create({
   hint: { marginTop: 8 },
 });
 
-const hasAllItsBuses = ({ isWhole, legs }) => isWhole && legs.length > 0;
-
-const OfflineLegend = ({ recents, timetable, now }) =>
-  recents.some((recent) => hasAllItsBuses(readGlance(timetable, recent, now))) && (
-    <Row aria-hidden style={styles.aside}>
-      <Icon name="checkCircleOutline" size={16} color="good" />
-      <Text variant="small" tone="muted">
-        marks a search that works offline
-      </Text>
-    </Row>
-  );
-
 const RecentSearches = ({ showForm }) => {
   const recents = useRecoilValue(recentSearchesState);
-  const timetable = useRecoilValue(timetableState);
   const now = useRecoilValue(nowState);
   const setForm = useSetRecoilState(searchFormState);
   const openSearch = useOpenSearch();
@@ -83,7 +65,6 @@ const RecentSearches = ({ showForm }) => {
           <RecentRow
             key={recent.id}
             recent={recent}
-            timetable={timetable}
             now={now}
             isFirst={index === 0}
             isLast={index === recents.length - 1}
@@ -91,8 +72,6 @@ const RecentSearches = ({ showForm }) => {
             onMenu={setMenuFor}
           />
         ))}
-        <OfflineLegend recents={recents} timetable={timetable} now={now} />
-        <ReadAhead recents={recents} timetable={timetable} />
       </PausedWhileCovered>
 
       {menuFor && (

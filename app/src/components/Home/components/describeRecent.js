@@ -37,7 +37,8 @@ const describeNextBus = ({ next, following: [after], nextVerified }, answer, sea
     spokenLeft: isWorthCounting && timeLeft(next, now, { spoken: true }),
     remarks: [
       !answer.isWhole && 'Only partly saved',
-      !search.to && `to ${placeLabel(destinationOf(answer.lastStopOf(next.route), answer.from))}`,
+      !search.to &&
+        `to ${placeLabel(destinationOf(answer.placesById.get(next.route.stops.at(-1).placeId), answer.from))}`,
       !isVerified(next) && statusLabel(next.route),
       ...(search.to ? laterBuses : []),
     ],

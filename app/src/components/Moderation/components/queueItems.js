@@ -1,4 +1,4 @@
-import { withTheirPlaces } from '../../../state/utilities/library/library';
+import { withTheirPlaces } from '../../../state/timetable/timetable';
 
 const SECTIONS = {
   'Hidden by riders': ({ route }) => ['votes', 'reports'].includes(route?.hiddenBy),

@@ -1,23 +1,23 @@
-import { cityTarget } from '@local-bus-timetable/rules';
+import { cityKey, cityTarget } from '@local-bus-timetable/rules';
 import { useRecoilValue } from 'recoil';
 
 import { withCommas } from '../../../data/words';
 import { timetableState } from '../../../state/selectors';
-import readAnswer from '../../../state/utilities/library/readAnswer';
+import readAnswer from '../../../state/timetable/readAnswer';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Card from '../../common/Card';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 
 /** When a single stop was chosen, offers the buses of the rest of its city. */
-const OtherStops = ({ answer: { from, to, legs, saved } }) => {
+const OtherStops = ({ answer: { from, to, legs, moreFromOtherStops } }) => {
   const timetable = useRecoilValue(timetableState);
   const openSearch = useOpenSearch();
   const stops = [from, to].filter((target) => target?.kind === 'stop');
-  if (!from || !to || stops.length === 0) return null;
+  if (!from || !to || stops.length === 0 || cityKey(from) === cityKey(to)) return null;
 
   const wider = { from: cityTarget(from), to: cityTarget(to) };
-  const more = saved?.moreFromOtherStops ?? readAnswer(timetable, wider).legs.length - legs.length;
+  const more = moreFromOtherStops ?? readAnswer(timetable, wider).legs.length - legs.length;
   if (more <= 0) return null;
 
   const cities = [...new Set(stops.map(({ city }) => city))].join(' and ');

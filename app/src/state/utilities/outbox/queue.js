@@ -1,13 +1,12 @@
 // The outbox is a list of writes, oldest first. Each function here gives a new list.
 
-import { reportBodySchema, routeBodySchema, voteBodySchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
 export const MAX_ATTEMPTS = 5;
 const PAUSE_MINUTES = [1, 5, 30];
 
 const writeOf = (kind, fields) =>
-  z.object({
+  z.looseObject({
     id: z.string(),
     kind: z.literal(kind),
     routeId: z.string().nullable(),
@@ -24,11 +23,17 @@ const writeOf = (kind, fields) =>
     ...fields,
   });
 
+// A waiting write is read back by its shape alone. Whether it is allowed is for the server to say,
+// in a refusal that keeps the input, since the form's rules may have changed since it was written.
+const placeShape = z.looseObject({ name: z.string(), city: z.string(), state: z.string() });
+const stopShape = z.looseObject({ place: placeShape, time: z.string(), dayOffset: z.number() });
+const routeShape = z.looseObject({ stops: z.array(stopShape).min(1) });
+
 export const writeSchema = z.union([
-  writeOf('route', { action: z.enum(['add', 'edit']), payload: routeBodySchema }),
+  writeOf('route', { action: z.enum(['add', 'edit']), payload: routeShape }),
   writeOf('route', { action: z.literal('delete') }),
-  writeOf('vote', { payload: voteBodySchema }),
-  writeOf('report', { payload: reportBodySchema }),
+  writeOf('vote', { payload: z.looseObject({ value: z.number() }) }),
+  writeOf('report', { payload: z.looseObject({}) }),
 ]);
 
 export const hasFailed = ({ refusal, attempts }) => !refusal && attempts >= MAX_ATTEMPTS;

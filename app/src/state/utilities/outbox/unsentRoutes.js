@@ -3,17 +3,21 @@
 import { oncePerObject, placeKey } from '@local-bus-timetable/rules';
 
 import { routeWrites } from './queue';
-import { knownPlaces } from '../library/library';
+import { placeGroups } from '../../timetable/timetable';
 
 const placesByKey = oncePerObject(
-  (library) => new Map([...knownPlaces(library).values()].map((place) => [placeKey(place), place]))
+  (places) => new Map(places.map((place) => [placeKey(place), place]))
 );
 
+const savedPlace = (timetable, place) =>
+  placeGroups(timetable)
+    .map((places) => placesByKey(places).get(placeKey(place)))
+    .find(Boolean);
+
 /** An add or an edit as { route, places }. A place that the phone doesn't know gets a passing id. */
-export const draftOf = ({ routeId, payload, createdAt }, library) => {
+export const draftOf = ({ routeId, payload, createdAt }, timetable) => {
   const places = payload.stops.map(
-    ({ place }) =>
-      placesByKey(library).get(placeKey(place)) ?? { id: `new:${placeKey(place)}`, ...place }
+    ({ place }) => savedPlace(timetable, place) ?? { id: `new:${placeKey(place)}`, ...place }
   );
   const route = {
     id: routeId,
@@ -24,10 +28,9 @@ export const draftOf = ({ routeId, payload, createdAt }, library) => {
     upVotes: 0,
     downVotes: 0,
     updatedAt: createdAt,
-    stops: payload.stops.map(({ time, dayOffset }, index) => ({
+    stops: payload.stops.map(({ place, ...timing }, index) => ({
+      ...timing,
       placeId: places[index].id,
-      time,
-      dayOffset,
     })),
     isWaiting: true,
   };
@@ -52,8 +55,8 @@ export const waitingRouteWrites = (outbox) => {
   return lastWaiting;
 };
 
-export const withUnsent = (library, writes) => {
-  if (writes.length === 0) return library;
-  const entry = (write) => [write.routeId, write.payload ? draftOf(write, library) : null];
-  return { ...library, unsent: new Map(writes.map(entry)) };
+export const withUnsent = (timetable, writes) => {
+  if (writes.length === 0) return timetable;
+  const entry = (write) => [write.routeId, write.payload ? draftOf(write, timetable) : null];
+  return { ...timetable, unsent: new Map(writes.map(entry)) };
 };

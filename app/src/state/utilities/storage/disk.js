@@ -1,8 +1,10 @@
-// The only module that touches AsyncStorage. Each value is stored as { format, data }.
+// The only module that touches AsyncStorage.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const FORMAT = 1;
+import { decode, encode } from './formats';
+
+export const INSTALL_KEY = 'install';
 
 /** Keys under this prefix hold copies of the server's data, which can be fetched again. */
 export const TIMETABLE_PREFIX = 'timetable/';
@@ -10,18 +12,7 @@ export const TIMETABLE_PREFIX = 'timetable/';
 let atLaunch;
 let lastTurn = Promise.resolve();
 
-export const encode = (data) => JSON.stringify({ format: FORMAT, data });
-
-export const decode = (text) => {
-  try {
-    const { format, data } = JSON.parse(text);
-    return format === FORMAT ? data : undefined;
-  } catch {
-    return undefined;
-  }
-};
-
-const decodeAll = (entries) => new Map(entries.map(([key, text]) => [key, decode(text)]));
+const decodeAll = (entries) => new Map(entries.map(([key, text]) => [key, decode(key, text)]));
 
 // One unreadable value fails a whole batch, so the rest are then read singly.
 const readTimetables = (keys) =>
@@ -53,7 +44,20 @@ export const storedAtLaunch = () => atLaunch;
 
 export const writeEntries = async (entries) => {
   if (entries.length > 0)
-    await AsyncStorage.multiSet(entries.map(([k, data]) => [k, encode(data)]));
+    await AsyncStorage.multiSet(entries.map(([k, data]) => [k, encode(k, data)]));
+};
+
+export const allKeys = () => AsyncStorage.getAllKeys();
+
+/** Making room is of use only if the disk takes a write that needs none. */
+export const takesWrites = async () => {
+  try {
+    const text = await AsyncStorage.getItem(INSTALL_KEY);
+    if (text) await AsyncStorage.setItem(INSTALL_KEY, text);
+    return true;
+  } catch {
+    return false;
+  }
 };
 
 export const removeKeys = async (keys) => {

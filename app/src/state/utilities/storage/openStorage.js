@@ -1,11 +1,11 @@
 import { readDisk } from './disk';
 import { openInstall } from './install';
-import { openMirror } from './libraryMirror';
+import { openTimetable } from '../../timetable/persist';
 
 /** Reads everything before the first screen, so that no atom has to wait or to merge. */
 const openStorage = async () => {
   await readDisk();
-  openMirror();
+  openTimetable();
   await openInstall();
 };
 

@@ -1,4 +1,4 @@
-import { decode } from './disk';
+import { decode } from './formats';
 
 /**
  * Calls back with what another tab has stored under the key, and with the text that is there now.
@@ -6,7 +6,7 @@ import { decode } from './disk';
  */
 const watchOtherTabs = (key, onChange) => {
   const listener = (event) =>
-    event.key === key && onChange(decode(event.newValue), window.localStorage.getItem(key));
+    event.key === key && onChange(decode(key, event.newValue), window.localStorage.getItem(key));
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);
 };

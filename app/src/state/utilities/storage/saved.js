@@ -2,9 +2,10 @@
 
 import * as z from 'zod';
 
-import { encode, inTurn, storedAtLaunch, writeEntries } from './disk';
-import { writeMakingRoom } from './libraryMirror';
+import { inTurn, removeKeys, storedAtLaunch, writeEntries } from './disk';
+import { encode } from './formats';
 import watchOtherTabs from './otherTabs';
+import { storeTimetable, writeMakingRoom } from '../../timetable/persist';
 
 const lastSaved = new Map();
 
@@ -14,6 +15,35 @@ export const save = (key, data) =>
     await writeMakingRoom(() => writeEntries([[key, data]]));
     lastSaved.set(key, data);
   });
+
+/** By key, the values that the disk has refused. */
+const unstored = new Map();
+let reportUnstored = () => {};
+
+const saveOrKeep = async (key, data) => {
+  unstored.delete(key);
+  try {
+    await save(key, data);
+    unstored.delete(key);
+  } catch {
+    unstored.set(key, data);
+    // What was cleared must not come back, and removing needs no room.
+    if (data?.length === 0) inTurn(() => removeKeys([key])).catch(() => {});
+  }
+  reportUnstored(unstored.size > 0);
+};
+
+/** An atom effect that says whether there are any. */
+export const followsUnstored = ({ setSelf }) => {
+  reportUnstored = setSelf;
+  return () => unstored.clear();
+};
+
+/** Tries again all that the disk has refused, the rider's own data first. */
+export const storeAgain = () => {
+  [...unstored].forEach(([key, data]) => saveOrKeep(key, data));
+  storeTimetable();
+};
 
 /** A schema for a list in which a damaged item costs only itself. */
 export const listOf = (item) =>
@@ -33,7 +63,7 @@ export const readFrom =
       const theirs = schema.safeParse(data);
       if (!theirs.success) return;
       const ours = lastSaved.get(key);
-      const wroteOver = storedText === encode(ours) && storedText !== encode(data);
+      const wroteOver = storedText === encode(key, ours) && storedText !== encode(key, data);
       const value = wroteOver ? merge(ours, theirs.data) : theirs.data;
       setSelf(value);
       if (wroteOver) save(key, value).catch(() => {});
@@ -44,7 +74,6 @@ export const readFrom =
 export const savedAs =
   (key, schema, trim = (value) => value) =>
   (recoil) => {
-    // After a failure the value stays in memory, and the next change writes all of it again.
-    recoil.onSet((value) => save(key, trim(value)).catch(() => {}));
+    recoil.onSet((value) => saveOrKeep(key, trim(value)));
     return readFrom(key, schema)(recoil);
   };

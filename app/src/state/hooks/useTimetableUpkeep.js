@@ -1,0 +1,36 @@
+import { useEffect, useRef } from 'react';
+import { useRecoilValue } from 'recoil';
+
+import useAction from './useAction';
+import { useOnWakeUp } from './useWakeUps';
+import { t } from '../../data/translate';
+import { checkKeptSearches } from '../actions/checks';
+import { showToast } from '../actions/toast';
+import { isOnlineState, nowState } from '../atoms';
+import { isStorageFullState, keptSearchesState } from '../selectors';
+import { storeAgain } from '../utilities/storage/saved';
+
+const keepUp = (store) => {
+  checkKeptSearches(store);
+  if (store.get(isStorageFullState)) storeAgain();
+};
+
+/** Keeps the recent searches checked, and everything stored. The rider hears once of a full disk. */
+const useTimetableUpkeep = () => {
+  const kept = useRecoilValue(keptSearchesState);
+  const now = useRecoilValue(nowState);
+  const isOnline = useRecoilValue(isOnlineState);
+  const lookOver = useAction(keepUp);
+  useEffect(lookOver, [lookOver, kept, now, isOnline]);
+  useOnWakeUp((moment) => moment === 'return' && lookOver());
+
+  const isFull = useRecoilValue(isStorageFullState);
+  const tell = useAction(showToast);
+  const wasTold = useRef(false);
+  useEffect(() => {
+    if (isFull && !wasTold.current) tell(t('saved.storageFull'));
+    wasTold.current ||= isFull;
+  }, [isFull, tell]);
+};
+
+export default useTimetableUpkeep;

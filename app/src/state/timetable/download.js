@@ -1,0 +1,106 @@
+import { toTime } from '@local-bus-timetable/rules';
+
+import {
+  BUDGET_BYTES,
+  caughtUp,
+  isIntact,
+  listBytes,
+  listsFor,
+  pageBytes,
+  withList,
+  withRoutes,
+} from './lists';
+import { routesOf } from './packing';
+import readAnswer from './readAnswer';
+import { withFetchedRoutes, withGoneRoutes } from './routes';
+import { thisMoment } from './timetable';
+import { nowState, savedTimetableState } from '../atoms';
+import { keptSearchesState } from '../selectors';
+import { Unreachable } from '../utilities/network/errors';
+import fetchList from '../utilities/request/fetchList';
+
+/** A server that can never say what changed would otherwise be asked for ever. */
+const MOST_STARTS = 3;
+
+/** Notes as gone the buses that the phone would have listed, and this whole list lacks. */
+const withoutMissing = (timetable, search, list) => {
+  const { from, to, choices } = list.fields;
+  if (!list.isWhole || choices) return timetable;
+  const meaning = { ...search, from: from ?? search.from, to: to ?? search.to };
+  const listed = new Set(list.pages.flatMap(routesOf).map(({ id }) => id));
+  const missing = readAnswer(timetable, meaning).legs.filter(({ route }) => !listed.has(route.id));
+  return withGoneRoutes(
+    timetable,
+    missing.map(({ route }) => route),
+    list
+  );
+};
+
+/** Whether all of a list that is arriving would fit beside the lists that are wanted more. */
+const willFit = ({ lists }, list) => {
+  const index = lists.findIndex(({ keys }) => keys[0] === list.keys[0]);
+  const used = lists
+    .slice(0, index)
+    .map(listBytes)
+    .filter((bytes) => bytes <= BUDGET_BYTES);
+  const expected = (pageBytes(list) / list.buses) * list.total;
+  return used.reduce((sum, bytes) => sum + bytes, expected) <= BUDGET_BYTES;
+};
+
+/**
+ * Brings a search's list up to date: what changed since the saved one, then any pages still to come,
+ * then what changed meanwhile. `send(request, isPage)` runs each request in its turn. A list that
+ * could not be stored is only fetched in full while `isWatched()`, and not again at each launch.
+ */
+const downloadList = async ({ get, set }, search, { send, isWatched }) => {
+  const saved = listsFor(get(savedTimetableState), search).filter(isIntact);
+  let [list] = saved;
+  let shown = list;
+  const ask = (query) =>
+    send(async () => {
+      const moment = thisMoment();
+      const { reply } = await fetchList(search, query);
+      // A board's pages would push everything else out of the saved routes.
+      if (reply && (search.to || reply.since))
+        set(savedTimetableState, (timetable) => withFetchedRoutes(timetable, reply, moment));
+      return { reply, moment };
+    }, Boolean(query.cursor));
+  const show = () => {
+    if (list === shown) return;
+    const [fetched, kept] = [list, get(keptSearchesState)];
+    const hasChanged = list.version !== shown?.version || !shown.isWhole;
+    set(savedTimetableState, (timetable) =>
+      withList(
+        hasChanged ? withoutMissing(timetable, search, fetched) : timetable,
+        search,
+        fetched,
+        kept
+      )
+    );
+    shown = list;
+  };
+  const isWanted = () =>
+    isWatched() || saved.some(({ isWhole }) => isWhole) || willFit(get(savedTimetableState), list);
+
+  try {
+    for (let starts = 0; starts < MOST_STARTS; starts += 1) {
+      const startAt = toTime(get(nowState));
+      const { reply, moment } = await ask({ since: list?.version, startAt });
+      list = caughtUp(list, search, reply, moment);
+      show();
+      if (list.isWhole) return;
+      while (list.next) {
+        if (!isWanted()) return;
+        const { reply: page } = await ask({ cursor: list.next });
+        list = { ...withRoutes(list, page), next: page.next };
+        // A screen works through all that it is shown, so showing each page would be quadratic.
+        if (list.buses >= 2 * shown.buses) show();
+      }
+    }
+    throw new Unreachable();
+  } finally {
+    show();
+  }
+};
+
+export default downloadList;

@@ -1,0 +1,89 @@
+// How the timetable lies on the disk. A list is a small header, which names the pieces that hold its
+// places and pages. A piece never changes, so a check rewrites only the header and what is new.
+
+import { targetSchema } from '@local-bus-timetable/rules';
+import { randomUUID } from 'expo-crypto';
+import * as z from 'zod';
+
+import { packPage, routesOf } from './packing';
+import { emptyTimetable, newestFirst, placesOf, withTheirPlaces } from './timetable';
+import { TIMETABLE_PREFIX } from '../utilities/storage/disk';
+
+const LIST_PREFIX = `${TIMETABLE_PREFIX}list/`;
+export const ROUTES_KEY = `${TIMETABLE_PREFIX}routes`;
+
+export const pieceKeys = new WeakMap();
+
+const keyOfPiece = (piece) => {
+  if (!pieceKeys.has(piece)) pieceKeys.set(piece, `${TIMETABLE_PREFIX}piece/${randomUUID()}`);
+  return pieceKeys.get(piece);
+};
+
+export const keyOfList = ({ keys, isWhole }) =>
+  `${LIST_PREFIX}${isWhole ? 'whole' : 'arriving'}/${keys[0]}`;
+
+/** The keys that a list, or the map of single routes, takes up: its own, and then its pieces'. */
+export const keysOf = (item) =>
+  item.pages ? [keyOfList(item), ...[item.places, ...item.pages].map(keyOfPiece)] : [ROUTES_KEY];
+
+/** What belongs under each of those keys. */
+export const valuesOf = (item) => {
+  if (item.pages) {
+    const [, places, ...pages] = keysOf(item);
+    return [{ ...item, places, pages }, item.places, ...item.pages];
+  }
+  const page = packPage([...item.values()].flatMap(({ route }) => route ?? []));
+  const words = [...item].map(([id, { route, places, ...word }]) => [id, word]);
+  return [{ page, places: placesOf(item), words }];
+};
+
+const headerSchema = z.object({
+  keys: z.array(z.string()).min(1),
+  fields: z.object({ from: targetSchema.nullable(), to: targetSchema.nullish() }),
+  stamp: z.number(),
+  fetchedAt: z.number(),
+});
+
+// Places are checked by hand: a schema would add seconds to a cheap phone's launch.
+const isPlace = (place) =>
+  typeof place.id === 'string' &&
+  typeof place.name === 'string' &&
+  typeof place.city === 'string' &&
+  typeof place.state === 'string';
+
+export const isSoundList = (list) =>
+  headerSchema.safeParse(list).success &&
+  list.places.every(isPlace) &&
+  list.pages.every(({ text }) => typeof text === 'string');
+
+/** What `read` makes of each value under a prefix. One that is damaged costs only itself. */
+export const readEach = (stored, prefix, read) =>
+  [...stored].flatMap(([key, value]) => {
+    try {
+      return (key.startsWith(prefix) && read(value, key.slice(prefix.length))) || [];
+    } catch {
+      return [];
+    }
+  });
+
+export const readPiece = (stored, key) => {
+  pieceKeys.set(stored.get(key), key);
+  return stored.get(key);
+};
+
+export const readTimetable = (stored) => {
+  const lists = readEach(stored, LIST_PREFIX, (header) => {
+    const [places, ...pages] = [header.places, ...header.pages].map((k) => readPiece(stored, k));
+    const list = { ...header, places, pages };
+    return isSoundList(list) && list;
+  });
+  const routes = readEach(stored, ROUTES_KEY, ({ page, places, words }) => {
+    const saved = withTheirPlaces(routesOf(page), places);
+    const copies = new Map(saved.map((copy) => [copy.route.id, copy]));
+    const isSound =
+      saved.every((copy) => copy.places.every(isPlace)) &&
+      words.every(([, { stamp }]) => Number.isFinite(stamp));
+    return isSound && words.map(([id, word]) => [id, { ...word, ...copies.get(id) }]);
+  });
+  return { ...emptyTimetable, lists: newestFirst(lists), routes: new Map(routes) };
+};

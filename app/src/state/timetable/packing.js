@@ -1,0 +1,70 @@
+// Saved routes stay packed as pages of text, a fifth of their size, until something reads them.
+
+import { MINUTES_PER_DAY, oncePerObject, stopMinute, toTime } from '@local-bus-timetable/rules';
+
+const ROUTES_PER_PAGE = 200;
+
+/** A row's calls are a place's index and a minute, in turns. An untimed stop's index is inverted. */
+export const packPage = (routes) => {
+  const indexes = new Map();
+  const packStops = (stops) => {
+    const calls = [];
+    for (const stop of stops) {
+      if (!indexes.has(stop.placeId)) indexes.set(stop.placeId, indexes.size);
+      const index = indexes.get(stop.placeId);
+      calls.push(stop.isUntimed ? ~index : index, stopMinute(stop));
+    }
+    return calls;
+  };
+  const rows = routes.map((route) => [
+    route.id,
+    route.operatorName,
+    route.daysOfService,
+    route.status === 'verified' ? 1 : 0,
+    route.upVotes,
+    route.downVotes,
+    route.revision,
+    route.updatedAt,
+    packStops(route.stops),
+  ]);
+  return { text: JSON.stringify([[...indexes.keys()], rows]) };
+};
+
+export const packPages = (routes) =>
+  Array.from({ length: Math.ceil(routes.length / ROUTES_PER_PAGE) }, (_, index) =>
+    packPage(routes.slice(index * ROUTES_PER_PAGE, (index + 1) * ROUTES_PER_PAGE))
+  );
+
+const times = [];
+
+const unpackRoute = (row, placeIds) => {
+  const [id, operatorName, daysOfService, verified, upVotes, downVotes, revision, updatedAt] = row;
+  const calls = row.at(-1);
+  const stops = [];
+  for (let at = 0; at < calls.length; at += 2) {
+    const index = calls[at];
+    const minute = calls[at + 1];
+    const stop = {
+      placeId: placeIds[index < 0 ? ~index : index],
+      time: (times[minute] ??= toTime(minute)),
+      dayOffset: minute < MINUTES_PER_DAY ? 0 : 1,
+    };
+    stops.push(index < 0 ? { ...stop, isUntimed: true } : stop);
+  }
+  const status = verified ? 'verified' : 'pending';
+  const score = upVotes - downVotes;
+  // prettier-ignore
+  return { id, operatorName, daysOfService, status, score, upVotes, downVotes, revision, updatedAt, stops };
+};
+
+/** A damaged page has none. */
+export const routesOf = oncePerObject(({ text }) => {
+  try {
+    const [placeIds, rows] = JSON.parse(text);
+    return rows.map((row) => unpackRoute(row, placeIds));
+  } catch {
+    return [];
+  }
+});
+
+export const countRoutes = (pages) => pages.reduce((sum, page) => sum + routesOf(page).length, 0);

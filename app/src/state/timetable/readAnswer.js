@@ -1,0 +1,127 @@
+import {
+  cityTarget,
+  findLegs,
+  isTyped,
+  meaningsOf,
+  oncePerObject,
+  placeIdsOf,
+  targetKey,
+} from '@local-bus-timetable/rules';
+
+import { isIntact, listKey, listsFor } from './lists';
+import { routesOf } from './packing';
+import { isLatestCopy } from './routes';
+import { byId, newestFirst, placesById, placesOf } from './timetable';
+
+/** What each side means: what the server last said, else what the places saved since tell. */
+const resolve = ({ lists, routes, unsent }, search, { fields = {}, stamp = 0 } = {}) => {
+  const meanings = (side) => {
+    const place = search[side];
+    if (!place || fields[side]) return place ? [fields[side]] : [];
+    if (!isTyped(place)) return [place];
+    if (fields.choices && (fields.choicesFor ?? 'from') === side) return fields.choices;
+    const later = [...lists, ...routes.values()].filter((saved) => saved.stamp > stamp);
+    const named = [placesOf(unsent), ...later.map(({ places = [] }) => places)].flatMap((places) =>
+      meaningsOf(place.name, place.state, places)
+    );
+    const cities = named.filter(({ kind }) => kind === 'city');
+    return [...new Map((cities[0] ? cities : named).map((t) => [targetKey(t), t])).values()];
+  };
+  const [from, to] = [meanings('from'), meanings('to')];
+  const only = (targets) => (targets.length === 1 ? targets[0] : undefined);
+  const choicesFor = (from.length > 1 && 'from') || (to.length > 1 && 'to') || undefined;
+  return {
+    from: only(from) && !search.to ? cityTarget(from[0]) : only(from),
+    to: only(to),
+    choicesFor,
+    choices: { from, to }[choicesFor],
+  };
+};
+
+const legsByQuestion = oncePerObject(() => new Map());
+
+/** A list's legs stay the same array while its pages do, so that screens can keep their work. */
+const legsOfList = ({ pages, places }, from, to) => {
+  const known = legsByQuestion(pages);
+  const question = `${targetKey(from)}>${to && targetKey(to)}`;
+  if (!known.has(question)) {
+    const [fromIds, toIds] = [from, to].map((target) => target && placeIdsOf(target, places));
+    const mayHaveSome = fromIds.size > 0 && toIds?.size !== 0;
+    known.set(question, mayHaveSome ? findLegs(pages.flatMap(routesOf), fromIds, toIds) : []);
+  }
+  return known.get(question);
+};
+
+/** The legs of these lists, newest first, with the single routes learnt after `stamp` laid over. */
+const readLegs = (timetable, lists, stamp, { from, to }) => {
+  const { routes, unsent } = timetable;
+  const sources = lists.filter((list) => legsOfList(list, from, to).length > 0);
+  const groups = [placesOf(unsent), placesOf(routes), ...sources.map(({ places }) => places)];
+  const idsOf = (target) => new Set(groups.flatMap((places) => [...placeIdsOf(target, places)]));
+  const later = [...routes].filter(([id, word]) => word.stamp > stamp && !unsent.has(id));
+  const singles = new Map([...later, ...unsent].filter(([, word]) => word?.route));
+  const singleRoutes = [...singles.values()].map(({ route }) => route);
+  const singleLegs = singles.size > 0 ? findLegs(singleRoutes, idsOf(from), to && idsOf(to)) : [];
+
+  const listLegs = sources.map((list) =>
+    legsOfList(list, from, to).filter(({ route }) => isLatestCopy(timetable, route, list))
+  );
+  const [first] = sources;
+  const isAsFetched =
+    sources.length === 1 &&
+    singleLegs.length === 0 &&
+    listLegs[0].length === legsOfList(first, from, to).length;
+  if (isAsFetched)
+    return { legs: legsOfList(first, from, to), places: placesById(first.places), source: first };
+
+  // Of a route's copies the last one stands: a single that is still current, else the newest list's.
+  const legs = [singleLegs, ...listLegs.reverse()].flat();
+  const words = singleLegs.map(({ route }) => singles.get(route.id));
+  return {
+    legs: [...new Map(legs.map((leg) => [leg.route.id, leg])).values()],
+    places: byId(
+      [...sources]
+        .reverse()
+        .concat(words)
+        .flatMap(({ places }) => places)
+    ),
+    source: sources.at(-1) ?? words[0],
+  };
+};
+
+const NO_LEGS = { legs: [], places: new Map() };
+
+/**
+ * All that the phone can say about a search. The newest whole list that covers it is its answer:
+ * its own, or the board of its From. With none, every saved route answers, and there may be more.
+ */
+const readAnswer = (timetable, search) => {
+  const asked = listsFor(timetable, search).filter(isIntact);
+  const meaning = resolve(timetable, search, asked[0]);
+  const { from, to } = meaning;
+  const isUnderstood = from && (to || !search.to);
+  const listsKeyed = (key) => timetable.lists.filter(({ keys }) => keys[0] === key);
+  const meant = isUnderstood ? listsKeyed(listKey({ ...search, from, to })) : [];
+  const own = newestFirst([...asked, ...meant]);
+  const board = from ? listsKeyed(listKey({ from: cityTarget(from) })) : [];
+  const covering = newestFirst([...own, ...board]).filter(({ isWhole }) => isWhole);
+  const whole = covering.find(isIntact);
+
+  const lists = whole ? [whole] : newestFirst(timetable.lists);
+  const { legs, places, source } = isUnderstood
+    ? readLegs(timetable, lists, whole?.stamp ?? 0, meaning)
+    : NO_LEGS;
+  return {
+    ...own[0]?.fields,
+    ...meaning,
+    legs,
+    placesById: places,
+    isWhole: Boolean(whole),
+    total: whole ? undefined : own[0]?.total,
+    fetchedAt: (whole ?? own[0] ?? source)?.fetchedAt,
+    /** The keys of the lists that prove that no bus is missing. */
+    wholeLists: covering.map(({ keys }) => keys[0]),
+  };
+};
+
+export default readAnswer;

@@ -1,0 +1,18 @@
+import { boardReplySchema, searchParams, searchReplySchema } from '@local-bus-timetable/rules';
+
+import callServer from '../network/callServer';
+
+// A name of dots alone would be read as a step up the path. The server ignores the hyphen.
+const boardUrl = ({ name }) =>
+  `/cities/${encodeURIComponent(name.replace(/^\.+$/, '-'))}/departures`;
+
+/** A search's or a board's list. `query` is { startAt, since? } or { cursor }. */
+const fetchList = (search, query) => {
+  const [schema, url, params] = search.to
+    ? [searchReplySchema, '/routes', searchParams(search)]
+    : [boardReplySchema, boardUrl(search.from), { state: search.from.state }];
+  const etag = query.since && `W/"${query.since}"`;
+  return callServer(schema, { url, params: { ...params, ...query }, etag });
+};
+
+export default fetchList;
