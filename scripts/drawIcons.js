@@ -1,4 +1,4 @@
-// Draws app/assets from the shapes below. Run it after changing them, and commit the pictures.
+// Draws the app's icons from the shapes below. Run it after changing them, and commit the pictures.
 
 import { chromium } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
@@ -43,6 +43,9 @@ const PICTURES = {
   'adaptive-icon': { size: 1024, scale: 0.5, clockColor: AMBER },
   'monochrome-icon': { size: 1024, scale: 0.5, clockColor: 'white' },
   'notification-icon': { size: 96, scale: 0.96, clockColor: 'white' },
+  'icon-192': { size: 192, scale: 0.76, clockColor: AMBER, corner: 20, folder: 'public' },
+  'icon-512': { size: 512, scale: 0.76, clockColor: AMBER, corner: 20, folder: 'public' },
+  'icon-maskable': { size: 512, scale: 0.64, clockColor: AMBER, corner: 0, folder: 'public' },
 };
 
 const ground = (corner) =>
@@ -59,7 +62,8 @@ const page = await browser.newPage();
 for (const [name, picture] of Object.entries(PICTURES)) {
   await page.setViewportSize({ width: picture.size, height: picture.size });
   await page.setContent(drawing(picture));
-  const path = fileURLToPath(new URL(`../app/assets/${name}.png`, import.meta.url));
+  const { folder = 'assets' } = picture;
+  const path = fileURLToPath(new URL(`../app/${folder}/${name}.png`, import.meta.url));
   // Apple refuses an icon that has an alpha channel.
   await page.screenshot({ path, omitBackground: picture.corner !== 0 });
 }

@@ -12,7 +12,7 @@ const API_PATH =
 const APP_LINK = /^\/(results|city\/[^/?]+|bus\/[^/?]+)?(\?|$)/;
 
 /** Expo puts a hash of the content in these files' names. */
-const HASHED_FILE = /[-.][\da-f]{32}[.@]/;
+export const HASHED_FILE = /[-.][\da-f]{32}[.@]/;
 
 export const hasWebApp = (folder) => existsSync(join(folder, 'index.html'));
 
