@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { CommandError } from './commandError.js';
-import { requireSqliteFile, withDatabase } from './database.js';
+import { withDatabase, withDatabaseOrNew } from './database.js';
 import { setting } from './settings.js';
 import { copyData, isEmpty } from '../database/copy.js';
 import { isPostgresUrl } from '../database/open.js';
@@ -24,10 +24,9 @@ export const copyToPostgres = async (targetUrl) => {
   const url = setting('DATABASE_URL');
   if (isPostgresUrl(url)) throw new CommandError('Set DATABASE_URL to the SQLite file to copy.');
   if (!isPostgresUrl(targetUrl)) throw new CommandError('The address must start with postgres://');
-  requireSqliteFile(url);
 
   await withDatabase((source) =>
-    withDatabase(async (target) => {
+    withDatabaseOrNew(async (target) => {
       await copyAllOrNothing(source, target);
       await sql`analyze`.execute(target);
     }, targetUrl)

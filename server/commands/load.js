@@ -1,10 +1,12 @@
 import { LIMITS, routeBodySchema } from '@local-bus-timetable/rules';
 import { createHash } from 'node:crypto';
-import { open } from 'node:fs/promises';
 
 import { CommandError } from './commandError.js';
-import { withDatabase } from './database.js';
+import { describeDatabase, withDatabaseOrNew } from './database.js';
+import { openFile, readLines } from './readLines.js';
+import { setting } from './settings.js';
 import { write } from '../database/write.js';
+import { describeError } from '../log.js';
 import { badInput, refusalOfIssues } from '../refusal.js';
 import { addRoutes } from '../timetable/addRoutes.js';
 import { identifyStops } from '../timetable/places.js';
@@ -22,6 +24,16 @@ const idOfContent = ({ operatorName, daysOfService, stops }) =>
     .update(JSON.stringify([operatorName, daysOfService, publicStops(identifyStops(stops))]))
     .digest('hex')
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+
+/** The first line gives away a file of another kind, which then gets one line and not thousands. */
+const requireJsonLines = (first) => {
+  const refuse = (words) => {
+    throw new CommandError(`Nothing was loaded. ${words}`);
+  };
+  if (/\0|^[^{]*\ufffd/.test(first)) refuse('This is not UTF-8 text. Save the file as UTF-8.');
+  if (first.startsWith('[')) refuse('This is a JSON array. Put one route on each line.');
+  if (!/^{./.test(first)) refuse('This is not JSON Lines. Put one whole route on each line.');
+};
 
 const parseLine = (text) => {
   const refuse = (message) => ({ refusal: badInput([], message) });
@@ -41,18 +53,7 @@ const parseLine = (text) => {
   return { body: { ...data, id: data.id ?? idOfContent(data) } };
 };
 
-const openFile = async (path) => {
-  const file = await open(path).catch(({ code }) => {
-    throw new CommandError(`Can't read ${path}: ${code === 'ENOENT' ? 'no such file' : code}.`);
-  });
-  if ((await file.stat()).isDirectory()) {
-    throw new CommandError(`${path} is a folder. Name a JSON Lines file.`);
-  }
-  return file;
-};
-
-const loadLines = async (db, lines) => {
-  const totals = { added: 0, known: 0, refused: 0 };
+const loadLines = async (db, lines, totals) => {
   let batch = [];
   let batchStops = 0;
 
@@ -70,12 +71,15 @@ const loadLines = async (db, lines) => {
   };
 
   let number = 0;
+  let isFirst = true;
   let progressAt = Date.now() + PROGRESS_MS;
   for await (const line of lines) {
     number += 1;
     // Trimming also takes off a byte-order mark.
     const text = line.trim();
     if (!text) continue;
+    if (isFirst) requireJsonLines(text);
+    isFirst = false;
     batch.push({ number, ...parseLine(text) });
     batchStops += batch.at(-1).body?.stops.length ?? 1;
     if (batchStops >= BATCH_STOPS) await storeBatch();
@@ -85,12 +89,28 @@ const loadLines = async (db, lines) => {
     }
   }
   await storeBatch();
-  return totals;
 };
 
 export const load = async (path) => {
   const file = await openFile(path);
-  const { added, known, refused } = await withDatabase((db) => loadLines(db, file.readLines()));
-  console.log(`${count(added)} added, ${count(known)} already there, ${count(refused)} refused.`);
-  if (added + known === 0) throw new CommandError(`${path} holds no route that could be loaded.`);
+  const url = setting('DATABASE_URL');
+  const totals = { added: 0, known: 0, refused: 0 };
+  const printTotals = ({ added, known, refused }) =>
+    console.log(`${count(added)} added, ${count(known)} already there, ${count(refused)} refused.`);
+
+  const loadFile = (db) =>
+    loadLines(db, readLines(file, LIMITS.bodyBytes), totals).catch((error) => {
+      if (!error.code) throw error;
+      printTotals(totals);
+      throw new CommandError(
+        `Stopped early: ${describeError(error)}. Mend that, then load the file again for the rest.`
+      );
+    });
+  await withDatabaseOrNew(loadFile, url, () =>
+    console.error(`Starting a new database in ${describeDatabase(url)}.`)
+  );
+  printTotals(totals);
+  if (totals.added + totals.known === 0) {
+    throw new CommandError(`${path} holds no route that could be loaded.`);
+  }
 };

@@ -1,12 +1,17 @@
+import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
+import { Worker } from 'node:worker_threads';
 
 import { CommandError } from './commandError.js';
-import { describeDatabase, withDatabase } from './database.js';
+import { describeDatabase, withDatabaseOrNew } from './database.js';
 import { setting } from './settings.js';
+import { watchHealth } from '../database/health.js';
+import { isPostgresUrl } from '../database/open.js';
 import sampleBuses from '../demo/sampleBuses.js';
 import { buildApp } from '../http/app.js';
 import { hasWebApp, WEB_APP_FOLDER } from '../http/web.js';
+import { logError } from '../log.js';
 import { connectToExpo } from '../push/expo.js';
 import { startPushSender } from '../push/sender.js';
 import { seedRoutes } from '../timetable/seed.js';
@@ -56,20 +61,38 @@ const serveUntilStopped = async (options, description, startBackground = () => {
   clearTimeout(giveUp);
 };
 
+/** Logs a database that is read-only, full or damaged. Requests are served meanwhile. */
+const checkAtStart = async (health, url) => {
+  if (!(await health.isWell()) || isPostgresUrl(url) || url === ':memory:') return;
+  const scan = new Worker(new URL('../database/scanForDamage.js', import.meta.url), {
+    workerData: url,
+  });
+  await once(scan, 'exit').catch((error) => {
+    health.noteError(error);
+    return health.isWell();
+  });
+};
+
 export const serve = async () => {
   const settings = readServerSettings();
   const url = setting('DATABASE_URL');
   const expo = connectToExpo({ accessToken: setting('EXPO_ACCESS_TOKEN') });
-  await withDatabase((db) => {
-    const startPush = () => ({ ...startPushSender({ db, expo }), abort: expo.close });
-    return serveUntilStopped({ db, ...settings }, `data in ${describeDatabase(url)}`, startPush);
+  await withDatabaseOrNew((db) => {
+    const health = watchHealth(db, logError);
+    const startBackground = () => {
+      const checked = checkAtStart(health, url);
+      const sender = startPushSender({ db, expo });
+      return { stop: () => Promise.all([checked, sender.stop()]), abort: expo.close };
+    };
+    const description = `data in ${describeDatabase(url)}`;
+    return serveUntilStopped({ db, health, ...settings }, description, startBackground);
   }, url);
 };
 
 /** Sends no push, and keeps nothing. */
 export const demo = async () => {
   const settings = readServerSettings();
-  await withDatabase(async (db) => {
+  await withDatabaseOrNew(async (db) => {
     const { length } = await seedRoutes({ db, clock: Date.now }, sampleBuses());
     const description = `${length} sample buses; nothing is kept`;
     await serveUntilStopped({ db, isDemo: true, ...settings }, description);

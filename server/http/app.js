@@ -14,6 +14,7 @@ import service from './handlers/service.js';
 import { protect } from './protection.js';
 import { COMPRESSION } from './send.js';
 import { serveWebApp, WEB_APP_FOLDER } from './web.js';
+import { watchHealth } from '../database/health.js';
 import { logError } from '../log.js';
 import { badInput } from '../refusal.js';
 import suggestions from './handlers/suggestions.js';
@@ -42,6 +43,7 @@ export const buildApp = async ({
   db,
   clock = Date.now,
   log = logError,
+  health = watchHealth(db, log),
   isDemo = false,
   requestsPerMinute = 0,
   trustProxy = false,
@@ -67,13 +69,14 @@ export const buildApp = async ({
   // Reply schemas describe the API, and the tests hold replies to them.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(errorHandler(log));
+  app.addHook('onError', async (request, reply, error) => health.noteError(error));
 
   await protect(app, { requestsPerMinute });
   await app.register(compress, { ...COMPRESSION, globalDecompression: false });
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
   await serveWebApp(app, webAppFolder);
 
-  const context = { db, clock, isDemo, lists: createLists(db) };
+  const context = { db, clock, health, isDemo, lists: createLists(db) };
   const subjects = [service, routes, lists, contributions, moderation, notices, suggestions];
   for (const subject of subjects) app.register(subject, context);
   await app.ready();

@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import helmet from 'helmet';
 
+import { RequestCounts } from './requestCounts.js';
 import { Refusal } from '../refusal.js';
 
 // No upgrade-insecure-requests: on a local network, the web app is opened over plain HTTP.
@@ -39,7 +40,7 @@ export const protect = async (app, { requestsPerMinute }) => {
   await app.register(cors, {
     origin: '*',
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['ETag', 'Retry-After'],
+    exposedHeaders: ['Date', 'ETag', 'Retry-After'],
     maxAge: 86_400,
     strictPreflight: false,
   });
@@ -49,7 +50,7 @@ export const protect = async (app, { requestsPerMinute }) => {
     global: false,
     max: requestsPerMinute,
     timeWindow: 60_000,
-    cache: 50_000,
+    store: RequestCounts,
     allowList: ({ url }) => url === '/health',
     addHeadersOnExceeding: QUIET,
     errorResponseBuilder: () => new Refusal(429, 'busy', 'The server is busy. Try again shortly.'),

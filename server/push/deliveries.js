@@ -78,7 +78,8 @@ export const claimDeliveries = (db, now) =>
     const { numUpdatedRows } = await transaction
       .updateTable('pushTurn')
       .set({ freeAt: now + TURN_MS })
-      .where('freeAt', '<=', now)
+      // A turn so far ahead was taken before the clock was put back.
+      .where((eb) => eb('freeAt', '<=', now).or('freeAt', '>', now + CLAIM_MS))
       .executeTakeFirst();
     if (numUpdatedRows === 0n) return [];
     const claimed = (await findDue(transaction, now, BATCH)).map((delivery) => ({

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, statSync, watch, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -8,7 +9,7 @@ import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { dumkaToDeoghar, idsOf, times } from './support/builders.js';
 import { scratchFolder, sharedDatabase, sqliteFile } from './support/database.js';
-import { runCommand, startServer, until } from './support/processes.js';
+import { runCommand, startCommand, startServer, until } from './support/processes.js';
 import { TABLES } from '../database/copy.js';
 
 test('moderators and versions change while the server runs', async (t) => {
@@ -31,10 +32,26 @@ test('moderators and versions change while the server runs', async (t) => {
   assert.deepEqual(await config(), ['1.9.0', '1.10.0', false, false]);
 });
 
-test('commands that start together on a new database make its tables once', async (t) => {
+test('servers that start together on a new database make its tables once', async (t) => {
   const DATABASE_URL = await sharedDatabase(t);
-  const results = await Promise.all(times(3, () => runCommand(['versions'], { DATABASE_URL })));
+  const servers = await Promise.all(times(3, () => startServer(t, { DATABASE_URL })));
+  const results = await Promise.all(servers.map(({ stop }) => stop()));
   results.forEach(({ code, stderr }) => assert.deepEqual([code, stderr], [0, '']));
+});
+
+test('a command that finds no database says where it looked, and makes none', async (t) => {
+  const folder = scratchFolder(t);
+  const empty = join(folder, 'empty.sqlite');
+  writeFileSync(empty, '');
+  const commands = [['moderator', 'add', randomUUID()], ['versions'], ['backup', `${folder}/b`]];
+  for (const DATABASE_URL of [empty, join(folder, 'typo/a.sqlite'), await sharedDatabase(t)]) {
+    const results = await Promise.all(commands.map((args) => runCommand(args, { DATABASE_URL })));
+    for (const { code, stderr } of results) {
+      assert.equal(code, 1);
+      assert.match(stderr, /^There is no database (at \/\S+\.sqlite|of buses in PostgreSQL)\. /);
+    }
+  }
+  assert.deepEqual([readdirSync(folder), statSync(empty).size], [['empty.sqlite'], 0]);
 });
 
 test('the demo has sample buses, and leaves the real database alone', async (t) => {
@@ -62,7 +79,6 @@ test('a mistake gets one clear line and a failing exit code', async (t) => {
     [['versions', '--min', '2'], {}, /^--min must be three numbers/],
     [['load', join(folder, 'missing.jsonl')], {}, /missing.jsonl: no such file/],
     [['moderator', 'add', 'me'], {}, /not an install ID/],
-    [['backup', join(folder, 'b')], { DATABASE_URL: join(folder, 'typo') }, /no database at/],
   ];
   await Promise.all(
     mistakes.map(async ([args, settings, words]) => {
@@ -110,6 +126,30 @@ test('a backup taken during writes can be served, and is never overwritten', asy
   const votes = await restored.db.selectFrom('votes').selectAll().execute();
   assert.ok(votes.length > 0 && votes.length === routes[0].score);
   assert.equal((await restored.rider.add(dumkaToDeoghar())).status, 201);
+});
+
+test('a backup that is stopped leaves no part of itself, or the next one removes it', async (t) => {
+  const DATABASE_URL = await sharedDatabase(t);
+  await (await startApi(t, { url: DATABASE_URL })).seed(dumkaToDeoghar());
+  const folder = scratchFolder(t);
+  const stopMidway = async (signal) => {
+    const watcher = watch(folder);
+    const { child, ended } = startCommand(['backup', join(folder, signal)], { DATABASE_URL });
+    await once(watcher, 'change');
+    child.kill(signal);
+    watcher.close();
+    await ended;
+  };
+  // A backup that was quicker than its signal is whole, and has its name.
+  const leftovers = () => readdirSync(folder).filter((name) => !name.startsWith('SIG'));
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    await stopMidway(signal);
+    assert.deepEqual(leftovers(), []);
+  }
+  await stopMidway('SIGKILL');
+  await runCommand(['backup', join(folder, 'next')], { DATABASE_URL });
+  assert.deepEqual(leftovers(), ['next']);
 });
 
 test('a copy of the database leaves out no table', async (t) => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 
 import { startApi } from './support/api.js';
 import { bus, dumkaToDeoghar, times } from './support/builders.js';
@@ -17,10 +18,10 @@ const LINES = [
   { ...bus(), stops: [...bus('Pakur 05:00').stops, { placeId: 'p_000000000000', time: '06:00' }] },
 ].map((body) => JSON.stringify(body));
 
-const load = (t, url, content) => {
+const load = (t, url, content, settings) => {
   const file = join(scratchFolder(t), 'buses.jsonl');
   writeFileSync(file, content);
-  return runCommand(['load', file], { DATABASE_URL: url });
+  return runCommand(['load', file], { DATABASE_URL: url, ...settings });
 };
 
 test('load keeps good lines, names bad ones, and adds nothing the second time', async (t) => {
@@ -40,20 +41,35 @@ test('a file as Windows saves it is the same file', async (t) => {
   const url = await sharedDatabase(t);
   const windows = await load(t, url, `\ufeff${LINES.join('\r\n\r\n')}\r\n \r\n`);
   assert.equal(windows.stdout, '2 added, 0 already there, 2 refused.\n');
-  assert.match(windows.stderr, /^Line 3 .*\nLine 7 /);
+  assert.match(windows.stderr, /^Starting a new database in .+\nLine 3 .*\nLine 7 /);
   assert.match((await load(t, url, LINES.join('\n'))).stdout, /^0 added, 2 already there/);
 });
 
-test('a file of another kind is refused, with the cause named', async (t) => {
+test('a file of another kind is refused in one line that names the cause', async (t) => {
   const url = await sharedDatabase(t);
+  await startApi(t, { url });
+  const utf16 = Buffer.from(`\ufeff${LINES.join('\r\n')}`, 'utf16le');
   for (const [content, cause] of [
-    [Buffer.from(`\ufeff${LINES[0]}`, 'utf16le'), /Save the file as UTF-8/],
+    [utf16, /Save the file as UTF-8/],
+    [Buffer.from(utf16).swap16(), /Save the file as UTF-8/],
+    [gzipSync(LINES.join('\n')), /Save the file as UTF-8/],
     [`[${LINES.join(',')}]`, /JSON array/],
+    [`[\n${LINES.join(',\n')}\n]`, /JSON array/],
+    [JSON.stringify(withoutId, null, 2), /one whole route on each line/],
+    ['stop,time\nDumka,07:00', /not JSON Lines/],
   ]) {
-    const { code, stderr } = await load(t, url, content);
-    assert.equal(code, 1);
+    const { code, stdout, stderr } = await load(t, url, content);
+    assert.deepEqual([code, stdout, stderr.trim().split('\n').length], [1, '', 1]);
     assert.match(stderr, cause);
   }
+});
+
+test('a line larger than the memory is refused, and the lines after it are loaded', async (t) => {
+  const content = `{"stops":"${'x'.repeat(100e6)}"}\n${LINES[0]}`;
+  const settings = { NODE_OPTIONS: '--max-old-space-size=80' };
+  const { stdout, stderr } = await load(t, await sharedDatabase(t), content, settings);
+  assert.match(stdout, /^1 added, 0 already there, 1 refused\.$/m);
+  assert.match(stderr, /^Line 1 refused\. This is over \d+ kB/m);
 });
 
 test('a long file is loaded in several writes, none of them lost', async (t) => {

@@ -56,6 +56,17 @@ test('posting sends nothing itself, and then every token gets one message', asyn
   assert.deepEqual([reached(), await countRows(api.db, 'pushDeliveries')], [tokens, 0]);
 });
 
+test('sending goes on after the clock is put back', async (t) => {
+  const { api, tokens } = await startPush(t, 1);
+  await api.db
+    .updateTable('pushTurn')
+    .set({ freeAt: api.now + 365 * 86_400_000 })
+    .execute();
+  await sendSome(api);
+  await sendSome(api);
+  assert.deepEqual(reached(), tokens);
+});
+
 test('however many senders there are, a second has at most 600 messages', async (t) => {
   const { api } = await startPush(t, 1000);
   const start = api.now;

@@ -2,21 +2,16 @@ import { configReplySchema, okReplySchema } from '@local-bus-timetable/rules';
 
 import { findAppVersions } from '../../community/appVersions.js';
 import { isModerator } from '../../community/moderators.js';
-import { lastChangeNumber } from '../../database/write.js';
 import { unavailable } from '../errors.js';
 import { replies } from '../fields.js';
 import { forAnyone } from '../guards.js';
 
-export default async (app, { db, isDemo }) => {
+export default async (app, { db, health, isDemo }) => {
   app.get(
     '/health',
-    { schema: { summary: 'Whether the database answers', response: replies(okReplySchema) } },
+    { schema: { summary: 'Whether the database works', response: replies(okReplySchema) } },
     async () => {
-      try {
-        await lastChangeNumber(db);
-      } catch {
-        throw unavailable();
-      }
+      if (!(await health.isWell())) throw unavailable();
       return { ok: true };
     }
   );

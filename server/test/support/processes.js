@@ -11,9 +11,11 @@ const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 // No test may reach Expo. Fetch refuses port 1 outright, so a test that forgets its mock sends nothing.
 const SETTINGS = { HOST: '127.0.0.1', PORT: '0', EXPO_BASE_URL: 'http://127.0.0.1:1' };
 
-const start = (args, settings, cli = CLI) => {
+/** `wrapper` is a command line that ends by running the rest of its arguments. */
+export const startCommand = (args, settings, { cli = CLI, wrapper = [] } = {}) => {
   const env = { PATH: process.env.PATH, ...SETTINGS, ...settings };
-  const child = spawn(process.execPath, [cli, ...args], { env });
+  const [program, ...rest] = [...wrapper, process.execPath, cli, ...args];
+  const child = spawn(program, rest, { env });
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output)) {
     child[name].setEncoding('utf8').on('data', (text) => (output[name] += text));
@@ -22,7 +24,7 @@ const start = (args, settings, cli = CLI) => {
 };
 
 /** Runs a command to its end: { code, stdout, stderr }. */
-export const runCommand = (args, settings) => start(args, settings).ended;
+export const runCommand = (args, settings, options) => startCommand(args, settings, options).ended;
 
 export const until = async (check) => {
   const deadline = Date.now() + 120_000;
@@ -41,8 +43,8 @@ export const sendTo =
   };
 
 /** The server as an operator runs it, in a process of its own. */
-export const startServer = async (t, settings, { command = 'serve', cli } = {}) => {
-  const { child, output, ended } = start([command], settings, cli);
+export const startServer = async (t, settings, { command = 'serve', ...options } = {}) => {
+  const { child, output, ended } = startCommand([command], settings, options);
   const stop = (signal = 'SIGTERM') => {
     child.kill(signal);
     return ended;

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+import { lastChangeNumber } from './write.js';
+import { describeError } from '../log.js';
+
+/** Anyone may ask for a check, and each trial write costs a flush of the disk. */
+const TRIAL_WRITE_EVERY_MS = 5000;
+
+/** A trial write is small, and can fit where a rider's did not. */
+const COUNTS_AS_FULL_MS = 60_000;
+
+export const DAMAGE_CODES = /^(SQLITE_(CORRUPT|NOTADB)|XX00[12])/;
+const FULL_CODES = /^(SQLITE_FULL|53100)/;
+
+/** There and back, since SQLite would skip a write that changes nothing. */
+const tryWriting = (db) =>
+  db.transaction().execute(async (transaction) => {
+    for (const step of [1, -1]) {
+      const changeNumber = sql`"changeNumber" + ${step}`;
+      await transaction.updateTable('lastChange').set({ changeNumber }).execute();
+    }
+  });
+
+/** Whether the database can be read and written. Each new cause of "no" is logged once. */
+export const watchHealth = (db, log) => {
+  let failure = { until: 0 };
+  let nextWriteAt = 0;
+  let loggedCause;
+
+  const check = async () => {
+    if (performance.now() < failure.until) throw failure.error;
+    await lastChangeNumber(db);
+    if (performance.now() < nextWriteAt) return;
+    await tryWriting(db);
+    nextWriteAt = performance.now() + TRIAL_WRITE_EVERY_MS;
+  };
+
+  return {
+    /** Takes any error that work on the database met. Damage stands until a restart. */
+    noteError: (error) => {
+      if (DAMAGE_CODES.test(error.code)) failure = { error, until: Infinity };
+      else if (FULL_CODES.test(error.code) && failure.until !== Infinity) {
+        failure = { error, until: performance.now() + COUNTS_AS_FULL_MS };
+      }
+    },
+
+    isWell: async () => {
+      const cause = await check().catch(describeError);
+      if (cause && cause !== loggedCause) log(`The database is not working: ${cause}.`);
+      loggedCause = cause;
+      return !cause;
+    },
+  };
+};
