@@ -1,18 +1,25 @@
 import { useState } from 'react';
 
-import { fetchUpdate } from './store';
+import { failureText, fetchUpdate } from './store';
 import { t } from '../../data/translate';
 import Button from '../common/Button';
 import FieldError from '../form/FieldError';
 
 const UpdateButton = ({ filled }) => {
-  const [hasFailed, setHasFailed] = useState(false);
+  const [status, setStatus] = useState('ready');
+  const update = () => {
+    setStatus('fetching');
+    fetchUpdate().then(
+      () => setStatus('ready'),
+      () => setStatus('failed')
+    );
+  };
   return (
     <>
-      <Button filled={filled} onPress={() => fetchUpdate().catch(() => setHasFailed(true))}>
-        {t('update.now')}
+      <Button filled={filled} disabled={status === 'fetching'} onPress={update}>
+        {status === 'fetching' ? t('update.fetching') : t('update.now')}
       </Button>
-      <FieldError message={hasFailed && t('update.storeFailed')} />
+      <FieldError message={status === 'failed' && failureText()} />
     </>
   );
 };

@@ -1,3 +1,5 @@
+import { t } from '../../data/translate';
+
 const takesOver = (worker) =>
   new Promise((resolve, reject) =>
     worker.addEventListener('statechange', () => {
@@ -14,3 +16,5 @@ export const fetchUpdate = async () => {
   if (incoming) await takesOver(incoming);
   window.location.reload();
 };
+
+export const failureText = () => t('update.downloadFailed');
