@@ -19,7 +19,12 @@ const send = async ({ etag, signal, ...request }) => {
     return await axios.request({
       ...request,
       baseURL: serverAddress(),
-      headers: { 'X-Install-Id': currentInstallId(), ...(etag && { 'If-None-Match': etag }) },
+      headers: {
+        'X-Install-Id': currentInstallId(),
+        // The system's cache would keep a second list of searches, which the rider can't clear.
+        'Cache-Control': 'no-store',
+        ...(etag && { 'If-None-Match': etag }),
+      },
       signal: deadline.signal,
       validateStatus: null,
     });
