@@ -8,6 +8,8 @@ import { fillRoute, fromMenu, myInstallId, writesSeen } from './support/contribu
 import { phone, search, tap, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { bus } from '../../rules/test/support/bus';
+import { Unreachable } from '../src/state/utilities/network/errors';
+import { fetchToken } from '../src/state/utilities/push/push';
 
 let mockSystem;
 
@@ -26,6 +28,7 @@ jest.mock('expo-notifications', () => {
     },
     getPermissionsAsync: async () => ({ granted: mockSystem.granted }),
     getExpoPushTokenAsync: async () => {
+      await mockSystem.tokenDelay;
       if (mockSystem.tokenError) throw mockSystem.tokenError;
       return { data: 'ExponentPushToken[phone]' };
     },
@@ -92,11 +95,10 @@ test('Acceptance 11: below the minimum version, a prompt blocks the app and open
   await phone.pressBack();
   expect(screen.getAllByRole('button')).toHaveLength(1);
 
-  const update = screen.getByText('Update now');
-  fireEvent.press(update);
+  fireEvent.press(screen.getByText('Update now'));
   expect(openURL).toHaveBeenLastCalledWith(`https://store.example/${Platform.OS}`);
   openURL.mockRejectedValueOnce(new Error('No app can open this'));
-  fireEvent.press(update);
+  fireEvent.press(await screen.findByText('Update now'));
   await screen.findByText(/^The store won't open/);
 });
 
@@ -172,6 +174,30 @@ test('a phone that can get no token says so', async () => {
   await enableAlerts(/^Alerts are not available/);
   expect(mockSystem.steps).toContain('question');
   expect(await writesSeen()).toEqual([]);
+});
+
+test.each([
+  [
+    'E_REGISTRATION_FAILED',
+    'Fetching the token failed: java.io.IOException: SERVICE_NOT_AVAILABLE',
+  ],
+  ['ERR_NOTIFICATIONS_NETWORK_ERROR', 'Error encountered while fetching Expo token'],
+  ['ERR_NOTIFICATIONS_SERVER_ERROR', 'Expected a JSON response from server'],
+])('a weak network that gives %s means "try again"', async (code, message) => {
+  mockSystem.tokenError = Object.assign(new Error(message), { code });
+  await enableAlerts(/^Alerts are allowed/);
+  delete mockSystem.tokenError;
+  await tap('Try again');
+  await screen.findByText(/^Update alerts are on/);
+});
+
+test('a token that never comes is given up after ten seconds', async () => {
+  mockSystem.tokenDelay = new Promise(() => {});
+  jest.useFakeTimers();
+  const outcome = fetchToken().catch((error) => error);
+  jest.advanceTimersByTime(10_000);
+  jest.useRealTimers();
+  expect(await outcome).toBeInstanceOf(Unreachable);
 });
 
 test('alerts enabled offline start on reconnecting', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import { t } from '../../../data/translate';
 import { enableAlerts } from '../../../state/actions/notices';
 import { alertsState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
@@ -11,16 +12,6 @@ import Button from '../../common/Button';
 import Card from '../../common/Card';
 
 const styles = StyleSheet.create({ card: { gap: 10 } });
-
-const STILL_HERE = 'Notices still appear here.';
-
-const EXPLANATIONS = {
-  off: 'Get a notification when there is an important update. Notices appear here either way.',
-  denied: `Notifications are turned off for this app. ${STILL_HERE}`,
-  unavailable: `Alerts are not available on this device. ${STILL_HERE}`,
-  waiting: 'Alerts are allowed, and will start once the server can be reached.',
-  on: "Update alerts are on. You can turn them off in the phone's settings.",
-};
 
 const AlertsCard = () => {
   const status = useRecoilValue(alertsState);
@@ -31,17 +22,18 @@ const AlertsCard = () => {
     await enable();
     setIsAsking(false);
   };
+  const action = status === 'waiting' ? t('notices.tryAgain') : t('notices.enable');
 
   return (
     <Card padded style={styles.card}>
-      <AnnouncedText variant="small" text={EXPLANATIONS[status]} />
+      <AnnouncedText variant="small" text={t(`notices.alerts.${status}`)} />
       {status !== 'on' && (
         <Button filled={status === 'off'} icon="bellOutline" disabled={isAsking} onPress={ask}>
-          Enable update alerts
+          {isAsking ? t('notices.enabling') : action}
         </Button>
       )}
       {(status === 'denied' || status === 'on') && (
-        <Button onPress={() => openSettings()}>Open settings</Button>
+        <Button onPress={() => openSettings()}>{t('notices.openSettings')}</Button>
       )}
     </Card>
   );

@@ -4,6 +4,8 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { t } from '../../../data/translate';
+import { DEADLINE_MS } from '../network/callServer';
 import { Unreachable } from '../network/errors';
 
 const CHANNEL = 'updates';
@@ -28,7 +30,7 @@ export const askPermission = async () => {
   const { AndroidImportance, requestPermissionsAsync, setNotificationChannelAsync } = library();
   // Android 13 shows no question until there is a channel.
   await setNotificationChannelAsync(CHANNEL, {
-    name: 'Update alerts',
+    name: t('notices.channel'),
     importance: AndroidImportance.DEFAULT,
   });
   return (await requestPermissionsAsync()).granted;
@@ -36,11 +38,23 @@ export const askPermission = async () => {
 
 export const hasPermission = async () => (await library().getPermissionsAsync()).granted;
 
+// Expo's own call has codes. Firebase's and Apple's failures can be told apart only by their words.
+const PASSING_FAILURE =
+  /ERR_NOTIFICATIONS_(NETWORK|SERVER)_ERROR|SERVICE_NOT_AVAILABLE|INTERNAL_SERVER_ERROR|TIMEOUT|NSURLError/;
+
+/** Rejects with an Unreachable if a later try may work. Offline, iOS never answers at all. */
 export const fetchToken = async () => {
+  let timer;
+  const deadline = new Promise((resolve, reject) => {
+    timer = setTimeout(() => reject(new Unreachable()), DEADLINE_MS);
+  });
   try {
-    return (await library().getExpoPushTokenAsync({ projectId: projectId() })).data;
+    const token = library().getExpoPushTokenAsync({ projectId: projectId() });
+    return (await Promise.race([token, deadline])).data;
   } catch (error) {
-    throw error.code === 'ERR_NOTIFICATIONS_NETWORK_ERROR' ? new Unreachable() : error;
+    throw PASSING_FAILURE.test(`${error.code} ${error.message}`) ? new Unreachable() : error;
+  } finally {
+    clearTimeout(timer);
   }
 };
 
