@@ -2,6 +2,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import native from 'eslint-config-universe/flat/native.js';
 import node from 'eslint-config-universe/flat/node.js';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 
 const PHONE_CODE = ['app/**', 'rules/src/**'];
 
@@ -14,7 +15,21 @@ const oneWayImports = [
   { target: './app/src', from: './server' },
   { target: './app/src/state', from: './app/src/components' },
   { target: './app/src/state/utilities', from: './app/src/state/actions' },
+  { target: './server/!(http|commands|test)/**', from: './server/http' },
 ];
+
+const COMPONENTS = './app/src/components';
+
+const privateParts = readdirSync(new URL(COMPONENTS, import.meta.url)).flatMap((feature) => [
+  {
+    target: [`${COMPONENTS}/!(${feature})/**`, './app/src/*.js'],
+    from: `${COMPONENTS}/${feature}/components`,
+    message: `This is private to ${feature}. To share it, move it up a folder.`,
+  },
+  ...(feature === 'common'
+    ? []
+    : [{ target: `${COMPONENTS}/common`, from: `${COMPONENTS}/${feature}` }]),
+]);
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'test-results/']),
@@ -28,7 +43,7 @@ export default defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { zones: oneWayImports, basePath: import.meta.dirname },
+        { zones: [...oneWayImports, ...privateParts], basePath: import.meta.dirname },
       ],
       // The resolver can't read a package's `exports`, so it checks our own files.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
@@ -50,6 +65,20 @@ export default defineConfig([
         { property: 'toSorted', message: missingInHermes },
         { object: 'Object', property: 'groupBy', message: missingInHermes },
         { object: 'Map', property: 'groupBy', message: missingInHermes },
+      ],
+    },
+  },
+  {
+    files: ['server/**'],
+    ignores: ['server/http/handlers/**', 'server/http/web.js', 'server/test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.property.name=/^(get|post|put|patch|delete)$/][arguments.0.value=/^\\u002F/]',
+          message: "The API's calls belong in server/http/handlers.",
+        },
       ],
     },
   },
