@@ -9,7 +9,7 @@ import PickPlace from './components/Picker/PickPlace';
 import Results from './components/Results/Results';
 import RouteDetail from './components/RouteDetail/RouteDetail';
 import CatchUp from './components/Shell/CatchUp';
-import CrashGuard from './components/Shell/CrashGuard';
+import ErrorBoundary from './components/Shell/ErrorBoundary';
 import Toast from './components/Shell/Toast';
 import UpdateGate from './components/Update/UpdateGate';
 import { APP_NAME } from './data/statements';
@@ -37,9 +37,9 @@ const Navigator = () => {
   const language = useLanguage();
   // The key redraws each screen whole in a new language, so no component has to watch for one.
   const guarded = ({ navigation, children }) => (
-    <CrashGuard key={language} navigation={navigation}>
+    <ErrorBoundary key={language} navigation={navigation}>
       {children}
-    </CrashGuard>
+    </ErrorBoundary>
   );
   const theme = {
     ...DefaultTheme,

@@ -5,7 +5,7 @@ import { namesOfTown } from './otherNames.js';
 import { DEFAULT_STATE } from '../states.js';
 import { targetKey } from '../targets.js';
 
-// What a place is worth beside the cost of its match, where one slip costs about 1.
+// Added to a match's cost to give its rank. Lower is better, and one typing slip costs about 1.
 const IS_EXACT = -100;
 const HAS_BUSES = -1;
 const IN_HOME_STATE = -0.2;
@@ -22,7 +22,7 @@ const namesOf = (suggestion) => {
   return [...own.map((text) => ({ text })), ...others.map((text) => ({ text, otherName: text }))];
 };
 
-/** Only such a place comes first just for being exact: "ran" is Ranchi sooner than Ran in Gujarat. */
+/** An exact match comes first only for such a place, so that "ran" is Ranchi and not Ran, Gujarat. */
 export const isLikely = ({ buses, state }) => buses > 0 || state === DEFAULT_STATE;
 
 const rankOf = (place, otherName, cost) =>
@@ -32,18 +32,18 @@ const rankOf = (place, otherName, cost) =>
   (place.state === DEFAULT_STATE ? IN_HOME_STATE : 0) +
   (otherName ? BY_OTHER_NAME : 0);
 
-// The last resort makes the order the same however the matcher was filled.
+// The key breaks ties, so the order doesn't depend on the order in which places were added.
 const byRank = (a, b) =>
   a.rank - b.rank ||
   b.suggestion.buses - a.suggestion.buses ||
   a.suggestion.name.length - b.suggestion.name.length ||
   (a.key < b.key ? -1 : 1);
 
-/** Keeps the best `limit` matches, one for each place, without sorting all that are offered. */
-const createPodium = (limit) => {
+/** Keeps the best `limit` matches, one for each place, without sorting all that are added. */
+const createBestMatches = (limit) => {
   let kept = [];
   let worst = null;
-  const settle = () => {
+  const sorted = () => {
     const seen = new Set();
     kept = kept
       .sort(byRank)
@@ -52,11 +52,11 @@ const createPodium = (limit) => {
     worst = kept[limit - 1];
     return kept;
   };
-  const offer = (match) => {
+  const add = (match) => {
     if (worst && byRank(match, worst) > 0) return;
-    if (kept.push(match) > 4 * limit) settle();
+    if (kept.push(match) > 4 * limit) sorted();
   };
-  return { offer, settle };
+  return { add, sorted };
 };
 
 const closest = (matches, within) => {
@@ -91,11 +91,11 @@ export const createMatcher = (suggestions = []) => {
   };
 
   const find = (text, manner, limit = Infinity, view = (suggestion) => suggestion) => {
-    const podium = createPodium(limit);
+    const bestMatches = createBestMatches(limit);
     index.find(text, manner, ({ entry, otherName }, cost) => {
       const suggestion = entry.suggestion && view(entry.suggestion);
       if (!suggestion) return;
-      podium.offer({
+      bestMatches.add({
         key: entry.key,
         suggestion,
         otherName,
@@ -103,7 +103,7 @@ export const createMatcher = (suggestions = []) => {
         rank: rankOf(suggestion, otherName, cost),
       });
     });
-    return podium.settle();
+    return bestMatches.sorted();
   };
 
   /**

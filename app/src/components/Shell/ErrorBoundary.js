@@ -4,7 +4,7 @@ import ErrorScreen from './ErrorScreen';
 import { t } from '../../data/translate';
 
 /** Keeps a fault in one screen from taking the app, and its state, with it. */
-class CrashGuard extends Component {
+class ErrorBoundary extends Component {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError = () => ({ hasCrashed: true });
@@ -24,4 +24,4 @@ class CrashGuard extends Component {
   }
 }
 
-export default CrashGuard;
+export default ErrorBoundary;
