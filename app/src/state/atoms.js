@@ -15,6 +15,7 @@ import { recentSearchSchema } from './utilities/recentList';
 import { LANGUAGES } from '../data/translate';
 import { followsDisk, storedOnDisk } from './timetable/persist';
 import { createPlaceIndex } from './timetable/savedSuggestions';
+import { routeDraftSchema } from './utilities/routeDrafts';
 import { followsUnstored, listOf, readFrom, savedAs } from './utilities/storage/saved';
 
 const savedList = (key, item, trim) =>
@@ -79,6 +80,15 @@ export const outboxState = atom({
 });
 
 export const ownRoutesState = savedList('ownRoutes', ownRouteSchema, newestThatFit);
+
+export const routeDraftsState = savedList('routeDrafts', routeDraftSchema);
+
+/** How many more routes the server would take, as last known, and on which day. */
+export const routesLeftState = atom({
+  key: 'routesLeft',
+  default: { day: 0, count: 0 },
+  effects: [savedAs('routesLeft', z.object({ day: z.int(), count: z.int() }))],
+});
 
 export const ownReportsState = savedList('ownReports', ownReportSchema);
 

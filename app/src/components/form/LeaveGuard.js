@@ -7,7 +7,7 @@ import warnBeforeUnload from './warnBeforeUnload';
 import { unsavedFormsState } from '../../state/atoms';
 
 /** While a form holds unsaved input, asks before its screen is left. */
-const LeaveGuard = ({ title, isUnsaved }) => {
+const LeaveGuard = ({ title, isUnsaved, onDiscard }) => {
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState(null);
   usePreventRemove(isUnsaved, ({ data }) => setWayOut(data.action));
@@ -27,7 +27,10 @@ const LeaveGuard = ({ title, isUnsaved }) => {
     wayOut && (
       <DiscardDialog
         title={title}
-        onConfirm={() => navigation.dispatch(wayOut)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(wayOut);
+        }}
         onDismiss={() => setWayOut(null)}
       />
     )

@@ -1,3 +1,4 @@
+import { countRouteSent } from './limits';
 import { changeOutbox, noteAttempt } from './outbox';
 import { forgetRoute, receiveDetail, refreshRoute } from './routes';
 import { showToast } from './toast';
@@ -33,6 +34,7 @@ const requests = {
 };
 
 const receiveReply = async (store, { id, kind, action, routeId, subject }, reply) => {
+  if (action === 'add') countRouteSent(store);
   if (action === 'delete') forgetRoute(store, routeId);
   else if (kind !== 'report') receiveDetail(store, reply);
   else {

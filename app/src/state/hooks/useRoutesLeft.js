@@ -1,0 +1,18 @@
+import { useRecoilValue } from 'recoil';
+
+import useAction from './useAction';
+import useRefresh from './useRefresh';
+import { refreshRoutesLeft, routesLeftAt } from '../actions/limits';
+import { nowState, outboxState, routesLeftState } from '../atoms';
+
+/** How many more routes the server will take today, after those that wait to be sent. */
+const useRoutesLeft = () => {
+  const waiting = useRecoilValue(outboxState).filter(
+    ({ action, refusal }) => action === 'add' && !refusal
+  );
+  useRefresh(useAction(refreshRoutesLeft));
+  const left = routesLeftAt(useRecoilValue(routesLeftState), useRecoilValue(nowState));
+  return Math.max(0, left - waiting.length);
+};
+
+export default useRoutesLeft;
