@@ -68,6 +68,16 @@ export const checksState = atom({
 
 export const recentSearchesState = savedList('recentSearches', recentSearchSchema);
 
+/** The tab and the stand that were last chosen on each city's board, newest first. */
+export const boardChoicesState = savedList(
+  'boardChoices',
+  z.object({
+    cityKey: z.string(),
+    view: z.literal('time').optional(),
+    stand: z.object({ id: z.string(), name: z.string() }).optional(),
+  })
+);
+
 export const searchFormState = atom({ key: 'searchForm', default: { from: null, to: null } });
 
 export const OUTBOX_KEY = 'outbox';
