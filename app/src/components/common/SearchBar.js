@@ -1,8 +1,9 @@
 import { LIMITS } from '@local-bus-timetable/rules';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useCanFocus } from './FullScreenModal';
 import IconButton from './IconButton';
 import TopBar from './TopBar';
 import { t } from '../../data/translate';
@@ -30,6 +31,11 @@ const SearchBar = ({
   autoFocus = true,
 }) => {
   const input = useRef(null);
+  const takesFocus = useCanFocus() && autoFocus;
+  // `autoFocus` counts only as the field is made, which in a modal is too early.
+  useEffect(() => {
+    if (takesFocus) input.current.focus();
+  }, [takesFocus]);
   const clear = () => {
     onChangeText('');
     input.current.focus();
@@ -49,7 +55,7 @@ const SearchBar = ({
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         maxLength={LIMITS.searchText}
-        autoFocus={autoFocus}
+        autoFocus={takesFocus}
         autoCorrect={false}
         autoCapitalize="words"
         autoComplete="off"
