@@ -22,6 +22,9 @@ const assertWebApp = async ({ address }) => {
   const script = await fetch(address + page.match(/<script src="([^"]+)"/)[1]);
   assert.equal(script.status, 200);
   assert.ok((await script.text()).length > 100_000);
+  for (const path of ['/serviceWorker.js', '/manifest.webmanifest', '/icon-512.png']) {
+    assert.equal((await fetch(address + path)).status, 200, path);
+  }
 };
 
 const assertInstallWorks = async (t, source) => {
