@@ -3,7 +3,7 @@ import { Avatar, useTheme } from 'react-native-paper';
 import { colorOfCity } from '../../styles/theme';
 
 const SIZE = 36;
-const LETTERS = { fontSize: 14, fontWeight: '700', lineHeight: SIZE };
+const LETTERS = { fontSize: 14, fontWeight: '700', lineHeight: null };
 
 // Two letters with their vowel signs: "De" or "देव".
 const initials = (name) =>
