@@ -22,6 +22,7 @@ export * from './problems.js';
 export * from './schedule.js';
 export * from './schemas/community.js';
 export * from './schemas/fields.js';
+export * from './schemas/names.js';
 export * from './schemas/replies.js';
 export * from './schemas/route.js';
 export * from './searches.js';

@@ -12,4 +12,4 @@ export const LIMITS = {
 };
 
 /** What one install may send in one of India's calendar days. */
-export const DAILY_LIMITS = { route: 10, vote: 100, report: 20 };
+export const DAILY_LIMITS = { route: 10, vote: 100, report: 20, edit: 50 };

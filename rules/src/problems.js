@@ -59,7 +59,17 @@ export const PROBLEMS = {
     noFeedback: 'Write your feedback first.',
     unknown: 'There is no such report.',
   },
-  dailyLimit: { route: overLimit('route'), vote: overLimit('vote'), report: overLimit('report') },
+  dailyLimit: {
+    route: overLimit('route'),
+    vote: overLimit('vote'),
+    report: overLimit('report'),
+    edit: overLimit('edit'),
+  },
+  names: {
+    unknown: 'No route uses this place. Choose it again.',
+    isMerge: 'Another place has this name, so this would merge the two. Check it again.',
+    repeatedStop: 'A route calls at both places, so merging them would put a stop on it twice.',
+  },
   request: {
     searchTooLong: `Keep it to ${LIMITS.searchText} characters.`,
     notModerator: 'Only a moderator can do this.',

@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  isBlocked,
   isCreator,
   requireModerator,
   requireRoute,
@@ -16,16 +17,12 @@ import { countTowardsLimit } from './dailyLimits.js';
 import { closeOpenReports, REPORT_COLUMNS } from './reports.js';
 import { clearVotes } from './votes.js';
 import { withWhyHidden } from './whyHidden.js';
+import { respellOwnPlaces } from '../names/respell.js';
+import { removeUnusedPlaces } from '../names/unused.js';
 import { conflict, forbidden, idTaken } from '../refusal.js';
 import { addRoutes } from '../timetable/addRoutes.js';
 import { joinDocuments } from '../timetable/lists.js';
-import {
-  checkStops,
-  findPlaces,
-  identifyStops,
-  noteNewPlaces,
-  storeNewPlaces,
-} from '../timetable/places.js';
+import { checkStops, noteNewPlaces, resolveStops, storeNewPlaces } from '../timetable/places.js';
 import { findRoute, publicStops, updateRoute } from '../timetable/routeStore.js';
 
 const MAX_CONTRIBUTIONS = 1000;
@@ -82,24 +79,32 @@ export const submitRoute = async (
 
 export const editRoute = async (change, installId, id, body) => {
   const route = await requireOwnRoute(change.db, id, installId);
-  const stops = identifyStops(body.stops);
+  const { stops, placesById } = await resolveStops(change.db, body.stops);
   const content = contentOf({ ...body, stops });
-  if (isDeepStrictEqual(content, contentOf(route))) return route;
+  if (isDeepStrictEqual(content, contentOf(route))) {
+    // A new spelling alone leaves the timetable, and so its votes, as they were.
+    const mayEdit = route.status === 'pending' && !(await isBlocked(change.db, installId));
+    if (mayEdit) await respellOwnPlaces(change, installId, stops);
+    return route;
+  }
   await requireUnblocked(change.db, installId);
   requirePending(route);
+  await countTowardsLimit(change, installId, 'edit');
 
-  const placesById = await findPlaces(change.db, stops);
   const refusal = checkStops(stops, placesById);
   if (refusal) throw refusal;
   noteNewPlaces(stops, placesById);
   await storeNewPlaces(change, placesById, installId);
-  return updateRoute(change, route, {
+  const edited = await updateRoute(change, route, {
     ...content,
     ...(await clearVotes(change, route)),
     clearedVotes: route.upVotes + route.downVotes,
     revision: route.revision + 1,
     updatedAt: change.time,
   });
+  await removeUnusedPlaces(change, route.stops);
+  await respellOwnPlaces(change, installId, stops);
+  return edited;
 };
 
 export const deleteRoute = async (change, installId, id) => {
@@ -114,6 +119,7 @@ export const deleteRoute = async (change, installId, id) => {
     status: 'hidden',
     deletedAt: change.time,
   });
+  await removeUnusedPlaces(change, route.stops);
 };
 
 /** An install's routes and reports, newest first. */

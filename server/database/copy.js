@@ -6,6 +6,7 @@ import { insertRows } from './chunks.js';
 export const TABLES = {
   lastChange: [],
   cities: ['number'],
+  removedCities: ['number'],
   places: ['number'],
   routes: ['number'],
   routeStops: ['cityNumber', 'routeNumber', 'sequence'],

@@ -2,11 +2,13 @@ import { Migrator } from 'kysely';
 
 import createTables from './migrations/001-create-tables.js';
 import addCityCalls from './migrations/002-add-city-calls.js';
+import mendNames from './migrations/003-mend-names.js';
 import addBlocks from './migrations/004-add-blocks.js';
 
 const MIGRATIONS = {
   '001-create-tables': createTables,
   '002-add-city-calls': addCityCalls,
+  '003-mend-names': mendNames,
   '004-add-blocks': addBlocks,
 };
 
@@ -16,6 +18,10 @@ export const migrate = async (db, isPostgres) => {
     { up: (connection) => up(connection, isPostgres) },
   ]);
   const provider = { getMigrations: async () => Object.fromEntries(entries) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({
+    db,
+    provider,
+    allowUnorderedMigrations: true,
+  }).migrateToLatest();
   if (error) throw error;
 };

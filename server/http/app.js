@@ -8,6 +8,7 @@ import { clientErrorHandler, errorHandler, validatorCompiler } from './errors.js
 import contributions from './handlers/contributions.js';
 import lists from './handlers/lists.js';
 import moderation from './handlers/moderation.js';
+import names from './handlers/names.js';
 import notices from './handlers/notices.js';
 import routes from './handlers/routes.js';
 import service from './handlers/service.js';
@@ -77,7 +78,7 @@ export const buildApp = async ({
   await serveWebApp(app, webAppFolder);
 
   const context = { db, clock, health, isDemo, lists: createLists(db) };
-  const subjects = [service, routes, lists, contributions, moderation, notices, suggestions];
+  const subjects = [service, routes, lists, contributions, moderation, names, notices, suggestions];
   for (const subject of subjects) app.register(subject, context);
   await app.ready();
   return app;

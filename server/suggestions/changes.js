@@ -6,15 +6,18 @@ import { STATES } from '@local-bus-timetable/rules';
 export const readChangeNumber = async (db) =>
   (await db.selectFrom('lastChange').select('changeNumber').executeTakeFirstOrThrow()).changeNumber;
 
-/** The numbers of the cities that changed, or whose stops did, after that change, in order. */
+/** The numbers of the cities that changed or went, or whose stops did, after that change, in order. */
 export const findChangedCities = async (db, changeNumber) => {
   const since = (table, column) =>
     db.selectFrom(table).select(`${column} as number`).where('changeNumber', '>', changeNumber);
-  const rows = await since('cities', 'number').unionAll(since('places', 'cityNumber')).execute();
+  const rows = await since('cities', 'number')
+    .unionAll(since('places', 'cityNumber'))
+    .unionAll(since('removedCities', 'number'))
+    .execute();
   return [...new Set(rows.map(({ number }) => number))].sort((a, b) => a - b);
 };
 
-/** Each as { city, state, buses, departures, stops: [{ id, name, buses }] }. */
+/** By number, each as { city, state, buses, departures, stops: [{ id, name, buses }] }. */
 export const readCities = async (db, numbers) => {
   const rows = await db
     .selectFrom('places')
@@ -40,5 +43,5 @@ export const readCities = async (db, numbers) => {
     }
     cities.get(cityNumber).stops.push({ id, name, buses });
   }
-  return [...cities.values()];
+  return cities;
 };

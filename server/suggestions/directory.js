@@ -5,7 +5,7 @@ import {
   cityKey,
   cityTarget,
   createMatcher,
-  stopTarget,
+  targetKey,
   suggestionsOfCity,
 } from '@local-bus-timetable/rules';
 import { setImmediate } from 'node:timers/promises';
@@ -29,6 +29,7 @@ const asBoard = (place) => (place.departures ? { ...place, buses: place.departur
 
 export const createDirectory = (db) => {
   const matcher = createMatcher();
+  const offeredByCity = new Map();
   let towns = null;
   let seen = 0;
 
@@ -39,28 +40,34 @@ export const createDirectory = (db) => {
   };
 
   /** A stored city takes the place of the gazetteer's town only while it has buses. */
-  const withdraw = (city) => {
-    city.stops.forEach((stop) => matcher.remove(stopTarget({ ...city, ...stop })));
-    if (towns.has(cityKey(city))) matcher.put(towns.get(cityKey(city)));
-    else matcher.remove(cityTarget(city));
+  const withdraw = (cityNumber) => {
+    for (const suggestion of offeredByCity.get(cityNumber) ?? []) {
+      const town = towns.get(targetKey(suggestion));
+      if (town) matcher.put(town);
+      else matcher.remove(suggestion);
+    }
+    offeredByCity.delete(cityNumber);
   };
 
-  const offer = (city) => {
+  const offer = (cityNumber, city) => {
     const suggestions = suggestionsOfCity(city, city.stops);
-    if (suggestions.length > 0) suggestions[0].departures = city.departures;
+    if (suggestions.length === 0) return;
+    suggestions[0].departures = city.departures;
     suggestions.forEach(matcher.put);
+    offeredByCity.set(cityNumber, suggestions);
   };
 
   const catchUp = oneAtATime(async () => {
     const latest = await readChangeNumber(db);
-    const isFirst = !towns;
-    if (isFirst) await offerTowns();
+    if (!towns) await offerTowns();
     if (latest === seen) return;
     const numbers = await findChangedCities(db, seen);
     for (let at = 0; at < numbers.length; at += CITIES_PER_QUERY) {
-      await inTurns(await readCities(db, numbers.slice(at, at + CITIES_PER_QUERY)), (city) => {
-        if (!isFirst) withdraw(city);
-        offer(city);
+      const some = numbers.slice(at, at + CITIES_PER_QUERY);
+      const cities = await readCities(db, some);
+      await inTurns(some, (number) => {
+        withdraw(number);
+        if (cities.has(number)) offer(number, cities.get(number));
       });
     }
     seen = latest;

@@ -81,8 +81,12 @@ test('no body, query or header makes any call fail with a 500', async (t) => {
   for (const { path, method, parameters } of calls) {
     const { id } = (await moderator.add(route)).route;
     const { report } = await api.install().report({ id });
-    const body = { ...route, value: 1, revision: 1, routeId: id, reason: 'other', note: 'Late' };
+    let body = { ...route, value: 1, revision: 1, routeId: id, reason: 'other', note: 'Late' };
     Object.assign(body, { title: 'Strike', body: 'No buses', token: tokenOf('a'), who: 'author' });
+    if (path.includes('names')) {
+      const [from, to] = route.stops.map(({ place }) => ({ ...place, kind: 'city' }));
+      body = { from, to: { ...to, city: 'Santhal Nagar' }, isMerge: true };
+    }
     const good = { from: 'Dumka', to: 'Deoghar', q: 'Du', startAt: '07:00', cursor: '0-0-0' };
     const query = parameters
       .filter((parameter) => parameter.in === 'query')

@@ -1,4 +1,4 @@
-import { checkStops, findPlaces, identifyStops, noteNewPlaces, storeNewPlaces } from './places.js';
+import { checkStops, noteNewPlaces, resolveStops, storeNewPlaces } from './places.js';
 import { insertRoutes } from './routeStore.js';
 import { inChunks } from '../database/chunks.js';
 
@@ -12,13 +12,13 @@ export const addRoutes = async (change, bodies, installId = null) => {
     change.db.selectFrom('routes').select('id').where('id', 'in', chunk)
   );
   const takenIds = new Set(known.map(({ id }) => id));
+  const stopsOf = ({ id, stops }) => (takenIds.has(id) ? [] : stops);
+  const { stops, placesById } = await resolveStops(change.db, bodies.flatMap(stopsOf));
   const drafts = bodies.map((body) => ({
     ...body,
-    stops: takenIds.has(body.id) ? [] : identifyStops(body.stops),
+    stops: stops.splice(0, stopsOf(body).length),
     createdBy: installId,
   }));
-  const allStops = drafts.flatMap(({ stops }) => stops);
-  const placesById = await findPlaces(change.db, allStops);
 
   const accepted = [];
   const setAside = drafts.map((draft) => {

@@ -1,24 +1,91 @@
-import { cityKey, normalizeName, placeKey, PROBLEMS } from '@local-bus-timetable/rules';
+import { cityKey, normalizeName, placeKey, PROBLEMS, soundKey } from '@local-bus-timetable/rules';
 
 import { inChunks, insertRows } from '../database/chunks.js';
 import { nextNumber } from '../database/write.js';
 import { shortHash } from '../hash.js';
+import { isNamedAsCity, spelledAsUsual } from '../names/spelling.js';
 import { badInput } from '../refusal.js';
 
 /** Made from the name, so that a place has the same id on every server. */
-const placeIdOf = (place) => `p_${shortHash(placeKey(place))}`;
+export const placeIdOf = (place) => `p_${shortHash(placeKey(place))}`;
 
 /** A request's stops, each with a `placeId`, also where it names its place. */
 export const identifyStops = (stops) =>
   stops.map((stop) => ({ ...stop, placeId: stop.placeId ?? placeIdOf(stop.place) }));
 
-/** The stored places among those of the stops, by id: { id, number, cityNumber }. */
-export const findPlaces = async (db, stops) => {
-  const ids = [...new Set(stops.map(({ placeId }) => placeId))];
-  const rows = await inChunks(ids, (chunk) =>
-    db.selectFrom('places').select(['id', 'number', 'cityNumber']).where('id', 'in', chunk)
+export const PLACE_COLUMNS = ['id', 'number', 'cityNumber', 'name', 'city', 'state', 'movedTo'];
+
+const selectPlaces = (db, column, values) =>
+  inChunks([...new Set(values)], (chunk) =>
+    db.selectFrom('places').select(PLACE_COLUMNS).where(column, 'in', chunk)
   );
-  return new Map(rows.map((row) => [row.id, row]));
+
+/** The stored places among those of the stops, by id. */
+export const findPlaces = async (db, stops) => {
+  const ids = stops.map(({ placeId }) => placeId);
+  return new Map((await selectPlaces(db, 'id', ids)).map((row) => [row.id, row]));
+};
+
+/** By `cityKey`, the stored cities that the places' cities lead to: { number, city, state }. */
+export const findCities = async (db, places) => {
+  const names = [...new Set(places.map(({ city }) => normalizeName(city)))];
+  const rows = await inChunks(names, (chunk) =>
+    db
+      .selectFrom('cities as named')
+      .innerJoin('cities', (join) =>
+        join.on(({ eb, fn }) =>
+          eb('cities.number', '=', fn.coalesce('named.movedTo', 'named.number'))
+        )
+      )
+      .select(['cities.number', 'cities.name as city', 'cities.state'])
+      .select(['named.name as oldCity', 'named.state as oldState'])
+      .where('named.normalizedName', 'in', chunk)
+  );
+  return new Map(
+    rows.map(({ oldCity, oldState, ...row }) => [cityKey({ city: oldCity, state: oldState }), row])
+  );
+};
+
+/** A place as it is named when its city becomes another. */
+export const inCity = (place, { city, state }) => ({
+  name: isNamedAsCity(place) ? city : place.name,
+  city,
+  state,
+});
+
+/**
+ * A request's `stops`, each with the id of the place that its name or id leads to now, and the
+ * stored ones among those places as `placesById`.
+ */
+export const resolveStops = async (db, requested) => {
+  const given = identifyStops(requested);
+  const placesById = await findPlaces(db, given);
+  const isNew = ({ place, placeId }) => place && !placesById.has(placeId);
+
+  const newPlaces = given.filter(isNew).map(({ place }) => place);
+  const cities = await findCities(db, newPlaces);
+  const rehoused = [];
+  const named = given.map((stop) => {
+    const city = isNew(stop) && cities.get(cityKey(stop.place));
+    if (!city || cityKey(city) === cityKey(stop.place)) return stop;
+    const place = inCity(stop.place, city);
+    rehoused.push({ ...stop, place, placeId: placeIdOf(place) });
+    return rehoused.at(-1);
+  });
+  for (const [id, place] of await findPlaces(db, rehoused)) placesById.set(id, place);
+
+  const numbers = [...placesById.values()].flatMap(({ movedTo }) => movedTo ?? []);
+  const movedTo = new Map();
+  for (const place of await selectPlaces(db, 'number', numbers)) {
+    placesById.set(place.id, place);
+    movedTo.set(place.number, place.id);
+  }
+  const stops = named.map((stop) => ({
+    ...stop,
+    placeId: movedTo.get(placesById.get(stop.placeId)?.movedTo) ?? stop.placeId,
+    place: stop.place && spelledAsUsual(stop.place),
+  }));
+  return { stops, placesById };
 };
 
 /** What only the database can tell to be wrong with a route's stops, as a refusal, if anything. */
@@ -42,15 +109,11 @@ export const noteNewPlaces = (stops, placesById) => {
 };
 
 const findOrAddCities = async (change, places) => {
-  const names = [...new Set(places.map(({ city }) => normalizeName(city)))];
-  const rows = await inChunks(names, (chunk) =>
-    change.db
-      .selectFrom('cities')
-      .select(['number', 'name', 'name as city', 'state'])
-      .where('normalizedName', 'in', chunk)
+  const cities = await findCities(change.db, places);
+  const firstNumber = Math.max(
+    await nextNumber(change, 'cities'),
+    await nextNumber(change, 'removedCities')
   );
-  const cities = new Map(rows.map((row) => [cityKey(row), row]));
-  const firstNumber = await nextNumber(change, 'cities');
   const added = [];
   for (const place of places) {
     if (cities.has(cityKey(place))) continue;
@@ -59,12 +122,13 @@ const findOrAddCities = async (change, places) => {
       name: place.city,
       state: place.state,
       normalizedName: normalizeName(place.city),
+      sound: soundKey(place.city),
       routeCount: 0,
       departureCount: 0,
       changeNumber: change.number,
       version: '',
     });
-    cities.set(cityKey(place), added.at(-1));
+    cities.set(cityKey(place), { number: added.at(-1).number, city: place.city });
   }
   await insertRows(change.db, 'cities', added);
   return cities;
@@ -82,9 +146,10 @@ export const storeNewPlaces = async (change, placesById, installId) => {
       number: firstNumber + index,
       id: place.id,
       name: place.name,
-      city: city.name,
+      city: city.city,
       state: place.state,
       normalizedName: normalizeName(place.name),
+      sound: soundKey(place.name),
       cityNumber: city.number,
       routeCount: 0,
       changeNumber: change.number,

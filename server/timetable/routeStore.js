@@ -110,23 +110,46 @@ export const updateRoute = async (change, before, changes) => {
   return after;
 };
 
-/** After places are renamed: sends their routes, and so their new names, to every saved list. */
-export const markRoutesAt = async (change, placeNumbers) => {
+/** Edits the routes that call at these places, some at a time, by `edit(route)`. */
+const editRoutesAt = async (change, placeNumbers, edit) => {
   const { db } = change;
   const calls = await inChunks(placeNumbers, (chunk) =>
     db.selectFrom('routeStops').select('routeNumber').where('placeNumber', 'in', chunk).distinct()
   );
   for (const chunk of chunksOf([...new Set(calls.map(({ routeNumber }) => routeNumber))])) {
     const rows = await db.selectFrom('routes').selectAll().where('number', 'in', chunk).execute();
-    const routes = rows.map(withStops);
-    const placesById = await findPlaces(
-      db,
-      routes.flatMap(({ stops }) => stops)
-    );
-    await logEdits(
-      change,
-      routes.map((after) => ({ after })),
-      placesById
-    );
+    const removed = rows.map(withStops);
+    const added = [];
+    for (const route of removed) added.push(await edit(route));
+    const stops = [...removed, ...added].flatMap((route) => route.stops);
+    const placesById = await findPlaces(db, stops);
+    await updateCounts(change, { removed, added }, placesById);
+    const edits = removed.map((before, index) => ({ before, after: added[index] }));
+    await logEdits(change, edits, placesById);
+  }
+};
+
+/** After places are respelled: sends their routes, and so their new names, to every saved list. */
+export const markRoutesAt = (change, placeNumbers) =>
+  editRoutesAt(change, placeNumbers, (route) => route);
+
+/** Puts one stored place for another on every route. Each move is { from, to }. Votes stay. */
+export const replacePlaces = async (change, moves) => {
+  const { db } = change;
+  const newIds = new Map(moves.map(({ from, to }) => [from.id, to.id]));
+  const moved = (stop) => ({ ...stop, placeId: newIds.get(stop.placeId) ?? stop.placeId });
+  const placeNumbers = moves.map(({ from }) => from.number);
+  await editRoutesAt(change, placeNumbers, async (before) => {
+    const after = completed({ ...before, stops: before.stops.map(moved) });
+    const { number, document } = after;
+    await db.updateTable('routes').set({ document }).where('number', '=', number).execute();
+    return after;
+  });
+  for (const { from, to } of moves) {
+    await db
+      .updateTable('routeStops')
+      .set({ placeNumber: to.number, cityNumber: to.cityNumber })
+      .where('placeNumber', '=', from.number)
+      .execute();
   }
 };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits.js';
-import { normalizeName, tidyName } from '../names.js';
+import { normalizeName, tidyName, tidyPlaceName } from '../names.js';
 import { PROBLEMS } from '../problems.js';
 import { findState } from '../states.js';
 
@@ -25,7 +25,7 @@ export const paragraphField = (problems, max) =>
   text(problems, (value) => value.replace(/\r\n?/g, '\n').trim(), max);
 
 export const nameField = (problems) =>
-  lineField(problems, LIMITS.nameMax)
+  text(problems, tidyPlaceName, LIMITS.nameMax)
     .refine((value) => length(value) >= LIMITS.nameMin, {
       error: problems.tooShort,
       abort: true,

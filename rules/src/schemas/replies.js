@@ -63,6 +63,8 @@ const downloadSchema = listSchema.extend({
     .array(routeSchema.pick({ id: true, status: true, upVotes: true, downVotes: true }))
     .optional(),
   goneIds: z.array(z.string()).optional(),
+  /** Searches, or boards, that have buses under other spellings of the same names. */
+  twins: z.array(z.object({ from: targetSchema, to: targetSchema.nullable() })).optional(),
 });
 
 /** `from` and `to` are what the names were taken to mean, or null for a name with no one meaning. */

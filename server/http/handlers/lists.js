@@ -6,11 +6,16 @@ import { findSearch } from '../../timetable/search.js';
 import { optionalStateField, replies, searchField } from '../fields.js';
 import { createListSender, downloadFields } from '../sendList.js';
 
+/** Says that a name is a picked town's. A picked stop is given by its id. */
+const kindField = z.literal('city', { error: 'Give "city", or leave this out.' }).optional();
+
 const searchQuerySchema = z.object({
   from: searchField,
   to: searchField,
   fromState: optionalStateField,
   toState: optionalStateField,
+  fromKind: kindField,
+  toKind: kindField,
   ...downloadFields,
 });
 
@@ -36,9 +41,9 @@ export default async (app, { db, lists }) => {
     {
       summary: 'Every bus that leaves a city',
       params: z.object({ city: searchField }),
-      querystring: z.object({ state: optionalStateField, ...downloadFields }),
+      querystring: z.object({ state: optionalStateField, kind: kindField, ...downloadFields }),
       response: replies(boardReplySchema),
     },
-    ({ params, query }) => findBoard(db, params.city, query.state)
+    ({ params, query }) => findBoard(db, params.city, query)
   );
 };

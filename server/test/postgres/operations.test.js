@@ -68,6 +68,7 @@ test('one command copies every row from SQLite, and never into a database in use
   const longBus = (n) => bus('Dumka 07:00', ...times(99, (i) => `गाँव ${n + i} 08:00`));
   const [route] = await source.seed(...times(60, longBus));
   await source.rider.add(dumkaToDeoghar());
+  await source.rider.remove((await source.rider.add(bus('Pakur 07:00', 'Godda 09:00'))).route);
   await source.rider.vote(route, -1);
   await source.rider.report(route, { note: 'Late' });
   await source.rider.post('/push-token', { token: tokenOf('a') });

@@ -12,6 +12,7 @@ const REPLY_SCHEMAS = [
   [/^GET \/moderation\/queue/, rules.queueReplySchema],
   [/^GET \/moderation\/blocks/, rules.blocksReplySchema],
   [/^POST \/moderation\/(routes|reports|blocks)/, rules.decisionReplySchema],
+  [/^POST \/moderation\/names/, rules.nameChangeReplySchema],
   [/^GET \/announcements/, rules.announcementsReplySchema],
   [/^POST \/announcements/, rules.announcementReplySchema],
   [/^GET \/config/, rules.configReplySchema],

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+
+import { targetSchema } from './replies.js';
+import { newPlaceSchema } from './route.js';
+import { LIMITS } from '../limits.js';
+
+const kindField = z.enum(['city', 'stop'], { error: 'Say "city" or "stop".' });
+
+/** A city is named by its `city`, whatever its `name` says. */
+const asMeant = (place) => (place.kind === 'city' ? { ...place, name: place.city } : place);
+
+// A stored name may be older than today's rules, which is a good reason to change it.
+const storedName = z.string({ error: 'Give the name as it is stored.' }).max(LIMITS.searchText);
+
+/** The body of POST /moderation/names and of its preview. */
+export const nameChangeBodySchema = z.object(
+  {
+    from: newPlaceSchema
+      .extend({ kind: kindField, name: storedName, city: storedName })
+      .transform(asMeant),
+    to: newPlaceSchema.extend({ kind: kindField }).transform(asMeant),
+    isMerge: z.boolean({ error: 'Give true or false.' }).default(false),
+  },
+  { error: 'Send `from` and `to` as a JSON object.' }
+);
+
+/** `repeatedOn` has the ids of some routes that would call at one stop twice, which forbids it. */
+export const nameChangeReplySchema = z.object({
+  isMerge: z.boolean(),
+  from: targetSchema,
+  to: targetSchema,
+  buses: z.int(),
+  repeatedOn: z.array(z.string()),
+});

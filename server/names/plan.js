@@ -1,0 +1,104 @@
+// What a moderator's change of name would do. `from` and `to` are { kind, name, city, state }.
+
+import { cityKey, cityTarget, PROBLEMS, stopTarget } from '@local-bus-timetable/rules';
+
+import { inChunks } from '../database/chunks.js';
+import { notFound } from '../refusal.js';
+import { findCities, inCity, placeIdOf, PLACE_COLUMNS, resolveStops } from '../timetable/places.js';
+
+/** Enough to show the moderator what is in the way. */
+const MAX_REPEATS = 5;
+
+/** Where a name leads now: a stored place, or a new one in the city that its city leads to. */
+const followPlaces = async (db, places) => {
+  const asStops = places.map((place) => ({ place }));
+  const { stops, placesById } = await resolveStops(db, asStops);
+  return stops.map(({ placeId, place }) => placesById.get(placeId) ?? { ...place, id: placeId });
+};
+
+const findCity = async (db, place) => (await findCities(db, [place])).get(cityKey(place));
+
+const findStopsOf = (db, city) =>
+  db
+    .selectFrom('places')
+    .select(PLACE_COLUMNS)
+    .where('cityNumber', '=', city.number)
+    .where('movedTo', 'is', null)
+    .execute();
+
+const asNew = (place) => ({ ...place, id: placeIdOf(place) });
+
+/** A name that leads to what is being moved is a respelling, or an old name taken back. */
+const findDestinations = async (db, named, sources) => {
+  const ids = new Set(sources.map(({ id }) => id));
+  const places = await followPlaces(db, named);
+  return places.map((place, at) => (place.number && !ids.has(place.id) ? place : asNew(named[at])));
+};
+
+/** A whole city goes into another, or under a new name, and its stops keep theirs. */
+const planForCity = async (db, from, to) => {
+  const city = await findCity(db, from);
+  if (!city) throw notFound(PROBLEMS.names.unknown);
+  const other = await findCity(db, to);
+  const isMerge = Boolean(other) && other.number !== city.number;
+  const destination = cityTarget(isMerge ? other : to);
+  const sources = await findStopsOf(db, city);
+  if (sources.length === 0) throw notFound(PROBLEMS.names.unknown);
+  const named = sources.map((place) => inCity(place, destination));
+  const places = isMerge ? await findDestinations(db, named, sources) : named.map(asNew);
+  return { isMerge, from: cityTarget(city), to: destination, city, sources, places };
+};
+
+/** A stop, or all of a town that is really one stop, becomes another stop. */
+const planForStop = async (db, from, to) => {
+  const city = from.kind === 'city' && (await findCity(db, from));
+  const ofCity = city ? await findStopsOf(db, city) : [];
+  const sources = ofCity.length > 0 ? ofCity : await followPlaces(db, [from]);
+  if (!sources[0].number) throw notFound(PROBLEMS.names.unknown);
+
+  const toCity = (await findCity(db, to)) ?? to;
+  const name = to.kind === 'city' ? toCity.city : to.name;
+  const named = { name, city: toCity.city, state: toCity.state };
+  const [place] = await findDestinations(db, [named], sources);
+  return {
+    isMerge: Boolean(place.number),
+    from: ofCity.length > 0 ? cityTarget(city) : stopTarget(sources[0]),
+    to: stopTarget(place),
+    sources,
+    places: sources.map(() => place),
+  };
+};
+
+/** Hidden routes can be restored, so a stop twice on one of them counts too. */
+const findEffects = async (db, { sources, places }) => {
+  const endsAt = new Map(sources.map(({ number }, index) => [number, places[index].id]));
+  const moving = new Set(endsAt.keys());
+  for (const { number, id } of places) if (number) endsAt.set(number, id);
+  const calls = await inChunks([...endsAt.keys()], (chunk) =>
+    db
+      .selectFrom('routeStops')
+      .innerJoin('routes', 'routes.number', 'routeNumber')
+      .select(['id', 'status', 'placeNumber'])
+      .where('placeNumber', 'in', chunk)
+  );
+
+  const [buses, repeats, seen] = [new Set(), new Set(), new Set()];
+  for (const { id, status, placeNumber } of calls) {
+    if (moving.has(placeNumber) && status !== 'hidden') buses.add(id);
+    const call = `${id} ${endsAt.get(placeNumber)}`;
+    if (seen.has(call)) repeats.add(id);
+    seen.add(call);
+  }
+  return { buses: buses.size, repeatedOn: [...repeats].sort().slice(0, MAX_REPEATS) };
+};
+
+/**
+ * { isMerge, from, to, buses, repeatedOn }, as the moderator is told, with the stored `sources`,
+ * the `places` that they become, in the same order, and the `city` if all of one moves.
+ */
+export const planChange = async (db, { from, to }) => {
+  const isOfCities = from.kind === 'city' && to.kind === 'city';
+  const plan = await (isOfCities ? planForCity : planForStop)(db, from, to);
+  const joinsStops = new Set(plan.places.map(({ id }) => id)).size < plan.sources.length;
+  return { ...plan, isMerge: plan.isMerge || joinsStops, ...(await findEffects(db, plan)) };
+};

@@ -1,0 +1,64 @@
+import { placeKey, soundKey } from '@local-bus-timetable/rules';
+
+import { findPlaces } from '../timetable/places.js';
+import { markRoutesAt } from '../timetable/routeStore.js';
+
+const setName = (change, table, number, name) =>
+  change.db
+    .updateTable(table)
+    .set({ name, sound: soundKey(name), changeNumber: change.number })
+    .where('number', '=', number)
+    .execute();
+
+export const respellPlace = async (change, number, name) => {
+  await setName(change, 'places', number, name);
+  await markRoutesAt(change, [number]);
+};
+
+export const respellCity = async (change, number, name) => {
+  await setName(change, 'cities', number, name);
+  const places = await change.db
+    .updateTable('places')
+    .set({ city: name, changeNumber: change.number })
+    .where('cityNumber', '=', number)
+    .returning('number')
+    .execute();
+  const placeNumbers = places.map((place) => place.number);
+  await markRoutesAt(change, placeNumbers);
+};
+
+const USED_THROUGH = { places: 'placeNumber', cities: 'cityNumber' };
+
+/** Hidden routes count too, since they can be restored. */
+const mayRespell = async (db, installId, table, number) => {
+  const row = db.selectFrom(table).select('isMended').where('number', '=', number);
+  if ((await row.executeTakeFirst()).isMended) return false;
+  const anothersRoute = await db
+    .selectFrom('routeStops')
+    .innerJoin('routes', 'routes.number', 'routeNumber')
+    .select('routeNumber')
+    .where(USED_THROUGH[table], '=', number)
+    .where('createdBy', 'is distinct from', installId)
+    .limit(1)
+    .executeTakeFirst();
+  return !anothersRoute;
+};
+
+/** Takes an author's spellings, in the stops of her saved route, of what only her routes use. */
+export const respellOwnPlaces = async (change, installId, stops) => {
+  const placesById = await findPlaces(change.db, stops);
+  const isHers = (table, number) => mayRespell(change.db, installId, table, number);
+  const cityNumbers = new Set();
+  for (const stop of stops.filter(({ place }) => place)) {
+    const { name, city } = stop.place;
+    const { number, cityNumber, ...stored } = placesById.get(stop.placeId);
+    // An old name that led here is no spelling of this one.
+    if (placeKey(stop.place) !== placeKey(stored)) continue;
+    if (name !== stored.name && (await isHers('places', number))) {
+      await respellPlace(change, number, name);
+    }
+    if (city === stored.city || cityNumbers.has(cityNumber)) continue;
+    cityNumbers.add(cityNumber);
+    if (await isHers('cities', cityNumber)) await respellCity(change, cityNumber, city);
+  }
+};
