@@ -8,11 +8,11 @@ export const linking = {
   config: { initialRouteName: 'Home', screens: screenPaths },
 };
 
-/** The name and parameters of the screen that shows a search, on a `day` if one was chosen. */
-export const screenFor = ({ from, to, day }) =>
+/** The name and parameters of the screen that shows a search, with the `filters` of its link. */
+export const screenFor = ({ from, to, filters }) =>
   to
-    ? ['Results', { ...searchParams({ from, to }), ...(day && { day }) }]
-    : ['CityDepartures', { name: from.name, ...(from.state && { state: from.state }) }];
+    ? ['Results', { ...searchParams({ from, to }), ...filters }]
+    : ['CityDepartures', { name: from.name, ...(from.state && { state: from.state }), ...filters }];
 
 /** The route form, starting from a search's places. Text that was only typed has no city. */
 export const formLink = ({ from, to }) => {

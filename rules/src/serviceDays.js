@@ -22,6 +22,10 @@ export const daysLater = (daysOfService, days) => {
 /** Whether the bus leaves its first stop on that day. */
 export const startsOn = (route, day) => (route.daysOfService & weekdayBit(weekdayOf(day))) !== 0;
 
+/** The days on which the bus calls at a stop, which are one later after midnight. */
+export const daysAt = ({ daysOfService }, { dayOffset }) =>
+  dayOffset ? ((daysOfService << 1) | (daysOfService >> 6)) & EVERY_DAY : daysOfService;
+
 /** "Every day", "Mon–Fri" or "Mon, Wed, Fri–Sun". */
 export const describeDays = (daysOfService) => {
   if (daysOfService === EVERY_DAY) return 'Every day';

@@ -32,9 +32,11 @@ export const bareTime = (minute) =>
 /** "7:55 AM". Its space never breaks, so that a time stays whole. */
 export const clockTime = (minute) => withPartOfDay(bareTime(minute), minute);
 
-/** "5 PM". */
+/** "5 PM", or "5:30 PM" if it is not on the hour. */
 export const hourName = (minute) =>
-  withPartOfDay(t('time.hour', { hour: hourOf(minute) % 12 || 12 }), minute);
+  minute % 60
+    ? clockTime(minute)
+    : withPartOfDay(t('time.hour', { hour: hourOf(minute) % 12 || 12 }), minute);
 
 /** "1 h 10 min" or, for a screen reader, "1 hour 10 minutes". */
 export const duration = (length, { spoken } = {}) => {
@@ -87,8 +89,8 @@ export const daysLabel = (daysOfService) => {
 };
 
 /** "9:45 AM" or "12:40 AM next day". */
-export const arrivalTime = ({ leavesAt, arrivesAt }) =>
-  dayOf(arrivesAt) > dayOf(leavesAt)
+export const arrivalTime = ({ sortsAt, arrivesAt }) =>
+  dayOf(arrivesAt) > dayOf(sortsAt)
     ? t('time.nextDay', { time: clockTime(arrivesAt) })
     : clockTime(arrivesAt);
 

@@ -1,44 +1,28 @@
 import { createSearch, searchKey } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
+import ResultChips from './components/ResultChips';
+import ResultsBar from './components/ResultsBar';
+import useChosenTime from '../Timetable/useChosenTime';
 import OtherStops from './components/OtherStops';
 import ResultList from './components/ResultList';
-import { count, placeLabel } from '../../data/words';
 import { screenFor } from '../../links';
 import { useAnswer } from '../../state/hooks/useAnswer';
 import NoBuses from '../Timetable/NoBuses';
 import useLinkedPlace from '../Timetable/useLinkedPlace';
-import { useOpenSearch } from '../Timetable/useOpeners';
-import IconButton from '../common/IconButton';
 import Redirect from '../common/Redirect';
 import Screen from '../common/Screen';
-import TopBar from '../common/TopBar';
 
-const Answer = ({ search, linkedDay }) => {
+const Answer = ({ search }) => {
   const answer = useAnswer(search);
-  const openSearch = useOpenSearch('replace');
-  const [from, to] = [answer.from ?? search.from, answer.to ?? search.to];
-  const names = [from, to].map(placeLabel);
-
+  const time = useChosenTime();
   return (
-    <Screen
-      progress={answer.isLoading}
-      bar={
-        <TopBar
-          title={names.join(' → ')}
-          subtitle={answer.isWhole && answer.legs.length > 0 && count(answer.legs.length, 'bus')}
-          spokenTitle={names.join(' to ')}
-          right={
-            <IconButton
-              icon="swapHorizontal"
-              label="Reverse the trip"
-              onPress={() => openSearch({ from: to, to: from })}
-            />
-          }
-        />
-      }>
+    <Screen progress={answer.isLoading} bar={<ResultsBar answer={answer} time={time} />}>
       {answer.legs.length > 0 ? (
-        <ResultList answer={answer} linkedDay={linkedDay} />
+        <>
+          <ResultChips time={time} />
+          <ResultList answer={answer} time={time} />
+        </>
       ) : (
         <NoBuses answer={answer}>
           <OtherStops answer={answer} />
@@ -53,7 +37,7 @@ const Results = ({ route: { params = {} } }) => {
   const to = useLinkedPlace(params.to, params.toState);
   const search = useMemo(() => from && createSearch(from, to), [from, to]);
   return search?.to ? (
-    <Answer key={searchKey(search)} search={search} linkedDay={Number(params.day)} />
+    <Answer key={searchKey(search)} search={search} />
   ) : (
     <Redirect to={search && screenFor(search)} />
   );

@@ -1,20 +1,20 @@
-import { describeDays } from '@local-bus-timetable/rules';
 import { createElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import BusHeader from './components/BusHeader';
 import Missing from './components/Missing';
 import OwnRouteCard from './components/OwnRouteCard';
 import StopLine from './components/StopLine';
 import VoteCard from './components/VoteCard';
+import useRide from './useRide';
 import useRouteDetail from './useRouteDetail';
-import { describeRoute, routeEnds } from '../../data/contributionWords';
-import { TIMING_WARNING } from '../../data/statements';
+import { describeRoute } from '../../data/contributionWords';
+import { viaLabel } from '../../data/departureWords';
 import { calendarDate } from '../../data/timeWords';
-import { operatorLabel } from '../../data/words';
+import { t } from '../../data/translate';
+import { placeLabel } from '../../data/words';
 import IndiaTimeNote from '../Timetable/IndiaTimeNote';
 import OfflineTag from '../Timetable/OfflineTag';
-import StatusBadge from '../Timetable/StatusBadge';
-import AmberBand from '../common/AmberBand';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Note from '../common/Note';
@@ -28,7 +28,6 @@ const BOARDING_IN_VIEW = 260;
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  operator: { flexShrink: 1 },
   footer: { marginLeft: 20, marginRight: 12, marginBottom: 72 },
 });
 
@@ -37,6 +36,7 @@ const ReportSheet = (props) => createElement(require('../Report/ReportSheet').de
 
 const Detail = ({ detail, params, onReport }) => {
   const { route, places, write, isMine, fetchedAt, isLoading, isOffline } = detail;
+  const ride = useRide(detail, params);
   const scroller = useRef(null);
   const wasScrolled = useRef(false);
   const showBoarding = ({ nativeEvent: { layout } }) => {
@@ -44,56 +44,34 @@ const Detail = ({ detail, params, onReport }) => {
       scroller.current.scrollTo({ y: layout.y, animated: false });
     wasScrolled.current = true;
   };
-  if (!route) {
-    return (
-      <Screen bar={<TopBar title="Bus" />} progress={isLoading}>
-        <Missing {...detail} />
-      </Screen>
-    );
-  }
 
-  const ends = routeEnds(places);
   return (
     <Screen
-      bar={<TopBar title={ends.join(' → ')} spokenTitle={ends.join(' to ')} />}
-      progress={isLoading}>
+      progress={isLoading}
+      bar={
+        <TopBar
+          title={t('departure.busTo', { place: placeLabel(ride.destination) })}
+          subtitle={viaLabel(ride.via)}
+        />
+      }>
+      <BusHeader {...ride} hasStatus={!(route.isWaiting && write?.refusal)} />
+      {isOffline && fetchedAt && <OfflineTag fetchedAt={fetchedAt} />}
       <ScrollView ref={scroller}>
-        {isOffline && fetchedAt && <OfflineTag fetchedAt={fetchedAt} />}
         <IndiaTimeNote />
         <Card>
-          <AmberBand>
-            <Row spread>
-              <View style={styles.operator}>
-                <Text role="heading" aria-level={2} variant="time" tone="onAmber">
-                  {operatorLabel(route)}
-                </Text>
-                <Text variant="small" tone="onAmber">
-                  {describeDays(route.daysOfService)}
-                </Text>
-              </View>
-              {!(route.isWaiting && write?.refusal) && <StatusBadge route={route} />}
-            </Row>
-          </AmberBand>
-          <StopLine
-            route={route}
-            places={places}
-            boardId={params.board}
-            alightId={params.alight}
-            onBoardingLaidOut={showBoarding}
-            day={Number(params.day)}
-          />
+          <StopLine ride={ride} places={places} onBoardingLaidOut={showBoarding} />
         </Card>
         <Note caution icon="clockAlertOutline">
-          {TIMING_WARNING}
+          {t('detail.warning')}
         </Note>
         <VoteCard route={route} places={places} isMine={isMine} />
         {isMine && <OwnRouteCard route={route} places={places} write={write} />}
         <Row spread style={styles.footer}>
           <Text variant="small" tone="muted">
-            Updated {calendarDate(route.updatedAt)}
+            {t('detail.updated', { date: calendarDate(route.updatedAt) })}
           </Text>
           {!route.isWaiting && (
-            <Button onPress={() => onReport(describeRoute(detail))}>Report wrong info</Button>
+            <Button onPress={() => onReport(describeRoute(detail))}>{t('detail.report')}</Button>
           )}
         </Row>
       </ScrollView>
@@ -109,7 +87,13 @@ const DetailAndSheet = ({ params }) => {
   return (
     <>
       <View aria-hidden={isCovered} inert={isCovered} style={styles.page}>
-        <Detail detail={detail} params={params} onReport={setReported} />
+        {detail.route ? (
+          <Detail detail={detail} params={params} onReport={setReported} />
+        ) : (
+          <Screen bar={<TopBar title={t('detail.title')} />} progress={detail.isLoading}>
+            <Missing {...detail} />
+          </Screen>
+        )}
       </View>
       {reported && <ReportSheet {...reported} onClose={() => setReported(null)} />}
     </>

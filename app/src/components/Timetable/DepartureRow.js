@@ -1,99 +1,125 @@
-import { dayOf } from '@local-bus-timetable/rules';
+import {
+  dayDue,
+  dayOf,
+  hasGone,
+  isTimed,
+  isUpcoming,
+  signboardOf,
+  stopsOf,
+} from '@local-bus-timetable/rules';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import StatusBadge from './StatusBadge';
-import { describeWhen, endsOf } from './describeDeparture';
-import { arrivalTime, clockTime } from '../../data/timeWords';
-import { operatorLabel, placeLabel, sentence, statusLabel } from '../../data/words';
+import { arrivalLabel, standLabel, timeLeft, viaLabel, whenLabel } from '../../data/departureWords';
+import { dayName } from '../../data/timeWords';
+import { t } from '../../data/translate';
+import {
+  dotted,
+  operatorLabel,
+  placeLabel,
+  placeName,
+  sentence,
+  statusLabel,
+} from '../../data/words';
+import { colorOfCity } from '../../styles/theme';
 import themedStyles from '../../styles/themedStyles';
+import Card from '../common/Card';
+import Row from '../common/Row';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
+const COUNTDOWN_MINUTES = 60;
+
 const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 8,
-    marginVertical: 9,
-    marginHorizontal: 12,
-    paddingLeft: 10,
-    borderLeftWidth: 5,
-    borderLeftColor: colors.outlineVariant,
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, padding: 8, paddingLeft: 24 },
+  edge: {
+    position: 'absolute',
+    top: 10,
+    bottom: 10,
+    left: 10,
+    width: 5,
+    borderRadius: 3,
+    backgroundColor: colors.outlineVariant,
   },
-  when: { minWidth: 106, maxWidth: '100%' },
-  badge: { alignSelf: 'flex-start', marginTop: 2 },
+  when: { minWidth: 86, maxWidth: '100%' },
+  whenUntimed: { width: '100%' },
   // With large text there is no room beside the time, and these drop below it.
-  details: { flexGrow: 1, flexBasis: 130, gap: 1, maxWidth: '100%' },
+  details: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' },
 }));
 
 /**
- * One bus. `day` is the day on show, `remark` goes under the countdown and `way` under the
- * headline, and `arrivalPlace` names where the arrival is when that is not plain.
+ * One bus, as a slice of a card, on the list for `day`. It leaves out what the rows around it share,
+ * unless it `namesStand` or `namesArrival`. `remark` goes under the time.
  */
-const DepartureRow = ({
-  departure,
-  placesById,
-  now,
-  day,
-  color,
-  headline,
-  remark,
-  way,
-  arrivalPlace,
-  onPress,
-}) => {
+const DepartureRow = (props) => {
+  const { departure, placesById, busesAt, now, day, remark, isFirst, isLast, onPress } = props;
+  const { namesStand, namesArrival, hidesDestination } = props;
   const styles = useStyles();
-  const { route, leavesAt } = departure;
-  const { left, otherDay } = describeWhen(departure, now, day);
-  const isInactive = leavesAt < now || (dayOf(leavesAt) !== day && !left);
-  const { alightAt } = endsOf(departure, placesById);
-  const arrival = `${arrivalPlace ? `${arrivalPlace} at` : 'arrives'} ${arrivalTime(departure)}`;
+  const { route } = departure;
+  const { destination, via } = signboardOf(departure, placesById, busesAt);
 
+  const isGone = hasGone(departure, now);
+  const isComing = !isGone && day === dayOf(now) && isUpcoming(departure, now);
+  const dueOn = isGone ? day : dayDue(departure, now);
+  const otherDay = dueOn > day && dayName(dueOn, dayOf(now));
+  const isMuted = isGone || (otherDay && !isComing);
+  const when = whenLabel(departure, placesById);
+  const left = timeLeft(departure, now, { within: COUNTDOWN_MINUTES });
+
+  const place = placeLabel(destination);
+  const stand = namesStand && standLabel(departure, placesById);
+  const arrivalPlace = namesArrival && placeName(stopsOf(departure, placesById).alightAt);
+  const arrival = arrivalLabel(departure, arrivalPlace);
   const spoken = sentence(
-    `${clockTime(leavesAt)} to ${placeLabel(alightAt)}`,
+    t('departure.spokenTo', { time: when, place }),
     otherDay,
-    describeWhen(departure, now, day, { spoken: true }).left,
+    isComing && timeLeft(departure, now, { spoken: true }),
     remark,
-    !headline && operatorLabel(route),
-    way,
+    operatorLabel(route),
+    stand,
+    viaLabel(via),
     arrival,
     statusLabel(route),
-    `score ${route.score}`
+    t('departure.score', { score: route.score })
   );
 
   return (
-    <Touchable
-      testID="departure-row"
-      label={spoken}
-      onPress={() => onPress(departure)}
-      style={[styles.row, !isInactive && { borderLeftColor: color }]}>
-      <View style={styles.when}>
-        <Text variant="time" tone={isInactive ? 'muted' : 'plain'}>
-          {clockTime(leavesAt)}
-        </Text>
-        {left && (
-          <Text variant="strong" tone="accent">
-            {left}
+    <Card isFirst={isFirst} isLast={isLast}>
+      <Touchable
+        testID="departure-row"
+        label={spoken}
+        style={styles.row}
+        onPress={() => onPress(departure, via)}>
+        <View
+          style={[styles.edge, !isMuted && { backgroundColor: colorOfCity(destination.city) }]}
+        />
+        <View style={isTimed(departure) ? styles.when : styles.whenUntimed}>
+          <Text variant={isTimed(departure) ? 'time' : 'title'} tone={isMuted ? 'muted' : 'plain'}>
+            {when}
           </Text>
-        )}
-        {[otherDay, remark].filter(Boolean).map((words) => (
-          <Text
-            key={words}
-            variant={isInactive ? 'small' : 'strong'}
-            tone={isInactive ? 'muted' : 'plain'}>
-            {words}
+          {left && (
+            <Text variant="strong" tone="accent">
+              {left}
+            </Text>
+          )}
+          {[otherDay, remark].filter(Boolean).map((words) => (
+            <Text key={words} variant="badge" tone={isMuted ? 'muted' : 'plain'}>
+              {words}
+            </Text>
+          ))}
+        </View>
+        <View style={styles.details}>
+          <Row spread>
+            <Text>{hidesDestination ? operatorLabel(route) : t('departure.to', { place })}</Text>
+            <StatusBadge withScore route={route} />
+          </Row>
+          <Text variant="small" tone="muted">
+            {dotted(!hidesDestination && operatorLabel(route), stand, viaLabel(via), arrival)}
           </Text>
-        ))}
-        <StatusBadge withScore route={route} style={styles.badge} />
-      </View>
-      <View style={styles.details}>
-        <Text>{headline ?? operatorLabel(route)}</Text>
-        <Text variant="small" tone="muted">
-          {way ? `${way}\n${arrival}` : arrival}
-        </Text>
-      </View>
-    </Touchable>
+        </View>
+      </Touchable>
+    </Card>
   );
 };
 

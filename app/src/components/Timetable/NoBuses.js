@@ -1,19 +1,45 @@
-import { targetKey, asTarget, createSearch, isTyped } from '@local-bus-timetable/rules';
+import { targetKey, asTarget, createSearch, isTyped, searchKey } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import DidYouMean from './DidYouMean';
 import OfflineTag from './OfflineTag';
 import OtherSpelling from './OtherSpelling';
 import SuggestionRow from './SuggestionRow';
 import { useOpenSearch } from './useOpeners';
+import { t } from '../../data/translate';
 import { formLink } from '../../links';
 import { Refusal } from '../../state/utilities/network/errors';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import LoadFailed from '../common/LoadFailed';
 import Message from '../common/Message';
+import Row from '../common/Row';
 import SectionTitle from '../common/SectionTitle';
+import Text from '../common/Text';
+
+const styles = StyleSheet.create({ row: { rowGap: 8 }, words: { flexGrow: 1, flexBasis: 120 } });
+
+/** Small, so that the other ways to get there are in view under it. */
+const NoneListed = ({ reason, onAdd }) => (
+  <Card padded aria-live="polite">
+    <Row spread style={styles.row}>
+      <View style={styles.words}>
+        <Text role="heading" aria-level={2} variant="title">
+          {t('results.empty.title')}
+        </Text>
+        <Text variant="small" tone="muted">
+          {reason}
+        </Text>
+      </View>
+      <Button filled onPress={onAdd}>
+        {t('results.empty.add')}
+      </Button>
+    </Row>
+  </Card>
+);
+
+const isSamePlace = (from, to) => searchKey({ from, to }) === searchKey({ from: to, to: from });
 
 /** Why a search or a board has no rows, and what to do next. Children are further ways on. */
 const NoBuses = ({ answer, children }) => {
@@ -32,7 +58,7 @@ const NoBuses = ({ answer, children }) => {
   if (choices) {
     return (
       <ScrollView>
-        <SectionTitle>Which {search[choicesFor].name}?</SectionTitle>
+        <SectionTitle>{t('results.empty.which', { name: search[choicesFor].name })}</SectionTitle>
         <Card>
           {choices.map((choice) => (
             <SuggestionRow
@@ -45,40 +71,45 @@ const NoBuses = ({ answer, children }) => {
       </ScrollView>
     );
   }
-  if (!isWhole && !error) return <Message icon="bus" title="Looking for buses…" />;
+  if (!isWhole && !error) return <Message icon="bus" title={t('results.empty.looking')} />;
   if (error instanceof Refusal) {
-    return <Message icon="alertCircleOutline" title="Can't search for this" text={error.message} />;
+    return (
+      <Message icon="alertCircleOutline" title={t('results.empty.refused')} text={error.message} />
+    );
+  }
+
+  if (search.to && isSamePlace(answer.from ?? search.from, answer.to ?? search.to)) {
+    return (
+      <Message
+        icon="swapVertical"
+        title={t('results.empty.samePlace')}
+        text={t('results.empty.samePlaceAdvice')}
+      />
+    );
   }
 
   const unknown = ['from', 'to'].filter(
     (side) => search[side] && isTyped(answer[side] ?? search[side])
   );
   const reason = unknown.some((side) => !search[side].state)
-    ? 'None is listed under this spelling.'
-    : 'Nobody has added one yet.';
+    ? t('results.empty.spelling')
+    : t('results.empty.noDirect');
   return (
     <ScrollView>
       {isWhole && isOffline && <OfflineTag fetchedAt={fetchedAt} />}
+      {isWhole ? (
+        <NoneListed reason={reason} onAdd={addRoute} />
+      ) : (
+        <LoadFailed
+          title={t('results.empty.nothingSaved')}
+          text={t('results.empty.mayBeBuses', { problem: error.message })}
+          onRetry={refresh}>
+          <Button onPress={addRoute}>{t('results.empty.add')}</Button>
+        </LoadFailed>
+      )}
       <DidYouMean answer={answer} doubtful={unknown} />
       {unknown.length === 0 && <OtherSpelling answer={answer} />}
       {children}
-      {isWhole ? (
-        <Message
-          icon="bus"
-          title="No buses found"
-          text={`${reason} If you know a bus, add it for the next rider.`}>
-          <Button filled icon="plus" onPress={addRoute}>
-            Add this route
-          </Button>
-        </Message>
-      ) : (
-        <LoadFailed
-          title="Nothing is saved for this search"
-          text={`There may well be buses. ${error.message}`}
-          onRetry={refresh}>
-          <Button onPress={addRoute}>Add this route</Button>
-        </LoadFailed>
-      )}
     </ScrollView>
   );
 };

@@ -20,16 +20,17 @@ export const useOpenSearch = (how = 'push') => {
   );
 };
 
-/** Opens Route Detail with the departure's stops marked, and its day when one was chosen. */
+/** Opens Route Detail with the departure's stops marked, its `via`, and its day if one was chosen. */
 export const useOpenDeparture = (isDayChosen) => {
   const navigation = useNavigation();
   return useCallback(
-    ({ route, board, alight, leavesAt }) =>
+    ({ route, board, alight, sortsAt }, via) =>
       navigation.navigate('RouteDetail', {
         id: route.id,
         board: route.stops[board].placeId,
         alight: route.stops[alight].placeId,
-        ...(isDayChosen && { day: dayOf(leavesAt) }),
+        ...(via && { via: via.id }),
+        ...(isDayChosen && { day: dayOf(sortsAt) }),
       }),
     [navigation, isDayChosen]
   );

@@ -7,6 +7,6 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** The top of a card, for what matters most on the screen. */
-const AmberBand = (props) => <View style={useStyles().band} {...props} />;
+const AmberBand = ({ style, ...props }) => <View style={[useStyles().band, style]} {...props} />;
 
 export default AmberBand;

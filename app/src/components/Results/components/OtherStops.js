@@ -1,7 +1,8 @@
 import { cityKey, cityTarget } from '@local-bus-timetable/rules';
 import { useRecoilValue } from 'recoil';
 
-import { withCommas } from '../../../data/words';
+import { t } from '../../../data/translate';
+import { cityName } from '../../../data/words';
 import { timetableState } from '../../../state/selectors';
 import readAnswer from '../../../state/timetable/readAnswer';
 import { useOpenSearch } from '../../Timetable/useOpeners';
@@ -10,7 +11,7 @@ import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 
 /** When a single stop was chosen, offers the buses of the rest of its city. */
-const OtherStops = ({ answer: { from, to, legs, moreFromOtherStops } }) => {
+const OtherStops = ({ answer: { from, to, legs, moreFromOtherStops }, filters }) => {
   const timetable = useRecoilValue(timetableState);
   const openSearch = useOpenSearch();
   const stops = [from, to].filter((target) => target?.kind === 'stop');
@@ -20,14 +21,17 @@ const OtherStops = ({ answer: { from, to, legs, moreFromOtherStops } }) => {
   const more = moreFromOtherStops ?? readAnswer(timetable, wider).legs.length - legs.length;
   if (more <= 0) return null;
 
-  const cities = [...new Set(stops.map(({ city }) => city))].join(' and ');
+  const cities = [...new Set(stops.map(cityName))].join(', ');
   return (
     <Card>
       <ListRow
         left={<Icon name="busStop" />}
-        title={`${withCommas(more)} more ${from.kind === 'stop' ? 'from' : 'to'} other stops in ${cities}`}
+        title={t(from.kind === 'stop' ? 'results.moreFromStops' : 'results.moreToStops', {
+          count: more,
+          cities,
+        })}
         right={<Icon name="chevronRight" />}
-        onPress={() => openSearch(wider)}
+        onPress={() => openSearch({ ...wider, filters })}
       />
     </Card>
   );

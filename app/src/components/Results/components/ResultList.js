@@ -1,20 +1,18 @@
-import { findNextBus, isVerified, lastBusMinute, scheduleFor } from '@local-bus-timetable/rules';
-import { useMemo } from 'react';
+import { busesByCity, findNextBus, lastBusMinute, scheduleFor } from '@local-bus-timetable/rules';
+import { useMemo, useRef } from 'react';
 
 import NextBusCard from './NextBusCard';
 import OtherStops from './OtherStops';
-import { dayName } from '../../../data/timeWords';
-import { dotted } from '../../../data/words';
-import { colorOfCity } from '../../../styles/theme';
+import SoonerUnverified from './SoonerUnverified';
+import resultSections from './resultSections';
+import { dayName, hourName } from '../../../data/timeWords';
+import { t } from '../../../data/translate';
 import AnswerNotes from '../../Timetable/AnswerNotes';
 import DepartureRow from '../../Timetable/DepartureRow';
+import JustDue from '../../Timetable/JustDue';
 import OtherSpelling from '../../Timetable/OtherSpelling';
-import { endsOf } from '../../Timetable/describeDeparture';
 import sectionItems from '../../Timetable/sectionItems';
-import useChosenDay from '../../Timetable/useChosenDay';
 import { useOpenDeparture } from '../../Timetable/useOpeners';
-import Card from '../../common/Card';
-import { Chip, ChipRow } from '../../common/Chips';
 import LongList from '../../common/LongList';
 import Note from '../../common/Note';
 import SectionTitle from '../../common/SectionTitle';
@@ -25,103 +23,89 @@ const usesSeveralStops = (legs, end) =>
     legs.flatMap(({ route, boardings }) => boardings.map((each) => route.stops[each[end]].placeId))
   ).size > 1;
 
-/** Unverified buses come below verified ones, under a title that explains why time starts again. */
-const sectionsOf = ({ upcoming, earlier, otherDays }, day, today) =>
-  [
-    [day === today ? 'Upcoming' : dayName(day, today), upcoming],
-    ['Earlier today', earlier],
-    ['Other days', otherDays],
-  ].flatMap(([title, departures]) => {
-    const verified = departures.filter(isVerified);
-    const others = departures.slice(verified.length);
-    return [
-      [title, verified],
-      [verified.length > 0 ? `${title}, unverified` : title, others],
-    ];
-  });
+const describeNone = ({ day, today, after }) =>
+  after === undefined
+    ? t('results.noneOnDay', { day: dayName(day, today) })
+    : t('results.noneAfter', { hour: hourName(after) });
 
-const ResultList = ({ answer, linkedDay }) => {
+const ResultList = ({ answer, time }) => {
   const { legs, placesById, isWhole } = answer;
-  const { now, today, day, week, chooseDay } = useChosenDay(linkedDay);
-  const isToday = day === today;
-  const openDeparture = useOpenDeparture(!isToday);
+  const { now, today, day, after, start, isNow } = time;
+  const hasEveryBus = isWhole;
+  const list = useRef(null);
+  const openDeparture = useOpenDeparture(day !== today);
 
-  const schedule = useMemo(() => scheduleFor(legs, now, day), [legs, now, day]);
-  const items = useMemo(
-    () => sectionItems(sectionsOf(schedule, day, today)),
-    [schedule, day, today]
+  const { busesAt, ...naming } = useMemo(
+    () => ({
+      busesAt: busesByCity(legs, placesById),
+      namesStand: usesSeveralStops(legs, 'board'),
+      namesArrival: usesSeveralStops(legs, 'alight'),
+    }),
+    [legs, placesById]
   );
-  const nextBus = findNextBus(legs, now);
-  const lastBusAt = isWhole ? lastBusMinute(schedule.upcoming, day) : undefined;
-  const [namesStand, namesAlighting] = ['board', 'alight'].map((end) =>
-    usesSeveralStops(legs, end)
+  const schedule = useMemo(
+    () => scheduleFor(legs, isNow || after !== undefined ? start : now, day),
+    [legs, isNow, after, start, now, day]
   );
+  const nextBus = useMemo(() => isNow && findNextBus(legs, now), [legs, now, isNow]);
+  const sections = resultSections(schedule, time);
+  const [[firstTitle, verified], [unverifiedTitle, unverified]] = sections;
+  const lastBusAt = hasEveryBus ? lastBusMinute(schedule.upcoming, day) : null;
+  const shared = { placesById, busesAt, now, onPress: openDeparture };
 
-  const renderItem = ({ item: { type, title, departure, isFirst, isLast } }) => {
-    if (type === 'title') return <SectionTitle>{title}</SectionTitle>;
-    const { boardAt, alightAt } = endsOf(departure, placesById);
-    return (
-      <Card isFirst={isFirst} isLast={isLast}>
-        <DepartureRow
-          departure={departure}
-          placesById={placesById}
-          now={now}
-          day={day}
-          color={colorOfCity(alightAt.city)}
-          remark={departure.leavesAt === lastBusAt ? 'Last bus' : undefined}
-          way={
-            dotted(namesStand && `from ${boardAt.name}`, namesAlighting && `to ${alightAt.name}`) ||
-            undefined
-          }
-          onPress={openDeparture}
-        />
-      </Card>
+  const soonerUnverified = (
+    <SoonerUnverified
+      verified={verified}
+      unverified={unverified.filter(({ route }) => route !== nextBus.next?.route)}
+      placesById={placesById}
+      onPress={() => list.current.scrollToKey(unverifiedTitle)}
+    />
+  );
+  const renderItem = ({ item: { type, title, departure, isFirst, isLast } }) =>
+    type === 'title' ? (
+      <SectionTitle action={title === firstTitle && soonerUnverified}>{title}</SectionTitle>
+    ) : (
+      <DepartureRow
+        departure={departure}
+        day={day}
+        remark={departure.leavesAt === lastBusAt && t('departure.lastListed')}
+        isFirst={isFirst}
+        isLast={isLast}
+        {...naming}
+        {...shared}
+      />
     );
-  };
 
   const header = (
     <>
-      <AnswerNotes answer={answer} partial="These are the saved buses. There may be more" />
-      {isToday && (
+      <AnswerNotes answer={answer} />
+      <JustDue departure={nextBus.justDue} now={now} />
+      {nextBus && (
         <NextBusCard
           nextBus={nextBus}
-          placesById={placesById}
-          now={now}
           isWhole={isWhole}
+          hasEveryBus={hasEveryBus}
           isLastBus={nextBus.next.leavesAt === lastBusAt}
-          onPress={openDeparture}
+          {...shared}
         />
       )}
-      {!isToday && isWhole && schedule.upcoming.length === 0 && (
-        <Note icon="informationOutline">{dayName(day, today)} has no buses</Note>
+      {!isNow && hasEveryBus && schedule.upcoming.length === 0 && (
+        <Note icon="informationOutline">{describeNone(time)}</Note>
       )}
-      <OtherStops answer={answer} />
       <OtherSpelling answer={answer} />
+      <OtherStops answer={answer} filters={time.params} />
     </>
   );
 
   return (
-    <>
-      <ChipRow>
-        {week.map((each) => (
-          <Chip
-            key={each}
-            label={dayName(each, today)}
-            isSelected={each === day}
-            aria-current={each === day}
-            onPress={() => chooseDay(each)}>
-            {each > today + 1 ? dayName(each, today).slice(0, 3) : dayName(each, today)}
-          </Chip>
-        ))}
-      </ChipRow>
-      <LongList
-        resetKey={day}
-        data={items}
-        renderItem={renderItem}
-        header={header}
-        onRefresh={answer.refresh}
-      />
-    </>
+    <LongList
+      ref={list}
+      resetKey={`${day} ${after}`}
+      data={sectionItems(sections)}
+      renderItem={renderItem}
+      header={header}
+      onRefresh={answer.refresh}
+    />
   );
 };
 

@@ -1,19 +1,14 @@
+import { t } from '../../../data/translate';
 import LoadFailed from '../../common/LoadFailed';
 import Message from '../../common/Message';
 
 /** Why there is no route to show. */
 const Missing = ({ isLoading, isGone, error, refresh }) => {
-  if (isLoading) return <Message icon="bus" title="Looking for this bus…" />;
+  if (isLoading) return <Message icon="bus" title={t('detail.looking')} />;
   if (isGone || !error) {
-    return (
-      <Message
-        icon="bus"
-        title="This bus is no longer listed"
-        text="It was removed, or hidden after reports. Go back for other buses."
-      />
-    );
+    return <Message icon="bus" title={t('detail.gone')} text={t('detail.goneText')} />;
   }
-  return <LoadFailed title="This bus is not saved" text={error.message} onRetry={refresh} />;
+  return <LoadFailed title={t('detail.notSaved')} text={error.message} onRetry={refresh} />;
 };
 
 export default Missing;

@@ -1,25 +1,17 @@
-import {
-  dayOf,
-  findLeg,
-  isUpcoming,
-  MINUTES_PER_DAY,
-  nextDeparture,
-  stopMinute,
-} from '@local-bus-timetable/rules';
+import { dayDue, dayOf, isUpcoming, knownMinute } from '@local-bus-timetable/rules';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useRecoilValue } from 'recoil';
 
+import { justDueLabel, timeLeft } from '../../../data/departureWords';
 import { clockTime, dayName } from '../../../data/timeWords';
+import { t } from '../../../data/translate';
 import { dotted, placeLabel, sentence } from '../../../data/words';
-import { nowState } from '../../../state/atoms';
 import { colorOfCity } from '../../../styles/theme';
 import themedStyles from '../../../styles/themedStyles';
-import { timeLeft } from '../../Timetable/describeDeparture';
 import Text from '../../common/Text';
 
 const DOT = 16;
-const PADDING = 10;
+const PADDING = 8;
 
 const useStyles = themedStyles((colors) => ({
   list: { paddingHorizontal: 14, paddingVertical: 6 },
@@ -34,6 +26,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 4,
     backgroundColor: colors.surface,
   },
+  smallDot: { width: DOT - 4, height: DOT - 4, borderWidth: 2 },
   words: {
     flex: 1,
     flexDirection: 'row',
@@ -41,34 +34,30 @@ const useStyles = themedStyles((colors) => ({
     columnGap: 10,
     paddingVertical: PADDING,
   },
-  time: { minWidth: 78 },
+  time: { minWidth: 92 },
   place: { flexGrow: 1, flexBasis: 140, maxWidth: '100%' },
 }));
 
-/** When the bus next leaves the boarding stop: on the chosen day, or else from now. */
-const describeBoarding = (leg, now, day, options) => {
-  const next = nextDeparture(leg, day > dayOf(now) ? day * MINUTES_PER_DAY : now);
-  return isUpcoming(next, now)
-    ? timeLeft(next, now, options)
-    : dayName(dayOf(next.leavesAt), dayOf(now));
+const describeBoarding = ({ departure, justDue, now }, options) => {
+  if (justDue) return justDueLabel(justDue, now, options);
+  return isUpcoming(departure, now)
+    ? timeLeft(departure, now, options)
+    : dayName(dayDue(departure, now), dayOf(now));
 };
 
 /** The stops as a line, coloured from where the rider boards to where she gets off. */
-const StopLine = ({ route, places, boardId, alightId, day, onBoardingLaidOut }) => {
+const StopLine = ({ ride, places, onBoardingLaidOut }) => {
   const styles = useStyles();
   const grey = useTheme().colors.outlineVariant;
-  const now = useRecoilValue(nowState);
-  const lastIndex = route.stops.length - 1;
-  const leg = findLeg(route, new Set([boardId]), alightId && new Set([alightId]));
-  const { board, alight } = leg?.boardings[0] ?? { board: 0, alight: lastIndex };
-  const color = colorOfCity(places[alight].city);
+  const { route, board, alight } = ride.departure;
+  const color = colorOfCity(ride.destination.city);
   const stretchColor = (from) => {
-    if (from < 0 || from === lastIndex) return 'transparent';
+    if (from < 0 || from === route.stops.length - 1) return 'transparent';
     return from >= board && from < alight ? color : grey;
   };
   const marks = (index, options) => {
-    if (leg && index === board) return ['Board here', describeBoarding(leg, now, day, options)];
-    return leg && index === alight ? ['Get off here'] : [];
+    if (ride.isHers && index === board) return [t('detail.board'), describeBoarding(ride, options)];
+    return ride.isHers && index === alight ? [t('detail.alight')] : [];
   };
 
   return (
@@ -76,25 +65,37 @@ const StopLine = ({ route, places, boardId, alightId, day, onBoardingLaidOut }) 
       {route.stops.map((stop, index) => {
         const isRidden = index >= board && index <= alight;
         const tone = isRidden ? 'plain' : 'muted';
-        const [time, name] = [clockTime(stopMinute(stop)), placeLabel(places[index])];
-        const nextDay = stop.dayOffset === 1 && 'next day';
+        const time = !stop.isUntimed && clockTime(knownMinute(stop));
+        const name = placeLabel(places[index]);
+        const nextDay = time && stop.dayOffset === 1 && t('detail.nextDay');
         return (
           <View
             key={stop.placeId}
             accessible
             role="listitem"
-            aria-label={sentence(time, nextDay, name, ...marks(index, { spoken: true }))}
+            aria-label={sentence(
+              time || t('detail.untimed'),
+              nextDay,
+              name,
+              ...marks(index, { spoken: true })
+            )}
             onLayout={index === board ? onBoardingLaidOut : undefined}
             style={styles.stop}>
             <View style={styles.rail}>
               <View style={[styles.above, { backgroundColor: stretchColor(index - 1) }]} />
-              <View style={[styles.dot, { borderColor: isRidden ? color : grey }]} />
+              <View
+                style={[
+                  styles.dot,
+                  !time && styles.smallDot,
+                  { borderColor: isRidden ? color : grey },
+                ]}
+              />
               <View style={[styles.below, { backgroundColor: stretchColor(index) }]} />
             </View>
             <View style={styles.words}>
               <View style={styles.time}>
                 <Text variant="title" tone={tone}>
-                  {time}
+                  {time || '–'}
                 </Text>
                 {nextDay && (
                   <Text variant="small" tone="muted">
@@ -104,6 +105,11 @@ const StopLine = ({ route, places, boardId, alightId, day, onBoardingLaidOut }) 
               </View>
               <View style={styles.place}>
                 <Text tone={tone}>{name}</Text>
+                {!time && (
+                  <Text variant="small" tone="muted">
+                    {t('detail.untimed')}
+                  </Text>
+                )}
                 {marks(index).length > 0 && (
                   <Text variant="strong" tone="accent">
                     {dotted(...marks(index))}

@@ -1,0 +1,37 @@
+import { firstAndLastOn } from '@local-bus-timetable/rules';
+import { useMemo } from 'react';
+
+import { clockTime } from '../../../data/timeWords';
+import { t } from '../../../data/translate';
+import { dotted, searchTitle } from '../../../data/words';
+import { useOpenSearch } from '../../Timetable/useOpeners';
+import IconButton from '../../common/IconButton';
+import TopBar from '../../common/TopBar';
+
+const ResultsBar = ({ answer, time }) => {
+  const { search, legs, isWhole } = answer;
+  const openSearch = useOpenSearch('replace');
+  const trip = { from: answer.from ?? search.from, to: answer.to ?? search.to };
+  const { first, last } = useMemo(() => firstAndLastOn(legs, time.day), [legs, time.day]);
+  const hasSpan = first !== null && last > first;
+  const summary = dotted(
+    t('bus.count', { count: legs.length }),
+    hasSpan && t('results.span', { first: clockTime(first), last: clockTime(last) })
+  );
+  return (
+    <TopBar
+      title={searchTitle(trip)}
+      spokenTitle={searchTitle(trip, true)}
+      subtitle={isWhole && legs.length > 0 && summary}
+      right={
+        <IconButton
+          icon="swapHorizontal"
+          label={t('results.reverse')}
+          onPress={() => openSearch({ from: trip.to, to: trip.from, filters: time.params })}
+        />
+      }
+    />
+  );
+};
+
+export default ResultsBar;

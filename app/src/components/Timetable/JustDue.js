@@ -1,0 +1,13 @@
+import { signboardOf } from '@local-bus-timetable/rules';
+
+import { justDueLabel } from '../../data/departureWords';
+import Note from '../common/Note';
+
+/** A bus whose time has only just passed. With `placesById`, it is named by where it ends. */
+const JustDue = ({ departure, placesById, now }) => {
+  if (!departure) return null;
+  const destination = placesById && signboardOf(departure, placesById).destination;
+  return <Note icon="history">{justDueLabel(departure, now, { destination })}</Note>;
+};
+
+export default JustDue;

@@ -1,0 +1,38 @@
+import { destinationOf } from './board.js';
+import { DISTRICT_SEATS } from './districtSeats.js';
+import { cityKey } from './names.js';
+
+const seatKeys = new Set(DISTRICT_SEATS.map(cityKey));
+
+/**
+ * A bus's name as a rider at its boarding stop knows it: { destination, via }. `via` is a stop in the
+ * main town before she gets off: a district seat, else the busiest by `busesAt(place)`, else a timed
+ * one near the middle.
+ */
+export const signboardOf = ({ route: { stops }, board, alight }, placesById, busesAt = () => 0) => {
+  const placeAt = (index) => placesById.get(stops.at(index).placeId);
+  const ends = [board, alight, -1].map((index) => cityKey(placeAt(index)));
+  const towns = [];
+  for (let index = board + 1; index < alight; index += 1) {
+    const place = placeAt(index);
+    if (ends.includes(cityKey(place))) continue;
+    towns.push({
+      place,
+      isSeat: seatKeys.has(cityKey(place)),
+      buses: busesAt(place),
+      isTimed: !stops[index].isUntimed,
+      offMiddle: Math.abs(2 * index - board - alight),
+    });
+  }
+  towns.sort(
+    (a, b) =>
+      b.isSeat - a.isSeat || b.buses - a.buses || b.isTimed - a.isTimed || a.offMiddle - b.offMiddle
+  );
+  return { destination: destinationOf(placeAt(-1), placeAt(board)), via: towns[0]?.place };
+};
+
+/** The place where a departure is boarded, and the one where the rider gets off. */
+export const stopsOf = ({ route, board, alight }, placesById) => ({
+  boardAt: placesById.get(route.stops[board].placeId),
+  alightAt: placesById.get(route.stops[alight].placeId),
+});
