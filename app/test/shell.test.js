@@ -1,19 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { bus } from './support/buses';
 import { phone, search, spoken, tap, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
-import * as nextBusCard from '../src/components/Results/components/NextBusCard';
+import * as schedule from '../../rules/src/schedule';
 
 withPhoneAndServer();
 
 test('when a screen crashes, the rider can go back and has lost nothing', async () => {
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(nextBusCard, 'default').mockImplementation(() => {
+  const broken = jest.spyOn(schedule, 'scheduleFor').mockImplementation(() => {
     throw new Error('A fault in one screen');
   });
   await phone.launch();
@@ -64,4 +64,17 @@ describe('on a phone with a notch and a home bar', () => {
       expect(paddingAround(button, 'paddingBottom')).toBeGreaterThanOrEqual(NOTCH.bottom);
     }
   });
+});
+
+test('a double tap presses nothing that its first half uncovered', async () => {
+  const touch = (name, timestamp, pageY) =>
+    fireEvent.press(screen.getByRole('button', { name }), {
+      nativeEvent: { timestamp, pageX: 300, pageY },
+    });
+  await phone.launch();
+  touch('Menu', 1000, 40);
+  touch('Close', 1200, 44);
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  touch('Close', 1500, 44);
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
