@@ -1,15 +1,6 @@
 import { toTime } from '@local-bus-timetable/rules';
 
-import {
-  BUDGET_BYTES,
-  caughtUp,
-  isIntact,
-  listBytes,
-  listsFor,
-  pageBytes,
-  withList,
-  withRoutes,
-} from './lists';
+import { caughtUp, isIntact, listsFor, willFit, withList, withRoutes } from './lists';
 import { routesOf } from './packing';
 import readAnswer from './readAnswer';
 import { withFetchedRoutes, withGoneRoutes } from './routes';
@@ -28,23 +19,9 @@ const withoutMissing = (timetable, search, list) => {
   if (!list.isWhole || choices) return timetable;
   const meaning = { ...search, from: from ?? search.from, to: to ?? search.to };
   const listed = new Set(list.pages.flatMap(routesOf).map(({ id }) => id));
-  const missing = readAnswer(timetable, meaning).legs.filter(({ route }) => !listed.has(route.id));
-  return withGoneRoutes(
-    timetable,
-    missing.map(({ route }) => route),
-    list
-  );
-};
-
-/** Whether all of a list that is arriving would fit beside the lists that are wanted more. */
-const willFit = ({ lists }, list) => {
-  const index = lists.findIndex(({ keys }) => keys[0] === list.keys[0]);
-  const used = lists
-    .slice(0, index)
-    .map(listBytes)
-    .filter((bytes) => bytes <= BUDGET_BYTES);
-  const expected = (pageBytes(list) / list.buses) * list.total;
-  return used.reduce((sum, bytes) => sum + bytes, expected) <= BUDGET_BYTES;
+  const shown = readAnswer(timetable, meaning).legs.map(({ route }) => route);
+  const missing = shown.filter(({ id }) => !listed.has(id));
+  return withGoneRoutes(timetable, missing, list);
 };
 
 /**
@@ -67,16 +44,10 @@ const downloadList = async ({ get, set }, search, { send, isWatched }) => {
     }, Boolean(query.cursor));
   const show = () => {
     if (list === shown) return;
-    const [fetched, kept] = [list, get(keptSearchesState)];
+    const timetable = get(savedTimetableState);
     const hasChanged = list.version !== shown?.version || !shown.isWhole;
-    set(savedTimetableState, (timetable) =>
-      withList(
-        hasChanged ? withoutMissing(timetable, search, fetched) : timetable,
-        search,
-        fetched,
-        kept
-      )
-    );
+    const current = hasChanged ? withoutMissing(timetable, search, list) : timetable;
+    set(savedTimetableState, withList(current, search, list, get(keptSearchesState)));
     shown = list;
   };
   const isWanted = () =>

@@ -7,19 +7,19 @@ import * as z from 'zod';
 
 import { packPage, routesOf } from './packing';
 import { emptyTimetable, newestFirst, placesOf, withTheirPlaces } from './timetable';
-import { TIMETABLE_PREFIX } from '../utilities/storage/disk';
+import { TIMETABLE_PREFIX } from '../utilities/storage/formats';
 
 const LIST_PREFIX = `${TIMETABLE_PREFIX}list/`;
-export const ROUTES_KEY = `${TIMETABLE_PREFIX}routes`;
+const ROUTES_KEY = `${TIMETABLE_PREFIX}routes`;
 
-export const pieceKeys = new WeakMap();
+const pieceKeys = new WeakMap();
 
 const keyOfPiece = (piece) => {
   if (!pieceKeys.has(piece)) pieceKeys.set(piece, `${TIMETABLE_PREFIX}piece/${randomUUID()}`);
   return pieceKeys.get(piece);
 };
 
-export const keyOfList = ({ keys, isWhole }) =>
+const keyOfList = ({ keys, isWhole }) =>
   `${LIST_PREFIX}${isWhole ? 'whole' : 'arriving'}/${keys[0]}`;
 
 /** The keys that a list, or the map of single routes, takes up: its own, and then its pieces'. */
@@ -54,6 +54,7 @@ const isPlace = (place) =>
 export const isSoundList = (list) =>
   headerSchema.safeParse(list).success &&
   list.places.every(isPlace) &&
+  (list.places.length > 0 || list.buses === 0) &&
   list.pages.every(({ text }) => typeof text === 'string');
 
 /** What `read` makes of each value under a prefix. One that is damaged costs only itself. */

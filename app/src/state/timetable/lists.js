@@ -6,14 +6,14 @@
 //   version, stamp, fetchedAt
 //   isWhole           if not, it is still arriving, and has a `total` and perhaps a `next` cursor
 //
-// A whole list stays until the one that is arriving under its key is whole.
+// A whole list of buses stays until the one that is arriving under its key is whole.
 
 import { oncePerObject, searchKey } from '@local-bus-timetable/rules';
 
 import { countRoutes, packPages, routesOf } from './packing';
 import { byId, newestFirst } from './timetable';
 
-export const BUDGET_BYTES = 3_000_000;
+const BUDGET_BYTES = 3_000_000;
 const MOST_LISTS = 60;
 
 /** Smaller pages are packed again with whatever is added, so that they don't pile up. */
@@ -63,16 +63,22 @@ export const caughtUp = (list, search, reply, moment) => {
 
 const placeBytes = oncePerObject((places) => JSON.stringify(places).length);
 
-export const pageBytes = ({ pages }) => pages.reduce((sum, { text }) => sum + text.length, 0);
+const pageBytes = ({ pages }) => pages.reduce((sum, { text }) => sum + text.length, 0);
 
 export const listBytes = (list) => pageBytes(list) + placeBytes(list.places);
 
 /** The one rule of eviction: in their order, each list is kept whole if it fits, or not at all. */
-export const withinBudget = (lists, budget = BUDGET_BYTES) => {
-  let room = budget;
-  return lists
-    .filter((list) => listBytes(list) <= room && (room -= listBytes(list)) >= 0)
-    .slice(0, MOST_LISTS);
+export const withinBudget = (lists, bytesOf = listBytes) => {
+  let room = BUDGET_BYTES;
+  const fits = (list) => bytesOf(list) <= room && (room -= bytesOf(list)) >= 0;
+  return lists.filter(fits).slice(0, MOST_LISTS);
+};
+
+/** Whether a list that is arriving could be stored once it is whole. */
+export const willFit = ({ lists }, arriving) => {
+  const isIt = ({ keys }) => keys[0] === arriving.keys[0];
+  const expected = (pageBytes(arriving) / arriving.buses) * arriving.total;
+  return withinBudget(lists, (list) => (isIt(list) ? expected : listBytes(list))).some(isIt);
 };
 
 /**
@@ -85,9 +91,7 @@ export const inOrderOf = (timetable, kept, spared) => {
   const ordered = [...new Set([...wanted, ...timetable.lists])];
   const staying = new Set([...wanted, ...withinBudget(ordered), spared]);
   const lists = ordered.filter((list) => staying.has(list));
-  const isUnchanged =
-    lists.length === timetable.lists.length &&
-    lists.every((list, index) => list === timetable.lists[index]);
+  const isUnchanged = timetable.lists.every((list, index) => list === lists[index]);
   return isUnchanged ? timetable : { ...timetable, lists };
 };
 
@@ -99,9 +103,11 @@ export const withList = (timetable, search, fetched, kept) => {
 
   const keys = [...new Set([key, askedKey, ...earlier.flatMap((list) => list.keys)])];
   const list = { ...fetched, keys };
-  // A name that now means this list no longer leads to another.
+  const names = ({ fields }) => JSON.stringify([fields.from, fields.to]);
+  const standsIn = (other) => other.isWhole && other.buses > 0 && names(other) === names(list);
   const update = (other) => {
-    if (earlier.includes(other)) return other.isWhole && !list.isWhole ? [list, other] : list;
+    if (earlier.includes(other)) return !list.isWhole && standsIn(other) ? [list, other] : list;
+    // A name that now means this list no longer leads to another.
     if (!other.keys.includes(askedKey)) return other;
     return { ...other, keys: other.keys.filter((each) => each !== askedKey) };
   };

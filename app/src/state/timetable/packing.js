@@ -16,17 +16,19 @@ export const packPage = (routes) => {
     }
     return calls;
   };
-  const rows = routes.map((route) => [
-    route.id,
-    route.operatorName,
-    route.daysOfService,
-    route.status === 'verified' ? 1 : 0,
-    route.upVotes,
-    route.downVotes,
-    route.revision,
-    route.updatedAt,
-    packStops(route.stops),
-  ]);
+  const rows = routes.map((route) => {
+    const {
+      id,
+      operatorName,
+      daysOfService: days,
+      upVotes,
+      downVotes,
+      revision,
+      updatedAt,
+    } = route;
+    const [verified, calls] = [Number(route.status === 'verified'), packStops(route.stops)];
+    return [id, operatorName, days, verified, upVotes, downVotes, revision, updatedAt, calls];
+  });
   return { text: JSON.stringify([[...indexes.keys()], rows]) };
 };
 
@@ -51,10 +53,10 @@ const unpackRoute = (row, placeIds) => {
     };
     stops.push(index < 0 ? { ...stop, isUntimed: true } : stop);
   }
-  const status = verified ? 'verified' : 'pending';
-  const score = upVotes - downVotes;
-  // prettier-ignore
-  return { id, operatorName, daysOfService, status, score, upVotes, downVotes, revision, updatedAt, stops };
+  const route = { id, operatorName, daysOfService, upVotes, downVotes, revision, updatedAt, stops };
+  route.status = verified ? 'verified' : 'pending';
+  route.score = upVotes - downVotes;
+  return route;
 };
 
 /** A damaged page has none. */

@@ -55,38 +55,26 @@ const legsOfList = ({ pages, places }, from, to) => {
 /** The legs of these lists, newest first, with the single routes learnt after `stamp` laid over. */
 const readLegs = (timetable, lists, stamp, { from, to }) => {
   const { routes, unsent } = timetable;
-  const sources = lists.filter((list) => legsOfList(list, from, to).length > 0);
+  const sources = lists.filter((list) => legsOfList(list, from, to).length > 0).reverse();
+  const later = new Map([...[...routes].filter(([, word]) => word.stamp > stamp), ...unsent]);
+  const singles = [...later.values()].flatMap((word) => word?.route ?? []);
   const groups = [placesOf(unsent), placesOf(routes), ...sources.map(({ places }) => places)];
   const idsOf = (target) => new Set(groups.flatMap((places) => [...placeIdsOf(target, places)]));
-  const later = [...routes].filter(([id, word]) => word.stamp > stamp && !unsent.has(id));
-  const singles = new Map([...later, ...unsent].filter(([, word]) => word?.route));
-  const singleRoutes = [...singles.values()].map(({ route }) => route);
-  const singleLegs = singles.size > 0 ? findLegs(singleRoutes, idsOf(from), to && idsOf(to)) : [];
-
-  const listLegs = sources.map((list) =>
+  const singleLegs = singles.length > 0 ? findLegs(singles, idsOf(from), to && idsOf(to)) : [];
+  const listLegs = sources.flatMap((list) =>
     legsOfList(list, from, to).filter(({ route }) => isLatestCopy(timetable, route, list))
   );
-  const [first] = sources;
-  const isAsFetched =
-    sources.length === 1 &&
-    singleLegs.length === 0 &&
-    listLegs[0].length === legsOfList(first, from, to).length;
-  if (isAsFetched)
-    return { legs: legsOfList(first, from, to), places: placesById(first.places), source: first };
 
-  // Of a route's copies the last one stands: a single that is still current, else the newest list's.
-  const legs = [singleLegs, ...listLegs.reverse()].flat();
-  const words = singleLegs.map(({ route }) => singles.get(route.id));
-  return {
-    legs: [...new Map(legs.map((leg) => [leg.route.id, leg])).values()],
-    places: byId(
-      [...sources]
-        .reverse()
-        .concat(words)
-        .flatMap(({ places }) => places)
-    ),
-    source: sources.at(-1) ?? words[0],
-  };
+  const [oldest] = sources;
+  const asFetched = sources.length === 1 && legsOfList(oldest, from, to);
+  if (asFetched && singleLegs.length === 0 && listLegs.length === asFetched.length)
+    return { legs: asFetched, places: placesById(oldest.places), oldest };
+
+  // Of a route's copies the last stands. A list's copy is only left if no single is newer.
+  const legs = new Map([...singleLegs, ...listLegs].map((leg) => [leg.route.id, leg]));
+  const used = [...sources, ...singleLegs.map(({ route }) => later.get(route.id))];
+  const places = byId(used.flatMap((each) => each.places));
+  return { legs: [...legs.values()], places, oldest: used[0] };
 };
 
 const NO_LEGS = { legs: [], places: new Map() };
@@ -103,12 +91,15 @@ const readAnswer = (timetable, search) => {
   const listsKeyed = (key) => timetable.lists.filter(({ keys }) => keys[0] === key);
   const meant = isUnderstood ? listsKeyed(listKey({ ...search, from, to })) : [];
   const own = newestFirst([...asked, ...meant]);
-  const board = from ? listsKeyed(listKey({ from: cityTarget(from) })) : [];
+  // A board with none of the buses may only know a place by another name, so an own list is surer.
+  const hasOwn = own.some(({ isWhole }) => isWhole);
+  const covers = (list) => !hasOwn || (isUnderstood && legsOfList(list, from, to).length > 0);
+  const board = from ? listsKeyed(listKey({ from: cityTarget(from) })).filter(covers) : [];
   const covering = newestFirst([...own, ...board]).filter(({ isWhole }) => isWhole);
   const whole = covering.find(isIntact);
 
   const lists = whole ? [whole] : newestFirst(timetable.lists);
-  const { legs, places, source } = isUnderstood
+  const { legs, places, oldest } = isUnderstood
     ? readLegs(timetable, lists, whole?.stamp ?? 0, meaning)
     : NO_LEGS;
   return {
@@ -118,7 +109,7 @@ const readAnswer = (timetable, search) => {
     placesById: places,
     isWhole: Boolean(whole),
     total: whole ? undefined : own[0]?.total,
-    fetchedAt: (whole ?? own[0] ?? source)?.fetchedAt,
+    fetchedAt: (whole ?? own[0] ?? oldest)?.fetchedAt,
     /** The keys of the lists that prove that no bus is missing. */
     wholeLists: covering.map(({ keys }) => keys[0]),
   };

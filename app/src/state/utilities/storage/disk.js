@@ -2,12 +2,9 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { decode, encode } from './formats';
+import { decode, encode, TIMETABLE_PREFIX } from './formats';
 
 export const INSTALL_KEY = 'install';
-
-/** Keys under this prefix hold copies of the server's data, which can be fetched again. */
-export const TIMETABLE_PREFIX = 'timetable/';
 
 let atLaunch;
 let lastTurn = Promise.resolve();

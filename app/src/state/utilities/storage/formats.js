@@ -1,19 +1,24 @@
 // Each stored value is { format, data }, and each key has a format of its own.
 
+/** Keys under this prefix hold copies of the server's data, which can be fetched again. */
+export const TIMETABLE_PREFIX = 'timetable/';
+
 /**
  * By key, the functions that turn its format 1 into 2, its 2 into 3, and so on. A key that is not
- * here is in format 1. A field that is optional can be added without one.
+ * here is in format 1, and all under `timetable/list/`, say, share that name. An optional field can
+ * be added without a new format.
  */
 export const UPGRADES = {};
 
-const upgradesOf = (key) => UPGRADES[key] ?? [];
+const upgradesOf = (key) => UPGRADES[key.split('/', 2).join('/')] ?? [];
 
 export const encode = (key, data) => JSON.stringify({ format: upgradesOf(key).length + 1, data });
 
-/** Undefined if it is damaged. A later version's value is left for the key's schema to judge. */
+/** Undefined if it is damaged. The rider's own data from a later version is left to its schema. */
 export const decode = (key, text) => {
   try {
     const { format, data } = JSON.parse(text);
+    if (key.startsWith(TIMETABLE_PREFIX) && format > upgradesOf(key).length + 1) return undefined;
     return upgradesOf(key)
       .slice(format - 1)
       .reduce((older, upgrade) => upgrade(older), data);

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const realMultiSet = AsyncStorage.multiSet.getMockImplementation();
+
+const sizeWith = (entries) =>
+  JSON.stringify({ ...AsyncStorage.__INTERNAL_MOCK_STORAGE__, ...Object.fromEntries(entries) })
+    .length;
+
+/** As in a browser, the entries of a batch fail one by one. */
+const refuse = (isRefused) =>
+  AsyncStorage.multiSet.mockImplementation(async (entries) => {
+    const writes = entries.map((entry) =>
+      isRefused(entry)
+        ? Promise.reject(new Error('database or disk is full'))
+        : realMultiSet([entry])
+    );
+    await Promise.all(writes);
+  });
+
+/** The phone's storage. A test that changes it frees it afterwards. */
+export const disk = {
+  /** Leaves room for only so many more characters. */
+  fill: (room = 0) => {
+    const capacity = sizeWith([]) + room;
+    refuse((entry) => sizeWith([entry]) > capacity);
+  },
+  refuseEveryWrite: () => refuse(() => true),
+  free: () => {
+    AsyncStorage.multiSet.mockImplementation(realMultiSet);
+  },
+  /** Every [key, text] whose key starts so. */
+  entries: async (prefix = '') =>
+    AsyncStorage.multiGet(
+      (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort()
+    ),
+};

@@ -1,0 +1,207 @@
+// Random days in a rider's life, against the real server. Whatever happens, a whole answer is true.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+
+import { manyBuses } from './support/buses';
+import { disk } from './support/disk';
+import { withPhoneAndServer } from './support/phone';
+import { server } from './support/server';
+import { launchStore, typed } from './support/store';
+import { randomBus } from '../../rules/test/support/timetable';
+import { checkKeptSearches, refreshSearch } from '../src/state/actions/checks';
+import { rememberSearch } from '../src/state/actions/recents';
+import { refreshRoute } from '../src/state/actions/routes';
+import { recentSearchesState } from '../src/state/atoms';
+import { storeAgain } from '../src/state/utilities/storage/saved';
+
+withPhoneAndServer();
+afterEach(disk.free);
+
+const MINUTE = 60_000;
+
+const SEARCHES = [
+  typed('Dumka'),
+  typed('Ranchi'),
+  typed('Dumka', 'Deoghar'),
+  typed('Dumka', 'Ranchi'),
+  typed('Ranchi', 'Jama'),
+  typed('Khadgarha', 'Deoghar'),
+];
+
+const FAULTS = [
+  { kind: 'dropReply' },
+  { kind: 'dropReply', path: 'cursor=' },
+  { kind: 'dropRequest', path: 'since=' },
+  { kind: 'html' },
+  { kind: 'status', status: 500 },
+];
+
+const anySearch = fc.constantFrom(...SEARCHES);
+const anyBus = fc.nat(50);
+const step = (weight, kind, fields) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
+});
+const anyStep = fc.oneof(
+  step(7, 'search', { search: anySearch }),
+  step(3, 'searchAndFail', { search: anySearch, fault: fc.constantFrom(...FAULTS) }),
+  step(4, 'open', { bus: anyBus }),
+  step(4, 'add', { sample: randomBus }),
+  step(4, 'edit', { bus: anyBus, sample: randomBus }),
+  step(2, 'vote', { bus: anyBus }),
+  step(2, 'hide', { bus: anyBus }),
+  step(2, 'delete', { bus: anyBus }),
+  step(1, 'restoreBackup'),
+  step(3, 'restart'),
+  step(1, 'fillDisk', { room: fc.constantFrom(0, 600, 5000) }),
+  step(1, 'breakDisk'),
+  step(2, 'freeDisk'),
+  step(1, 'putClockBack'),
+  step(2, 'waitFiveMinutes')
+);
+
+/** Each route as one text, with the names of its stops, by its id and revision. */
+const describeRoutes = (routes, placesById) =>
+  new Map(
+    routes.map(({ id, revision, status, score, daysOfService, stops }) => [
+      `${id} ${revision}`,
+      JSON.stringify([
+        status,
+        score,
+        daysOfService,
+        stops.map((stop) => [placesById.get(stop.placeId).name, stop.time, stop.dayOffset]),
+      ]),
+    ])
+  );
+
+const onPhone = ({ legs, placesById }) =>
+  describeRoutes(
+    legs.map(({ route }) => route),
+    placesById
+  );
+
+const onServer = async ({ from, to }) => {
+  const url = to ? `/routes?from=${from.name}&to=${to.name}` : `/cities/${from.name}/departures`;
+  const { routes, places } = await server.call('GET', url);
+  return describeRoutes(routes, new Map(places.map((place) => [place.id, place])));
+};
+
+const liveThrough = async (firstBuses, steps, seen) => {
+  const author = new Map();
+  const post = async ({ body }, id = randomUUID()) => {
+    author.set(id, author.get(id) ?? randomUUID());
+    await server.call('POST', '/routes', { ...body, id }, author.get(id));
+  };
+  const backup = firstBuses.map((sample) => [sample, randomUUID()]);
+  const startServer = async () => {
+    await server.control('reset');
+    // Enough that Dumka's lists come in pages.
+    await server.seed(...manyBuses(155, 'Dumka', 'Deoghar'));
+    for (const [sample, id] of backup) await post(sample, id);
+  };
+  const idOf = (bus) => [...author.keys()][bus % author.size];
+  // A bus that is hidden or deleted refuses further changes.
+  const attempt = (call) => call.catch((error) => expect(error.response.status).toBeLessThan(500));
+  const asAuthor = (method, bus, body) =>
+    attempt(server.call(method, `/routes/${idOf(bus)}`, body, author.get(idOf(bus))));
+
+  let clock = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => clock);
+  disk.free();
+  await Promise.all([AsyncStorage.clear(), startServer()]);
+  let store = await launchStore();
+  const search = async (asked) => {
+    await store.run(rememberSearch, asked);
+    await store.run(refreshSearch, asked);
+  };
+
+  const changesOnServer = {
+    add: ({ sample }) => post(sample),
+    edit: ({ bus, sample }) => asAuthor('PUT', bus, sample.body),
+    vote: ({ bus }) => attempt(server.call('PUT', `/routes/${idOf(bus)}/vote`, { value: 1 })),
+    hide: ({ bus }) => attempt(server.hide(idOf(bus))),
+    delete: ({ bus }) => asAuthor('DELETE', bus),
+    restoreBackup: startServer,
+  };
+  const calls = {
+    search: (each) => search(each.search),
+    searchAndFail: async (each) => {
+      await server.fail(each.fault);
+      await search(each.search);
+      await server.mend();
+    },
+    open: ({ bus }) => store.run((state) => refreshRoute(state, idOf(bus)).catch(() => {})),
+    waitFiveMinutes: () => store.run(checkKeptSearches),
+  };
+  const others = {
+    restart: async () => (store = await store.restart()),
+    fillDisk: ({ room }) => disk.fill(room),
+    breakDisk: disk.refuseEveryWrite,
+    freeDisk: () => {
+      disk.free();
+      return store.run(storeAgain);
+    },
+    putClockBack: () => {},
+  };
+
+  /** After each step: the phone's time, and the server's answer to each search. */
+  const history = [];
+  let lastCall = 0;
+  for (const each of [...steps, { kind: 'waitFiveMinutes' }]) {
+    const { kind } = each;
+    // The odd millisecond keeps each step's time its own, even after the clock is put back.
+    clock += 1 + MINUTE * ({ waitFiveMinutes: 5, putClockBack: -600 }[kind] ?? 0);
+    await (changesOnServer[kind] ?? calls[kind] ?? others[kind])(each);
+    if (calls[kind]) lastCall = history.length;
+    const isAsBefore = history.length > 0 && !changesOnServer[kind];
+    const truths = isAsBefore ? history.at(-1).truths : await Promise.all(SEARCHES.map(onServer));
+    history.push({ clock, truths });
+
+    SEARCHES.forEach((asked, index) => {
+      const answer = store.answer(asked);
+      if (!answer.isWhole) return;
+      // It is the server's answer at the time that it claims, but for what the phone learnt since.
+      const claimed = history.findIndex((moment) => moment.clock === answer.fetchedAt);
+      expect(claimed).toBeGreaterThanOrEqual(0);
+      const since = history.slice(claimed, lastCall + 1).map((moment) => moment.truths[index]);
+      const shown = onPhone(answer);
+      const neverTrue = [...shown].filter(([key, text]) => !since.some((t) => t.get(key) === text));
+      const leftOut = [...since[0].keys()].filter(
+        (key) => !shown.has(key) && since.every((truth) => truth.has(key))
+      );
+      expect({ asked, neverTrue, leftOut }).toEqual({ asked, neverTrue: [], leftOut: [] });
+      expect(answer.legs).toHaveLength(shown.size);
+      seen.whole += 1;
+      if (since[0] !== since.at(-1)) seen.withLaterWords += 1;
+    });
+
+    if (kind !== 'waitFiveMinutes') continue;
+    for (const recent of store.get(recentSearchesState)) {
+      expect(store.answer(recent).isWhole).toBe(true);
+      expect(onPhone(store.answer(recent))).toEqual(await onServer(recent));
+      seen.current += 1;
+    }
+  }
+  store.quit();
+};
+
+test("a whole answer is the server's at the time that it claims, and within five minutes the server's now", async () => {
+  const seen = { whole: 0, withLaterWords: 0, current: 0 };
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(randomBus, { minLength: 4, maxLength: 4 }),
+      fc.array(anyStep, { minLength: 40, maxLength: 40 }),
+      (buses, steps) => liveThrough(buses, steps, seen)
+    ),
+    {
+      seed: Number(process.env.MODEL_SEED ?? 13),
+      numRuns: Number(process.env.MODEL_RUNS ?? 8),
+      endOnFailure: true,
+    }
+  );
+  expect(seen.whole).toBeGreaterThan(500);
+  expect(seen.withLaterWords).toBeGreaterThan(100);
+  expect(seen.current).toBeGreaterThan(30);
+}, 600_000);
