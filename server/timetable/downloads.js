@@ -4,9 +4,8 @@
 // those changes again, which does no harm.
 
 import { parseTime } from '@local-bus-timetable/rules';
-import { sql } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
 
+import { findVotes, inPieces, isListed, withDocuments } from './documents.js';
 import { joinDocuments } from './lists.js';
 import {
   BYTES,
@@ -19,38 +18,10 @@ import {
   startPosition,
   tripsAfter,
 } from './pages.js';
-import { reusable } from '../database/reusable.js';
 
-const selectRoutes = (columns) =>
-  reusable(
-    (numbersIn) =>
-      sql`select "number", ${columns} from "routes" where "number" in (${numbersIn('numbers')})`
-  );
-
-const selectDocuments = selectRoutes(sql`"status", "document"`);
-const selectVotes = selectRoutes(sql`"id", "status", "upVotes", "downVotes"`);
-
-const rowsByNumber = async (select, db, routes) => {
-  const numbers = JSON.stringify(routes.map(({ number }) => number));
-  return new Map((await select(db, { numbers })).map((row) => [row.number, row]));
-};
-
-const isListed = ({ status }) => status !== 'hidden';
-
-/** The trips with their documents, but for any that has been hidden since it was found. */
-const withDocuments = async (db, trips) => {
-  const rows = await rowsByNumber(selectDocuments, db, trips);
-  return trips.map((trip) => ({ ...trip, ...rows.get(trip.number) })).filter(isListed);
-};
-
-/** A page's worth at a time. Other requests get a turn in between. */
 async function* documentsInPieces(db, trips) {
-  for (let rest = trips; rest.length > 0;) {
-    await setImmediate();
-    const piece = fitInto(rest, PAGE_BYTES.later);
-    const documents = joinDocuments(await withDocuments(db, piece));
-    if (documents) yield documents;
-    rest = rest.slice(piece.length);
+  for await (const piece of inPieces(db, trips)) {
+    if (piece.length > 0) yield joinDocuments(piece);
   }
 }
 
@@ -86,7 +57,7 @@ const findChangesSince = async (db, list, since) => {
   const routes = await withDocuments(db, edited);
   if (!fits(routes)) return null;
 
-  for (const { number, ...route } of (await rowsByNumber(selectVotes, db, others)).values()) {
+  for (const { number, ...route } of await findVotes(db, others)) {
     if (trips.has(number) && isListed(route)) changes.votes.push(route);
     else changes.goneIds.push(route.id);
   }

@@ -1,6 +1,6 @@
 // Makes the lists that `download` takes.
 
-import { findChangedRoutes, findTripsBetween, findTripsLeaving } from './trips.js';
+import { findChangedRoutes, findTripsAt, findTripsBetween } from './trips.js';
 import { earlierVersion, findChangeNumber } from './versions.js';
 import { shortHash } from '../hash.js';
 
@@ -17,6 +17,7 @@ export const emptyList = (fields) => ({
  */
 export const listOfBuses = (db, { from, to, fields, findMoreFields }) => {
   const meaning = `.${shortHash(JSON.stringify([fields, from.cityNumber, to?.cityNumber]))}`;
+  const wholeCity = { cityNumber: from.cityNumber };
   const findChanges = async (since) => {
     if (!since.endsWith(meaning)) return null;
     const after = await findChangeNumber(db, since.slice(0, -meaning.length));
@@ -27,7 +28,8 @@ export const listOfBuses = (db, { from, to, fields, findMoreFields }) => {
   return {
     version: (to ? earlierVersion(from.version, to.arrivalVersion) : from.version) + meaning,
     fields,
-    findTrips: () => (to ? findTripsBetween(db, from, to) : findTripsLeaving(db, from)),
+    findTrips: () =>
+      to ? findTripsBetween(db, from, to) : findTripsAt(db, 'from', { from: wholeCity }),
     findChanges,
     findMoreFields,
   };

@@ -18,55 +18,79 @@ const stopCalls = (side) => sql`
   where "placeNumber" = ${`${side}Stop`} and calls."cityNumber" = ${`${side}City`}
     and calls."routeNumber" = stops."routeNumber" and "stopCount" is not null`;
 
-const callsAt = (side, isStop) => sql`(${(isStop ? stopCalls : cityCalls)(side)}) ${sql.id(side)}`;
+const callsAt = (side, isOneStop) =>
+  sql`(${(isOneStop ? stopCalls : cityCalls)(side)}) ${sql.id(side)}`;
 
-const TRIP = sql`
-  "from"."routeNumber" as "number", "from"."stopCount", "from"."firstMinute", "from"."lastMinute"`;
+const tripAt = (side) =>
+  sql.join([
+    sql`${sql.id(side, 'routeNumber')} as "number"`,
+    ...['stopCount', 'firstMinute', 'lastMinute'].map((column) => sql.id(side, column)),
+  ]);
 
 const sidesOf = (from, to) => ({
-  fromCity: from.cityNumber,
-  fromStop: from.placeNumber,
+  fromCity: from?.cityNumber,
+  fromStop: from?.placeNumber,
   toCity: to?.cityNumber,
   toStop: to?.placeNumber,
 });
+
+/** A query that is compiled once for each of its shapes, which are the arguments of `make`. */
+const byShape = (make) => {
+  const queries = {};
+  return (...shape) => (queries[shape] ??= reusable((itemsOf) => make(...shape, itemsOf)));
+};
+
+const isStop = (end) => Boolean(end.placeNumber);
 
 /**
  * Selects from the routes that call at From and later at To, as the rules' `findLeg` has it.
  * SQLite keeps the order of a cross join, and it's quicker to start from the quieter end.
  */
 const selectBetween = (selection) => {
-  const queries = new Map();
-  return (db, from, to) => {
-    const shape = [
-      Boolean(from.placeNumber),
-      Boolean(to.placeNumber),
-      from.routeCount > to.routeCount,
-    ];
-    const key = shape.join();
-    if (!queries.has(key)) {
-      const [isFromStop, isToStop, isBackwards] = shape;
-      const ends = [callsAt('from', isFromStop), callsAt('to', isToStop)];
-      if (isBackwards) ends.reverse();
-      const query = sql`
-        select ${selection} from ${ends[0]} cross join ${ends[1]}
-        where "to"."routeNumber" = "from"."routeNumber" and "to"."lastStop" > "from"."firstStop"`;
-      queries.set(key, reusable(query));
-    }
-    return queries.get(key)(db, sidesOf(from, to));
-  };
+  const select = byShape((isFromStop, isToStop, isBackwards) => {
+    const ends = [callsAt('from', isFromStop), callsAt('to', isToStop)];
+    if (isBackwards) ends.reverse();
+    return sql`
+      select ${selection} from ${ends[0]} cross join ${ends[1]}
+      where "to"."routeNumber" = "from"."routeNumber" and "to"."lastStop" > "from"."firstStop"`;
+  });
+  return (db, from, to) =>
+    select(isStop(from), isStop(to), from.routeCount > to.routeCount)(db, sidesOf(from, to));
 };
 
-export const findTripsBetween = selectBetween(TRIP);
+export const findTripsBetween = selectBetween(tripAt('from'));
 
 const selectCount = selectBetween(sql`count(*) as "count"`);
 
 export const countTripsBetween = async (db, from, to) => (await selectCount(db, from, to))[0].count;
 
-const selectLeaving = reusable(sql`
-  select ${TRIP} from ${callsAt('from')} where "firstStop" < "stopCount" - 1`);
+const selectAt = byShape(
+  (side, isOneStop) => sql`
+    select ${tripAt(side)} from ${callsAt(side, isOneStop)}
+    where ${side === 'from' ? sql`"firstStop" < "stopCount" - 1` : sql`"lastStop" > 0`}`
+);
 
-/** Every bus that can be boarded in a city. */
-export const findTripsLeaving = (db, city) => selectLeaving(db, sidesOf(city));
+/** Every bus that leaves From, or that reaches To, as `side` says. */
+export const findTripsAt = (db, side, ends) =>
+  selectAt(side, isStop(ends[side]))(db, sidesOf(ends.from, ends.to));
+
+const selectVia = byShape((side, isOneStop, itemsOf) => {
+  const [earlier, later] = side === 'from' ? ['from', 'via'] : ['via', 'to'];
+  // The plus makes SQLite go through the route's few cities, not those cities' many routes.
+  return sql`
+    select ${tripAt(side)} from ${callsAt(side, isOneStop)} where exists (
+      select 1 from "cityCalls" via
+      where via."routeNumber" = ${sql.id(side, 'routeNumber')}
+        and +via."cityNumber" in (${itemsOf('cities', 'integer')})
+        and ${sql.id(later, 'lastStop')} > ${sql.id(earlier, 'firstStop')})`;
+});
+
+/** Those of them that call at one of these cities, after From or before To. */
+export const findTripsVia = (db, side, ends, cityNumbers) =>
+  selectVia(side, isStop(ends[side]))(db, {
+    ...sidesOf(ends.from, ends.to),
+    cities: JSON.stringify(cityNumbers),
+  });
 
 const selectChanged = reusable(sql`
   select "from"."routeNumber" as "number", "from"."editNumber"

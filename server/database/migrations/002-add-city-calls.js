@@ -21,6 +21,7 @@ const tables = (withoutRowId) => [
     "editNumber" bigint not null,
     primary key ("cityNumber", "routeNumber")
   ) ${withoutRowId}`,
+  `create index "cityCallsByRoute" on "cityCalls" ("routeNumber", "cityNumber")`,
 
   // The versions that this database has given out. One from any other history is not here.
   `create table "versions" ("changeNumber" bigint primary key, "version" text not null) ${withoutRowId}`,

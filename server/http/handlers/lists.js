@@ -2,6 +2,7 @@ import { boardReplySchema, searchReplySchema } from '@local-bus-timetable/rules'
 import * as z from 'zod';
 
 import { findBoard } from '../../timetable/boards.js';
+import { createJourneyFinder } from '../../timetable/journeys.js';
 import { findSearch } from '../../timetable/search.js';
 import { optionalStateField, replies, searchField } from '../fields.js';
 import { createListSender, downloadFields } from '../sendList.js';
@@ -21,6 +22,7 @@ const searchQuerySchema = z.object({
 
 export default async (app, { db, lists }) => {
   const sendList = createListSender(db, lists);
+  const findJourneys = createJourneyFinder(db);
   const serveList = (path, schema, findList) =>
     app.get(path, { schema }, async (request, reply) =>
       sendList(request, reply, await findList(request))
@@ -34,6 +36,16 @@ export default async (app, { db, lists }) => {
       response: replies(searchReplySchema),
     },
     ({ query }) => findSearch(db, query)
+  );
+
+  serveList(
+    '/journeys',
+    {
+      summary: 'The buses from which journeys with one change are worked out',
+      querystring: searchQuerySchema,
+      response: replies(searchReplySchema),
+    },
+    ({ query }) => findJourneys(query)
   );
 
   serveList(

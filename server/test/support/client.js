@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 const REPLY_SCHEMAS = [
-  [/^GET \/routes\?/, rules.searchReplySchema],
+  [/^GET \/(routes|journeys)\?/, rules.searchReplySchema],
   [/^GET \/cities\//, rules.boardReplySchema],
   [/^(GET|POST|PUT) \/routes/, rules.detailReplySchema],
   [/^POST \/reports/, rules.reportReplySchema],
