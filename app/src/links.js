@@ -1,4 +1,4 @@
-import { searchParams } from '@local-bus-timetable/rules';
+import { boardParams, searchParams } from '@local-bus-timetable/rules';
 import { createURL } from 'expo-linking';
 
 import screenPaths from './screenPaths.json';
@@ -12,7 +12,7 @@ export const linking = {
 export const screenFor = ({ from, to, filters }) =>
   to
     ? ['Results', { ...searchParams({ from, to }), ...filters }]
-    : ['CityDepartures', { name: from.name, ...(from.state && { state: from.state }), ...filters }];
+    : ['CityDepartures', { name: from.name, ...boardParams(from), ...filters }];
 
 /** The route form, starting from a search's places. Text that was only typed has no city. */
 export const formLink = ({ from, to }) => {

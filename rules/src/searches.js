@@ -14,23 +14,39 @@ export const createSearch = (from, to) => ({
   to: to ?? null,
 });
 
-/** How links and the API name a place: a stop by its id, and anything else by name and state. */
-const placeQuery = (place) =>
-  isPlaceId(place.id ?? '') ? { text: place.id } : { text: place.name, state: place.state };
+/**
+ * How links and the API name a place: a stop by its id, and anything else by name and state. A
+ * picked city says so, or a stop of that name would answer for a town that has no buses.
+ */
+const placeQuery = ({ id = '', kind, name, state }) =>
+  isPlaceId(id) ? { text: id } : { text: name, state, kind: kind === 'city' ? kind : undefined };
+
+const given = (params) => Object.fromEntries(Object.entries(params).filter(([, value]) => value));
 
 export const searchParams = ({ from, to }) => {
   const [start, end] = [placeQuery(from), placeQuery(to)];
   return {
     from: start.text,
     to: end.text,
-    ...(start.state && { fromState: start.state }),
-    ...(end.state && { toState: end.state }),
+    ...given({
+      fromState: start.state,
+      fromKind: start.kind,
+      toState: end.state,
+      toKind: end.kind,
+    }),
   };
 };
 
+/** What a board's link and its call hold besides the city's name. */
+export const boardParams = (from) => {
+  const { state, kind } = placeQuery(from);
+  return given({ state, kind });
+};
+
 const queryKey = (place) => {
-  const { text, state = '' } = placeQuery(place);
-  return isPlaceId(text) ? text : `${normalizeName(text)}|${state}`;
+  const { text, state = '', kind } = placeQuery(place);
+  if (isPlaceId(text)) return text;
+  return `${normalizeName(text)}|${state}${state && !kind ? '|typed' : ''}`;
 };
 
 /** The same for searches that put the same question to the server. */

@@ -9,6 +9,7 @@ import {
   recentSearchesState,
 } from './atoms';
 import { savedCities } from './timetable/savedSuggestions';
+import { namedTwins } from './timetable/twins';
 import { waitingRouteWrites, withUnsent } from './utilities/outbox/unsentRoutes';
 
 // By default a selector keeps every value that it ever had.
@@ -36,8 +37,19 @@ export const recentPlacesState = derived('recentPlaces', ({ get }) => {
   return [...new Map(places.map((place) => [targetKey(place), place])).values()];
 });
 
+// As text, so that what follows from it changes only when the twins do, not with every saved page.
+const twinsTextState = derived('twinsText', ({ get }) => {
+  const timetable = get(savedTimetableState);
+  return JSON.stringify(
+    get(recentSearchesState).flatMap((search) => namedTwins(timetable, search))
+  );
+});
+
 /** The searches whose lists are checked behind the screens and evicted last, most wanted first. */
-export const keptSearchesState = derived('keptSearches', ({ get }) => get(recentSearchesState));
+export const keptSearchesState = derived('keptSearches', ({ get }) => [
+  ...get(recentSearchesState),
+  ...JSON.parse(get(twinsTextState)),
+]);
 
 export const savedCitiesState = derived('savedCities', ({ get }) =>
   savedCities(get(savedTimetableState))

@@ -23,7 +23,7 @@ const namesOf = (suggestion) => {
 };
 
 /** An exact match comes first only for such a place, so that "ran" is Ranchi and not Ran, Gujarat. */
-export const isLikely = ({ buses, state }) => buses > 0 || state === DEFAULT_STATE;
+const isLikely = ({ buses, state }) => buses > 0 || state === DEFAULT_STATE;
 
 const rankOf = (place, otherName, cost) =>
   cost +

@@ -22,7 +22,7 @@ const Answer = ({ search }) => {
 };
 
 const CityDepartures = ({ route: { params } }) => {
-  const from = useLinkedPlace(params.name, params.state);
+  const from = useLinkedPlace(params.name, params.state, params.kind);
   const search = useMemo(() => from && createSearch(from), [from]);
   return search ? <Answer key={searchKey(search)} search={search} /> : <Redirect />;
 };

@@ -27,8 +27,8 @@ const PickCity = () => {
       progress={isLoading}
       bar={
         <SearchBar
-          label="City"
-          placeholder="Buses from which city?"
+          label={t('picker.city')}
+          placeholder={t('picker.whichCity')}
           value={text}
           onChangeText={setText}
           onSubmit={() => name && browse(typedPlace(name))}
@@ -39,10 +39,7 @@ const PickCity = () => {
         suggestions={suggestions}
         noteFor={noteSaved}
         isOffline={isOffline}
-        whenEmpty={
-          !isLoading &&
-          `No buses leave ${name ? 'a city of that name' : 'any city'} yet. Add one from the menu on the first screen.`
-        }
+        whenEmpty={!isLoading && (name ? t('picker.noSuchCity') : t('picker.noCities'))}
         onPick={browse}
       />
     </Screen>

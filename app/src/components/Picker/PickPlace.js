@@ -2,6 +2,7 @@ import { isTyped } from '@local-bus-timetable/rules';
 import { useRecoilState } from 'recoil';
 
 import PlacePicker from './PlacePicker';
+import { t } from '../../data/translate';
 import { searchFormState } from '../../state/atoms';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
@@ -18,14 +19,14 @@ const PickPlace = ({ route, navigation }) => {
 
   return (
     <PlacePicker
-      label={side === 'to' ? 'To' : 'From'}
+      label={side === 'to' ? t('picker.to') : t('picker.from')}
       initialText={form[side] && isTyped(form[side]) ? form[side].name : ''}
       onPick={pick}>
       {side === 'to' && form.to && (
         <Card>
           <ListRow
             left={<Icon name="close" />}
-            title="Any destination"
+            title={t('picker.anyDestination')}
             onPress={() => pick(null)}
           />
         </Card>

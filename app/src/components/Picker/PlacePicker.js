@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import SuggestionList from './components/SuggestionList';
+import { t } from '../../data/translate';
 import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
 import { recentPlacesState } from '../../state/selectors';
 import Card from '../common/Card';
@@ -11,7 +12,7 @@ import ListRow from '../common/ListRow';
 import Screen from '../common/Screen';
 import SearchBar from '../common/SearchBar';
 
-const offerAsTyped = (name) => `Use “${name}” as typed`;
+const offerAsTyped = (name) => t('picker.asTyped', { name });
 
 /**
  * The full-screen picker. `onPick` gets a target, or a typed place. Children are rows to offer
@@ -37,7 +38,7 @@ const PlacePicker = ({
       bar={
         <SearchBar
           label={label}
-          placeholder={`${label}: a town or stop`}
+          placeholder={t('picker.placeholder', { label })}
           value={text}
           onChangeText={setText}
           onSubmit={pickTyped}
@@ -46,14 +47,10 @@ const PlacePicker = ({
       }>
       <SuggestionList
         header={!name && children}
-        title={!name && 'Recent places'}
+        title={!name && t('picker.recent')}
         suggestions={name ? suggestions : recentPlaces}
         isOffline={isOffline}
-        whenEmpty={
-          name
-            ? !isLoading && 'No such place is known yet. Check the spelling, or go on as typed.'
-            : 'Type the first letters, in English or Hindi. The spelling need not be exact.'
-        }
+        whenEmpty={name ? !isLoading && t('picker.noSuchPlace') : t('picker.howToType')}
         onPick={(suggestion) => onPick(asTarget(suggestion))}
       />
       {/* Below the list and not in it, so that it stays put as suggestions arrive. */}

@@ -33,8 +33,8 @@ const Answer = ({ search }) => {
 };
 
 const Results = ({ route: { params = {} } }) => {
-  const from = useLinkedPlace(params.from, params.fromState);
-  const to = useLinkedPlace(params.to, params.toState);
+  const from = useLinkedPlace(params.from, params.fromState, params.fromKind);
+  const to = useLinkedPlace(params.to, params.toState, params.toKind);
   const search = useMemo(() => from && createSearch(from, to), [from, to]);
   return search?.to ? (
     <Answer key={searchKey(search)} search={search} />

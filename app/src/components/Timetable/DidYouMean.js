@@ -1,8 +1,18 @@
-import { normalizeName, asTarget, createSearch, searchKey } from '@local-bus-timetable/rules';
+import {
+  asTarget,
+  createSearch,
+  normalizeName,
+  searchKey,
+  targetKey,
+} from '@local-bus-timetable/rules';
+import { useRecoilValue } from 'recoil';
 
 import PlaceAvatar from './PlaceAvatar';
 import { useOpenSearch } from './useOpeners';
-import { dotted, searchTitle, sentence } from '../../data/words';
+import { t } from '../../data/translate';
+import { twinBuses } from '../../data/twinWords';
+import { dotted, searchTitle, sentence, stateName } from '../../data/words';
+import { nowState } from '../../state/atoms';
 import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
@@ -15,40 +25,49 @@ const useReadings = (place, isDoubtful) => {
   const { suggestions } = useSuggestions(place && isDoubtful ? place.name : '', PLACES);
   if (!place || !isDoubtful) return [place];
   const isTheSame = ({ name, state }) =>
-    normalizeName(name) === normalizeName(place.name) && state === place.state;
+    normalizeName(name) === normalizeName(place.name) && state === (place.state ?? state);
   return suggestions.filter((each) => each.buses > 0 && !isTheSame(each)).map(asTarget);
 };
 
-const Offers = ({
-  answer: { search, ...known },
-  doubtful,
-  title = 'Did you mean…',
-  limit = OFFERS,
-}) => {
-  const openSearch = useOpenSearch('replace');
-  const froms = useReadings(known.from ?? search.from, doubtful.includes('from'));
-  const tos = useReadings(known.to ?? search.to, doubtful.includes('to'));
-  const offers = froms
+const bestPairs = (froms, tos) =>
+  froms
     .flatMap((from, fromRank) =>
-      tos.map((to, toRank) => [fromRank + toRank, createSearch(from, to)])
+      tos.map((to, toRank) => ({ rank: fromRank + toRank, search: createSearch(from, to) }))
     )
-    .sort(([a], [b]) => a - b)
-    .map(([, offer]) => [searchKey(offer), offer]);
+    .filter(({ search: { from, to } }) => !to || targetKey(from) !== targetKey(to))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ search }) => search);
+
+const statesOf = ({ from, to }) =>
+  dotted(...new Set([from, to ?? from].map(({ state }) => stateName(state))));
+
+/**
+ * Offers whole searches in place of one whose `doubtful` sides name no known place. Those that sound
+ * the same and have buses come first.
+ */
+const DidYouMean = ({ answer: { search, otherSpellings, from, to }, doubtful }) => {
+  const now = useRecoilValue(nowState);
+  const openSearch = useOpenSearch('replace');
+  const froms = useReadings(from ?? search.from, doubtful.includes('from'));
+  const tos = useReadings(to ?? search.to, doubtful.includes('to'));
+  const twins = new Map(otherSpellings.map((twin) => [searchKey(twin.search), twin]));
+  const searches = [...otherSpellings.map((twin) => twin.search), ...bestPairs(froms, tos)];
+  const offers = [...new Map(searches.map((offer) => [searchKey(offer), offer]))];
   if (offers.length === 0) return null;
 
   return (
     <>
-      <SectionTitle>{title}</SectionTitle>
+      <SectionTitle>{t('names.didYouMean')}</SectionTitle>
       <Card>
-        {[...new Map(offers)].slice(0, limit).map(([key, offer]) => {
-          const states = dotted(...new Set([offer.from.state, offer.to?.state]));
+        {offers.slice(0, OFFERS).map(([key, offer]) => {
+          const facts = dotted(statesOf(offer), twins.has(key) && twinBuses(twins.get(key), now));
           return (
             <ListRow
               key={key}
-              label={sentence(searchTitle(offer, 'to'), states)}
+              label={sentence(searchTitle(offer, true), facts)}
               left={<PlaceAvatar place={offer.to ?? offer.from} icon="bus" />}
               title={searchTitle(offer)}
-              description={states}
+              description={facts}
               onPress={() => openSearch(offer, search)}
             />
           );
@@ -57,8 +76,5 @@ const Offers = ({
     </>
   );
 };
-
-/** Offers whole searches in place of one whose `doubtful` sides may be spelled another way. */
-const DidYouMean = (props) => props.doubtful.length > 0 && <Offers {...props} />;
 
 export default DidYouMean;

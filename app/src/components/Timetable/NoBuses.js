@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import DidYouMean from './DidYouMean';
 import OfflineTag from './OfflineTag';
-import OtherSpelling from './OtherSpelling';
+import OtherSpellings from './OtherSpellings';
 import SuggestionRow from './SuggestionRow';
 import { useOpenSearch } from './useOpeners';
 import { t } from '../../data/translate';
@@ -21,12 +21,12 @@ import Text from '../common/Text';
 const styles = StyleSheet.create({ row: { rowGap: 8 }, words: { flexGrow: 1, flexBasis: 120 } });
 
 /** Small, so that the other ways to get there are in view under it. */
-const NoneListed = ({ reason, onAdd }) => (
+const NoneListed = ({ title = t('results.empty.title'), reason, onAdd }) => (
   <Card padded aria-live="polite">
     <Row spread style={styles.row}>
       <View style={styles.words}>
         <Text role="heading" aria-level={2} variant="title">
-          {t('results.empty.title')}
+          {title}
         </Text>
         <Text variant="small" tone="muted">
           {reason}
@@ -94,11 +94,18 @@ const NoBuses = ({ answer, children }) => {
   const reason = unknown.some((side) => !search[side].state)
     ? t('results.empty.spelling')
     : t('results.empty.noDirect');
+  // A search that failed casts no doubt on its names.
+  const isMisspelt = isWhole && unknown.length > 0;
+  const words =
+    answer.hasEveryBus || isMisspelt
+      ? { reason }
+      : { title: t('names.noneUnderSpelling'), reason: t('names.addIfDifferent') };
   return (
     <ScrollView>
       {isWhole && isOffline && <OfflineTag fetchedAt={fetchedAt} />}
+      {!isMisspelt && <OtherSpellings answer={answer} />}
       {isWhole ? (
-        <NoneListed reason={reason} onAdd={addRoute} />
+        <NoneListed {...words} onAdd={addRoute} />
       ) : (
         <LoadFailed
           title={t('results.empty.nothingSaved')}
@@ -107,8 +114,7 @@ const NoBuses = ({ answer, children }) => {
           <Button onPress={addRoute}>{t('results.empty.add')}</Button>
         </LoadFailed>
       )}
-      <DidYouMean answer={answer} doubtful={unknown} />
-      {unknown.length === 0 && <OtherSpelling answer={answer} />}
+      {isMisspelt && <DidYouMean answer={answer} doubtful={unknown} />}
       {children}
     </ScrollView>
   );

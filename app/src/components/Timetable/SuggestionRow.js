@@ -1,20 +1,24 @@
 import PlaceAvatar from './PlaceAvatar';
-import { count, dotted } from '../../data/words';
+import { t } from '../../data/translate';
+import { cityName, dotted, placeName, stateName } from '../../data/words';
 import ListRow from '../common/ListRow';
 
-const describeBuses = (buses) => (buses === 0 ? 'no buses yet' : count(buses, 'bus'));
+const describeBuses = (count) => (count === 0 ? t('picker.noBusesYet') : t('bus.count', { count }));
 
 const SuggestionRow = ({ suggestion, note, onPress }) => {
-  const { kind, name, city, state, buses, isUncounted, otherName } = suggestion;
+  const { kind, buses, isUncounted, otherName } = suggestion;
+  const [name, state] = [placeName(suggestion), stateName(suggestion.state)];
+  // The spelling that was entered tells a town from its twin in Hindi.
+  const aside = otherName ?? (name !== suggestion.name && suggestion.name);
   return (
     <ListRow
       testID="suggestion"
       left={
         <PlaceAvatar place={suggestion} icon={kind === 'city' ? 'cityVariantOutline' : 'busStop'} />
       }
-      title={otherName ? `${name} (${otherName})` : name}
+      title={aside ? `${name} (${aside})` : name}
       description={dotted(
-        kind === 'city' ? state : `${city}, ${state}`,
+        kind === 'city' ? state : `${cityName(suggestion)}, ${state}`,
         buses !== undefined && !isUncounted && describeBuses(buses),
         note
       )}

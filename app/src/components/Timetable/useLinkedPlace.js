@@ -1,4 +1,10 @@
-import { findState, isPlaceId, stopTarget, typedPlace } from '@local-bus-timetable/rules';
+import {
+  cityTarget,
+  findState,
+  isPlaceId,
+  stopTarget,
+  typedPlace,
+} from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import { savedTimetableState, recentSearchesState } from '../../state/atoms';
@@ -11,13 +17,15 @@ const findStop = ({ get }, id) =>
     .find((place) => place?.id === id) ?? findPlace(get(savedTimetableState), id);
 
 /** One side of a search, from a link's id or name. Undefined if the link leaves it out. */
-const useLinkedPlace = (text, state) => {
+const useLinkedPlace = (text, state, kind) => {
   const lookUp = useAction(findStop);
   return useMemo(() => {
     if (typeof text !== 'string' || !text.trim()) return undefined;
     const stop = isPlaceId(text) && lookUp(text);
-    return stop ? stopTarget(stop) : typedPlace(text, findState(String(state)));
-  }, [text, state, lookUp]);
+    if (stop) return stopTarget(stop);
+    const typed = typedPlace(text, findState(String(state)));
+    return kind === 'city' && typed.state ? cityTarget({ city: text, state: typed.state }) : typed;
+  }, [text, state, kind, lookUp]);
 };
 
 export default useLinkedPlace;

@@ -6,13 +6,17 @@ import { savedTimetableState, recentSearchesState } from '../atoms';
 import { listsFor } from '../timetable/lists';
 import { withMeaning, withRestored, withSearch } from '../utilities/recentList';
 
-/** The search with each typed name replaced by what the server has said that it means. */
-const meaningOf = (timetable, { from, to }) => {
-  const said = listsFor(timetable, { from, to })[0]?.fields;
-  return {
-    from: (isTyped(from) && said?.from) || from,
-    to: (to && isTyped(to) && said?.to) || to,
+const isUnchanged = (place, said) =>
+  !isTyped(place) && ['kind', 'name', 'city', 'state'].every((key) => place[key] === said[key]);
+
+/** The search with what the server has said that each name means, or has been renamed to. */
+const meaningOf = (timetable, search) => {
+  const fields = listsFor(timetable, search)[0]?.fields;
+  const meaning = (side) => {
+    const [place, said] = [search[side], fields?.[side]];
+    return place && said && !isUnchanged(place, said) ? said : place;
   };
+  return { from: meaning('from'), to: meaning('to') };
 };
 
 /** `inPlaceOf` is a misspelt or ambiguous search that this one corrects. */
@@ -25,7 +29,7 @@ export const rememberSearch = ({ get, set }, search, inPlaceOf = search) => {
   set(recentSearchesState, (recents) => withSearch(recents, entry, inPlaceOf));
 };
 
-/** Once a typed name has a meaning, its recent search keeps that meaning. */
+/** Once a typed name has a meaning, or a place a new name, its recent search follows. */
 export const settleRecent = ({ get, set }, search) => {
   const meaning = meaningOf(get(savedTimetableState), search);
   set(recentSearchesState, (recents) => withMeaning(recents, search, meaning));

@@ -9,10 +9,18 @@ import { checksState, isOnlineState, nowState, timetableDiskState } from '../ato
 import { timetableState } from '../selectors';
 import { listKey } from '../timetable/lists';
 import readAnswer from '../timetable/readAnswer';
+import { readTwins } from '../timetable/twins';
+
+const readWithTwins = (timetable, search) => {
+  const answer = readAnswer(timetable, search);
+  const otherSpellings = readTwins(timetable, search, answer);
+  // Only with every bus can a screen say that one is the last, or that none is left.
+  return { ...answer, otherSpellings, hasEveryBus: answer.isWhole && otherSpellings.length === 0 };
+};
 
 const useReadAnswer = (search) => {
   const timetable = useRecoilValue(timetableState);
-  const saved = useMemo(() => search && readAnswer(timetable, search), [timetable, search]);
+  const saved = useMemo(() => search && readWithTwins(timetable, search), [timetable, search]);
   const checks = useRecoilValue(checksState);
   const { unstoredKeys } = useRecoilValue(timetableDiskState);
   const isOnline = useRecoilValue(isOnlineState);
@@ -32,11 +40,15 @@ const useReadAnswer = (search) => {
   };
 };
 
-/** Keeps an answer checked while its screen is in view. */
+/** Keeps an answer and its twins checked while its screen is in view. */
 const useChecks = (answer, { isUrgent }) => {
   const check = useAction(checkIfDue);
-  const lookOver = useEffectEvent(() => check(answer.search, { isUrgent }));
-  const keyInView = useIsFocused() && answer && listKey(answer.search);
+  const twins = answer?.otherSpellings.map(({ search }) => search);
+  const lookOver = useEffectEvent(() => {
+    check(answer.search, { isUrgent });
+    twins.forEach((twin) => check(twin));
+  });
+  const keyInView = useIsFocused() && answer && [answer.search, ...twins].map(listKey).join();
   const now = useRecoilValue(nowState);
   const isOnline = useRecoilValue(isOnlineState);
   useEffect(() => {

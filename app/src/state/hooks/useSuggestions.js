@@ -1,4 +1,4 @@
-import { isLikely, normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
+import { createMatcher, normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import useAction from './useAction';
@@ -35,11 +35,14 @@ const join = (shown, later = []) => [
   ...new Map([...shown, ...later].map((each) => [targetKey(each), each])).values(),
 ];
 
-const exactFirst = (suggestions, key) =>
-  join(
-    suggestions.filter((each) => normalizeName(each.name) === key && isLikely(each)),
-    suggestions
-  );
+/** The very name that was typed moves up, past those rows that the matcher ranks below it. */
+const exactFirst = (suggestions, text) => {
+  const isExact = ({ name }) => normalizeName(name) === normalizeName(text);
+  if (!suggestions.some(isExact)) return suggestions;
+  const ranked = createMatcher(suggestions).suggest(text, suggestions.length);
+  const firstInexact = ranked.findIndex((each) => !isExact(each));
+  return join(firstInexact < 0 ? ranked : ranked.slice(0, firstInexact), suggestions);
+};
 
 /** The phone's own suggestions. Those that were not yet indexed as the text was typed are `late`. */
 const useSavedSuggestions = (text, source) => {
@@ -89,12 +92,12 @@ const useSuggestions = (typed, source) => {
   // The answer to the letters before mostly still holds, and bridges the wait for this one.
   const earlier = (isAnswered ? fetched.before : fetched.suggestions) ?? [];
   const stillFitting = earlier.filter(({ name }) => key && normalizeName(name).startsWith(key));
-  const atOnce = exactFirst(join(saved, stillFitting), key);
+  const atOnce = exactFirst(join(saved, stillFitting), text);
   const all = isAnswered
     ? join(join(atOnce, fetched.suggestions), join(late, fetched.suggestions))
     : join(atOnce, late);
   return {
-    suggestions: isAnswered && fetched.isPrompt ? exactFirst(all, key) : all,
+    suggestions: isAnswered && fetched.isPrompt ? exactFirst(all, text) : all,
     isLoading: asksServer && !isAnswered,
     isOffline: isAnswered && !fetched.suggestions,
   };

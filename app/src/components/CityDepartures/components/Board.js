@@ -7,7 +7,7 @@ import FilterSummary from './FilterSummary';
 import useBoardFilters from './useBoardFilters';
 import { count, dotted, withCommas } from '../../../data/words';
 import AnswerNotes from '../../Timetable/AnswerNotes';
-import OtherSpelling from '../../Timetable/OtherSpelling';
+import OtherSpellings from '../../Timetable/OtherSpellings';
 import IconButton from '../../common/IconButton';
 import Screen from '../../common/Screen';
 import SearchBar from '../../common/SearchBar';
@@ -42,7 +42,7 @@ const Board = ({ answer, title }) => {
     () => (
       <>
         <AnswerNotes answer={answer} partial={describePartial(answer)} />
-        <OtherSpelling answer={answer} />
+        <OtherSpellings answer={answer} />
       </>
     ),
     [answer]

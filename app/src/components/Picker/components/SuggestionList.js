@@ -1,6 +1,7 @@
 import { targetKey } from '@local-bus-timetable/rules';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { t } from '../../../data/translate';
 import SuggestionRow from '../../Timetable/SuggestionRow';
 import Card from '../../common/Card';
 import Note from '../../common/Note';
@@ -28,7 +29,7 @@ const SuggestionList = ({ header, title, suggestions, noteFor, isOffline, whenEm
         ))}
       </Card>
     )}
-    {isOffline && <Note icon="cloudOffOutline">Offline: only saved places can be suggested</Note>}
+    {isOffline && <Note icon="cloudOffOutline">{t('picker.offline')}</Note>}
     {suggestions.length === 0 && !isOffline && whenEmpty && (
       <Text tone="muted" style={styles.hint}>
         {whenEmpty}

@@ -10,7 +10,7 @@ import { t } from '../../../data/translate';
 import AnswerNotes from '../../Timetable/AnswerNotes';
 import DepartureRow from '../../Timetable/DepartureRow';
 import JustDue from '../../Timetable/JustDue';
-import OtherSpelling from '../../Timetable/OtherSpelling';
+import OtherSpellings from '../../Timetable/OtherSpellings';
 import sectionItems from '../../Timetable/sectionItems';
 import { useOpenDeparture } from '../../Timetable/useOpeners';
 import LongList from '../../common/LongList';
@@ -29,9 +29,8 @@ const describeNone = ({ day, today, after }) =>
     : t('results.noneAfter', { hour: hourName(after) });
 
 const ResultList = ({ answer, time }) => {
-  const { legs, placesById, isWhole } = answer;
+  const { legs, placesById, isWhole, hasEveryBus } = answer;
   const { now, today, day, after, start, isNow } = time;
-  const hasEveryBus = isWhole;
   const list = useRef(null);
   const openDeparture = useOpenDeparture(day !== today);
 
@@ -92,7 +91,7 @@ const ResultList = ({ answer, time }) => {
       {!isNow && hasEveryBus && schedule.upcoming.length === 0 && (
         <Note icon="informationOutline">{describeNone(time)}</Note>
       )}
-      <OtherSpelling answer={answer} />
+      <OtherSpellings answer={answer} />
       <OtherStops answer={answer} filters={time.params} />
     </>
   );

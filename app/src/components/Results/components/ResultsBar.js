@@ -9,11 +9,11 @@ import IconButton from '../../common/IconButton';
 import TopBar from '../../common/TopBar';
 
 const ResultsBar = ({ answer, time }) => {
-  const { search, legs, isWhole } = answer;
+  const { search, legs, isWhole, hasEveryBus } = answer;
   const openSearch = useOpenSearch('replace');
   const trip = { from: answer.from ?? search.from, to: answer.to ?? search.to };
   const { first, last } = useMemo(() => firstAndLastOn(legs, time.day), [legs, time.day]);
-  const hasSpan = first !== null && last > first;
+  const hasSpan = hasEveryBus && first !== null && last > first;
   const summary = dotted(
     t('bus.count', { count: legs.length }),
     hasSpan && t('results.span', { first: clockTime(first), last: clockTime(last) })

@@ -1,4 +1,9 @@
-import { boardReplySchema, searchParams, searchReplySchema } from '@local-bus-timetable/rules';
+import {
+  boardParams,
+  boardReplySchema,
+  searchParams,
+  searchReplySchema,
+} from '@local-bus-timetable/rules';
 
 import callServer from '../network/callServer';
 
@@ -10,7 +15,7 @@ const boardUrl = ({ name }) =>
 const fetchList = (search, query) => {
   const [schema, url, params] = search.to
     ? [searchReplySchema, '/routes', searchParams(search)]
-    : [boardReplySchema, boardUrl(search.from), { state: search.from.state }];
+    : [boardReplySchema, boardUrl(search.from), boardParams(search.from)];
   const etag = query.since && `W/"${query.since}"`;
   return callServer(schema, { url, params: { ...params, ...query }, etag });
 };

@@ -1,0 +1,110 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { bus } from './support/buses';
+import { phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
+import { server } from './support/server';
+
+withPhoneAndServer();
+
+const city = (name) => ({ kind: 'city', name, city: name, state: 'Jharkhand' });
+
+const expectPointer = (words) =>
+  waitFor(() => expect(spoken('other-spelling')).toEqual([expect.stringMatching(words)]));
+
+const storedSearches = async () =>
+  (await phone.stored('recentSearches')).map(({ from, to }) => `${from.name}>${to?.name}`);
+
+describe('other spellings', () => {
+  beforeEach(async () => {
+    phone.setClock('2027-01-06 12:00');
+    await server.seed(
+      bus('Dumka 07:00 > Deoghar 09:30'),
+      bus('Dumka 12:20 > देवघर 14:00'),
+      bus('Dumka 15:00 > देवघर 17:00'),
+      bus('Doomka 13:00 > Godda 15:00')
+    );
+  });
+
+  test('are pointed to with their buses, offline too, and no bus is called the last', async () => {
+    await phone.launch('/results?from=Dumka&to=Deoghar');
+    await expectPointer(/Dumka to देवघर, 2 buses, next 12:20 PM/);
+    expect(spoken('next-bus')[0]).not.toMatch(/No more|Last/);
+
+    await phone.goOffline();
+    await phone.restart('/results?from=Dumka&to=Deoghar');
+    await expectPointer(/Dumka to देवघर, 2 buses, next 12:20 PM/);
+    await tap(/another spelling/);
+    await expectPointer(/Dumka to Deoghar, 1 bus, next tomorrow 7:00 AM/);
+    expect(screen.queryByText(/Last listed bus/)).toBeNull();
+  });
+
+  test('take the place of "No buses found"', async () => {
+    await phone.launch('/results?from=Dumka&to=Godda');
+    await expectPointer(/Doomka to Godda, 1 bus, next 1:00 PM/);
+    expect(screen.queryByText('No buses found')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Add this route' })).toBeTruthy();
+  });
+
+  test('are saved with a board, and found in it for a search that was never made online', async () => {
+    await phone.launch('/city/Dumka');
+    await expectPointer(/Doomka, 1 bus, next 1:00 PM/);
+    await phone.goOffline();
+    await phone.restart('/results?from=Dumka&to=Deoghar');
+    await expectPointer(/Dumka to देवघर, 2 buses/);
+    await phone.restart('/results?from=Dumka&to=Godda');
+    await expectPointer(/Doomka to Godda, 1 bus/);
+  });
+
+  test('give way to the buses themselves after a merge, which recent searches follow', async () => {
+    await phone.launch('/results?from=Dumka&to=देवघर');
+    await expectPointer(/Dumka to Deoghar, 1 bus/);
+    const installId = randomUUID();
+    await server.control('moderator', { installId });
+    const merge = { from: city('देवघर'), to: city('Deoghar'), isMerge: true };
+    await server.call('POST', '/moderation/names', merge, installId);
+
+    await phone.restart();
+    await waitFor(async () => expect(await storedSearches()).toEqual(['Dumka>Deoghar']));
+    await phone.goOffline();
+    await phone.restart('/results?from=Dumka&to=Deoghar');
+    await waitFor(() => expect(spoken('departure-row')).toHaveLength(3));
+    expect(spoken('other-spelling')).toEqual([]);
+  });
+});
+
+test('a picked town with no buses is not taken for a stop of its name', async () => {
+  await server.seed(bus('Kadma, Jamshedpur 07:00 > Ranchi 10:00'));
+  await phone.launch('/results?from=Kadma&fromState=Jharkhand&to=Ranchi');
+  await screen.findByTestId('next-bus');
+
+  await phone.restart('/pick/from');
+  await type('From', 'kadma');
+  await tap(/^Kadma, Jharkhand, no buses yet/);
+  await tap(/^To\b.*:/);
+  await type('To', 'ranchi');
+  await tap(/^Ranchi, Jharkhand/);
+  await tap('Search');
+  await screen.findByText('No buses found');
+  await tap('Add this route');
+  expect(await screen.findByRole('button', { name: /Stop 1.*Kadma/ })).toBeTruthy();
+  expect(screen.queryByText(/Jamshedpur/)).toBeNull();
+});
+
+test('a likely place stays above a distant town that has the very name typed, and no buses', async () => {
+  await server.seed(bus('Ranchi 07:00 > Dumka 13:00'));
+  await phone.launch('/pick/from');
+  await type('From', 'ran');
+  await screen.findByRole('button', { name: /^Ran, Gujarat/ });
+  expect(spoken('suggestion')[0]).toMatch(/^Ranchi/);
+});
+
+test('nothing is suggested in place of a search that failed', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  await server.fail({ kind: 'status', status: 500, path: '/routes' });
+  await phone.launch();
+  await search('Dumka', 'Deoghr');
+  await screen.findByText('Nothing is saved for this search');
+  await server.log();
+  expect(screen.queryByText('Did you mean…')).toBeNull();
+});
