@@ -1,5 +1,6 @@
 import { createMatcher, normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useRecoilValue } from 'recoil';
 
 import useAction from './useAction';
 import { placeIndexState } from '../atoms';
@@ -28,7 +29,7 @@ export const CITIES = {
   listsAllAtFirst: true,
 };
 
-const readSaved = ({ get }) => ({ index: get(placeIndexState), timetable: get(timetableState) });
+const readTimetable = ({ get }) => get(timetableState);
 
 /** Later suggestions join below, so that no row moves under a finger. */
 const join = (shown, later = []) => [
@@ -47,7 +48,9 @@ const exactFirst = (suggestions, text) => {
 /** The phone's own suggestions. Those that were not yet indexed as the text was typed are `late`. */
 const useSavedSuggestions = (text, source) => {
   // Read once, since a check in the background must not reorder the rows either.
-  const [known] = useState(useAction(readSaved));
+  const [timetable] = useState(useAction(readTimetable));
+  const index = useRecoilValue(placeIndexState);
+  const known = useMemo(() => ({ index, timetable }), [index, timetable]);
   const saved = useMemo(() => source.findSaved(known, text), [source, known, text]);
   const [late, setLate] = useState({});
   const findLate = useEffectEvent(
