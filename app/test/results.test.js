@@ -72,11 +72,11 @@ test('the next bus is read out in full words, and opens its stops with both ends
   );
   await openResults();
   expect(spoken('next-bus')).toEqual([
-    'Next bus, 7:01 AM, in 11 minutes, Shiv Travels, Unverified, Board at Bus Stand, Dumka, Arrives Deoghar at 9:30 AM, takes 2 hours 29 minutes, Be at the stop by 6:51 AM, Next verified bus: 6:10 PM.',
+    'Next bus, 7:01 AM, in 11 minutes, Bus to Jasidih, via Jama, Shiv Travels, Unverified, Be at Bus Stand by 6:51 AM, Arrives Deoghar 9:30 AM, takes 2 hours 29 minutes, Next verified bus: 6:10 PM.',
   ]);
   expect(spoken('departure-row')).toEqual([
-    '6:10 PM to Deoghar, in 11 hours 20 minutes, Last bus, Local bus, arrives 8:00 PM, Verified, score 3.',
-    '7:01 AM to Deoghar, in 11 minutes, Shiv Travels, arrives 9:30 AM, Unverified, score 0.',
+    '6:10 PM to Deoghar, in 11 hours 20 minutes, Last listed, Local bus, arrives 8:00 PM, Verified, score 3.',
+    '7:01 AM to Jasidih, in 11 minutes, Shiv Travels, via Jama, arrives 9:30 AM, Unverified, score 0.',
   ]);
 
   expect(sectionTitles()).toEqual(['Upcoming', 'Upcoming, unverified']);
@@ -84,7 +84,7 @@ test('the next bus is read out in full words, and opens its stops with both ends
   await tap(/^Next bus/);
   expect(await screen.findByLabelText(/Bus Stand, Dumka, Board here, in 11 minutes/)).toBeTruthy();
   expect(screen.getByLabelText(/Deoghar, Get off here/)).toBeTruthy();
-  expect(screen.getByText('Every day')).toBeTruthy();
+  expect(screen.getByText('Shiv Travels · Every day')).toBeTruthy();
   expect(screen.getByText(/Arrive 5–10 minutes early/)).toBeTruthy();
 });
 
@@ -99,10 +99,10 @@ test('on return to the app, a bus that has gone moves to "Earlier today" with no
   await phone.returnToApp();
   expect(spoken('next-bus')[0]).toContain('Leaving now');
 
-  phone.setClock('2027-01-06 07:05');
+  phone.setClock('2027-01-06 07:16');
   await phone.returnToApp();
   expect(sectionTitles()).toEqual(['Earlier today']);
-  expect(spoken('next-bus')[0]).toMatch(/^No more buses today, Next bus, Tomorrow, 7:00 AM/);
+  expect(spoken('next-bus')[0]).toMatch(/^No more buses listed today, Next bus, Tomorrow, 7:00 AM/);
   expect(await searches()).toEqual(before);
 });
 
@@ -110,11 +110,12 @@ test('resumed on Saturday, a weekday bus is under "Other days", and Monday\'s ch
   await server.seed(bus('Dumka 23:30 > Deoghar 00:40+1', WEEKDAYS_ONLY));
   phone.setClock('2027-01-08 23:00');
   await openResults();
-  expect(spoken('next-bus')[0]).toContain('at 12:40 AM next day, takes 1 hour 10 minutes');
+  expect(spoken('next-bus')[0]).toContain('12:40 AM next day, takes 1 hour 10 minutes');
 
   phone.setClock('2027-01-09 06:00');
   await phone.returnToApp();
   expect(sectionTitles()).toEqual(['Other days']);
+  await tap('Day: Today');
   await tap('Monday');
   expect(sectionTitles()).toEqual(['Monday']);
 });
@@ -148,7 +149,7 @@ test('offline, part of an answer says so, and no answer does not say that there 
 
   await openResults('/results?from=Dumka&to=Jama');
   expect(screen.getByText(/There may be more/)).toBeTruthy();
-  expect(spoken('next-bus')[0]).toMatch(/^Next saved bus, Tomorrow/);
+  expect(spoken('next-bus')[0]).toMatch(/^Saved bus, Tomorrow/);
 
   await phone.restart('/results?from=Deoghar&to=Dumka');
   await screen.findByText('Nothing is saved for this search');

@@ -36,3 +36,16 @@ export const stopsOf = ({ route, board, alight }, placesById) => ({
   boardAt: placesById.get(route.stops[board].placeId),
   alightAt: placesById.get(route.stops[alight].placeId),
 });
+
+/** The places that are the same for all of these departures: any of { boardAt, alightAt, via }. */
+export const sharedPlaces = (departures, placesById, busesAt) => {
+  const sharedBy = (find) => {
+    const [first] = departures.slice(0, 1).map(find);
+    return departures.every((each) => find(each)?.id === first?.id) ? first : undefined;
+  };
+  return {
+    boardAt: sharedBy((each) => stopsOf(each, placesById).boardAt),
+    alightAt: sharedBy((each) => stopsOf(each, placesById).alightAt),
+    via: sharedBy((each) => signboardOf(each, placesById, busesAt).via),
+  };
+};

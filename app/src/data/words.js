@@ -8,11 +8,11 @@ export { withCommas };
 export const count = (number, noun, plural = noun.endsWith('s') ? `${noun}es` : `${noun}s`) =>
   `${withCommas(number)} ${number === 1 ? noun : plural}`;
 
-/** Lists separate facts, with dots between. */
-export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
+/** Lists separate facts, with dots between that never begin a line. */
+export const dotted = (...facts) => facts.filter(Boolean).join('\u00a0· ');
 
 /** Lists separate facts as one sentence for a screen reader. */
-export const sentence = (...facts) => `${facts.filter(Boolean).join(', ').replaceAll(' ·', ',')}.`;
+export const sentence = (...facts) => `${facts.filter(Boolean).join(', ').replace(/\s·/g, ',')}.`;
 
 export const stateName = (state) => placeNames()?.states[state] ?? state;
 

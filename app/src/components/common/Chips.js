@@ -14,7 +14,14 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   // A chip is as high as its label, so these add up to a thumb's height.
-  label: { lineHeight: 24, marginVertical: 12, fontWeight: '700', color: colors.onSurface },
+  label: {
+    lineHeight: 24,
+    marginVertical: 12,
+    marginLeft: 12,
+    marginRight: 12,
+    fontWeight: '700',
+    color: colors.onSurface,
+  },
   selected: { backgroundColor: colors.onSurface },
   selectedLabel: { color: colors.surface },
 }));

@@ -19,6 +19,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  subtitle: { fontSize: 12 },
   middle: { flex: 1, paddingHorizontal: 4 },
 }));
 
@@ -47,7 +48,7 @@ const TopBar = ({ title, spokenTitle, subtitle, left, right, onBack, children })
           </Text>
         )}
         {subtitle && (
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={1.4}>
+          <Text variant="small" tone="muted" maxFontSizeMultiplier={1.4} style={styles.subtitle}>
             {subtitle}
           </Text>
         )}

@@ -1,8 +1,15 @@
-import { busesByCity, findNextBus, lastBusMinute, scheduleFor } from '@local-bus-timetable/rules';
+import {
+  busesByCity,
+  findNextBus,
+  lastBusMinute,
+  scheduleFor,
+  sharedPlaces,
+} from '@local-bus-timetable/rules';
 import { useMemo, useRef } from 'react';
 
 import NextBusCard from './NextBusCard';
 import OtherStops from './OtherStops';
+import SharedPlaces from './SharedPlaces';
 import SoonerUnverified from './SoonerUnverified';
 import resultSections from './resultSections';
 import { dayName, hourName } from '../../../data/timeWords';
@@ -17,12 +24,6 @@ import LongList from '../../common/LongList';
 import Note from '../../common/Note';
 import SectionTitle from '../../common/SectionTitle';
 
-/** Whether the buses use more than one stop at that end, so that each row has to name its own. */
-const usesSeveralStops = (legs, end) =>
-  new Set(
-    legs.flatMap(({ route, boardings }) => boardings.map((each) => route.stops[each[end]].placeId))
-  ).size > 1;
-
 const describeNone = ({ day, today, after }) =>
   after === undefined
     ? t('results.noneOnDay', { day: dayName(day, today) })
@@ -34,23 +35,21 @@ const ResultList = ({ answer, time }) => {
   const list = useRef(null);
   const openDeparture = useOpenDeparture(day !== today);
 
-  const { busesAt, ...naming } = useMemo(
-    () => ({
-      busesAt: busesByCity(legs, placesById),
-      namesStand: usesSeveralStops(legs, 'board'),
-      namesArrival: usesSeveralStops(legs, 'alight'),
-    }),
-    [legs, placesById]
-  );
+  const busesAt = useMemo(() => busesByCity(legs, placesById), [legs, placesById]);
   const schedule = useMemo(
     () => scheduleFor(legs, isNow || after !== undefined ? start : now, day),
     [legs, isNow, after, start, now, day]
   );
+  const shared = useMemo(
+    () => sharedPlaces(Object.values(schedule).flat(), placesById, busesAt),
+    [schedule, placesById, busesAt]
+  );
   const nextBus = useMemo(() => isNow && findNextBus(legs, now), [legs, now, isNow]);
   const sections = resultSections(schedule, time);
+  const items = sectionItems(sections);
   const [[firstTitle, verified], [unverifiedTitle, unverified]] = sections;
   const lastBusAt = hasEveryBus ? lastBusMinute(schedule.upcoming, day) : null;
-  const shared = { placesById, busesAt, now, onPress: openDeparture };
+  const busProps = { placesById, busesAt, now, onPress: openDeparture };
 
   const soonerUnverified = (
     <SoonerUnverified
@@ -62,7 +61,10 @@ const ResultList = ({ answer, time }) => {
   );
   const renderItem = ({ item: { type, title, departure, isFirst, isLast } }) =>
     type === 'title' ? (
-      <SectionTitle action={title === firstTitle && soonerUnverified}>{title}</SectionTitle>
+      <>
+        <SectionTitle action={title === firstTitle && soonerUnverified}>{title}</SectionTitle>
+        {title === items[0].title && <SharedPlaces {...shared} answer={answer} />}
+      </>
     ) : (
       <DepartureRow
         departure={departure}
@@ -70,8 +72,10 @@ const ResultList = ({ answer, time }) => {
         remark={departure.leavesAt === lastBusAt && t('departure.lastListed')}
         isFirst={isFirst}
         isLast={isLast}
-        {...naming}
-        {...shared}
+        namesStand={!shared.boardAt}
+        namesArrival={!shared.alightAt}
+        hidesVia={Boolean(shared.via)}
+        {...busProps}
       />
     );
 
@@ -85,7 +89,7 @@ const ResultList = ({ answer, time }) => {
           isWhole={isWhole}
           hasEveryBus={hasEveryBus}
           isLastBus={nextBus.next.leavesAt === lastBusAt}
-          {...shared}
+          {...busProps}
         />
       )}
       {!isNow && hasEveryBus && schedule.upcoming.length === 0 && (
@@ -100,7 +104,7 @@ const ResultList = ({ answer, time }) => {
     <LongList
       ref={list}
       resetKey={`${day} ${after}`}
-      data={sectionItems(sections)}
+      data={items}
       renderItem={renderItem}
       header={header}
       onRefresh={answer.refresh}
