@@ -18,6 +18,7 @@ export * from './matching/twins.js';
 export * from './names.js';
 export * from './nextBus.js';
 export * from './once.js';
+export * from './postingRules.js';
 export * from './problems.js';
 export * from './schedule.js';
 export * from './schemas/community.js';

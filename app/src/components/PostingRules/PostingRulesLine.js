@@ -1,0 +1,42 @@
+import { POSTING_RULES } from '@local-bus-timetable/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '../../data/translate';
+import useLanguage from '../../state/hooks/useLanguage';
+import { GUTTER } from '../../styles/theme';
+import Dialog from '../common/Dialog';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
+  rules: { paddingHorizontal: GUTTER, gap: 10 },
+});
+
+/** Goes above Save or Send. The rules open over the form, so they need no connection. */
+const PostingRulesLine = () => {
+  const { title, rules } = POSTING_RULES[useLanguage()];
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touchable role="link" style={styles.line} onPress={() => setIsOpen(true)}>
+        <Text variant="small" tone="muted" style={styles.link}>
+          {t('about.agreeToRules')}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <Dialog title={title} dismissLabel={t('about.close')} onDismiss={() => setIsOpen(false)}>
+          <View style={styles.rules}>
+            {rules.map((rule) => (
+              <Text key={rule}>{rule}</Text>
+            ))}
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+};
+
+export default PostingRulesLine;
