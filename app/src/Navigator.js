@@ -12,14 +12,14 @@ import CatchUp from './components/Shell/CatchUp';
 import ErrorBoundary from './components/Shell/ErrorBoundary';
 import Toast from './components/Shell/Toast';
 import UpdateGate from './components/Update/UpdateGate';
-import { APP_NAME } from './data/statements';
+import { t } from './data/translate';
 import { linking } from './links';
 import useLanguage from './state/hooks/useLanguage';
 
 const Stack = createNativeStackNavigator();
 
 const screenOptions = { headerShown: false, animation: 'fade', animationDuration: 150 };
-const documentTitle = { formatter: () => APP_NAME };
+const documentTitle = { formatter: () => t('about.appName') };
 const gated = ({ children }) => <UpdateGate>{children}</UpdateGate>;
 
 // Most launches only look up a bus, so these screens are loaded when they are first opened.
@@ -29,6 +29,7 @@ const LATER_SCREENS = {
   Notices: () => require('./components/Notices/Notices').default,
   ModeratorQueue: () => require('./components/Moderation/ModeratorQueue').default,
   Announce: () => require('./components/Moderation/Announce').default,
+  Blocks: () => require('./components/Moderation/Blocks').default,
   About: () => require('./components/About/About').default,
 };
 

@@ -1,38 +1,54 @@
 import { stopMinute } from '@local-bus-timetable/rules';
 
 import { clockTime } from './timeWords';
+import { t } from './translate';
+import { cityName, placeName } from './words';
 
-/** The cities at a route's two ends or, within one city, the stops. */
-export const routeEnds = (places) => {
-  const [first, last] = [places[0], places.at(-1)];
-  return first.city === last.city ? [first.name, last.name] : [first.city, last.city];
-};
-
-/** "7:00 AM Dumka → Deoghar". */
-export const routeSubject = (stops, places) =>
-  `${clockTime(stopMinute(stops[0]))} ${routeEnds(places).join(' → ')}`;
-
-/** What a write keeps of the route that it is about. */
-export const describeRoute = ({ route, places }) => ({
-  routeId: route.id,
-  subject: routeSubject(route.stops, places),
+/** What a write keeps of its route, to be put into words later in whichever language is in use. */
+export const subjectOf = (stops, places) => ({
+  time: stops[0].time,
+  ends: [places[0], places.at(-1)].map(({ name, city, state }) => ({ name, city, state })),
 });
 
-const ACTION_NAMES = { add: 'route', edit: 'change', delete: 'request to delete' };
-
-/** What follows "Your". */
-export const writeName = ({ kind, action, routeId }) =>
-  ACTION_NAMES[action] ?? (routeId ? kind : 'feedback');
-
-export const REASON_LABELS = {
-  wrong_time: 'Wrong time',
-  wrong_stop: 'Wrong stop',
-  discontinued: 'Bus discontinued',
-  duplicate: 'Duplicate',
-  other: 'Other',
+/** "7:00 AM Dumka → Deoghar": the cities at its ends or, within one city, the stops. */
+export const subjectText = (subject, { spoken } = {}) => {
+  // Release 1.0 stored the words themselves.
+  if (!subject?.ends) return subject;
+  const { time, ends } = subject;
+  const [from, to] = ends.map(ends[0].city === ends[1].city ? placeName : cityName);
+  const trip = spoken ? t('bus.spokenTrip', { from, to }) : `${from} → ${to}`;
+  return `${clockTime(stopMinute({ time, dayOffset: 0 }))} ${trip}`;
 };
 
-export const reportTitle = ({ routeId, reason }) =>
-  routeId ? (REASON_LABELS[reason] ?? REASON_LABELS.other) : 'Feedback';
+export const routeTitle = ({ route, places }, options) =>
+  subjectText(subjectOf(route.stops, places), options);
 
-export const REPORT_STATUS_LABELS = { open: 'Open', resolved: 'Resolved', dismissed: 'Dismissed' };
+/** The fields of a write about this route. */
+export const describeRoute = ({ route, places }) => ({
+  routeId: route.id,
+  revision: route.revision,
+  subject: subjectOf(route.stops, places),
+});
+
+/** One of the sentences about a write: `name` is sent, waiting, refused, failed and so on. */
+export const writeText = ({ kind, action, routeId }, name, values) =>
+  t(`contributions.write.${action ?? (routeId ? kind : 'feedback')}.${name}`, values);
+
+export const reasonLabels = () => t('report.reasons', { returnObjects: true });
+
+const reasonLabel = (reason) => reasonLabels()[reason] ?? reasonLabels().other;
+
+export const reportTitle = ({ routeId, reason }) =>
+  routeId ? reasonLabel(reason) : t('report.feedback');
+
+/** Why a route is hidden, in a sentence or two for its author. */
+export const whyHidden = ({ hiddenBy, hiddenFor = [] }) => {
+  const cause = hiddenFor.find((each) => ['blocked', 'replaced'].includes(each)) ?? hiddenBy;
+  const reasons = hiddenFor.filter((each) => each !== cause).map(reasonLabel);
+  return [
+    t(`contributions.hidden.${cause ?? 'unknown'}`),
+    reasons.length > 0 && t('contributions.hiddenFor', { reasons: reasons.join(', ') }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+};

@@ -106,6 +106,16 @@ export const ownVotesState = savedList('ownVotes', ownVoteSchema);
 
 export const noticesState = savedList('notices', announcementSchema);
 
+/** The ETag of the notices, once they have been fetched since launch. */
+export const noticesTagState = atom({ key: 'noticesTag', default: undefined });
+
+/** When the newest notice that the rider has seen was posted. */
+export const noticesReadAtState = atom({
+  key: 'noticesReadAt',
+  default: '',
+  effects: [savedAs('noticesReadAt', z.string())],
+});
+
 /** 'off' until the rider asks for alerts. 'waiting' is allowed, but not yet known to the server. */
 export const alertsState = atom({
   key: 'alerts',

@@ -14,6 +14,12 @@ const request = async (config) =>
 
 const control = (name, data = {}) => request({ method: 'POST', url: `/stand-in/${name}`, data });
 
+const decide = async (path) => {
+  const installId = randomUUID();
+  await control('moderator', { installId });
+  return server.call('POST', `/moderation/${path}`, {}, installId);
+};
+
 /** The real server, behind the layer that makes calls go wrong. */
 export const server = {
   start: async () => {
@@ -34,9 +40,7 @@ export const server = {
   /** A call from another phone: a new one, unless an install is named. */
   call: (method, url, data, installId = randomUUID()) =>
     request({ method, url, data, headers: { 'X-Install-Id': installId } }),
-  hide: async (id) => {
-    const installId = randomUUID();
-    await control('moderator', { installId });
-    await server.call('POST', `/moderation/routes/${id}/hide`, {}, installId);
-  },
+  hide: (id) => decide(`routes/${id}/hide`),
+  blockSender: async (report) => (await decide(`reports/${report.id}/block`)).block,
+  liftBlock: ({ id }) => decide(`blocks/${id}/lift`),
 };

@@ -2,13 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import FeedbackForm from './components/FeedbackForm';
 import InstallId from './components/InstallId';
-import {
-  APP_NAME,
-  CREDITS,
-  DATA_POLICY,
-  INDEPENDENCE,
-  TIMING_WARNING,
-} from '../../data/statements';
+import PageLinks from './components/PageLinks';
+import { t } from '../../data/translate';
 import useVersions from '../Update/useVersions';
 import Card from '../common/Card';
 import Screen from '../common/Screen';
@@ -32,17 +27,19 @@ const Paragraphs = ({ texts }) => (
 const About = () => {
   const { installed } = useVersions();
   return (
-    <Screen bar={<TopBar title="About" subtitle={`${APP_NAME}, version ${installed}`} />}>
+    <Screen bar={<TopBar title={t('about.title')} subtitle={t('about.version', { installed })} />}>
       <FormScroller>
-        <Paragraphs texts={[INDEPENDENCE, TIMING_WARNING]} />
-        <SectionTitle>Tell us what to improve</SectionTitle>
+        <Paragraphs texts={[t('about.independence'), t('about.timings')]} />
+        <SectionTitle>{t('about.feedbackTitle')}</SectionTitle>
         <FeedbackForm />
-        <SectionTitle>Your data</SectionTitle>
-        <Paragraphs texts={DATA_POLICY} />
-        <SectionTitle>Your install ID</SectionTitle>
+        <SectionTitle>{t('about.dataTitle')}</SectionTitle>
+        {/* PRIVACY_POLICY.md says the same at length. */}
+        <Paragraphs texts={t('about.data', { returnObjects: true })} />
+        <PageLinks />
+        <SectionTitle>{t('about.idTitle')}</SectionTitle>
         <InstallId />
-        <SectionTitle>Credits</SectionTitle>
-        <Paragraphs texts={CREDITS} />
+        <SectionTitle>{t('about.creditsTitle')}</SectionTitle>
+        <Paragraphs texts={t('about.credits', { returnObjects: true })} />
       </FormScroller>
     </Screen>
   );

@@ -1,12 +1,14 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import ReportWords from './components/ReportWords';
-import RouteActions from './components/RouteActions';
-import RouteRow from './components/RouteRow';
-import WriteStatus from './components/WriteStatus';
+import ReportRow from './ReportRow';
+import RouteActions from './RouteActions';
+import RouteRow from './RouteRow';
+import WhyHidden from './WhyHidden';
+import WriteStatus from './WriteStatus';
 import contributionItems from './components/contributionItems';
+import { t } from '../../data/translate';
 import { refreshContributions } from '../../state/actions/contributions';
 import {
   savedTimetableState,
@@ -16,6 +18,7 @@ import {
 } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
+import WithReportSheet from '../Report/WithReportSheet';
 import OfflineTag from '../Timetable/OfflineTag';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -28,17 +31,19 @@ import TopBar from '../common/TopBar';
 
 const styles = StyleSheet.create({ list: { paddingBottom: 72 } });
 
-const renderItem = ({ item: { type, key, ...item } }) =>
-  type === 'title' ? (
-    <SectionTitle>{item.title}</SectionTitle>
-  ) : (
-    // The key keeps an open question from passing to another item when the list reuses the row.
-    <Card key={key} testID="contribution">
-      {type === 'route' ? <RouteRow {...item} /> : <ReportWords {...item} />}
-      {item.write && <WriteStatus write={item.write} />}
+const Contribution = ({ type, onEditReport, ...item }) => {
+  const { write } = item;
+  // One that was not refused may have landed, and the server keeps the first of its versions.
+  const isEditable = write?.kind === 'report' && write.refusal;
+  return (
+    <Card testID="contribution">
+      {type === 'route' ? <RouteRow {...item} /> : <ReportRow {...item} />}
+      {type === 'route' && <WhyHidden route={item.route} />}
+      {write && <WriteStatus write={write} onEdit={isEditable && (() => onEditReport(item))} />}
       {type === 'route' && <RouteActions {...item} />}
     </Card>
   );
+};
 
 const Contributions = ({ navigation }) => {
   const ownRoutes = useRecoilValue(ownRoutesState);
@@ -50,38 +55,48 @@ const Contributions = ({ navigation }) => {
     () => contributionItems({ ownRoutes, ownReports, outbox, timetable }),
     [ownRoutes, ownReports, outbox, timetable]
   );
+  const [editedReport, setEditedReport] = useState(null);
+  const renderItem = ({ item: { key, ...item } }) =>
+    item.type === 'title' ? (
+      <SectionTitle>{t(`contributions.section.${key}`)}</SectionTitle>
+    ) : (
+      // The key keeps an open question from passing to another item when the list reuses the row.
+      <Contribution key={key} {...item} onEditReport={setEditedReport} />
+    );
   const addRoute = () => navigation.navigate('RouteForm');
 
   return (
-    <Screen
-      progress={isLoading}
-      bar={
-        <TopBar
-          title="My contributions"
-          right={<IconButton icon="plus" label="Add a route" onPress={addRoute} />}
-        />
-      }>
-      {error && <OfflineTag />}
-      {items.length > 0 ? (
-        <LongList
-          data={items}
-          renderItem={renderItem}
-          contentContainerStyle={styles.list}
-          onRefresh={refresh}
-        />
-      ) : (
-        <ScrollView>
-          <Message
-            icon="playlistEdit"
-            title="Nothing here yet"
-            text="The routes that you add and the reports that you send will be listed here.">
-            <Button filled icon="plus" onPress={addRoute}>
-              Add your first route
-            </Button>
-          </Message>
-        </ScrollView>
-      )}
-    </Screen>
+    <WithReportSheet report={editedReport} onClose={() => setEditedReport(null)}>
+      <Screen
+        progress={isLoading}
+        bar={
+          <TopBar
+            title={t('contributions.title')}
+            right={<IconButton icon="plus" label={t('contributions.add')} onPress={addRoute} />}
+          />
+        }>
+        {error && <OfflineTag />}
+        {items.length > 0 ? (
+          <LongList
+            data={items}
+            renderItem={renderItem}
+            contentContainerStyle={styles.list}
+            onRefresh={refresh}
+          />
+        ) : (
+          <ScrollView>
+            <Message
+              icon="playlistEdit"
+              title={t('contributions.emptyTitle')}
+              text={t('contributions.emptyText')}>
+              <Button filled icon="plus" onPress={addRoute}>
+                {t('contributions.addFirst')}
+              </Button>
+            </Message>
+          </ScrollView>
+        )}
+      </Screen>
+    </WithReportSheet>
   );
 };
 

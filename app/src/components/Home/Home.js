@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import HomeBar from './components/HomeBar';
 import RecentSearches from './components/RecentSearches';
 import SearchForm from './components/SearchForm';
-import { INDEPENDENCE, TIMING_WARNING } from '../../data/statements';
+import { t } from '../../data/translate';
 import UpdateBanner from '../Update/UpdateBanner';
 import Note from '../common/Note';
 import Screen from '../common/Screen';
@@ -18,7 +18,7 @@ const Home = () => {
         <SearchForm />
         <RecentSearches showForm={() => scroller.current.scrollTo({ y: 0 })} />
         <Note caution icon="informationOutline">
-          {INDEPENDENCE} {TIMING_WARNING}
+          {t('about.independence')} {t('about.timings')}
         </Note>
       </ScrollView>
     </Screen>

@@ -4,7 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { t } from '../../data/translate';
 import { announce } from '../../state/actions/moderation';
+import { showToast } from '../../state/actions/toast';
 import useAction from '../../state/hooks/useAction';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -16,47 +18,69 @@ import FormScroller from '../form/FormScroller';
 import LeaveGuard from '../form/LeaveGuard';
 import TextField from '../form/TextField';
 
+const isSameNotice = (a, b) => a.title === b?.title && a.body === b?.body;
+
 const Announce = ({ navigation }) => {
   // Posted again after a lost reply, it is still one announcement.
-  const [id] = useState(randomUUID);
+  const [id, setId] = useState(randomUUID);
+  const [firstPosted, setFirstPosted] = useState(null);
+  const [isDone, setIsDone] = useState(false);
+  const toast = useAction(showToast);
   const post = useAction(announce);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(announcementBodySchema),
     defaultValues: { title: '', body: '' },
   });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const { errors, isDirty, isSubmitting } = formState;
   useEffect(() => {
-    if (isSubmitSuccessful) navigation.replace('Notices');
-  }, [isSubmitSuccessful, navigation]);
+    if (isDone) navigation.replace('Notices');
+  }, [isDone, navigation]);
 
   const submit = handleSubmit(async (notice) => {
-    const error = await post(id, notice);
-    if (error) setError('root', { message: error.message });
+    const { posted, problem } = await post(id, notice);
+    if (problem) {
+      setError('root', { message: problem });
+    } else if (isSameNotice(posted, announcementBodySchema.safeParse(getValues()).data)) {
+      toast(t('moderation.announce.posted'));
+      setIsDone(true);
+    } else {
+      setFirstPosted(posted);
+      setId(randomUUID());
+    }
   });
 
   return (
-    <Screen bar={<TopBar title="Post an announcement" />} progress={isSubmitting}>
+    <Screen bar={<TopBar title={t('moderation.announce.title')} />} progress={isSubmitting}>
       <FormScroller>
         <Note caution icon="informationOutline">
-          Every rider sees this in Notices, and those with alerts get a notification. It cannot be
-          changed or taken back.
+          {t('moderation.announce.warning')}
         </Note>
         <Card padded>
-          <TextField control={control} name="title" label="Title" limit={LIMITS.noticeTitle} />
+          <TextField
+            control={control}
+            name="title"
+            label={t('moderation.announce.titleField')}
+            limit={LIMITS.noticeTitle}
+          />
           <TextField
             control={control}
             name="body"
-            label="Message"
+            label={t('moderation.announce.bodyField')}
             limit={LIMITS.noticeBody}
             multiline
           />
+          <FieldError
+            message={
+              firstPosted && t('moderation.announce.firstWentOut', { title: firstPosted.title })
+            }
+          />
           <FieldError message={errors.root?.message} />
           <Button filled disabled={isSubmitting} onPress={submit}>
-            Post to everyone
+            {firstPosted ? t('moderation.announce.postCorrection') : t('moderation.announce.post')}
           </Button>
         </Card>
       </FormScroller>
-      <LeaveGuard title="Discard this announcement?" isUnsaved={isDirty && !isSubmitSuccessful} />
+      <LeaveGuard title={t('moderation.announce.discard')} isUnsaved={isDirty && !isDone} />
     </Screen>
   );
 };

@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
 import AlertsCard from './components/AlertsCard';
 import { calendarDate } from '../../data/timeWords';
-import { refreshNotices } from '../../state/actions/notices';
+import { t } from '../../data/translate';
+import { markNoticesRead, refreshNotices } from '../../state/actions/notices';
 import { noticesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
@@ -19,26 +22,27 @@ import Text from '../common/Text';
 import TopBar from '../common/TopBar';
 
 const NoNotices = ({ isLoading, error, refresh }) => {
-  if (isLoading) return <Message icon="bellOutline" title="Looking for notices…" />;
+  if (isLoading) return <Message icon="bellOutline" title={t('notices.loading')} />;
   if (!error) {
     return (
-      <Message
-        icon="bellOutline"
-        title="No notices yet"
-        text="Important updates will appear here."
-      />
+      <Message icon="bellOutline" title={t('notices.emptyTitle')} text={t('notices.emptyText')} />
     );
   }
-  return <LoadFailed title="No notices are saved" text={error.message} onRetry={refresh} />;
+  return <LoadFailed title={t('notices.notSaved')} text={error.message} onRetry={refresh} />;
 };
 
 const Notices = () => {
   const notices = useRecoilValue(noticesState);
   const status = useRefresh(useAction(refreshNotices));
   const { isRequired } = useVersions();
+  const isFocused = useIsFocused();
+  const markRead = useAction(markNoticesRead);
+  useEffect(() => {
+    if (isFocused) markRead();
+  }, [isFocused, notices, markRead]);
 
   return (
-    <Screen bar={<TopBar title="Notices" />} progress={status.isLoading}>
+    <Screen bar={<TopBar title={t('notices.title')} />} progress={status.isLoading}>
       <ScrollView>
         {status.error && notices.length > 0 && <OfflineTag />}
         {isRequired ? <UpdateRequired /> : <UpdateBanner />}

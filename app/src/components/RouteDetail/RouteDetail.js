@@ -1,5 +1,6 @@
-import { createElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useRecoilValue } from 'recoil';
 
 import BusHeader from './components/BusHeader';
 import Missing from './components/Missing';
@@ -13,6 +14,9 @@ import { viaLabel } from '../../data/departureWords';
 import { calendarDate } from '../../data/timeWords';
 import { t } from '../../data/translate';
 import { placeLabel } from '../../data/words';
+import { configState } from '../../state/atoms';
+import ModeratorCard from '../Moderation/ModeratorCard';
+import WithReportSheet from '../Report/WithReportSheet';
 import IndiaTimeNote from '../Timetable/IndiaTimeNote';
 import OfflineTag from '../Timetable/OfflineTag';
 import Button from '../common/Button';
@@ -27,16 +31,13 @@ import TopBar from '../common/TopBar';
 const BOARDING_IN_VIEW = 260;
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
   footer: { marginLeft: 20, marginRight: 12, marginBottom: 72 },
 });
-
-// Loaded on first use, since the sheet brings the animation and gesture libraries with it.
-const ReportSheet = (props) => createElement(require('../Report/ReportSheet').default, props);
 
 const Detail = ({ detail, params, onReport }) => {
   const { route, places, write, isMine, fetchedAt, isLoading, isOffline } = detail;
   const ride = useRide(detail, params);
+  const isModerator = useRecoilValue(configState)?.isModerator;
   const scroller = useRef(null);
   const wasScrolled = useRef(false);
   const showBoarding = ({ nativeEvent: { layout } }) => {
@@ -66,6 +67,9 @@ const Detail = ({ detail, params, onReport }) => {
         </Note>
         <VoteCard route={route} places={places} isMine={isMine} />
         {isMine && <OwnRouteCard route={route} places={places} write={write} />}
+        {isModerator && !route.isWaiting && (
+          <ModeratorCard route={route} places={places} isMine={isMine} onChange={detail.refresh} />
+        )}
         <Row spread style={styles.footer}>
           <Text variant="small" tone="muted">
             {t('detail.updated', { date: calendarDate(route.updatedAt) })}
@@ -83,20 +87,16 @@ const DetailAndSheet = ({ params }) => {
   const detail = useRouteDetail(params.id.toLowerCase());
   // Held apart from the detail, so that a half-written note outlasts the route's being hidden.
   const [reported, setReported] = useState(null);
-  const isCovered = Boolean(reported);
   return (
-    <>
-      <View aria-hidden={isCovered} inert={isCovered} style={styles.page}>
-        {detail.route ? (
-          <Detail detail={detail} params={params} onReport={setReported} />
-        ) : (
-          <Screen bar={<TopBar title={t('detail.title')} />} progress={detail.isLoading}>
-            <Missing {...detail} />
-          </Screen>
-        )}
-      </View>
-      {reported && <ReportSheet {...reported} onClose={() => setReported(null)} />}
-    </>
+    <WithReportSheet report={reported} onClose={() => setReported(null)}>
+      {detail.route ? (
+        <Detail detail={detail} params={params} onReport={setReported} />
+      ) : (
+        <Screen bar={<TopBar title={t('detail.title')} />} progress={detail.isLoading}>
+          <Missing {...detail} />
+        </Screen>
+      )}
+    </WithReportSheet>
   );
 };
 

@@ -1,5 +1,5 @@
 import { refreshConfig } from '../../state/actions/config';
-import { keepAlertsWorking } from '../../state/actions/notices';
+import { keepAlertsWorking, refreshNotices } from '../../state/actions/notices';
 import { alertsState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useOutboxSender from '../../state/hooks/useOutboxSender';
@@ -8,7 +8,8 @@ import useTimetableUpkeep from '../../state/hooks/useTimetableUpkeep';
 import { useOnWakeUp } from '../../state/hooks/useWakeUps';
 
 const catchUp = (store, moment) => {
-  if (moment !== 'return') refreshConfig(store);
+  refreshConfig(store);
+  refreshNotices(store).catch(() => {});
   if (moment === 'launch' || store.get(alertsState) !== 'on') keepAlertsWorking(store);
 };
 

@@ -4,6 +4,7 @@ export { default as alertCircleOutline } from '@iconify-icons/mdi/alert-circle-o
 export { default as arrowDown } from '@iconify-icons/mdi/arrow-down';
 export { default as arrowLeft } from '@iconify-icons/mdi/arrow-left';
 export { default as arrowUp } from '@iconify-icons/mdi/arrow-up';
+export { default as bellBadge } from '@iconify-icons/mdi/bell-badge';
 export { default as bellOutline } from '@iconify-icons/mdi/bell-outline';
 export { default as bus } from '@iconify-icons/mdi/bus';
 export { default as busStop } from '@iconify-icons/mdi/bus-stop';

@@ -1,5 +1,5 @@
 import { dropWrite, queueWrite } from './outbox';
-import { describeRoute, routeSubject } from '../../data/contributionWords';
+import { describeRoute, subjectOf } from '../../data/contributionWords';
 import { savedTimetableState, ownReportsState, ownRoutesState } from '../atoms';
 import { withGoneRoutes } from '../timetable/routes';
 import { byId, thisMoment, withTheirPlaces } from '../timetable/timetable';
@@ -8,33 +8,26 @@ import fetchContributions from '../utilities/request/fetchContributions';
 
 /** `action` is 'add' or 'edit'. */
 export const saveRoute = (store, action, routeId, payload) => {
-  const subject = routeSubject(
+  const subject = subjectOf(
     payload.stops,
     payload.stops.map(({ place }) => place)
   );
-  const thanks = action === 'add' ? 'Route added. Thank you!' : 'Route changed';
-  return queueWrite(store, { kind: 'route', action, routeId, subject, payload }, thanks);
+  const { revision } =
+    store.get(ownRoutesState).find(({ route }) => route.id === routeId)?.route ?? {};
+  return queueWrite(store, { kind: 'route', action, routeId, revision, subject, payload });
 };
 
 export const removeRoute = (store, { routeId, subject }) =>
-  queueWrite(store, { kind: 'route', action: 'delete', routeId, subject }, 'Route deleted');
+  queueWrite(store, { kind: 'route', action: 'delete', routeId, subject });
 
-export const castVote = (store, held, value) => {
-  const payload = { value, revision: held.route.revision };
-  return queueWrite(
-    store,
-    { kind: 'vote', ...describeRoute(held), payload },
-    'Vote counted. Thank you!'
-  );
+export const castVote = (store, { route, places }, value) => {
+  const payload = { value, revision: route.revision };
+  return queueWrite(store, { kind: 'vote', ...describeRoute({ route, places }), payload });
 };
 
 /** Without a route, it is feedback about the app. */
 export const sendReport = (store, id, payload, subject) =>
-  queueWrite(
-    store,
-    { id, kind: 'report', routeId: payload.routeId, subject, payload },
-    `${payload.routeId ? 'Report' : 'Feedback'} sent. Thank you!`
-  );
+  queueWrite(store, { id, kind: 'report', routeId: payload.routeId, subject, payload });
 
 /** An add that is given up may have landed all the same, so it is deleted rather than dropped. */
 export const discardWrite = (store, write) =>

@@ -1,8 +1,8 @@
 import { countRouteSent } from './limits';
-import { changeOutbox, noteAttempt } from './outbox';
+import { changeOutbox, describeSent, noteAttempt, votesClearedBy } from './outbox';
 import { forgetRoute, receiveDetail, refreshRoute } from './routes';
 import { showToast } from './toast';
-import { writeName } from '../../data/contributionWords';
+import { writeText } from '../../data/contributionWords';
 import { isOnlineState, outboxState, ownReportsState } from '../atoms';
 import { Refusal } from '../utilities/network/errors';
 import { urgently } from '../utilities/network/priority';
@@ -28,12 +28,13 @@ const requests = {
   delete: ({ routeId }) =>
     deleteRoute(routeId).catch((error) => {
       // Its add never arrived, which comes to the same.
-      if (error.status === 404) return {};
+      if (error.status === 404) return { reply: {} };
       throw error;
     }),
 };
 
-const receiveReply = async (store, { id, kind, action, routeId, subject }, reply) => {
+const receiveReply = async (store, write, reply) => {
+  const { id, kind, action, routeId, subject } = write;
   if (action === 'add') countRouteSent(store);
   if (action === 'delete') forgetRoute(store, routeId);
   else if (kind !== 'report') receiveDetail(store, reply);
@@ -42,6 +43,7 @@ const receiveReply = async (store, { id, kind, action, routeId, subject }, reply
     store.set(ownReportsState, [{ ...reply.report, subject }, ...others]);
   }
   await changeOutbox(store, (outbox) => without(outbox, id));
+  if (votesClearedBy(write, reply) > 0) showToast(store, describeSent(write, reply));
 };
 
 const receiveError = async (store, write, error) => {
@@ -49,15 +51,13 @@ const receiveError = async (store, write, error) => {
   if (!(error instanceof Refusal) && !store.get(isOnlineState)) return;
   await changeOutbox(store, (outbox) =>
     error instanceof Refusal
-      ? withRefusal(outbox, write, error.message)
+      ? withRefusal(outbox, write, error.reason)
       : withFailure(outbox, write.id, Date.now())
   );
 
   const kept = store.get(outboxState).find(({ id }) => id === write.id);
-  const name = `Your ${writeName(write)}`;
-  if (kept?.refusal) showToast(store, `${name} was not accepted. ${kept.refusal}`);
-  else if (kept && hasFailed(kept))
-    showToast(store, `${name} could not be uploaded. Retry it in My contributions.`);
+  if (kept?.refusal) showToast(store, writeText(write, 'refused', { reason: error.message }));
+  else if (kept && hasFailed(kept)) showToast(store, writeText(write, 'failed'));
 };
 
 /** A report may have hidden its route, and a refusal may mean that the route has changed. */
@@ -80,6 +80,6 @@ export const deliverNext = async (store, signal) => {
   const { reply, error } = await urgently(request(write)).catch((error) => ({ error }));
   if (signal.aborted) return;
   await (error ? receiveError(store, write, error) : receiveReply(store, write, reply));
-  noteAttempt(write, error);
+  noteAttempt(write, { reply, error });
   if (!error || error instanceof Refusal) refreshAffected(store, write, error);
 };

@@ -1,14 +1,29 @@
 import { announcementSchema } from '@local-bus-timetable/rules';
 
-import { alertsState, isOnlineState, noticesState } from '../atoms';
+import {
+  alertsState,
+  isOnlineState,
+  noticesReadAtState,
+  noticesState,
+  noticesTagState,
+} from '../atoms';
 import { Unreachable } from '../utilities/network/errors';
 import { askPermission, canPush, fetchToken, hasPermission } from '../utilities/push/push';
 import fetchAnnouncements from '../utilities/request/fetchAnnouncements';
 import postPushToken from '../utilities/request/postPushToken';
 
 /** A pushed notice is on the server's list too, so that list takes the place of all. */
-export const refreshNotices = async ({ set }) =>
-  set(noticesState, (await fetchAnnouncements()).reply.announcements);
+export const refreshNotices = async ({ get, set }) => {
+  const { reply, etag } = await fetchAnnouncements(get(noticesTagState));
+  if (!reply) return;
+  set(noticesState, reply.announcements);
+  set(noticesTagState, etag);
+};
+
+export const markNoticesRead = ({ get, set }) => {
+  const [newest] = get(noticesState);
+  if (newest) set(noticesReadAtState, newest.createdAt);
+};
 
 /** A push can arrive twice, and after the list that holds it. */
 export const receiveNotice = ({ set }, pushed) => {

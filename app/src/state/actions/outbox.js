@@ -4,17 +4,15 @@ import { DAILY_LIMITS } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
 import { showToast } from './toast';
-import { writeName } from '../../data/contributionWords';
+import { writeText } from '../../data/contributionWords';
+import { t } from '../../data/translate';
 import { isOnlineState, OUTBOX_KEY, outboxState } from '../atoms';
 import { Refusal } from '../utilities/network/errors';
-import { withAllDue, withRetry, withWrite, without } from '../utilities/outbox/queue';
+import { hasRested, withDue, withRetry, withWrite, without } from '../utilities/outbox/queue';
 import { save } from '../utilities/storage/saved';
 
 /** How long a screen waits for the server before it leaves its write to the outbox. */
 const PATIENCE_MS = 3000;
-
-const NO_ROOM =
-  "This phone's storage is full, so nothing was saved. Free some space and try again.";
 
 let lastChange = Promise.resolve();
 
@@ -37,9 +35,9 @@ export const changeOutbox = ({ get, set }, change, { mustBeStored = false } = {}
 
 const watchers = new Set();
 
-export const noteAttempt = (write, error) => watchers.forEach((watch) => watch(write, error));
+export const noteAttempt = (write, outcome) => watchers.forEach((watch) => watch(write, outcome));
 
-/** Resolves to { isSent } once all of these writes are, to the first { error }, or in time to {}. */
+/** Resolves to { reply } once all these writes are sent, to the first { error }, or in time to {}. */
 const firstAttempt = (ids) =>
   new Promise((resolve) => {
     const finish = (outcome) => {
@@ -47,9 +45,9 @@ const firstAttempt = (ids) =>
       watchers.delete(watch);
       resolve(outcome);
     };
-    const watch = ({ id }, error) => {
+    const watch = ({ id }, { reply, error }) => {
       if (error && ids.includes(id)) finish({ error });
-      else if (id === ids.at(-1)) finish({ isSent: true });
+      else if (id === ids.at(-1)) finish({ reply });
     };
     const timer = setTimeout(finish, PATIENCE_MS, {});
     watchers.add(watch);
@@ -62,40 +60,65 @@ const outcomeOf = ({ get }, { id, kind, routeId }) => {
     )
     .map((other) => other.id);
   // A route that is deleted before it was ever sent leaves nothing to send.
-  if (ids.length === 0) return { isSent: true };
+  if (ids.length === 0) return { reply: {} };
   return get(isOnlineState) ? firstAttempt(ids) : {};
 };
 
-const describeWaiting = (outbox, write) => {
+/** A repeat of an edit, or one that changes nothing, is told of the votes that the last cleared. */
+export const votesClearedBy = ({ revision = 1 }, { route, clearedVotes = 0 }) =>
+  route?.revision > revision ? clearedVotes : 0;
+
+export const describeSent = (write, reply) => {
+  const count = votesClearedBy(write, reply);
+  return count > 0 ? t('contributions.votesCleared', { count }) : writeText(write, 'sent');
+};
+
+const describeWaiting = (outbox, write, error) => {
   const adds = outbox.filter(({ action, refusal }) => action === 'add' && !refusal);
-  return write.action === 'add' && adds.length > DAILY_LIMITS.route
-    ? `Your route is saved on this phone. The limit is ${DAILY_LIMITS.route} a day, so send it from My contributions on another day.`
-    : `Your ${writeName(write)} is saved on this phone, and will upload by itself.`;
+  const waiting =
+    write.action === 'add' && adds.length > DAILY_LIMITS.route
+      ? t('contributions.overLimit')
+      : writeText(write, 'waiting');
+  return error?.status ? t('contributions.serverProblem', { waiting }) : waiting;
+};
+
+/** Waits a moment for a write that is due, and says what became of it. Gives any refusal. */
+const followWrite = async (store, write) => {
+  const { reply, error } = await outcomeOf(store, write);
+  if (error instanceof Refusal) return error;
+  const outbox = store.get(outboxState);
+  showToast(store, reply ? describeSent(write, reply) : describeWaiting(outbox, write, error));
+  return undefined;
 };
 
 /**
  * Stores a write, and tells the rider what became of it. Resolves to { isStored, problem }: with a
  * `problem`, it is not on its way, and the screen keeps its input.
  */
-export const queueWrite = async (store, fields, thanks) => {
+export const queueWrite = async (store, fields) => {
   const write = { id: randomUUID(), createdAt: new Date(Date.now()).toISOString(), ...fields };
   try {
     await changeOutbox(store, (outbox) => withWrite(outbox, write), { mustBeStored: true });
   } catch {
-    showToast(store, NO_ROOM);
-    return { isStored: false, problem: NO_ROOM };
+    const problem = t('contributions.noRoom');
+    showToast(store, problem);
+    return { isStored: false, problem };
   }
-
-  const { isSent, error } = await outcomeOf(store, write);
-  if (error instanceof Refusal) return { isStored: true, problem: error.message };
-  const waiting = describeWaiting(store.get(outboxState), write);
-  if (isSent) showToast(store, thanks);
-  else showToast(store, error?.status ? `The server has a problem. ${waiting}` : waiting);
-  return { isStored: true };
+  const refusal = await followWrite(store, write);
+  return refusal ? { isStored: true, problem: refusal.message } : { isStored: true };
 };
 
-export const makeAllDue = (store) => changeOutbox(store, withAllDue);
+/** At a launch or on reconnecting every write is sent, and on a return those that have rested. */
+export const hurryWrites = (store, moment) =>
+  changeOutbox(store, (outbox) =>
+    withDue(outbox, (write) => moment !== 'return' || hasRested(write, Date.now()))
+  );
 
 export const retryWrite = (store, id) => changeOutbox(store, (outbox) => withRetry(outbox, id));
+
+export const sendNow = async (store, write) => {
+  await retryWrite(store, write.id);
+  await followWrite(store, write);
+};
 
 export const dropWrite = (store, id) => changeOutbox(store, (outbox) => without(outbox, id));

@@ -4,7 +4,7 @@ import { useRecoilValue } from 'recoil';
 import useAction from './useAction';
 import { useOnWakeUp } from './useWakeUps';
 import { deliverNext } from '../actions/delivery';
-import { makeAllDue } from '../actions/outbox';
+import { hurryWrites } from '../actions/outbox';
 import { isOnlineState, nowState, outboxState } from '../atoms';
 import { nextWrite } from '../utilities/outbox/queue';
 
@@ -15,8 +15,7 @@ const useOutboxSender = () => {
   // Timers stand still while the phone sleeps, so the wait is measured again as the clock moves.
   const now = useRecoilValue(nowState);
   const deliver = useAction(deliverNext);
-  const hurry = useAction(makeAllDue);
-  useOnWakeUp((moment) => moment !== 'return' && hurry());
+  useOnWakeUp(useAction(hurryWrites));
 
   const sending = useRef(null);
   const [turns, setTurns] = useState(0);

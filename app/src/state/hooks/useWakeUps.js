@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
 import { isOnlineState } from '../atoms';
+import { onAnswerAfterSilence } from '../utilities/network/connection';
 
 /** Calls back when the connection returns. */
 export const useOnReconnect = (callback) => {
@@ -13,6 +14,7 @@ export const useOnReconnect = (callback) => {
     if (isOnline && !wasOnline.current) reconnected();
     wasOnline.current = isOnline;
   }, [isOnline]);
+  useEffect(() => onAnswerAfterSilence(() => reconnected()), []);
 };
 
 /** Calls back with 'launch', 'return' (to the app) or 'reconnect': the moments to catch up. */

@@ -11,7 +11,16 @@ const ROUTE_BYTES = 1_500_000;
 
 export const ownRouteSchema = z.object({ route: routeSchema, places: z.array(placeSchema) });
 
-export const ownReportSchema = reportSchema.extend({ subject: z.string().optional() });
+/** The route that a write or a report is about, in brief, which outlasts its saved copy. */
+export const subjectSchema = z
+  .union([
+    z.string(),
+    z.object({ time: z.string(), ends: z.array(placeSchema.omit({ id: true })).length(2) }),
+  ])
+  .optional()
+  .catch(undefined);
+
+export const ownReportSchema = reportSchema.extend({ subject: subjectSchema });
 
 export const ownVoteSchema = z.object({
   routeId: z.string(),

@@ -1,5 +1,7 @@
 import { LIMITS } from '@local-bus-timetable/rules';
 
+import { t } from '../../../data/translate';
+import PostingRulesLine from '../../PostingRules/PostingRulesLine';
 import useReportForm from '../../Report/useReportForm';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -8,21 +10,28 @@ import LeaveGuard from '../../form/LeaveGuard';
 import TextField from '../../form/TextField';
 
 const FeedbackForm = () => {
-  const { control, submit, hasNote, isSending, problem } = useReportForm({ reason: 'other' });
+  const { control, submit, discard, isUnsaved, isSending, problem } = useReportForm({
+    reason: 'other',
+  });
   return (
     <Card padded>
       <TextField
         control={control}
         name="note"
-        label="Your feedback"
+        label={t('report.yourFeedback')}
         limit={LIMITS.note}
         multiline
       />
       <FieldError message={problem} />
+      <PostingRulesLine />
       <Button filled disabled={isSending} onPress={submit}>
-        Send feedback
+        {t('report.sendFeedback')}
       </Button>
-      <LeaveGuard title="Discard your feedback?" isUnsaved={hasNote} />
+      <LeaveGuard
+        title={t('contributions.write.feedback.discard')}
+        isUnsaved={isUnsaved}
+        onDiscard={discard}
+      />
     </Card>
   );
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { t } from '../../../data/translate';
 import { currentInstallId } from '../../../state/utilities/storage/install';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -10,17 +11,14 @@ const InstallId = () => {
   const [isShown, setIsShown] = useState(false);
   return (
     <Card padded>
-      <Text variant="small">
-        Anyone who has it can act as you. Give it only to whoever runs this service, if you are to
-        be a moderator.
-      </Text>
+      <Text variant="small">{t('about.idWarning')}</Text>
       {isShown && (
         <Text selectable variant="title" testID="install-id">
           {currentInstallId()}
         </Text>
       )}
       <Button onPress={() => setIsShown(!isShown)}>
-        {isShown ? 'Hide my install ID' : 'Show my install ID'}
+        {isShown ? t('about.hideId') : t('about.showId')}
       </Button>
     </Card>
   );

@@ -1,4 +1,5 @@
-import { REPORT_STATUS_LABELS, reportTitle } from '../../../data/contributionWords';
+import { reportTitle } from '../../../data/contributionWords';
+import { t } from '../../../data/translate';
 import { byId } from '../../../state/timetable/timetable';
 import { routeWrites } from '../../../state/utilities/outbox/queue';
 import { draftOf } from '../../../state/utilities/outbox/unsentRoutes';
@@ -11,11 +12,13 @@ const routeItems = (ownRoutes, outbox, timetable) => {
     const [write] = writes;
     const isDeleted = writes.at(-1)?.action === 'delete' && !write.refusal;
     const showsDraft = write?.payload && !(write.refusal && confirmed.has(id));
-    const held = showsDraft ? draftOf(write, timetable) : confirmed.get(id);
-    if (held && !isDeleted) return { type: 'route', key: id, ...held, write };
+    const entry = showsDraft ? draftOf(write, timetable) : confirmed.get(id);
+    if (entry && !isDeleted) return { type: 'route', key: id, ...entry, write };
     // While it is deleted, what holds that up is spoken of, and retried, as the delete.
     const shown = { ...write, action: 'delete', discardId: writes.at(-1).id };
-    return { type: 'words', key: id, title: 'Delete a route', ...writes.at(-1), write: shown };
+    const { subject, createdAt } = writes.at(-1);
+    const title = t('contributions.deleting');
+    return { type: 'words', key: id, title, subject, createdAt, write: shown };
   });
 };
 
@@ -29,7 +32,7 @@ const reportItems = (ownReports, outbox) => {
     type: 'words',
     key: report.id,
     title: reportTitle(report),
-    status: REPORT_STATUS_LABELS[report.status],
+    status: report.status && t(`report.status.${report.status}`),
   }));
 };
 
@@ -41,18 +44,21 @@ const voteItems = (outbox) =>
       ...write,
       type: 'words',
       key: write.id,
-      title: write.payload.value === 1 ? 'Vote up' : 'Vote down',
+      title:
+        write.payload.value === 1
+          ? t('contributions.vote.upTitle')
+          : t('contributions.vote.downTitle'),
       write,
     }));
 
 /** The list of My Contributions. In each section, what the server has not accepted comes first. */
 const contributionItems = ({ ownRoutes, ownReports, outbox, timetable }) =>
   Object.entries({
-    Routes: routeItems(ownRoutes, outbox, timetable),
-    Reports: reportItems(ownReports, outbox),
-    'Votes to upload': voteItems(outbox),
+    routes: routeItems(ownRoutes, outbox, timetable),
+    reports: reportItems(ownReports, outbox),
+    votes: voteItems(outbox),
   })
     .filter(([, items]) => items.length > 0)
-    .flatMap(([title, items]) => [{ type: 'title', key: title, title }, ...items]);
+    .flatMap(([key, items]) => [{ type: 'title', key }, ...items]);
 
 export default contributionItems;

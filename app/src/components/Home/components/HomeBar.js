@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { APP_NAME } from '../../../data/statements';
+import { t } from '../../../data/translate';
 import { configState } from '../../../state/atoms';
+import NoticesButton from '../../Notices/NoticesButton';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
 import MenuDialog from '../../common/MenuDialog';
@@ -25,7 +26,7 @@ const HomeBar = () => {
   return (
     <>
       <TopBar
-        title={APP_NAME}
+        title={t('about.appName')}
         left={
           <View style={styles.logo}>
             <Icon name="bus" color="primary" />
@@ -33,11 +34,7 @@ const HomeBar = () => {
         }
         right={
           <>
-            <IconButton
-              icon="bellOutline"
-              label="Notices"
-              onPress={() => navigation.navigate('Notices')}
-            />
+            <NoticesButton />
             <IconButton icon="menu" label="Menu" onPress={() => setIsMenuOpen(true)} />
           </>
         }

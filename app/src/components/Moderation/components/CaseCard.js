@@ -1,55 +1,55 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import AskingButton from './AskingButton';
+import RouteDecisions from './RouteDecisions';
+import useDecision from './useDecision';
 import { reportTitle } from '../../../data/contributionWords';
-import { judgeReport, judgeRoute } from '../../../state/actions/moderation';
+import { t } from '../../../data/translate';
+import { block, closeReport } from '../../../state/actions/moderation';
+import { refreshRoute } from '../../../state/actions/routes';
 import useAction from '../../../state/hooks/useAction';
-import ReportWords from '../../Contributions/components/ReportWords';
-import RouteRow from '../../Contributions/components/RouteRow';
+import { GUTTER } from '../../../styles/theme';
+import ReportRow from '../../Contributions/ReportRow';
+import RouteRow from '../../Contributions/RouteRow';
 import Button from '../../common/Button';
 import ButtonRow from '../../common/ButtonRow';
 import Card from '../../common/Card';
-import ConfirmDialog from '../../common/ConfirmDialog';
+import Text from '../../common/Text';
 
-const SETTLE_MS = 400;
+const styles = StyleSheet.create({ behind: { paddingHorizontal: GUTTER } });
 
-const HIDDEN_BY = { votes: 'by votes', reports: 'by reports', moderator: 'by a moderator' };
+const InstallsBehind = ({ installs, hidIt, otherRoutesHidden }) =>
+  installs > 0 && (
+    <View style={styles.behind}>
+      <Text variant="small">
+        {hidIt
+          ? t('moderation.hidIt', { count: installs })
+          : t('moderation.against', { count: installs })}{' '}
+        {t('moderation.hidOthers', { count: otherRoutesHidden })}
+      </Text>
+    </View>
+  );
 
 /** A route with its open reports, or one piece of feedback, and what a moderator can do. */
 const CaseCard = ({ route, places, reports, onChange }) => {
-  const navigation = useNavigation();
-  const onRoute = useAction(judgeRoute);
-  const onReport = useAction(judgeReport);
-  const [isBusy, setIsBusy] = useState(false);
-  const [isRestoring, setIsRestoring] = useState(false);
-
-  const decide = async (judge, { id }, verdict) => {
-    setIsBusy(true);
-    await judge(id, verdict);
-    // The next report would otherwise slide under the second tap of a double tap.
-    await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
-    await onChange();
-    setIsBusy(false);
-  };
-  const button = (words, onPress) => (
-    <Button disabled={isBusy} onPress={onPress}>
-      {words}
-    </Button>
-  );
+  const refreshSaved = useAction(refreshRoute);
+  const { isBusy, decide } = useDecision(() => {
+    // The moderator's own searches follow at once.
+    if (route) refreshSaved(route.id).catch(() => {});
+    return onChange();
+  });
 
   return (
     <>
       {route && (
         <Card isLast={reports.length === 0}>
-          <RouteRow route={route} places={places} remark={HIDDEN_BY[route.hiddenBy]} />
-          <ButtonRow>
-            {button('Add a corrected copy', () =>
-              navigation.navigate('RouteForm', { copy: route.id })
-            )}
-            {route.hiddenBy && button('Restore', () => setIsRestoring(true))}
-            {route.hiddenBy !== 'moderator' &&
-              button(route.hiddenBy ? 'Keep hidden' : 'Hide', () => decide(onRoute, route, 'hide'))}
-          </ButtonRow>
+          <RouteRow
+            route={route}
+            places={places}
+            remark={route.hiddenBy && t(`moderation.hiddenBy.${route.hiddenBy}`)}
+          />
+          <InstallsBehind {...route.behind} />
+          <RouteDecisions route={route} places={places} isBusy={isBusy} decide={decide} />
         </Card>
       )}
       {reports.map((report, index) => (
@@ -58,26 +58,27 @@ const CaseCard = ({ route, places, reports, onChange }) => {
           testID="report"
           isFirst={!route}
           isLast={index === reports.length - 1}>
-          <ReportWords
+          <ReportRow
             title={reportTitle(report)}
+            status={report.isBeforeEdit && t('moderation.beforeEdit')}
             createdAt={report.createdAt}
             note={report.note}
           />
           <ButtonRow>
-            {button('Dismiss', () => decide(onReport, report, 'dismiss'))}
-            {button('Mark resolved', () => decide(onReport, report, 'resolve'))}
+            <AskingButton
+              name="reporter"
+              disabled={isBusy}
+              onConfirm={() => decide(block, report, 'reporter')}
+            />
+            <Button disabled={isBusy} onPress={() => decide(closeReport, report, 'dismiss')}>
+              {t('moderation.dismiss')}
+            </Button>
+            <Button disabled={isBusy} onPress={() => decide(closeReport, report, 'resolve')}>
+              {t('moderation.resolve')}
+            </Button>
           </ButtonRow>
         </Card>
       ))}
-      {isRestoring && (
-        <ConfirmDialog
-          title="Restore this route?"
-          text="It returns as unverified, with no votes. Its open reports are dismissed."
-          confirmLabel="Restore route"
-          onConfirm={() => decide(onRoute, route, 'restore')}
-          onDismiss={() => setIsRestoring(false)}
-        />
-      )}
     </>
   );
 };

@@ -9,6 +9,7 @@ import { toastState } from '../../../state/atoms';
 import { PAGE_WIDTH, RADIUS } from '../../../styles/theme';
 import themedStyles from '../../../styles/themedStyles';
 import useCloseOnBack from '../../common/useCloseOnBack';
+import useGuardedPress from '../../common/useGuardedPress';
 
 const useStyles = themedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
@@ -37,6 +38,7 @@ const Sheet = ({ label, canSwipeAway, onClose, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   useCloseOnBack(true, onClose);
+  const pressBackdrop = useGuardedPress(onClose);
   // An earlier toast would lie over the sheet's buttons.
   const clearToast = useResetRecoilState(toastState);
   useEffect(() => clearToast(), [clearToast]);
@@ -49,7 +51,7 @@ const Sheet = ({ label, canSwipeAway, onClose, children }) => {
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        onPress={pressBackdrop}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <BottomSheet

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { isStuck } from '../../../state/utilities/outbox/queue';
-import RouteActions from '../../Contributions/components/RouteActions';
-import WriteStatus from '../../Contributions/components/WriteStatus';
+import RouteActions from '../../Contributions/RouteActions';
+import WhyHidden from '../../Contributions/WhyHidden';
+import WriteStatus from '../../Contributions/WriteStatus';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 
@@ -11,7 +11,8 @@ const OwnRouteCard = ({ route, places, write }) => {
   const navigation = useNavigation();
   return (
     <Card>
-      {write && isStuck(write) && <WriteStatus write={write} />}
+      <WhyHidden route={route} />
+      {(write?.refusal || write?.attempts > 0) && <WriteStatus write={write} />}
       <RouteActions route={route} places={places} write={write} onDeleted={navigation.goBack}>
         <Button onPress={() => navigation.navigate('RouteForm', { like: route.id })}>
           Add another trip

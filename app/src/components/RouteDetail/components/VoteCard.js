@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import { t } from '../../../data/translate';
 import { scoreLabel } from '../../../data/words';
 import { castVote } from '../../../state/actions/contributions';
 import { outboxState, ownVotesState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
 import themedStyles from '../../../styles/themedStyles';
-import WriteStatus from '../../Contributions/components/WriteStatus';
+import WriteStatus from '../../Contributions/WriteStatus';
 import Card from '../../common/Card';
 import IconButton from '../../common/IconButton';
 import Row from '../../common/Row';
@@ -22,13 +23,13 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 const SIDES = {
-  1: { label: 'Vote up: the times are right', icon: 'thumbUp', tone: 'good' },
-  [-1]: { label: 'Vote down: the times are wrong', icon: 'thumbDown', tone: 'caution' },
+  1: { name: 'up', icon: 'thumbUp', tone: 'good' },
+  [-1]: { name: 'down', icon: 'thumbDown', tone: 'caution' },
 };
 
 const whyNoVote = (route, isMine) => {
-  if (route.status === 'hidden') return 'A hidden route takes no votes';
-  return isMine ? "You can't vote on a route that you added" : undefined;
+  if (route.status === 'hidden') return t('contributions.vote.hidden');
+  return isMine ? t('contributions.vote.own') : undefined;
 };
 
 /** The score is always the server's, so a vote that waits is never counted twice. */
@@ -45,11 +46,11 @@ const VoteCard = ({ route, places, isMine }) => {
   const reason = whyNoVote(route, isMine);
 
   const button = (value) => {
-    const { label, icon, tone } = SIDES[value];
+    const { name, icon, tone } = SIDES[value];
     const isChosen = value === myVote;
     return (
       <IconButton
-        label={label}
+        label={t(`contributions.vote.${name}`)}
         icon={isChosen ? icon : `${icon}Outline`}
         color={isChosen ? tone : undefined}
         aria-pressed={isChosen}
@@ -66,7 +67,7 @@ const VoteCard = ({ route, places, isMine }) => {
       <Row spread style={styles.line}>
         <View style={styles.words}>
           <Text variant={reason && 'small'} tone={reason && 'muted'}>
-            {reason ?? 'Are these times right?'}
+            {reason ?? t('contributions.vote.question')}
           </Text>
         </View>
         <View style={styles.buttons}>

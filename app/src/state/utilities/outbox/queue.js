@@ -1,25 +1,37 @@
 // The outbox is a list of writes, oldest first. Each function here gives a new list.
 
+import { problemCodeOf } from '@local-bus-timetable/rules';
 import * as z from 'zod';
+
+import { subjectSchema } from '../ownRecords';
 
 export const MAX_ATTEMPTS = 5;
 const PAUSE_MINUTES = [1, 5, 30];
+
+const REST_MS = 60 * 60_000;
+
+/** The server's error. Release 1.0 stored only its message. */
+const refusalSchema = z.union([
+  z.looseObject({ message: z.string() }),
+  z.string().transform((message) => ({ message, problem: problemCodeOf(message) })),
+]);
 
 const writeOf = (kind, fields) =>
   z.looseObject({
     id: z.string(),
     kind: z.literal(kind),
     routeId: z.string().nullable(),
-    /** The route in a few words, which outlast its saved copy. */
-    subject: z.string().optional(),
+    subject: subjectSchema,
+    /** The route's revision as its author or voter saw it. */
+    revision: z.int().optional(),
     createdAt: z.string(),
     attempts: z.int(),
     /** Null while it waits for the next launch. */
     dueAt: z.number().nullable(),
+    failedAt: z.number().optional(),
     /** From then on it may have landed, even if no reply came. */
     wasSent: z.boolean().optional(),
-    /** The server's reason. */
-    refusal: z.string().optional(),
+    refusal: refusalSchema.optional(),
     ...fields,
   });
 
@@ -40,6 +52,10 @@ export const hasFailed = ({ refusal, attempts }) => !refusal && attempts >= MAX_
 
 /** It goes no further until its author retries it or gives it up. */
 export const isStuck = (write) => Boolean(write.refusal) || hasFailed(write);
+
+/** A limit passes and a block can be lifted. What is wrong with the write or its route stays so. */
+export const canSendAgain = ({ refusal }) =>
+  !refusal?.problem || /^(dailyLimit\.|request\.blocked)/.test(refusal.problem);
 
 const isOnSameRoute = (a, b) => a.routeId !== null && a.routeId === b.routeId;
 
@@ -88,16 +104,23 @@ export const without = (outbox, id) => outbox.filter((write) => write.id !== id)
 export const withRetry = (outbox, id) =>
   outbox.map((write) => (write.id === id ? renewed(write) : write));
 
-export const withAllDue = (outbox) =>
-  outbox.some(({ dueAt }) => dueAt !== 0)
-    ? outbox.map((write) => ({ ...write, dueAt: 0 }))
+/** Those that `isHurried` go next, and keep their count of attempts. */
+export const withDue = (outbox, isHurried) => {
+  const changes = (write) => write.dueAt !== 0 && isHurried(write);
+  return outbox.some(changes)
+    ? outbox.map((write) => (changes(write) ? { ...write, dueAt: 0 } : write))
     : outbox;
+};
+
+/** An app can stay open for days, so a return to it after an hour stands in for a launch. */
+export const hasRested = ({ failedAt = 0 }, now) => now - failedAt >= REST_MS;
 
 export const withSent = (outbox, id) => changing(outbox, id, () => ({ wasSent: true }));
 
 export const withFailure = (outbox, id, now) =>
   changing(outbox, id, ({ attempts }) => ({
     attempts: attempts + 1,
+    failedAt: now,
     dueAt: attempts < PAUSE_MINUTES.length ? now + PAUSE_MINUTES[attempts] * 60_000 : null,
   }));
 
@@ -111,8 +134,10 @@ export const withRefusal = (outbox, { id, kind, routeId }, refusal) => {
 
 /** The write that is due soonest among those that are first in line for their route. */
 export const nextWrite = (outbox) => {
+  // Only an add has to land first. A report must reach a moderator even if a vote never does.
   const holdsUp = (earlier, write) =>
-    isOnSameRoute(earlier, write) && (!earlier.refusal || earlier.action === 'add');
+    isOnSameRoute(earlier, write) &&
+    (earlier.action === 'add' || (!earlier.refusal && earlier.attempts === 0));
   return outbox
     .filter((write, index) => !outbox.slice(0, index).some((earlier) => holdsUp(earlier, write)))
     .filter((write) => !isStuck(write) && write.dueAt !== null)

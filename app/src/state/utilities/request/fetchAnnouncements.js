@@ -2,6 +2,7 @@ import { announcementsReplySchema } from '@local-bus-timetable/rules';
 
 import callServer from '../network/callServer';
 
-const fetchAnnouncements = () => callServer(announcementsReplySchema, { url: '/announcements' });
+const fetchAnnouncements = (etag) =>
+  callServer(announcementsReplySchema, { url: '/announcements', etag });
 
 export default fetchAnnouncements;

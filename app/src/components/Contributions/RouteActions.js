@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { describeRoute } from '../../../data/contributionWords';
-import { removeRoute } from '../../../state/actions/contributions';
-import useAction from '../../../state/hooks/useAction';
-import { isStuck } from '../../../state/utilities/outbox/queue';
-import Button from '../../common/Button';
-import ButtonRow from '../../common/ButtonRow';
-import ConfirmDialog from '../../common/ConfirmDialog';
+import { describeRoute, routeTitle } from '../../data/contributionWords';
+import { t } from '../../data/translate';
+import { removeRoute } from '../../state/actions/contributions';
+import useAction from '../../state/hooks/useAction';
+import { isStuck } from '../../state/utilities/outbox/queue';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import ConfirmDialog from '../common/ConfirmDialog';
 
 /** Edit and Delete, for as long as one's own route is pending. Children are further buttons. */
 const RouteActions = ({ route, places, write, onDeleted, children }) => {
@@ -17,26 +18,29 @@ const RouteActions = ({ route, places, write, onDeleted, children }) => {
   const isPending = route.status === 'pending';
   // Its status already offers to discard it.
   const isStuckAdd = write?.action === 'add' && isStuck(write);
-  const described = describeRoute({ route, places });
 
   const confirm = () => {
-    remove(described);
+    remove(describeRoute({ route, places }));
     onDeleted?.();
   };
 
   return (
     <ButtonRow>
       {children}
-      {isPending && !isStuckAdd && <Button onPress={() => setIsDeleting(true)}>Delete</Button>}
+      {isPending && !isStuckAdd && (
+        <Button onPress={() => setIsDeleting(true)}>{t('contributions.delete')}</Button>
+      )}
       {/* What was typed for a refused change stays readable, whatever became of the route. */}
       {(isPending || write?.payload) && (
-        <Button onPress={() => navigation.navigate('RouteForm', { edit: route.id })}>Edit</Button>
+        <Button onPress={() => navigation.navigate('RouteForm', { edit: route.id })}>
+          {t('contributions.edit')}
+        </Button>
       )}
       {isDeleting && (
         <ConfirmDialog
-          title="Delete this route?"
-          text={`${described.subject} will be gone for every rider.`}
-          confirmLabel="Delete route"
+          title={t('contributions.deleteTitle')}
+          text={t('contributions.deleteText', { route: routeTitle({ route, places }) })}
+          confirmLabel={t('contributions.deleteConfirm')}
           onConfirm={confirm}
           onDismiss={() => setIsDeleting(false)}
         />

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useRecoilValue } from 'recoil';
+
+import { subjectText, writeText } from '../../data/contributionWords';
+import { refusalText, t } from '../../data/translate';
+import { discardWrite } from '../../state/actions/contributions';
+import { sendNow } from '../../state/actions/outbox';
+import { isOnlineState } from '../../state/atoms';
+import useAction from '../../state/hooks/useAction';
+import { canSendAgain, hasFailed, isStuck, MAX_ATTEMPTS } from '../../state/utilities/outbox/queue';
+import themedStyles from '../../styles/themedStyles';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import ConfirmDialog from '../common/ConfirmDialog';
+import Icon from '../common/Icon';
+import Text from '../common/Text';
+
+const useStyles = themedStyles((colors) => ({
+  strip: { backgroundColor: colors.cautionContainer },
+  row: { flexDirection: 'row', gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
+  words: { flex: 1 },
+}));
+
+const describe = (write, isOnline) => {
+  if (write.refusal) {
+    return {
+      title: t('contributions.notAccepted'),
+      text: refusalText(write.refusal),
+      retry: canSendAgain(write) && t('contributions.sendAgain'),
+    };
+  }
+  if (hasFailed(write)) {
+    return {
+      title: t('contributions.uploadFailed'),
+      text: writeText(write, 'gaveUp', { tries: MAX_ATTEMPTS }),
+      retry: t('contributions.retry'),
+    };
+  }
+  return {
+    title: t('bus.status.waiting'),
+    text: writeText(write, 'saved'),
+    retry: isOnline && write.attempts > 0 && t('contributions.sendNow'),
+  };
+};
+
+/** Where a write stands that the server has not accepted: waiting, failed or refused. */
+const WriteStatus = ({ write, onEdit }) => {
+  const styles = useStyles();
+  const sendAgain = useAction(sendNow);
+  const discard = useAction(discardWrite);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { title, text, retry } = describe(write, useRecoilValue(isOnlineState));
+
+  return (
+    <View style={styles.strip}>
+      <View aria-live="polite" style={styles.row}>
+        <Icon
+          name={isStuck(write) ? 'alertCircleOutline' : 'cloudUploadOutline'}
+          size={20}
+          color="caution"
+        />
+        <View style={styles.words}>
+          <Text variant="strong" tone="caution">
+            {title}
+          </Text>
+          <Text variant="small">{text}</Text>
+        </View>
+      </View>
+      <ButtonRow>
+        {isStuck(write) && (
+          <Button onPress={() => setIsDiscarding(true)}>{t('common.discard')}</Button>
+        )}
+        {onEdit && <Button onPress={onEdit}>{t('contributions.edit')}</Button>}
+        {retry && <Button onPress={() => sendAgain(write)}>{retry}</Button>}
+      </ButtonRow>
+      {isDiscarding && (
+        <ConfirmDialog
+          title={writeText(write, 'discard')}
+          text={subjectText(write.subject)}
+          confirmLabel={t('contributions.discardConfirm')}
+          onConfirm={() => discard(write)}
+          onDismiss={() => setIsDiscarding(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default WriteStatus;

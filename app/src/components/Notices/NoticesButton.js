@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRecoilValue } from 'recoil';
+
+import { t } from '../../data/translate';
+import { noticesReadAtState, noticesState } from '../../state/atoms';
+import IconButton from '../common/IconButton';
+
+/** The bell, which is marked while the newest notice has not been seen. */
+const NoticesButton = () => {
+  const navigation = useNavigation();
+  const [newest] = useRecoilValue(noticesState);
+  const readAt = useRecoilValue(noticesReadAtState);
+  const hasUnread = Boolean(newest) && newest.createdAt > readAt;
+  return (
+    <IconButton
+      icon={hasUnread ? 'bellBadge' : 'bellOutline'}
+      color={hasUnread ? 'primary' : undefined}
+      label={hasUnread ? t('notices.titleUnread') : t('notices.title')}
+      onPress={() => navigation.navigate('Notices')}
+    />
+  );
+};
+
+export default NoticesButton;
