@@ -1,9 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { failureText, fetchUpdate } from './store';
 import { t } from '../../data/translate';
 import Button from '../common/Button';
 import FieldError from '../form/FieldError';
+
+const styles = StyleSheet.create({
+  failure: { width: '100%', paddingHorizontal: 10, paddingBottom: 12 },
+});
 
 const UpdateButton = ({ filled }) => {
   const [status, setStatus] = useState('ready');
@@ -19,7 +24,11 @@ const UpdateButton = ({ filled }) => {
       <Button filled={filled} disabled={status === 'fetching'} onPress={update}>
         {status === 'fetching' ? t('update.fetching') : t('update.now')}
       </Button>
-      <FieldError message={status === 'failed' && failureText()} />
+      {status === 'failed' && (
+        <View style={styles.failure}>
+          <FieldError message={failureText()} />
+        </View>
+      )}
     </>
   );
 };
