@@ -54,7 +54,9 @@ export default defineConfig([
   },
   {
     files: ['app/**'],
-    languageOptions: { globals: { AbortController: 'readonly', TextEncoder: 'readonly' } },
+    languageOptions: {
+      globals: { AbortController: 'readonly', TextEncoder: 'readonly', performance: 'readonly' },
+    },
     rules: { 'react-hooks/exhaustive-deps': 'error' },
   },
   {

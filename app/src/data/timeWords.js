@@ -94,18 +94,19 @@ export const arrivalTime = ({ sortsAt, arrivesAt }) =>
     ? t('time.nextDay', { time: clockTime(arrivesAt) })
     : clockTime(arrivesAt);
 
-/** "2 Jan 2027", by India's calendar. */
-export const calendarDate = (isoTime) =>
-  format(new Date(1970, 0, 1 + dayOf(indiaMinute(Date.parse(isoTime)))), t('time.datePattern'), {
-    locale: dateLocale(),
-  });
+/** "2 Jan 2027". */
+export const calendarDay = (day) =>
+  format(new Date(1970, 0, 1 + day), t('time.datePattern'), { locale: dateLocale() });
+
+/** A moment's day, by India's calendar. */
+export const calendarDate = (isoTime) => calendarDay(dayOf(indiaMinute(Date.parse(isoTime))));
 
 // date-fns's own Hindi has Devanagari digits.
 const agoLocale = { formatDistance: (unit, count) => t(`time.ago.${unit}`, { count }) };
 
-/** "2 hours ago". */
-export const age = (epochMs, now) => {
-  const minutes = now - indiaMinute(epochMs);
+/** "2 hours ago", of a moment on the phone's own clock. */
+export const age = (epochMs) => {
+  const minutes = Math.floor((Date.now() - epochMs) / 60_000);
   return minutes < 1
     ? t('time.justNow')
     : formatDistanceStrict(0, minutes * 60_000, { locale: agoLocale });

@@ -2,7 +2,7 @@ import { announcementSchema, configReplySchema } from '@local-bus-timetable/rule
 import { atom } from 'recoil';
 import * as z from 'zod';
 
-import followsClock from './utilities/followsClock';
+import { followsClockGap, followsMinute } from './utilities/clock';
 import { followsConnection } from './utilities/network/connection';
 import { withWritesOf, writeSchema } from './utilities/outbox/queue';
 import {
@@ -22,7 +22,10 @@ const savedList = (key, item, trim) =>
   atom({ key, default: [], effects: [savedAs(key, listOf(item), trim)] });
 
 /** The present minute on India's clock. */
-export const nowState = atom({ key: 'now', effects: [followsClock] });
+export const nowState = atom({ key: 'now', effects: [followsMinute] });
+
+/** { serverAhead, isInDoubt, usesServer } while the phone's clock and the server's disagree. */
+export const clockGapState = atom({ key: 'clockGap', effects: [followsClockGap] });
 
 export const isOnlineState = atom({ key: 'isOnline', default: true, effects: [followsConnection] });
 

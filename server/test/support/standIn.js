@@ -63,6 +63,10 @@ export const startStandIn = async () => {
     clock: ({ now }) => {
       world.clockOffset = now - Date.now();
     },
+    /** Tests set the phone's clock freely, so replies have no `Date` until this gives them one. */
+    date: ({ now }) => {
+      world.dateOffset = now - Date.now();
+    },
     seed: async ({ routes }) => ({ ids: await seedRoutes(world, routes) }),
     moderator: async ({ installId }) => {
       await addModerator(world.db, installId.toLowerCase());
@@ -87,7 +91,11 @@ export const startStandIn = async () => {
     const answer = await (name ? control(name, payload) : forward(world, request, payload));
     if (!answer) return response.destroy();
     // A browser silently repeats a call that fails on a reused connection, which would hide a fault.
-    const { 'transfer-encoding': chunked, ...headers } = answer.headers;
+    const { 'transfer-encoding': chunked, date, ...headers } = answer.headers;
+    response.sendDate = false;
+    if (world.dateOffset !== undefined) {
+      headers.date = new Date(Date.now() + world.dateOffset).toUTCString();
+    }
     response.writeHead(answer.statusCode, { ...headers, connection: 'close' });
     return response.end(answer.rawPayload);
   };

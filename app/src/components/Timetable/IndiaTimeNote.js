@@ -1,14 +1,22 @@
 import { useRecoilValue } from 'recoil';
 
+import ClockGap from './ClockGap';
 import { clockTime, isPhoneOnIndiaTime } from '../../data/timeWords';
 import { t } from '../../data/translate';
 import { nowState } from '../../state/atoms';
 import Note from '../common/Note';
 
+/** Says why the times on show may not match the phone's own clock. */
 const IndiaTimeNote = () => {
   const now = useRecoilValue(nowState);
-  if (isPhoneOnIndiaTime()) return null;
-  return <Note icon="clockOutline">{t('common.indiaTime', { time: clockTime(now) })}</Note>;
+  return (
+    <>
+      <ClockGap />
+      {!isPhoneOnIndiaTime() && (
+        <Note icon="clockOutline">{t('common.indiaTime', { time: clockTime(now) })}</Note>
+      )}
+    </>
+  );
 };
 
 export default IndiaTimeNote;

@@ -7,10 +7,11 @@ import { nowState } from '../../state/atoms';
 import Note from '../common/Note';
 
 const OfflineTag = ({ fetchedAt }) => {
-  const now = useRecoilValue(nowState);
+  // The age grows with each minute.
+  useRecoilValue(nowState);
   return (
     <Note icon="cloudOffOutline">
-      {dotted(t('common.offline'), fetchedAt && t('common.savedAgo', { age: age(fetchedAt, now) }))}
+      {dotted(t('common.offline'), fetchedAt && t('common.savedAgo', { age: age(fetchedAt) }))}
     </Note>
   );
 };

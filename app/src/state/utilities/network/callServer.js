@@ -4,6 +4,7 @@ import axios from 'axios';
 import { expectAnswer } from './connection';
 import { Refusal, Unreachable } from './errors';
 import serverAddress from './serverAddress';
+import { expectServerDate } from '../clock';
 import { currentInstallId } from '../storage/install';
 
 export const DEADLINE_MS = 10_000;
@@ -41,8 +42,12 @@ const send = async ({ etag, signal, ...request }) => {
  * the reply fits `schema`, or to { isUnchanged }. Rejects with a Refusal or an Unreachable.
  */
 const callServer = async (schema, request) => {
-  const noteServerAnswered = expectAnswer();
+  const [noteAnswer, noteDate] = [expectAnswer(), expectServerDate(DEADLINE_MS)];
   const { status, data, headers } = await send(request);
+  const noteServerAnswered = () => {
+    noteAnswer();
+    noteDate(headers.date);
+  };
   if (status === 304 && request.etag) {
     noteServerAnswered();
     return { isUnchanged: true };
