@@ -16,7 +16,7 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-/** A whole screen with one message and one way on. It needs no state, so it works when that fails. */
+/** A message and one button. It reads none of the app's state, which may be what failed. */
 const ErrorScreen = ({ icon = 'alertCircleOutline', title, text, actionLabel, onAction }) => {
   const styles = useStyles();
   return (

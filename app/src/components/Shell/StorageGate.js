@@ -4,7 +4,7 @@ import ErrorScreen from './ErrorScreen';
 import { t } from '../../data/translate';
 import openStorage from '../../state/utilities/storage/openStorage';
 
-/** Holds the app back for the moment that it takes to read what the phone has stored. */
+/** Shows the app only once what the phone has stored has been read. */
 const StorageGate = ({ children }) => {
   const [status, setStatus] = useState('opening');
   useEffect(() => {

@@ -10,7 +10,7 @@ const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'cente
 
 /**
  * Takes the screens' place in an app that is below the minimum version. Offline nobody can update,
- * so saved buses stay readable, and a half-filled form is let finish first.
+ * so saved buses stay readable, and a half-filled form can be finished first.
  */
 const UpdateGate = ({ children }) => {
   const { isRequired } = useVersions();

@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecoilValue } from 'recoil';
 
-import ProgressBar from './ProgressBar';
 import Text from './Text';
 import { t } from '../../data/translate';
 import { configState } from '../../state/atoms';
@@ -13,6 +13,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   underBar: { height: 8, marginHorizontal: 36 },
+  progress: { height: 2 },
   samples: {
     padding: 3,
     textAlign: 'center',
@@ -37,8 +38,15 @@ const Screen = ({ bar, progress, children }) => {
       ]}>
       <KeyboardAvoidingView behavior="padding" role="main" style={styles.column}>
         {bar}
-        <View style={styles.underBar}>
-          {Boolean(progress) && <ProgressBar share={progress === true ? undefined : progress} />}
+        {/* Paper's bar animates for ever if it is removed before it is measured, so it stays. */}
+        <View aria-hidden={!progress} style={styles.underBar}>
+          <ProgressBar
+            aria-label={t('common.loading')}
+            visible={Boolean(progress)}
+            indeterminate={progress === true}
+            progress={Number(progress) || 0}
+            style={styles.progress}
+          />
         </View>
         {children}
       </KeyboardAvoidingView>
