@@ -13,7 +13,7 @@ import { at, randomName, randomPartlyTimedBus } from '../../rules/test/support/t
 import { checkKeptSearches, hurryCheck, refreshSearch } from '../src/state/actions/checks';
 import { rememberSearch } from '../src/state/actions/recents';
 import { refreshRoute } from '../src/state/actions/routes';
-import { savedTimetableState } from '../src/state/atoms';
+import { recentSearchesState, savedTimetableState } from '../src/state/atoms';
 import { inOrderOf, listKey, withList } from '../src/state/timetable/lists';
 import { readRoute } from '../src/state/timetable/routes';
 import { emptyTimetable } from '../src/state/timetable/timetable';
@@ -96,6 +96,15 @@ test('ten busy searches are each whole, and a launch online checks them and lose
   expect(checks.map(({ status }) => status)).toEqual(towns.map(() => 304));
   store = await store.restart();
   expectAllWhole();
+});
+
+test('a recent search of which only one name is known has the answer that it was given', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  const store = await launchStore();
+  await store.run(search, typed('dumka', 'Nowhere'));
+  const [recent] = store.get(recentSearchesState);
+  expect(recent.from.kind).toBe('city');
+  expect(store.answer(recent)).toMatchObject({ isWhole: true, legs: [] });
 });
 
 describe('what is learnt after a list', () => {

@@ -1,6 +1,6 @@
 import { toTime } from '@local-bus-timetable/rules';
 
-import { caughtUp, isIntact, listsFor, willFit, withList, withRoutes } from './lists';
+import { asMeant, caughtUp, isIntact, listsFor, willFit, withList, withRoutes } from './lists';
 import { routesOf } from './packing';
 import readAnswer from './readAnswer';
 import { withFetchedRoutes, withGoneRoutes } from './routes';
@@ -15,9 +15,8 @@ const MOST_STARTS = 3;
 
 /** Notes as gone the buses that the phone would have listed, and this whole list lacks. */
 const withoutMissing = (timetable, search, list) => {
-  const { from, to, choices } = list.fields;
-  if (!list.isWhole || choices) return timetable;
-  const meaning = { ...search, from: from ?? search.from, to: to ?? search.to };
+  if (!list.isWhole || list.fields.choices) return timetable;
+  const meaning = asMeant(search, list.fields);
   const listed = new Set(list.pages.flatMap(routesOf).map(({ id }) => id));
   const shown = readAnswer(timetable, meaning).legs.map(({ route }) => route);
   const missing = shown.filter(({ id }) => !listed.has(id));

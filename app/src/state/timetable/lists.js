@@ -50,13 +50,18 @@ export const withRoutes = (list, { routes, places, votes = [], goneIds = [] }) =
   return { ...list, pages, buses: countRoutes(pages), places: allPlaces || list.places };
 };
 
+/** The search with each name that the server knew replaced by what it means. */
+export const asMeant = (search, { from, to }) => ({
+  ...search,
+  from: from ?? search.from,
+  to: to ?? search.to,
+});
+
 /** What a list becomes on a reply to `since` its version. Without a reply, nothing has changed. */
 export const caughtUp = (list, search, reply, moment) => {
   if (!reply) return { ...list, ...moment, isWhole: !list.next };
   const { routes, places, votes, goneIds, since, version, total, next, ...fields } = reply;
-  const { from, to } = fields;
-  const meaning = from && (to || !search.to) ? { ...search, from, to } : search;
-  const keys = [listKey(meaning)];
+  const keys = [listKey(asMeant(search, fields))];
   const start = since ? list : { pages: [], places: [], buses: 0, total, next };
   return { ...withRoutes(start, reply), ...moment, keys, fields, version, isWhole: !start.next };
 };

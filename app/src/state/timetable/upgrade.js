@@ -27,7 +27,9 @@ const withFirstRelease = (timetable, stored) => {
     if ((from && key.endsWith('>')) || !routeIds.every((id) => routes.has(id))) return null;
     const words = routeIds.map((id) => routes.get(id));
     const reply = { routes: words.map((w) => w.route), places: words.flatMap((w) => w.places) };
-    const keys = [...new Set([from && to ? listKey(fields) : key, key])];
+    const sideKey = (target, at) =>
+      target ? listKey({ from: target }).slice(0, -1) : key.split('>')[at];
+    const keys = [...new Set([[from, to].map(sideKey).join('>'), key])];
     const empty = { keys, fields, fetchedAt, stamp: fetchedAt, pages: [], places: [], buses: 0 };
     return isSoundList(empty) && { ...withRoutes(empty, reply), isWhole: true };
   });
