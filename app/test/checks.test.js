@@ -11,16 +11,14 @@ withPhoneAndServer();
 const RESULTS = '/results?from=Dumka&to=Deoghar';
 const BOARD = '/city/Dumka';
 
-const whenChecked = () => waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
 const listRequests = async () =>
   (await server.log()).filter(({ url }) => /^\/(routes\?|cities\/)/.test(url));
 const times = () => spoken('departure-row').map((row) => row.match(/\d+:\d\d [AP]M/)[0]);
 const recentRow = () => spoken('recent-search')[0];
 
-const open = async (link) => {
+const open = async (link, text = /7:30/) => {
   await phone.restart(link);
-  await waitFor(async () => expect(await listRequests()).not.toEqual([]));
-  await whenChecked();
+  await screen.findAllByText(text);
 };
 
 // A jest spy on the timers would be taken for fake ones.
@@ -97,7 +95,7 @@ test('Home, left open, checks a row every four minutes and no oftener', async ()
 });
 
 test('a search with one unknown name has no buses on Home, and is not called unsaved', async () => {
-  await open('/results?from=Dumka&to=Nowhere');
+  await open('/results?from=Dumka&to=Nowhere', 'No buses found');
   await phone.goOffline();
   await phone.restart();
   expect(recentRow()).toMatch(/^Dumka to Nowhere, No buses found yet/);
@@ -105,7 +103,7 @@ test('a search with one unknown name has no buses on Home, and is not called uns
 
 test('a recent search that failed is fetched as soon as the server is back', async () => {
   await server.fail({ kind: 'status', status: 500 });
-  await open(RESULTS);
+  await open(RESULTS, /^Nothing is saved/);
   await tap('Back');
   await server.mend();
   await waitFor(async () => {
@@ -117,7 +115,7 @@ test('a recent search that failed is fetched as soon as the server is back', asy
 test('a board that was cut short is called partial in the picker and on its screen', async () => {
   await server.seed(...manyBuses(300, 'Dumka', 'Jama'));
   await server.fail({ kind: 'dropRequest', path: 'cursor=' });
-  await open(BOARD);
+  await open(BOARD, /\d+ of 302/);
   await phone.goOffline();
   await phone.restart('/browse');
   expect(spoken('suggestion')).toEqual([expect.stringMatching(/302 buses, partly saved/)]);
