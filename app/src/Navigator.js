@@ -8,7 +8,7 @@ import PickCity from './components/Picker/PickCity';
 import PickPlace from './components/Picker/PickPlace';
 import Results from './components/Results/Results';
 import RouteDetail from './components/RouteDetail/RouteDetail';
-import CatchUp from './components/Shell/CatchUp';
+import BackgroundWork from './components/Shell/BackgroundWork';
 import ErrorBoundary from './components/Shell/ErrorBoundary';
 import Toast from './components/Shell/Toast';
 import UpdateGate from './components/Update/UpdateGate';
@@ -60,7 +60,7 @@ const Navigator = () => {
           <Stack.Screen key={name} name={name} getComponent={load} />
         ))}
       </Stack.Navigator>
-      <CatchUp />
+      <BackgroundWork />
       <Toast />
     </NavigationContainer>
   );

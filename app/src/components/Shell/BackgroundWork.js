@@ -14,7 +14,7 @@ const catchUp = (store, moment) => {
 };
 
 /** The work that goes on behind the screens. No screen waits for it. */
-const CatchUp = () => {
+const BackgroundWork = () => {
   useOnWakeUp(useAction(catchUp));
   useOutboxSender();
   usePushedNotices();
@@ -22,4 +22,4 @@ const CatchUp = () => {
   return null;
 };
 
-export default CatchUp;
+export default BackgroundWork;
