@@ -23,6 +23,7 @@ Settings, from the environment:
   DATABASE_URL         a SQLite file's path or postgres://…; default timetable.sqlite
   REQUESTS_PER_MINUTE  from one address; default 6000, and 0 for no limit
   TRUST_PROXY          true behind a proxy on a private network, or its addresses
+  CONTACT              how to reach you, for the privacy and rules pages
   EXPO_ACCESS_TOKEN    if the Expo project requires one for push`
   );
 

@@ -10,8 +10,13 @@ const textProblems = (label, max) => ({
   tooLong: `Keep ${label} to ${max} characters.`,
 });
 
+const publicTextProblems = (label, max) => ({
+  ...textProblems(label, max),
+  contactDetails: `Leave phone numbers and web addresses out of ${label}.`,
+});
+
 const nameProblems = (label) => ({
-  ...textProblems(label, LIMITS.nameMax),
+  ...publicTextProblems(label, LIMITS.nameMax),
   tooShort: `Give ${label} at least ${LIMITS.nameMin} characters.`,
   noLetter: `Put a letter or a digit in ${label}.`,
 });
@@ -22,7 +27,7 @@ const overLimit = (kind) =>
 export const PROBLEMS = {
   placeName: nameProblems("the place's name"),
   cityName: nameProblems("the city's name"),
-  operatorName: textProblems("the operator's name", LIMITS.operatorName),
+  operatorName: publicTextProblems("the operator's name", LIMITS.operatorName),
   note: textProblems('the note', LIMITS.note),
   noticeTitle: textProblems('the title', LIMITS.noticeTitle),
   noticeBody: textProblems('the message', LIMITS.noticeBody),

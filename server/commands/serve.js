@@ -22,6 +22,7 @@ const GRACE_MS = 5000;
 const readServerSettings = () => ({
   host: setting('HOST'),
   port: setting('PORT'),
+  contact: setting('CONTACT'),
   requestsPerMinute: setting('REQUESTS_PER_MINUTE'),
   trustProxy: setting('TRUST_PROXY').join(',') || false,
 });

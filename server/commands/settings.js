@@ -39,6 +39,7 @@ const SETTINGS = {
       "must be true, false, or the proxies' addresses or ranges, separated by commas"
     )
     .default([]),
+  CONTACT: z.string().optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
 };
 

@@ -10,6 +10,7 @@ import lists from './handlers/lists.js';
 import moderation from './handlers/moderation.js';
 import names from './handlers/names.js';
 import notices from './handlers/notices.js';
+import pages from './handlers/pages.js';
 import routes from './handlers/routes.js';
 import service from './handlers/service.js';
 import { protect } from './protection.js';
@@ -46,6 +47,7 @@ export const buildApp = async ({
   log = logError,
   health = watchHealth(db, log),
   isDemo = false,
+  contact,
   requestsPerMinute = 0,
   trustProxy = false,
   requestTimeout = 30_000,
@@ -77,8 +79,18 @@ export const buildApp = async ({
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
   await serveWebApp(app, webAppFolder);
 
-  const context = { db, clock, health, isDemo, lists: createLists(db) };
-  const subjects = [service, routes, lists, contributions, moderation, names, notices, suggestions];
+  const context = { db, clock, health, isDemo, contact, lists: createLists(db) };
+  const subjects = [
+    service,
+    routes,
+    lists,
+    contributions,
+    moderation,
+    names,
+    notices,
+    pages,
+    suggestions,
+  ];
   for (const subject of subjects) app.register(subject, context);
   await app.ready();
   return app;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { hasContactDetails } from '../contactDetails.js';
 import { LIMITS } from '../limits.js';
 import { normalizeName, tidyName, tidyPlaceName } from '../names.js';
 import { PROBLEMS } from '../problems.js';
@@ -24,8 +25,16 @@ export const lineField = (problems, max) => text(problems, tidyName, max);
 export const paragraphField = (problems, max) =>
   text(problems, (value) => value.replace(/\r\n?/g, '\n').trim(), max);
 
+const forEveryoneToSee = (field, problems) =>
+  field.refine((value) => !hasContactDetails(value), problems.contactDetails);
+
+export const operatorNameField = forEveryoneToSee(
+  lineField(PROBLEMS.operatorName, LIMITS.operatorName),
+  PROBLEMS.operatorName
+);
+
 export const nameField = (problems) =>
-  text(problems, tidyPlaceName, LIMITS.nameMax)
+  forEveryoneToSee(text(problems, tidyPlaceName, LIMITS.nameMax), problems)
     .refine((value) => length(value) >= LIMITS.nameMin, {
       error: problems.tooShort,
       abort: true,

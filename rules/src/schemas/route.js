@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { PROBLEMS } from '../problems.js';
-import { lineField, nameField, stateField, timeField, uuidField } from './fields.js';
+import { nameField, operatorNameField, stateField, timeField, uuidField } from './fields.js';
 import { stopMinute } from '../clock.js';
 import { withStandInTimes } from '../legs.js';
 import { LIMITS } from '../limits.js';
@@ -80,9 +80,7 @@ const daysMessage = ({ input }) =>
 export const routeBodySchema = z.object(
   {
     id: uuidField.optional(),
-    operatorName: lineField(PROBLEMS.operatorName, LIMITS.operatorName)
-      .nullish()
-      .transform((name) => name || null),
+    operatorName: operatorNameField.nullish().transform((name) => name || null),
     daysOfService: z.int({ error: daysMessage }).min(1).max(EVERY_DAY),
     stops: z
       .array(stopSchema, { error: 'List the stops.' })

@@ -71,13 +71,16 @@ test('one command copies every row from SQLite, and never into a database in use
   await source.rider.remove((await source.rider.add(bus('Pakur 07:00', 'Godda 09:00'))).route);
   await source.rider.vote(route, -1);
   await source.rider.report(route, { note: 'Late' });
+  const { route: hidden } = await source.rider.add(bus('Dumka 06:00', 'Deoghar 08:00'));
+  const [{ report }] = await Promise.all(times(4, () => source.install().report(hidden)));
+  await moderator.post(`/moderation/reports/${report.id}/block`);
   await source.rider.post('/push-token', { token: tokenOf('a') });
   await moderator.post('/announcements', { title: 'Strike', body: 'No buses.' });
   await addDeliveries(source.db, source.now);
 
   const url = await postgresDatabase(t);
   const copy = () => runCommand(['copy-to-postgres', url], { DATABASE_URL: file });
-  assert.match((await copy()).stdout, /6,003 routeStops[^]*every count agrees/);
+  assert.match((await copy()).stdout, /6,005 routeStops[^]*every count agrees/);
   assert.match((await copy()).stderr, /already has data/);
 
   const target = await startApi(t, { url });
