@@ -35,7 +35,7 @@ test.each([
   ['05:51', '59 min slow'],
 ])("at %s the server's time is used, even offline, since the clock is %s", async (time, gap) => {
   await openWithPhoneAt(time);
-  await expectCard('Next bus, 7:00 AM, in 10 minutes');
+  await expectCard('7:00 AM, in 10 minutes');
   expect(screen.getByText(new RegExp(`clock is ${gap}`))).toBeTruthy();
 
   await phone.goOffline();
