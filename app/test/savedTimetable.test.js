@@ -147,6 +147,18 @@ describe('what is learnt after a list', () => {
     expect(routeIds(store.answer(typed('Pakur')))).toEqual([id]);
   });
 
+  test('a route that a restored backup takes back to its old stops is listed there', async () => {
+    const id = await add('Pakur 07:00 > Godda 09:30');
+    await server.call('PUT', `/routes/${id}`, bus('Dumka 07:00 > Deoghar 09:30').body, author);
+    const store = await launchStore();
+    await store.run(search, DUMKA_TO_DEOGHAR);
+    await server.control('reset');
+    await server.call('POST', '/routes', { ...bus('Pakur 07:00 > Godda 09:30').body, id }, author);
+    for (const each of [typed('Pakur'), DUMKA_TO_DEOGHAR]) await store.run(search, each);
+    expect(routeIds(store.answer(typed('Pakur')))).toEqual([id]);
+    expect(store.answer(DUMKA_TO_DEOGHAR).legs).toEqual([]);
+  });
+
   test('the later copy wins and a 404 removes both, even with the clock put back', async () => {
     const [id] = await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
     let store = await launchStore();

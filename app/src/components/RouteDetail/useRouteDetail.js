@@ -35,7 +35,7 @@ const useRouteDetail = (id) => {
   );
 
   // A route that has left a list may only have been edited.
-  const hasLeftAList = Boolean(timetable.routes.get(id)?.revision);
+  const hasLeftAList = Boolean(timetable.routes.get(id)?.path);
   const askAgain = useEffectEvent(() => isLoading || refresh());
   useEffect(() => {
     if (hasLeftAList) askAgain();

@@ -49,6 +49,6 @@ export const refreshContributions = async (store) => {
     reply.reports.map((report) => ({ ...report, subject: known.get(report.id)?.subject }))
   );
   store.set(ownRoutesState, withTheirPlaces(reply.routes, reply.places));
-  const hidden = reply.routes.filter(({ status }) => status === 'hidden');
+  const hidden = reply.routes.flatMap(({ id, status }) => (status === 'hidden' ? { id } : []));
   store.set(savedTimetableState, (timetable) => withGoneRoutes(timetable, hidden, moment));
 };

@@ -1,12 +1,14 @@
-// The latest word on single routes: { route, places, stamp, fetchedAt }, or { stamp, revision? } for
-// one that is gone. With a `revision`, it has only left a list, and may live on as a later edit.
+// The latest word on single routes: { route, places, stamp, fetchedAt }, or { stamp, path? } for one
+// that is gone. With a `path`, it has only left a list, and may live on with other stops.
 
 import { routesOf } from './packing';
 import { newestFirst, withTheirPlaces } from './timetable';
 
 const SAVED_ROUTES = 500;
 
-const revisionOf = (word) => (word.route ?? word).revision ?? Infinity;
+const pathOf = ({ stops }) => stops?.map(({ placeId }) => placeId).join();
+
+const mayLiveOn = (word, route) => Boolean(word.path && route) && pathOf(route) !== word.path;
 
 /** Takes in [id, word] pairs. The least recently fetched go first, and so do the longest gone. */
 const withWords = (timetable, words) => {
@@ -14,7 +16,7 @@ const withWords = (timetable, words) => {
   const routes = new Map(timetable.routes);
   for (const [id, word] of words) {
     const known = routes.get(id);
-    if (known?.stamp > word.stamp || (known?.route && revisionOf(known) > word.revision)) continue;
+    if (known?.stamp > word.stamp || mayLiveOn(word, known?.route)) continue;
     routes.delete(id);
     routes.set(id, word);
   }
@@ -33,18 +35,17 @@ export const withFetchedRoutes = (timetable, { routes, places }, moment) =>
     ])
   );
 
-/** Takes routes, or just their ids as { id }. */
+/** Takes routes that have left a list, or { id } for those that are gone from all. */
 export const withGoneRoutes = (timetable, routes, { stamp }) =>
   withWords(
     timetable,
-    routes.map(({ id, revision }) => [id, { stamp, revision }])
+    routes.map((route) => [route.id, { stamp, path: pathOf(route) }])
   );
 
 /** Whether nothing has been learnt of a route since it came in this list. */
-export const isLatestCopy = ({ routes, unsent }, { id, revision }, list) => {
-  const word = routes.get(id);
-  if (unsent.has(id)) return false;
-  return !word || word.stamp <= list.stamp || (!word.route && revisionOf(word) < revision);
+export const isLatestCopy = ({ routes, unsent }, route, list) => {
+  const word = routes.get(route.id);
+  return !unsent.has(route.id) && (!word || word.stamp <= list.stamp || mayLiveOn(word, route));
 };
 
 /** { route, places, fetchedAt } with a place for each stop, or undefined if it is not saved. */
