@@ -11,5 +11,5 @@ export const createCache = (maxSize, sizeCalculation) => {
     ignoreFetchAbort: true,
     fetchMethod: (key, stale, { context: make }) => make(),
   });
-  return (key, make) => cache.fetch(key, { context: make });
+  return (key, make) => cache.get(key) ?? cache.fetch(key, { context: make });
 };

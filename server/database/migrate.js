@@ -4,12 +4,14 @@ import createTables from './migrations/001-create-tables.js';
 import addCityCalls from './migrations/002-add-city-calls.js';
 import mendNames from './migrations/003-mend-names.js';
 import addBlocks from './migrations/004-add-blocks.js';
+import addEditVersion from './migrations/005-add-edit-version.js';
 
 const MIGRATIONS = {
   '001-create-tables': createTables,
   '002-add-city-calls': addCityCalls,
   '003-mend-names': mendNames,
   '004-add-blocks': addBlocks,
+  '005-add-edit-version': addEditVersion,
 };
 
 export const migrate = async (db, isPostgres) => {

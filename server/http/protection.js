@@ -32,8 +32,9 @@ export const protect = async (app, { requestsPerMinute }) => {
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, done)
+  // On a 304 they would be most of the bytes, and a browser keeps those that came with the body.
+  app.addHook('onSend', (request, reply, payload, done) =>
+    reply.statusCode === 304 ? done() : setSecurityHeaders(request.raw, reply.raw, done)
   );
 
   // There are no cookies, so another site can do no more through a browser than by itself.

@@ -15,12 +15,9 @@ export const COMPRESSION = {
   syncThreshold: 256 * 1024,
 };
 
-/** A small reply is then not a view of a 16 kB buffer, for as long as it is cached. */
-const SNUG = { chunkSize: 2048 };
-
 const ENCODERS = {
-  br: (text) => zlib.brotliCompressSync(text, { ...COMPRESSION.brotliOptions, ...SNUG }),
-  gzip: (text) => zlib.gzipSync(text, { ...COMPRESSION.zlibOptions, ...SNUG }),
+  br: (text) => zlib.brotliCompressSync(text, COMPRESSION.brotliOptions),
+  gzip: (text) => zlib.gzipSync(text, COMPRESSION.zlibOptions),
   identity: (text) => Buffer.from(text),
 };
 

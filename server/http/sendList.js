@@ -23,9 +23,11 @@ export const downloadFields = {
     .catch(undefined),
 };
 
+/** A small buffer is a view of a larger one, and would keep all of that. */
+const copyOf = (bytes) => Buffer.from(new Uint8Array(bytes).buffer);
+
 export const createListSender = (db, lists) => {
-  // A buffer can be a view of a larger one, and keeps all of that.
-  const cached = createCache(CACHED_BYTES, ({ buffer }) => buffer.byteLength + BYTES_PER_ENTRY);
+  const cached = createCache(CACHED_BYTES, ({ length }) => length + BYTES_PER_ENTRY);
 
   const bodyOf = async (list, query, encoding) => {
     const { pieces, ...fields } = await download(db, list, query);
@@ -43,11 +45,8 @@ export const createListSender = (db, lists) => {
     const encoding = encodingFor(request);
     const make = () => bodyOf(list, request.query, encoding);
     // Plain text is too large to keep, and few ask for it.
+    if (encoding === 'identity') return sendEncoded(reply, await make(), encoding);
     const key = `${list.version} ${encoding} ${startAt} ${cursor} ${since}`;
-    return sendEncoded(
-      reply,
-      await (encoding === 'identity' ? make() : cached(key, make)),
-      encoding
-    );
+    return sendEncoded(reply, await cached(key, async () => copyOf(await make())), encoding);
   };
 };

@@ -8,6 +8,7 @@ import { inChunks } from '../database/chunks.js';
 import { conflict } from '../refusal.js';
 import { findCities, findPlaces, noteNewPlaces, storeNewPlaces } from '../timetable/places.js';
 import { replacePlaces } from '../timetable/routeStore.js';
+import { renewEditVersion } from '../timetable/versions.js';
 
 const IN_USE = { movedTo: null, isMended: 1 };
 
@@ -64,5 +65,6 @@ export const changeName = async (change, request) => {
   await replacePlaces(change, moves);
   for (const { from, to } of moves) await leadOn(change, 'places', from, to);
   if (plan.city) await finishCity(change, plan);
+  await renewEditVersion(change);
   return plan;
 };

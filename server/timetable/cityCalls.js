@@ -2,7 +2,7 @@
 
 import { stopMinute } from '@local-bus-timetable/rules';
 
-import { renewVersions } from './versions.js';
+import { renewEditVersion, renewVersions } from './versions.js';
 import { inChunks } from '../database/chunks.js';
 
 const NOT_LISTED = {
@@ -47,6 +47,7 @@ const renewCities = async (change, callsOfRoutes) => {
 
 /** Each edit is { before, after }: a route as it was, unless it is new, and as it is now. */
 export const logEdits = async (change, edits, placesById) => {
+  if (edits.length === 0) return;
   const stamp = { changeNumber: change.number, editNumber: change.number };
   const callsOfRoutes = [];
   const rows = [];
@@ -72,6 +73,7 @@ export const logEdits = async (change, edits, placesById) => {
       )
   );
   await renewCities(change, callsOfRoutes);
+  await renewEditVersion(change);
 };
 
 /** For a route of which nothing has changed but its votes, and the status that they give it. */

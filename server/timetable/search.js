@@ -1,4 +1,3 @@
-import { emptyList, listOfBuses } from './listOf.js';
 import { choicesOf, findMeanings } from './meanings.js';
 import { countTripsBetween } from './trips.js';
 import { findTwinSearches } from '../names/twins.js';
@@ -26,19 +25,19 @@ const countFromOtherStops = async (db, from, to) => {
   return { moreFromOtherStops: Math.max(0, all - (await countTripsBetween(db, from, to))) };
 };
 
-/** The list of the buses from one place to another. */
+/** The ends of the list of buses from one place to another. */
 export const findSearch = async (db, query) => {
   const { from, to, fields } = await findEnds(db, query);
-  if (fields.choices) return emptyList(fields);
+  if (fields.choices) return { fields };
   const twins = await findTwinSearches(
     db,
     { text: query.from, state: query.fromState, meaning: from },
     { text: query.to, state: query.toState, meaning: to }
   );
   Object.assign(fields, twins);
-  if (!from || !to) return emptyList(fields);
+  if (!from || !to) return { fields };
   // Within one city, "other stops" would take in buses that go the other way.
   const hasOtherStops = (from.placeNumber || to.placeNumber) && from.cityNumber !== to.cityNumber;
   const findMoreFields = hasOtherStops ? () => countFromOtherStops(db, from, to) : undefined;
-  return listOfBuses(db, { from, to, fields, findMoreFields });
+  return { from, to, fields, findMoreFields };
 };

@@ -38,6 +38,13 @@ export const renewVersions = async (change, column, cityNumbers) => {
   );
 };
 
+/** Says that this write changes more than votes. */
+export const renewEditVersion = async (change) =>
+  change.db
+    .updateTable('lastChange')
+    .set('editVersion', await versionOf(change))
+    .execute();
+
 const findVersion = reusable(sql`
   select "changeNumber" from "versions" where "changeNumber" = ${'number'} and "version" = ${'version'}`);
 

@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { findBoard } from '../../timetable/boards.js';
 import { createJourneyFinder } from '../../timetable/journeys.js';
+import { createListFinder } from '../../timetable/listOf.js';
 import { findSearch } from '../../timetable/search.js';
 import { optionalStateField, replies, searchField } from '../fields.js';
 import { createListSender, downloadFields } from '../sendList.js';
@@ -22,10 +23,11 @@ const searchQuerySchema = z.object({
 
 export default async (app, { db, lists }) => {
   const sendList = createListSender(db, lists);
+  const findList = createListFinder(db);
   const findJourneys = createJourneyFinder(db);
-  const serveList = (path, schema, findList) =>
+  const serveList = (path, schema, listFor) =>
     app.get(path, { schema }, async (request, reply) =>
-      sendList(request, reply, await findList(request))
+      sendList(request, reply, await listFor(request))
     );
 
   serveList(
@@ -35,7 +37,11 @@ export default async (app, { db, lists }) => {
       querystring: searchQuerySchema,
       response: replies(searchReplySchema),
     },
-    ({ query }) => findSearch(db, query)
+    ({ query }) => {
+      const { from, fromState, fromKind, to, toState, toKind } = query;
+      const names = JSON.stringify([from, fromState, fromKind, to, toState, toKind]);
+      return findList(names, () => findSearch(db, query));
+    }
   );
 
   serveList(
@@ -56,6 +62,7 @@ export default async (app, { db, lists }) => {
       querystring: z.object({ state: optionalStateField, kind: kindField, ...downloadFields }),
       response: replies(boardReplySchema),
     },
-    ({ params, query }) => findBoard(db, params.city, query)
+    ({ params: { city }, query }) =>
+      findList(JSON.stringify([city, query.state, query.kind]), () => findBoard(db, city, query))
   );
 };
