@@ -182,7 +182,7 @@ test("one's own hidden route stays readable offline, and is in no search", async
   expect(screen.getAllByText('A moderator hid this route.').at(-1)).toBeOnTheScreen();
   expect(screen.queryByText('Edit')).toBeNull();
   await phone.restart('/results?from=Dumka&to=Deoghar');
-  await screen.findByText('Nothing is saved for this search');
+  await screen.findByText('No buses found');
 });
 
 const sendRefusedReport = async (note) => {

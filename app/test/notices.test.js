@@ -137,6 +137,37 @@ test('the prompt lets a half-filled form be saved, and the outbox goes on behind
   await waitFor(async () => expect(await writesSeen()).toContain('POST /routes 201'));
 });
 
+test.each([
+  ['returning to the app', () => server.mend().then(phone.returnToApp)],
+  ['reconnecting', () => phone.goOffline().then(phone.goOnline)],
+])('an update check that fails at launch is repeated on %s', async (moment, wakeUp) => {
+  await server.control('versions', { min: '1.0.0', latest: '9.0.0' });
+  await server.fail({ kind: 'status', status: 500 });
+  await phone.launch();
+  await waitFor(async () =>
+    expect(await server.log()).toContainEqual(expect.objectContaining({ url: '/config' }))
+  );
+  await wakeUp();
+  await screen.findByText('Version 9.0.0 of this app is available.');
+});
+
+test('a notice is fetched at launch, marks the bell until it is seen, and is there offline', async () => {
+  await announce('Bridge closed');
+  await phone.launch();
+  await screen.findByLabelText('Notices, with a new one');
+  await phone.goOffline();
+  await phone.restart();
+  await tap('Notices, with a new one');
+  await screen.findByText('Bridge closed');
+  await phone.restart();
+  await screen.findByLabelText('Notices');
+
+  await server.mend();
+  await announce('Bridge open');
+  await phone.goOnline();
+  await screen.findByLabelText('Notices, with a new one');
+});
+
 test('a newer version gets a banner, which stays dismissed until there is another', async () => {
   await server.control('versions', { min: '1.0.0', latest: '1.9.0' });
   await phone.launch();

@@ -4,8 +4,10 @@ import { myContributions, writesSeen } from './support/contribute';
 import { phone, withPhoneAndServer } from './support/phone';
 import { launchSender, routeBody, until } from './support/sender';
 import { server } from './support/server';
+import { bus } from '../../rules/test/support/bus';
 import contributionItems from '../src/components/Contributions/components/contributionItems';
 import {
+  castVote,
   discardWrite,
   refreshContributions,
   removeRoute,
@@ -13,7 +15,7 @@ import {
   sendReport,
 } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
-import { isOnlineState, savedTimetableState, ownRoutesState } from '../src/state/atoms';
+import { isOnlineState, savedTimetableState, ownRoutesState, toastState } from '../src/state/atoms';
 import { timetableState } from '../src/state/selectors';
 
 withPhoneAndServer();
@@ -54,7 +56,7 @@ test('attempts come at once, after 1, 5 and 30 minutes and at launch, and then w
   await server.fail({ kind: 'status', status: 500 });
   await add('First');
   const attemptsBy = {};
-  for (const time of ['06:50', '06:52', '06:56', '06:58', '07:27', '07:29', '23:00']) {
+  for (const time of ['06:50', '06:52', '06:56', '06:58', '07:27', '07:29', '08:28']) {
     await moveClockTo(time);
     attemptsBy[time] = (await writesSeen()).length;
   }
@@ -65,7 +67,7 @@ test('attempts come at once, after 1, 5 and 30 minutes and at launch, and then w
     '06:58': 3,
     '07:27': 3,
     '07:29': 4,
-    '23:00': 4,
+    '08:28': 4,
   });
 
   await relaunch();
@@ -76,6 +78,63 @@ test('attempts come at once, after 1, 5 and 30 minutes and at launch, and then w
   await retryWrite(app, app.outbox()[0].id);
   await app.settle();
   expect(await namesOnServer()).toEqual(['First']);
+});
+
+const failFourTimes = async () => {
+  await server.fail({ kind: 'dropRequest' });
+  await add('First');
+  for (const time of ['06:52', '06:58', '07:29']) await moveClockTo(time);
+  expect(app.outbox()).toMatchObject([{ attempts: 4 }]);
+  await server.mend();
+};
+
+test("the server's first answer after a silence sends a write that was waiting for a launch", async () => {
+  await failFourTimes();
+  await refreshContributions(app);
+  await app.settle();
+  expect(await namesOnServer()).toEqual(['First']);
+});
+
+test('so does a return to the app after an hour', async () => {
+  await failFourTimes();
+  await moveClockTo('08:30');
+  expect(await namesOnServer()).toEqual(['First']);
+});
+
+test('answers to other requests spend no attempt of a write that alone keeps failing', async () => {
+  await server.fail({ kind: 'dropRequest', method: 'POST' });
+  await add('First');
+  for (let reads = 0; reads < 3; reads += 1) await refreshContributions(app);
+  await app.settle();
+  expect(app.outbox()).toMatchObject([{ attempts: 1 }]);
+});
+
+test('a report reaches a moderator behind a vote that hides its route, or that keeps failing', async () => {
+  const trip = 'Dumka 07:00 > Deoghar 09:30';
+  const ids = await server.seed({ ...bus(trip), upVotes: 0, downVotes: 2 }, bus(trip));
+  const details = await Promise.all(ids.map((each) => server.call('GET', `/routes/${each}`)));
+  await phone.goOffline();
+  for (const detail of details) {
+    await castVote(app, detail, -1);
+    await sendReport(app, randomUUID(), { routeId: detail.route.id, reason: 'wrong_time' });
+  }
+  await phone.goOnline();
+  await server.fail({ kind: 'status', status: 500, path: `${ids[1]}/vote` });
+  await app.settle();
+  await expect(server.call('GET', `/routes/${ids[0]}`)).rejects.toThrow('404');
+  expect((await myContributions()).reports).toMatchObject([{ status: 'open' }, { status: 'open' }]);
+});
+
+test('an author is told of votes that her edit cleared, even if its first reply was lost', async () => {
+  await add('First');
+  await server.call('PUT', `/routes/${id}/vote`, { value: 1 });
+  await server.fail({ kind: 'dropReply', times: 1 });
+  await edit('Second');
+  await moveClockTo('06:52');
+  expect(app.get(toastState).message).toMatch(/^Route changed. Its 1 vote was cleared/);
+
+  await edit('Second');
+  expect(app.get(toastState).message).toBe('Route changed');
 });
 
 test('time without a connection uses up no attempt, and reconnecting sends at once', async () => {
@@ -98,7 +157,7 @@ test('a route whose reply is lost is stored once, and counts once towards the li
 
   for (let more = 0; more < 10; more += 1) await add('Another', randomUUID());
   expect(await namesOnServer()).toHaveLength(10);
-  expect(app.outbox()).toMatchObject([{ refusal: expect.stringMatching(/10 routes a day/) }]);
+  expect(app.outbox()).toMatchObject([{ refusal: { problem: 'dailyLimit.route' } }]);
 });
 
 test('a report that was stored as the app was killed is there once after the relaunch', async () => {

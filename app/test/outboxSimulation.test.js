@@ -1,4 +1,5 @@
 // Several installs take turns on one phone's disk, and write through a network that keeps failing.
+// Now and then a moderator blocks one of them for a while.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
@@ -81,6 +82,18 @@ const write = ({ write: kind, pick }, name, votable) => {
   return app.whenStored();
 };
 
+/** A moderator blocks this install for a piece of its feedback, which withdraws its counted votes. */
+const blockInstall = async () => {
+  await phone.goOnline();
+  await app.settle();
+  const feedback = { id: randomUUID(), reason: 'other', note: 'Abuse' };
+  install.reports.set(feedback.id, feedback.note);
+  await server.call('POST', '/reports', feedback, await myInstallId());
+  for (const id of install.votes.keys())
+    if (!app.outbox().some(({ routeId }) => routeId === id)) install.votes.set(id, null);
+  return server.blockSender(feedback);
+};
+
 /** The ids of all that the server holds otherwise than this install expects. */
 const differences = async () => {
   const { routes, reports } = await myContributions();
@@ -125,6 +138,7 @@ test('each of 1,000 writes is stored exactly once, or shown to its author with t
   let serverTime = Date.now();
   const nextDay = () => server.control('clock', { now: (serverTime += DAY_MS) });
 
+  let block;
   await switchTo(installs[0]);
   for (const [index, step] of steps.entries()) {
     const { trouble, times, pick, isLastOfVisit } = step;
@@ -150,7 +164,14 @@ test('each of 1,000 writes is stored exactly once, or shown to its author with t
     if (isKilledWhileSending || trouble === 'killedAtOnce') await switchTo(install);
     await app.settle();
     if (isLastOfVisit) await switchTo(installs[pick % INSTALLS]);
-    if (index % 150 === 149) await nextDay();
+    if (index % 150 === 149) {
+      await nextDay();
+      block = await blockInstall();
+    }
+    if (block && index % 150 === 19) {
+      await phone.goOnline();
+      await server.liftBlock(block);
+    }
   }
 
   await phone.goOnline();
@@ -186,6 +207,7 @@ test('each of 1,000 writes is stored exactly once, or shown to its author with t
     fired('status', 500),
     fired('status', 429),
     fired(null, 429),
+    fired(null, 403),
     shownAsStuck,
   ];
   expect(Math.min(...counts)).toBeGreaterThanOrEqual(20);
