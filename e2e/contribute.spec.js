@@ -38,6 +38,8 @@ test('a contributor adds a missing bus, loses the signal, and it uploads once', 
   await page.keyboard.type('Nonihat');
   await tap(page, /as a new place$/);
   await page.getByRole('radio', { name: 'A town or village of its own' }).click();
+  await tap(page, /^State:/);
+  await page.getByRole('radio', { name: 'Jharkhand' }).click();
   await expectAccessible(page);
   await tap(page, 'Use this place');
   await fill(page, 'Time at stop 1', '700');

@@ -1,6 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Modal } from 'react-native';
 
 import { phone, tap, type } from './phone';
 import { server } from './server';
@@ -23,20 +22,19 @@ export const setTown = async (number, name) => {
   fireEvent.changeText(await screen.findByPlaceholderText(/a town or stop/), name);
   await tap(/as a new place$/);
   await choose('radio', 'A town or village of its own');
+  await tap(/^State:/);
+  await choose('radio', 'Jharkhand');
   await tap('Use this place');
   await screen.findByLabelText(`Stop ${number}: ${name}, Jharkhand`);
 };
 
-export const setTime = async (number, time) => {
-  const date = new Date(`2026-01-14T${time}:00`);
-  await tap(new RegExp(`^Time at stop ${number}:`));
-  if (Platform.OS === 'android') {
-    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
-  } else {
-    fireEvent(screen.getByTestId('time-wheels'), 'valueChange', {}, date);
-    await tap('Set');
-  }
-};
+export const turnSwitch = (name) => choose('switch', name);
+
+/** "?" marks the stop as untimed. */
+export const setTime = (number, time) =>
+  time === '?'
+    ? turnSwitch(`Time not known, at stop ${number}`)
+    : type(`Time at stop ${number}`, time);
 
 /** Fills the open form from "Dumka 07:00 > Deoghar 09:30". */
 export const fillRoute = async (stops, operatorName) => {

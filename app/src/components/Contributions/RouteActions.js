@@ -10,8 +10,8 @@ import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import ConfirmDialog from '../common/ConfirmDialog';
 
-/** Edit and Delete, for as long as one's own route is pending. Children are further buttons. */
-const RouteActions = ({ route, places, write, onDeleted, children }) => {
+/** Edit and Delete, for as long as one's own route is pending. */
+const RouteActions = ({ route, places, write, onDeleted }) => {
   const navigation = useNavigation();
   const remove = useAction(removeRoute);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -26,7 +26,6 @@ const RouteActions = ({ route, places, write, onDeleted, children }) => {
 
   return (
     <ButtonRow>
-      {children}
       {isPending && !isStuckAdd && (
         <Button onPress={() => setIsDeleting(true)}>{t('contributions.delete')}</Button>
       )}

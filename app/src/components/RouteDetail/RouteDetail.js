@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import Missing from './Missing';
 import BusHeader from './components/BusHeader';
-import Missing from './components/Missing';
 import OwnRouteCard from './components/OwnRouteCard';
 import StopLine from './components/StopLine';
 import VoteCard from './components/VoteCard';
@@ -15,6 +15,7 @@ import { calendarDate } from '../../data/timeWords';
 import { t } from '../../data/translate';
 import { placeLabel } from '../../data/words';
 import { configState } from '../../state/atoms';
+import AddTrips from '../AddTrips/AddTrips';
 import ModeratorCard from '../Moderation/ModeratorCard';
 import WithReportSheet from '../Report/WithReportSheet';
 import IndiaTimeNote from '../Timetable/IndiaTimeNote';
@@ -67,6 +68,7 @@ const Detail = ({ detail, params, onReport }) => {
         </Note>
         <VoteCard route={route} places={places} isMine={isMine} />
         {isMine && <OwnRouteCard route={route} places={places} write={write} />}
+        {route.status !== 'hidden' && <AddTrips route={route} />}
         {isModerator && !route.isWaiting && (
           <ModeratorCard route={route} places={places} isMine={isMine} onChange={detail.refresh} />
         )}

@@ -2,26 +2,38 @@ import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import Form from './components/Form';
-import { valuesOfLink, valuesOfRoute } from './formValues';
+import { valuesOfLink, valuesOfRoute, valuesOfTrip } from './formValues';
+import useRouteDraft from './useRouteDraft';
+import { t } from '../../data/translate';
 import { recentPlacesState } from '../../state/selectors';
-import Missing from '../RouteDetail/components/Missing';
+import Missing from '../RouteDetail/Missing';
 import useRouteDetail from '../RouteDetail/useRouteDetail';
 import Message from '../common/Message';
 import Screen from '../common/Screen';
 import TopBar from '../common/TopBar';
 
-const TITLES = { edit: 'Edit route', copy: 'Add a corrected copy', like: 'Add another trip' };
+const PURPOSES = ['edit', 'copy', 'like', 'back'];
 
-const adviceFor = (purpose, route) => {
-  if (purpose === 'copy' && route.status !== 'hidden')
-    return 'The original is still listed. Hide it in the queue once this copy is saved.';
-  if (purpose === 'edit' && route.status === 'verified')
-    return "Riders have verified this route, so it can't be changed. Report what is wrong instead.";
-  return undefined;
+/** The form with what was left in it, if anything was. */
+const ResumedForm = ({ purpose, about, values, ...props }) => {
+  const draft = useRouteDraft(purpose, about);
+  return (
+    <Form
+      key={draft.values ? 'resumed' : 'fresh'}
+      purpose={purpose}
+      values={draft.values ?? values}
+      draft={draft}
+      {...props}
+    />
+  );
 };
 
 const FromLink = ({ params }) => (
-  <Form title="Add a route" values={valuesOfLink(params, useRecoilValue(recentPlacesState))} />
+  <ResumedForm
+    purpose="add"
+    about={[params.from, params.to].filter(Boolean).join('>')}
+    values={valuesOfLink(params, useRecoilValue(recentPlacesState))}
+  />
 );
 
 const FromRoute = ({ purpose, id }) => {
@@ -32,13 +44,9 @@ const FromRoute = ({ purpose, id }) => {
   if (!source && detail.route && isAllowed) setSource(detail.draft ?? detail);
   if (!source) {
     return (
-      <Screen bar={<TopBar title={TITLES[purpose]} />} progress={detail.isLoading}>
+      <Screen bar={<TopBar title={t(`form.title.${purpose}`)} />} progress={detail.isLoading}>
         {detail.route && !detail.isLoading ? (
-          <Message
-            icon="pencilOutline"
-            title="This is another rider's route"
-            text="Only the person who added it can change it. Open it, and report what is wrong."
-          />
+          <Message icon="pencilOutline" title={t('form.notYours')} text={t('form.notYoursText')} />
         ) : (
           <Missing {...detail} />
         )}
@@ -47,19 +55,24 @@ const FromRoute = ({ purpose, id }) => {
   }
 
   const route = detail.route ?? source.route;
+  const isTrip = purpose === 'like' || purpose === 'back';
   return (
-    <Form
-      title={TITLES[purpose]}
-      values={valuesOfRoute(source, { withTimes: purpose !== 'like' })}
-      edited={purpose === 'edit' ? route : undefined}
-      advice={adviceFor(purpose, route)}
+    <ResumedForm
+      purpose={purpose}
+      about={id}
+      values={isTrip ? valuesOfTrip(source, purpose, '') : valuesOfRoute(source)}
+      original={isTrip ? undefined : route}
+      stopsAt={isTrip ? (time) => valuesOfTrip(source, purpose, time).stops : undefined}
     />
   );
 };
 
-/** Starts from a search's places, or from the route that `edit`, `copy` or `like` names. */
+/**
+ * Starts from a search's places, or from the route that a parameter names: to `edit` it, to replace
+ * it with a `copy`, or for another trip that is `like` it or that goes `back`.
+ */
 const RouteForm = ({ route: { params = {} } }) => {
-  const purpose = Object.keys(TITLES).find((each) => params[each]);
+  const purpose = PURPOSES.find((each) => params[each]);
   return purpose ? (
     <FromRoute purpose={purpose} id={String(params[purpose]).toLowerCase()} />
   ) : (

@@ -3,10 +3,23 @@ import {
   findState,
   isPlaceId,
   normalizeName,
+  returnTrip,
+  shiftTrip,
   tidyName,
+  timeField,
 } from '@local-bus-timetable/rules';
 
-export const emptyStop = (dayOffset = 0) => ({ place: undefined, time: '', dayOffset });
+export const emptyStop = (dayOffset = 0) => ({
+  place: undefined,
+  time: '',
+  dayOffset,
+  isUntimed: false,
+});
+
+export const hasTime = (stop) => !stop.isUntimed && timeField.safeParse(stop.time).success;
+
+/** The nearest stop before this one that has a time. */
+export const timedBefore = (stops, index) => stops.slice(0, index).findLast(hasTime);
 
 /** Stops go to the server by name, from which it finds the place or makes it. */
 export const placeFields = ({ name, city, state }) => ({ name, city, state });
@@ -36,11 +49,28 @@ export const valuesOfLink = (params, recentPlaces) => ({
   })),
 });
 
-export const valuesOfRoute = ({ route, places }, { withTimes }) => ({
+export const valuesOfRoute = ({ route, places }) => ({
   operatorName: route.operatorName ?? '',
   daysOfService: route.daysOfService,
-  stops: route.stops.map(({ time, dayOffset }, index) => ({
-    ...(withTimes ? { time, dayOffset } : emptyStop()),
+  stops: route.stops.map(({ time, dayOffset, isUntimed = false }, index) => ({
     place: placeFields(places[index]),
+    // A stand-in time must not appear when the stop's switch is turned off.
+    time: isUntimed ? '' : time,
+    dayOffset,
+    isUntimed,
   })),
 });
+
+const anotherTrip = (stops, time) =>
+  hasTime({ time })
+    ? shiftTrip(stops, time)
+    : stops.map((stop, index) => ({ ...stop, time: index === 0 ? time : '', dayOffset: 0 }));
+
+/** A trip that is `like` a route, or that goes `back`, and leaves at a `time` that may be half typed. */
+export const valuesOfTrip = (source, purpose, time) => {
+  const { stops, ...values } = valuesOfRoute(source);
+  return {
+    ...values,
+    stops: purpose === 'back' ? returnTrip(stops, time) : anotherTrip(stops, time),
+  };
+};

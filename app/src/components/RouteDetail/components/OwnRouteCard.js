@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import RouteActions from '../../Contributions/RouteActions';
 import WhyHidden from '../../Contributions/WhyHidden';
 import WriteStatus from '../../Contributions/WriteStatus';
-import Button from '../../common/Button';
 import Card from '../../common/Card';
 
 /** What its author can do with a route. */
@@ -13,11 +12,7 @@ const OwnRouteCard = ({ route, places, write }) => {
     <Card>
       <WhyHidden route={route} />
       {(write?.refusal || write?.attempts > 0) && <WriteStatus write={write} />}
-      <RouteActions route={route} places={places} write={write} onDeleted={navigation.goBack}>
-        <Button onPress={() => navigation.navigate('RouteForm', { like: route.id })}>
-          Add another trip
-        </Button>
-      </RouteActions>
+      <RouteActions route={route} places={places} write={write} onDeleted={navigation.goBack} />
     </Card>
   );
 };

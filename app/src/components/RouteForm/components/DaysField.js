@@ -1,6 +1,8 @@
-import { describeDays, weekdayBit, WEEKDAYS } from '@local-bus-timetable/rules';
+import { weekdayBit } from '@local-bus-timetable/rules';
 import { useController } from 'react-hook-form';
 
+import { daysLabel, weekdayName } from '../../../data/timeWords';
+import { t } from '../../../data/translate';
 import Button from '../../common/Button';
 import Row from '../../common/Row';
 import Text from '../../common/Text';
@@ -11,21 +13,21 @@ const DaysField = ({ control }) => {
   return (
     <>
       <Text variant="small" tone="muted">
-        Days that it leaves the first stop: {describeDays(field.value) || 'none'}
+        {t('form.days', { days: daysLabel(field.value) || t('form.noDays') })}
       </Text>
-      <Row role="group" aria-label="Days of service">
-        {WEEKDAYS.map((name, weekday) => {
+      <Row role="group" aria-label={t('form.daysOfService')}>
+        {Array.from({ length: 7 }, (_, weekday) => {
           const runs = Boolean(field.value & weekdayBit(weekday));
           return (
             <Button
-              key={name}
+              key={weekday}
               role="checkbox"
-              label={name}
+              label={weekdayName(weekday)}
               aria-checked={runs}
               outlined
               filled={runs}
               onPress={() => field.onChange(field.value ^ weekdayBit(weekday))}>
-              {name.slice(0, 3)}
+              {weekdayName(weekday, 'abbreviated')}
             </Button>
           );
         })}

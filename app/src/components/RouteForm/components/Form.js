@@ -2,22 +2,27 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS, routeBodySchema } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import DaysField from './DaysField';
+import NewDeparture from './NewDeparture';
+import Questions from './Questions';
+import RoutesLeft from './RoutesLeft';
 import StopList from './StopList';
-import { count } from '../../../data/words';
+import { t } from '../../../data/translate';
 import { saveRoute } from '../../../state/actions/contributions';
 import useAction from '../../../state/hooks/useAction';
 import { GUTTER } from '../../../styles/theme';
+import PostingRulesLine from '../../PostingRules/PostingRulesLine';
 import IndiaTimeNote from '../../Timetable/IndiaTimeNote';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
-import ConfirmDialog from '../../common/ConfirmDialog';
 import Note from '../../common/Note';
+import Row from '../../common/Row';
 import Screen from '../../common/Screen';
+import Text from '../../common/Text';
 import TopBar from '../../common/TopBar';
 import FieldError from '../../form/FieldError';
 import FormScroller from '../../form/FormScroller';
@@ -30,76 +35,123 @@ const styles = StyleSheet.create({ foot: { marginHorizontal: GUTTER, marginTop: 
 const summarise = ({ operatorName, daysOfService, stops }) => {
   const wrongStops = Array.isArray(stops) ? stops : [];
   const fields = [
-    operatorName && 'the name',
-    daysOfService && 'the days',
-    ...wrongStops.map((error, index) => error && `stop ${index + 1}`),
+    operatorName && t('form.check.name'),
+    daysOfService && t('form.check.days'),
+    ...wrongStops.map((error, index) => error && t('form.check.stop', { number: index + 1 })),
   ].filter(Boolean);
-  return fields.length > 0 ? `Not saved yet. Check ${fields.join(', ')}.` : undefined;
+  return fields.length > 0 ? t('form.check.these', { fields: fields.join(', ') }) : undefined;
 };
 
-/** `edited` is the route that is being changed, if this is not a new one. */
-const Form = ({ title, values, edited, advice }) => {
+/**
+ * `original` is the route that is being edited or replaced. With `stopsAt`, which gives the stops
+ * for a time of departure, the form starts by asking only for that.
+ */
+const Form = ({ purpose, values, draft, original, stopsAt }) => {
   const navigation = useNavigation();
-  const [id] = useState(() => edited?.id ?? randomUUID());
+  const isEdit = purpose === 'edit';
+  const [id] = useState(() => (isEdit ? original.id : randomUUID()));
   const form = useForm({ resolver: zodResolver(routeBodySchema), defaultValues: values });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const save = useAction(saveRoute);
+  const { errors, isDirty } = form.formState;
+  const [isShort, setIsShort] = useState(Boolean(stopsAt) && !draft.values);
+  const [isResumed, setIsResumed] = useState(Boolean(draft.values));
+
+  const keepDraft = useEffectEvent((entered) => draft.keep(entered));
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: (change) => change.name && keepDraft(change.values),
+      }),
+    [form]
+  );
+
+  // The body is set from when it is valid until its questions are answered.
+  const [body, setBody] = useState(null);
+  const [isSaving, setIsSaving] = useState(false);
   const [problem, setProblem] = useState();
-  const [isWarning, setIsWarning] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
+  const [nextRouteId, setNextRouteId] = useState(null);
   useEffect(() => {
-    if (isSaved) navigation.popTo('RouteDetail', { id });
-  }, [isSaved, navigation, id]);
+    if (nextRouteId) navigation.popTo('RouteDetail', { id: nextRouteId });
+  }, [nextRouteId, navigation]);
 
-  const submit = form.handleSubmit(async (body) => {
-    const { isStored, problem: reason } = await save(edited ? 'edit' : 'add', id, body);
-    setProblem(reason && isStored ? `${reason} It is also kept in My contributions.` : reason);
-    setIsSaved(!reason);
-    if (reason && isStored) form.reset(form.getValues(), { keepIsSubmitted: true });
-  });
-  const votes = edited?.status === 'pending' && isDirty ? edited.upVotes + edited.downVotes : 0;
-  const warn = form.handleSubmit(() => setIsWarning(true));
+  const leaveFor = (routeId) => {
+    draft.drop();
+    setNextRouteId(routeId);
+  };
+  const saveAction = useAction(saveRoute);
+  const save = async () => {
+    setBody(null);
+    setIsSaving(true);
+    const payload = purpose === 'copy' ? { ...body, replaces: original.id } : body;
+    const { isStored, problem: reason } = await saveAction(isEdit ? 'edit' : 'add', id, payload);
+    setIsSaving(false);
+    setProblem(reason && isStored ? t('form.alsoKept', { reason }) : reason);
+    if (!reason) leaveFor(id);
+    else if (isStored) {
+      form.reset(form.getValues(), { keepIsSubmitted: true });
+      setIsResumed(false);
+      draft.drop();
+    }
+  };
 
+  const isChanged = isDirty || isResumed;
   return (
-    <Screen bar={<TopBar title={title} />} progress={isSubmitting}>
+    <Screen bar={<TopBar title={t(`form.title.${purpose}`)} />} progress={isSaving}>
       <FormScroller>
-        {advice && (
+        {isEdit && original.status === 'verified' && (
           <Note caution icon="informationOutline">
-            {advice}
+            {t('problems.route.verified')}
           </Note>
         )}
+        {!isEdit && <RoutesLeft />}
         <IndiaTimeNote />
-        <Card padded>
-          <TextField
-            control={form.control}
-            name="operatorName"
-            label="Operator or bus name (optional)"
-            limit={LIMITS.operatorName}
-            autoCapitalize="words"
-          />
-          <DaysField control={form.control} />
-        </Card>
-        <StopList form={form} />
+        {isResumed && (
+          <Card padded>
+            <Row spread>
+              <Text>{t('form.resumed')}</Text>
+              <Button onPress={draft.startAgain}>{t('form.startAgain')}</Button>
+            </Row>
+          </Card>
+        )}
+        {isShort ? (
+          <NewDeparture form={form} stopsAt={stopsAt} onChangeMore={() => setIsShort(false)} />
+        ) : (
+          <>
+            <Card padded>
+              <TextField
+                control={form.control}
+                name="operatorName"
+                label={t('form.operator')}
+                limit={LIMITS.operatorName}
+                autoCapitalize="words"
+              />
+              <DaysField control={form.control} />
+            </Card>
+            <StopList form={form} />
+          </>
+        )}
         <View style={styles.foot}>
-          <FieldError message={summarise(errors) ?? problem} />
-          <Button filled disabled={isSubmitting} onPress={votes > 0 ? warn : submit}>
-            Save route
+          <PostingRulesLine />
+          <FieldError message={(!isShort && summarise(errors)) || problem} />
+          <Button filled disabled={isSaving || Boolean(body)} onPress={form.handleSubmit(setBody)}>
+            {t('form.save')}
           </Button>
         </View>
       </FormScroller>
       <LeaveGuard
-        title={edited ? 'Discard your changes?' : 'Discard this route?'}
-        isUnsaved={isDirty && !isSaved}
+        title={t(isEdit ? 'form.discardChanges' : 'form.discardRoute')}
+        isUnsaved={isChanged && !nextRouteId}
+        onDiscard={draft.drop}
       />
-      {isWarning && (
-        <ConfirmDialog
-          title={`Clear ${count(votes, 'vote')}?`}
-          text="Riders voted on the route as it was, so a change starts its score again from zero."
-          confirmLabel="Save and clear"
-          onConfirm={submit}
-          onDismiss={() => setIsWarning(false)}
-        />
-      )}
+      <Questions
+        control={form.control}
+        body={body && { ...body, id: original?.id ?? id }}
+        edited={isEdit ? original : undefined}
+        isChanged={isChanged}
+        onAnswered={save}
+        onCancel={() => setBody(null)}
+        onLeaveFor={leaveFor}
+      />
     </Screen>
   );
 };

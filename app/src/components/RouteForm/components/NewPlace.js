@@ -1,10 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS, newPlaceSchema } from '@local-bus-timetable/rules';
+import {
+  cityKey,
+  isTwin,
+  LIMITS,
+  newPlaceSchema,
+  normalizeName,
+  typedPlace,
+} from '@local-bus-timetable/rules';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import KnownStands from './KnownStands';
+import KnownPlaces from './KnownPlaces';
 import StatePicker from './StatePicker';
+import { t } from '../../../data/translate';
+import { cityName, stateName } from '../../../data/words';
 import PlacePicker from '../../Picker/PlacePicker';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
@@ -16,76 +25,109 @@ import FormScroller from '../../form/FormScroller';
 import PickerField from '../../form/PickerField';
 import TextField from '../../form/TextField';
 
-const KINDS = { town: 'A town or village of its own', stop: 'A stop in a city' };
-
 const schema = z.preprocess(
   (place) => (place.kind === 'town' ? { ...place, city: place.name } : place),
-  newPlaceSchema.extend({
-    kind: z.enum(Object.keys(KINDS), { error: 'Say which of these it is.' }),
-  })
+  newPlaceSchema.extend({ kind: z.enum(['town', 'stop']) })
 );
 
-/** Asks what a new place is, or every "Bus Stand" would become a city. A draft may know its city. */
-const NewPlace = ({ draft, openField, onOpenField, onPick, onBack }) => {
+const isCalled = (name) => (place) =>
+  [place.name, place.otherName ?? ''].map(normalizeName).includes(normalizeName(name)) ||
+  isTwin(typedPlace(name), place);
+
+/**
+ * Asks what a new place is and where, or every "Bus Stand" would become a city, and every town be in
+ * its neighbour's state. For a stand of a town that is already chosen, it asks only the name.
+ */
+const NewPlace = ({ entered, isStand, likelyState, openField, onOpenField, onPick, onBack }) => {
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...draft, kind: draft.city ? 'stop' : '' },
+    defaultValues: { kind: '', city: '', state: '', ...entered },
   });
   const { kind, city, state } = useWatch({ control });
   const { errors, isSubmitted } = formState;
   const change = (field, value) => setValue(field, value, { shouldValidate: isSubmitted });
 
-  const pickCity = (picked) => {
+  const setCity = (picked) => {
     change('city', picked.city ?? picked.name);
-    if (picked.state) change('state', picked.state);
+    change('state', picked.state ?? '');
+  };
+  const thenBack = (set) => (picked) => {
+    set(picked);
     onBack();
   };
-  const pickState = (picked) => {
-    change('state', picked);
-    onBack();
-  };
-  if (openField === 'city') return <PlacePicker label="City" onPick={pickCity} onBack={onBack} />;
-  if (openField === 'state')
-    return <StatePicker state={state} onPick={pickState} onBack={onBack} />;
+  if (openField === 'city')
+    return <PlacePicker label={t('form.place.city')} onPick={thenBack(setCity)} onBack={onBack} />;
+  if (openField === 'state') {
+    const pick = thenBack((picked) => change('state', picked));
+    return <StatePicker state={state} likelyState={likelyState} onPick={pick} onBack={onBack} />;
+  }
 
+  const title = isStand
+    ? t('form.place.standIn', { city: cityName(entered) })
+    : t('form.place.new');
+  const hasCity = kind === 'stop' && city !== '';
   return (
-    <Screen
-      bar={<TopBar title={draft.city ? `Stand in ${draft.city}` : 'New place'} onBack={onBack} />}>
+    <Screen bar={<TopBar title={title} onBack={onBack} />}>
       <FormScroller>
+        {!entered.kind && (
+          <KnownPlaces
+            title={t('form.place.known')}
+            text={entered.name}
+            fits={isCalled(entered.name)}
+            onPick={onPick}
+          />
+        )}
         <Card padded>
           <TextField
             control={control}
             name="name"
-            label={draft.city ? 'Name of the stand' : 'Name of the place'}
+            label={t(isStand ? 'form.place.standName' : 'form.place.name')}
             limit={LIMITS.nameMax}
             autoCapitalize="words"
           />
-          {!draft.city && (
+          {!isStand && (
             <>
               <RadioGroup
-                label="What is this place?"
-                labels={KINDS}
+                label={t('form.place.kind')}
+                labels={{ town: t('form.place.town'), stop: t('form.place.stop') }}
                 value={kind}
                 onChange={(value) => change('kind', value)}
               />
-              <FieldError message={errors.kind?.message} />
+              <FieldError message={errors.kind && t('form.place.noKind')} />
               {kind === 'stop' && (
                 <PickerField
-                  label="City"
-                  placeholder="Choose the city"
+                  label={t('form.place.city')}
+                  placeholder={t('form.place.chooseCity')}
                   value={city}
-                  error={errors.city && (city ? errors.city.message : 'Choose the city.')}
+                  error={errors.city && (city ? errors.city.message : t('form.place.noCity'))}
                   onPress={() => onOpenField('city')}
                 />
               )}
-              <PickerField label="State" value={state} onPress={() => onOpenField('state')} />
+              <PickerField
+                label={t('form.place.state')}
+                placeholder={t('form.place.chooseState')}
+                value={state && stateName(state)}
+                error={errors.state && t('problems.state.missing')}
+                onPress={() => onOpenField('state')}
+              />
             </>
           )}
           <Button filled onPress={handleSubmit(onPick)}>
-            Use this place
+            {t('form.place.use')}
           </Button>
         </Card>
-        {kind === 'stop' && city !== '' && <KnownStands town={{ city, state }} onPick={onPick} />}
+        {hasCity && (
+          <KnownPlaces
+            title={t(state ? 'form.place.knownStands' : 'form.place.knownCities')}
+            text={city}
+            fits={(place) =>
+              state
+                ? place.kind === 'stop' && cityKey(place) === cityKey({ city, state })
+                : place.kind === 'city' && isCalled(city)(place)
+            }
+            onPick={state ? onPick : setCity}
+          />
+        )}
       </FormScroller>
     </Screen>
   );

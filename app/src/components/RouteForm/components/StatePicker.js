@@ -1,21 +1,27 @@
-import { STATES } from '@local-bus-timetable/rules';
+import { DEFAULT_STATE, STATES } from '@local-bus-timetable/rules';
 import { ScrollView } from 'react-native';
 
+import { t } from '../../../data/translate';
+import { stateName } from '../../../data/words';
 import Card from '../../common/Card';
 import RadioGroup from '../../common/RadioGroup';
 import Screen from '../../common/Screen';
 import TopBar from '../../common/TopBar';
 
-const LABELS = Object.fromEntries(STATES.map((state) => [state, state]));
-
-const StatePicker = ({ state, onPick, onBack }) => (
-  <Screen bar={<TopBar title="State or territory" onBack={onBack} />}>
-    <ScrollView>
-      <Card padded>
-        <RadioGroup label="State or territory" labels={LABELS} value={state} onChange={onPick} />
-      </Card>
-    </ScrollView>
-  </Screen>
-);
+const StatePicker = ({ state, likelyState = DEFAULT_STATE, onPick, onBack }) => {
+  const title = t('form.place.stateTitle');
+  const others = [...STATES].sort((a, b) => stateName(a).localeCompare(stateName(b)));
+  const states = [likelyState, DEFAULT_STATE, ...others];
+  const labels = Object.fromEntries(states.map((each) => [each, stateName(each)]));
+  return (
+    <Screen bar={<TopBar title={title} onBack={onBack} />}>
+      <ScrollView>
+        <Card padded>
+          <RadioGroup label={title} labels={labels} value={state} onChange={onPick} />
+        </Card>
+      </ScrollView>
+    </Screen>
+  );
+};
 
 export default StatePicker;

@@ -1,87 +1,69 @@
-import { stopMinute, timeField } from '@local-bus-timetable/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import TimeField from './TimeField';
-import { placeLabel } from '../../../data/words';
+import StopTime from './StopTime';
+import { t } from '../../../data/translate';
+import { cityName, placeLabel, stateName } from '../../../data/words';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 import IconButton from '../../common/IconButton';
 import Row from '../../common/Row';
-import SwitchRow from '../../common/SwitchRow';
 import Text from '../../common/Text';
-import FieldError from '../../form/FieldError';
 import PickerField from '../../form/PickerField';
 import { isWholeTown } from '../formValues';
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0 },
+  card: { paddingTop: 0, paddingBottom: 8 },
   tools: { flexDirection: 'row', marginRight: -10 },
+  stand: { alignSelf: 'flex-start', marginTop: -12, marginBottom: -4, paddingHorizontal: 0 },
 });
 
-const UNPLACED = 'Tap the name to say where this place is.';
-
-const hasTime = (stop) => timeField.safeParse(stop?.time).success;
-
 const describePlace = (place) =>
-  place?.city ? `${placeLabel(place)}, ${place.state}` : place?.name;
+  place?.city ? `${placeLabel(place)}, ${stateName(place.state)}` : place?.name;
 
 const placeError = (place, error) => {
-  if (error && place && !place.city) return UNPLACED;
+  if (error && place && !place.city) return t('form.unplaced');
   return (error?.name ?? error?.city ?? error?.state ?? error)?.message;
 };
 
 /** One stop of the form. A move or removal that is not possible has no handler. */
-const StopCard = ({ number, stop, before, errors, ...on }) => {
+const StopCard = ({ onPickPlace, onPickStand, onUp, onDown, onRemove, ...props }) => {
+  const { number, stop, errors } = props;
   const { place } = stop;
-  const goesBack = hasTime(stop) && hasTime(before) && stopMinute(stop) < stopMinute(before);
-  const tool = (icon, label, onPress) => (
-    <IconButton icon={icon} label={label} disabled={!onPress} onPress={onPress || undefined} />
+  const label = t('form.stop', { number });
+  const tool = (icon, words, onPress) => (
+    <IconButton icon={icon} label={words} disabled={!onPress} onPress={onPress || undefined} />
   );
 
   return (
     <Card padded testID="stop" style={styles.card}>
       <PickerField
-        label={`Stop ${number}`}
+        label={label}
         heading={
           <Row spread>
-            <Text variant="strong">Stop {number}</Text>
+            <Text variant="strong">{label}</Text>
             <View style={styles.tools}>
-              {tool('arrowUp', `Move stop ${number} up`, on.onUp)}
-              {tool('arrowDown', `Move stop ${number} down`, on.onDown)}
-              {tool('deleteOutline', `Remove stop ${number}`, on.onRemove)}
+              {tool('arrowUp', t('form.moveUp', { number }), onUp)}
+              {tool('arrowDown', t('form.moveDown', { number }), onDown)}
+              {tool('deleteOutline', t('form.remove', { number }), onRemove)}
             </View>
           </Row>
         }
-        placeholder="Choose a town or stop"
+        placeholder={t('form.choosePlace')}
         value={describePlace(place)}
-        hint={place && !place.city && UNPLACED}
+        hint={place && !place.city && t('form.unplaced')}
         error={placeError(place, errors?.place)}
-        onPress={on.onPickPlace}
+        onPress={onPickPlace}
       />
-      <Row spread>
-        <TimeField
-          label={`Time at stop ${number}`}
-          value={stop.time}
-          startAt={hasTime(before) ? before.time : undefined}
-          isWrong={Boolean(errors?.time)}
-          onChange={on.onTime}
-        />
-        {place && isWholeTown(place) && (
-          <Button label={`Name the stand in ${place.city}`} onPress={on.onPickStand}>
-            Name the stand
-          </Button>
-        )}
-      </Row>
-      <FieldError message={(errors?.time ?? errors?.dayOffset)?.message} />
-      {(goesBack || stop.dayOffset === 1) && (
-        <SwitchRow
-          title="After midnight"
-          label={`After midnight, at stop ${number}`}
-          isOn={stop.dayOffset === 1}
-          onChange={on.onMidnight}
-        />
+      {place && isWholeTown(place) && (
+        <Button
+          label={t('form.nameStandIn', { city: cityName(place) })}
+          style={styles.stand}
+          onPress={onPickStand}>
+          {t('form.nameStand')}
+        </Button>
       )}
+      <StopTime {...props} />
     </Card>
   );
 };

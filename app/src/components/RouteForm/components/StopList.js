@@ -1,13 +1,14 @@
-import { DEFAULT_STATE, LIMITS } from '@local-bus-timetable/rules';
+import { LIMITS } from '@local-bus-timetable/rules';
 import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 
 import StopCard from './StopCard';
 import StopPicker from './StopPicker';
+import { t } from '../../../data/translate';
 import Button from '../../common/Button';
 import Note from '../../common/Note';
 import SectionTitle from '../../common/SectionTitle';
-import { emptyStop } from '../formValues';
+import { emptyStop, timedBefore } from '../formValues';
 
 const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'stops' });
@@ -30,22 +31,23 @@ const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
     });
 
   const stateBefore = (index) =>
-    stops.slice(0, index).findLast(({ place }) => place?.state)?.place.state ?? DEFAULT_STATE;
+    stops.slice(0, index).findLast(({ place }) => place?.state)?.place.state;
 
   return (
     <>
-      <SectionTitle>Stops, in order</SectionTitle>
+      <SectionTitle>{t('form.stops')}</SectionTitle>
       {fields.map((field, index) => (
         <StopCard
           key={field.id}
           number={index + 1}
           stop={stops[index] ?? field}
-          before={stops[index - 1]}
+          before={timedBefore(stops, index)}
           errors={errors.stops?.[index]}
           onPickPlace={() => setPicking({ index })}
           onPickStand={() => setPicking({ index, wantsStand: true })}
           onTime={(time) => change(index, 'time', time)}
           onMidnight={(isAfter) => markMidnight(index, isAfter)}
+          onUntimed={(isUntimed) => change(index, 'isUntimed', isUntimed)}
           onUp={index > 0 && (() => swap(index, index - 1))}
           onDown={index < fields.length - 1 && (() => swap(index, index + 1))}
           onRemove={fields.length > LIMITS.stopsMin && (() => remove(index))}
@@ -53,14 +55,14 @@ const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
       ))}
       {fields.length < LIMITS.stopsMax ? (
         <Button icon="plus" onPress={() => append(emptyStop(stops.at(-1).dayOffset))}>
-          Add a stop
+          {t('form.addStop')}
         </Button>
       ) : (
-        <Note icon="informationOutline">A route can have at most {LIMITS.stopsMax} stops</Note>
+        <Note icon="informationOutline">{t('problems.route.tooManyStops')}</Note>
       )}
       {picking && (
         <StopPicker
-          label={`Stop ${picking.index + 1}`}
+          label={t('form.stop', { number: picking.index + 1 })}
           place={stops[picking.index].place}
           wantsStand={picking.wantsStand}
           likelyState={stateBefore(picking.index)}

@@ -1,20 +1,27 @@
-import { isTyped } from '@local-bus-timetable/rules';
+import { isTyped, normalizeName } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 
 import NewPlace from './NewPlace';
+import { t } from '../../../data/translate';
 import PlacePicker from '../../Picker/PlacePicker';
 import FullScreenModal from '../../common/FullScreenModal';
-import { placeFields } from '../formValues';
+import { isWholeTown, placeFields } from '../formValues';
+
+/** A new spelling of the stop's own place is still that place, in the same city and state. */
+const asEntered = (name, place) => {
+  if (!place?.city || normalizeName(name) !== normalizeName(place.name)) return { name };
+  return { ...place, name, kind: isWholeTown(place) ? 'town' : 'stop' };
+};
 
 /** Chooses a stop's place: a known one or, in a second step, a new one or a stand of its town. */
 const StopPicker = ({ label, place, wantsStand, likelyState, onPick, onClose }) => {
-  const [draft, setDraft] = useState(wantsStand ? { ...place, name: '' } : null);
+  const [entered, setEntered] = useState(wantsStand ? { ...place, name: '', kind: 'stop' } : null);
   const [text, setText] = useState(place?.city ? '' : place?.name);
   const [openField, setOpenField] = useState(null);
 
   const back = () => {
     if (openField) setOpenField(null);
-    else if (draft && !wantsStand) setDraft(null);
+    else if (entered && !wantsStand) setEntered(null);
     else onClose();
   };
 
@@ -24,14 +31,16 @@ const StopPicker = ({ label, place, wantsStand, likelyState, onPick, onClose }) 
   };
   const describe = ({ name }) => {
     setText(name);
-    setDraft({ name, city: '', state: likelyState });
+    setEntered(asEntered(name, place));
   };
 
   return (
     <FullScreenModal label={label} onBack={back}>
-      {draft ? (
+      {entered ? (
         <NewPlace
-          draft={draft}
+          entered={entered}
+          isStand={wantsStand}
+          likelyState={likelyState}
           openField={openField}
           onOpenField={setOpenField}
           onPick={finish}
@@ -41,7 +50,9 @@ const StopPicker = ({ label, place, wantsStand, likelyState, onPick, onClose }) 
         <PlacePicker
           label={label}
           initialText={text}
-          describeTyped={(name) => `Add “${name}” as a new place`}
+          describeTyped={(name) =>
+            t(asEntered(name, place).kind ? 'form.place.respell' : 'form.place.add', { name })
+          }
           onPick={(picked) => (isTyped(picked) ? describe(picked) : finish(picked))}
           onBack={back}
         />

@@ -1,42 +1,56 @@
-import { parseTime, toTime } from '@local-bus-timetable/rules';
+import { parseTime, readTypedTime } from '@local-bus-timetable/rules';
 import { useState } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
-import TimePicker from './TimePicker';
+import ClockButton from './ClockButton';
 import { clockTime } from '../../../data/timeWords';
-import Icon from '../../common/Icon';
+import { t } from '../../../data/translate';
+import Row from '../../common/Row';
 import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
 import useFieldStyles from '../../form/useFieldStyles';
+import { hasTime } from '../formValues';
 
-// The picker deals in dates. Only the face of the clock matters, on a day when no zone changes it.
-const toDate = (time) => new Date(2026, 0, 14, 0, parseTime(time));
-const fromDate = (date) => toTime(date.getHours() * 60 + date.getMinutes());
+const WIDTH = 136;
 
-/** `value` is "HH:MM" or empty. While it is empty, the picker opens at `startAt`. */
-const TimeField = ({ label, value, startAt = '07:00', isWrong, onChange }) => {
+const own = StyleSheet.create({ input: { maxWidth: '100%' } });
+
+const read = (text) => readTypedTime(text) ?? text;
+
+/** `value` is "HH:MM", or text that could not be read. Beside it is what it was taken to mean. */
+const TimeField = ({ label, heading = label, value, startAt, isWrong, autoFocus, onChange }) => {
   const styles = useFieldStyles();
-  const [isOpen, setIsOpen] = useState(false);
-  const shown = value ? clockTime(parseTime(value)) : 'Set time';
+  const width = WIDTH * useWindowDimensions().fontScale;
+  const [typed, setTyped] = useState(null);
+  const isTime = hasTime({ time: value });
   return (
-    <>
-      <Touchable
-        label={`${label}: ${shown}`}
-        style={[styles.box, styles.inRow, isWrong && styles.wrong]}
-        onPress={() => setIsOpen(true)}>
-        <Icon name="clockOutline" size={20} />
-        <Text variant={value ? 'title' : 'body'} tone={value ? 'plain' : 'muted'}>
-          {shown}
-        </Text>
-      </Touchable>
-      {isOpen && (
-        <TimePicker
-          title={label}
-          initial={toDate(value || startAt)}
-          onPick={(date) => onChange(fromDate(date))}
-          onClose={() => setIsOpen(false)}
+    <View style={styles.field}>
+      <Text aria-hidden variant="small" tone="muted">
+        {heading}
+      </Text>
+      <Row>
+        <TextInput
+          aria-label={label}
+          aria-invalid={isWrong}
+          placeholder="HH:MM"
+          placeholderTextColor={styles.hint.color}
+          keyboardType="numbers-and-punctuation"
+          autoComplete="off"
+          autoCorrect={false}
+          autoFocus={autoFocus}
+          value={typed !== null && read(typed) === value ? typed : value}
+          onChangeText={(text) => {
+            setTyped(text);
+            onChange(read(text));
+          }}
+          onBlur={() => setTyped(null)}
+          style={[styles.box, styles.typed, own.input, { width }, isWrong && styles.wrong]}
         />
-      )}
-    </>
+        <ClockButton label={label} startAt={isTime ? value : startAt} onPick={onChange} />
+        <Text variant={isTime ? 'strong' : 'small'} tone={isTime ? 'plain' : 'muted'}>
+          {isTime ? clockTime(parseTime(value)) : t('form.timeHint')}
+        </Text>
+      </Row>
+    </View>
   );
 };
 

@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 
+import { t } from '../../../data/translate';
 import ConfirmDialog from '../../common/ConfirmDialog';
 
 /** iOS has only the wheels, so they get a dialog. The British locale gives them 24 hours. */
@@ -9,7 +10,7 @@ const TimePicker = ({ title, initial, onPick, onClose }) => {
   return (
     <ConfirmDialog
       title={title}
-      confirmLabel="Set"
+      confirmLabel={t('form.setTime')}
       onConfirm={() => onPick(date)}
       onDismiss={onClose}>
       <DateTimePicker

@@ -1,6 +1,6 @@
-import { t } from '../../../data/translate';
-import LoadFailed from '../../common/LoadFailed';
-import Message from '../../common/Message';
+import { t } from '../../data/translate';
+import LoadFailed from '../common/LoadFailed';
+import Message from '../common/Message';
 
 /** Why there is no route to show. */
 const Missing = ({ isLoading, isGone, error, refresh }) => {

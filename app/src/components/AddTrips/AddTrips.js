@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { t } from '../../data/translate';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import ListRow from '../common/ListRow';
+
+/** The quick ways to enter the rest of a stand's board, starting from a listed route. */
+const AddTrips = ({ route }) => {
+  const navigation = useNavigation();
+  const link = (purpose, icon) => (
+    <ListRow
+      left={<Icon name={icon} color="primary" />}
+      title={t(`form.title.${purpose}`)}
+      onPress={() => navigation.navigate('RouteForm', { [purpose]: route.id })}
+    />
+  );
+  return (
+    <Card>
+      {link('like', 'plus')}
+      {link('back', 'swapHorizontal')}
+    </Card>
+  );
+};
+
+export default AddTrips;
