@@ -9,9 +9,9 @@ export const chunksOf = (items) =>
 
 /** Runs `query(chunk)` for each chunk of the items, and joins the rows. */
 export const inChunks = async (items, query) => {
-  const rows = [];
-  for (const chunk of chunksOf(items)) rows.push(...(await query(chunk).execute()));
-  return rows;
+  const results = [];
+  for (const chunk of chunksOf(items)) results.push(await query(chunk).execute());
+  return results.flat();
 };
 
 export const insertRows = (db, table, rows) =>

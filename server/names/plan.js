@@ -69,27 +69,41 @@ const planForStop = async (db, from, to) => {
   };
 };
 
-/** Hidden routes can be restored, so a stop twice on one of them counts too. */
-const findEffects = async (db, { sources, places }) => {
-  const endsAt = new Map(sources.map(({ number }, index) => [number, places[index].id]));
-  const moving = new Set(endsAt.keys());
-  for (const { number, id } of places) if (number) endsAt.set(number, id);
-  const calls = await inChunks([...endsAt.keys()], (chunk) =>
-    db
-      .selectFrom('routeStops')
-      .innerJoin('routes', 'routes.number', 'routeNumber')
-      .select(['id', 'status', 'placeNumber'])
-      .where('placeNumber', 'in', chunk)
-  );
+const selectCalls = (db, placeNumbers) =>
+  db
+    .selectFrom('routeStops')
+    .innerJoin('routes', 'routes.number', 'routeNumber')
+    .where('placeNumber', 'in', placeNumbers);
 
-  const [buses, repeats, seen] = [new Set(), new Set(), new Set()];
-  for (const { id, status, placeNumber } of calls) {
-    if (moving.has(placeNumber) && status !== 'hidden') buses.add(id);
-    const call = `${id} ${endsAt.get(placeNumber)}`;
-    if (seen.has(call)) repeats.add(id);
-    seen.add(call);
+const countBuses = async (db, { sources }) => {
+  const numbers = sources.map(({ number }) => number);
+  const calls = await inChunks(numbers, (chunk) =>
+    selectCalls(db, chunk).where('status', '<>', 'hidden').select('routeNumber').distinct()
+  );
+  return new Set(calls.map(({ routeNumber }) => routeNumber)).size;
+};
+
+/** The numbers of the stored places that would become one, in groups. */
+const joinedPlaces = ({ sources, places }) => {
+  const groups = new Map(places.map(({ id, number }) => [id, number ? [number] : []]));
+  sources.forEach(({ number }, index) => groups.get(places[index].id).push(number));
+  return [...groups.values()].filter((group) => group.length > 1);
+};
+
+/** Hidden routes can be restored, so a stop twice on one of them counts too. */
+const findRepeats = async (db, groups) => {
+  const ids = new Set();
+  for (const group of groups) {
+    const routes = await selectCalls(db, group)
+      .select('id')
+      .groupBy('id')
+      .having(({ fn }) => fn.countAll(), '>', 1)
+      .orderBy('id')
+      .limit(MAX_REPEATS)
+      .execute();
+    routes.forEach(({ id }) => ids.add(id));
   }
-  return { buses: buses.size, repeatedOn: [...repeats].sort().slice(0, MAX_REPEATS) };
+  return [...ids].slice(0, MAX_REPEATS);
 };
 
 /**
@@ -99,6 +113,11 @@ const findEffects = async (db, { sources, places }) => {
 export const planChange = async (db, { from, to }) => {
   const isOfCities = from.kind === 'city' && to.kind === 'city';
   const plan = await (isOfCities ? planForCity : planForStop)(db, from, to);
-  const joinsStops = new Set(plan.places.map(({ id }) => id)).size < plan.sources.length;
-  return { ...plan, isMerge: plan.isMerge || joinsStops, ...(await findEffects(db, plan)) };
+  const groups = joinedPlaces(plan);
+  return {
+    ...plan,
+    isMerge: plan.isMerge || groups.length > 0,
+    buses: await countBuses(db, plan),
+    repeatedOn: await findRepeats(db, groups),
+  };
 };
