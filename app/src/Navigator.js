@@ -29,6 +29,7 @@ const LATER_SCREENS = {
   Notices: () => require('./components/Notices/Notices').default,
   ModeratorQueue: () => require('./components/Moderation/ModeratorQueue').default,
   Announce: () => require('./components/Moderation/Announce').default,
+  Names: () => require('./components/Names/Names').default,
   Blocks: () => require('./components/Moderation/Blocks').default,
   About: () => require('./components/About/About').default,
 };

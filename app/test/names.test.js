@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { bus } from './support/buses';
@@ -107,4 +107,60 @@ test('nothing is suggested in place of a search that failed', async () => {
   await screen.findByText('Nothing is saved for this search');
   await server.log();
   expect(screen.queryByText('Did you mean…')).toBeNull();
+});
+
+describe("the moderator's screen for names", () => {
+  const pick = async (button, field, name) => {
+    await tap(button);
+    fireEvent.changeText(await screen.findByPlaceholderText(`${field}: a town or stop`), name);
+    await tap(new RegExp(`^${name}, Jharkhand, \\d`));
+  };
+  const cityOfBoard = async (name) =>
+    (await server.call('GET', `/cities/${name}/departures`)).from.name;
+
+  beforeEach(async () => {
+    await server.seed(
+      bus('Dumka 07:00 > Godda 09:00'),
+      bus('Doomka 08:00 > Goda 10:00 > Godda 10:10'),
+      bus('Doomka 09:00 > Pakur 11:00')
+    );
+    await phone.launch();
+    await server.control('moderator', { installId: (await phone.stored('install')).installId });
+    await phone.restart('/moderator');
+    await tap('Rename or merge a place');
+  });
+
+  test('says how many buses a merge moves, and merges only when told to', async () => {
+    await pick(/^Place or city:/, 'Place or city', 'Doomka');
+    await pick('Merge into…', 'Merge into', 'Dumka');
+    await screen.findByText("This moves 2 buses. It can't be undone.");
+    expect(await cityOfBoard('Doomka')).toBe('Doomka');
+    await tap('Merge');
+    await screen.findByText('Merged');
+    expect(await cityOfBoard('Doomka')).toBe('Dumka');
+  });
+
+  test('shows the route that a merge would give one stop twice', async () => {
+    await pick(/^Place or city:/, 'Place or city', 'Goda');
+    await type('New name', 'godda');
+    await tap('Rename…');
+    await screen.findByText("These can't be merged");
+    await tap('See route 1');
+    await screen.findByText(/10:10/);
+  });
+
+  test('keeps the new name when the reply is lost, so that it can be sent again', async () => {
+    await pick(/^Place or city:/, 'Place or city', 'Doomka');
+    await type('New name', 'Santhal Nagar');
+    await tap('Rename…');
+    await screen.findByText('2 buses call there.');
+    await server.fail({ kind: 'dropReply', path: '/moderation/names' });
+    await tap('Rename');
+    await screen.findByText(/may have been made/);
+    await server.mend();
+    await tap('Rename…');
+    await tap('Rename');
+    await screen.findByText('Renamed');
+    expect(await cityOfBoard('Doomka')).toBe('Santhal Nagar');
+  });
 });

@@ -12,13 +12,15 @@ const asMeant = (place) => (place.kind === 'city' ? { ...place, name: place.city
 // A stored name may be older than today's rules, which is a good reason to change it.
 const storedName = z.string({ error: 'Give the name as it is stored.' }).max(LIMITS.searchText);
 
+export const newNameSchema = newPlaceSchema.extend({ kind: kindField }).transform(asMeant);
+
 /** The body of POST /moderation/names and of its preview. */
 export const nameChangeBodySchema = z.object(
   {
     from: newPlaceSchema
       .extend({ kind: kindField, name: storedName, city: storedName })
       .transform(asMeant),
-    to: newPlaceSchema.extend({ kind: kindField }).transform(asMeant),
+    to: newNameSchema,
     isMerge: z.boolean({ error: 'Give true or false.' }).default(false),
   },
   { error: 'Send `from` and `to` as a JSON object.' }

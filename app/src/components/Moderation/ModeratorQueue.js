@@ -46,6 +46,7 @@ const ModeratorQueue = ({ navigation }) => {
       <Card>
         {link(t('moderation.announce.title'), 'bellOutline', 'Announce')}
         {link(t('moderation.blocks.title'), 'shieldCheckOutline', 'Blocks')}
+        {link(t('names.title'), 'pencilOutline', 'Names')}
       </Card>
       {shown.items?.length === 0 && (
         <Message

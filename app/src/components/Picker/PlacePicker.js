@@ -16,7 +16,7 @@ const offerAsTyped = (name) => t('picker.asTyped', { name });
 
 /**
  * The full-screen picker. `onPick` gets a target, or a typed place. Children are rows to offer
- * before anything is typed.
+ * before anything is typed. With `describeTyped` null, only a known place can be picked.
  */
 const PlacePicker = ({
   label,
@@ -30,7 +30,7 @@ const PlacePicker = ({
   const name = tidyName(text);
   const { suggestions, isLoading, isOffline } = useSuggestions(text, PLACES);
   const recentPlaces = useRecoilValue(recentPlacesState);
-  const pickTyped = () => name && onPick(typedPlace(name));
+  const pickTyped = () => name && describeTyped && onPick(typedPlace(name));
 
   return (
     <Screen
@@ -50,11 +50,15 @@ const PlacePicker = ({
         title={!name && t('picker.recent')}
         suggestions={name ? suggestions : recentPlaces}
         isOffline={isOffline}
-        whenEmpty={name ? !isLoading && t('picker.noSuchPlace') : t('picker.howToType')}
+        whenEmpty={
+          name
+            ? !isLoading && (describeTyped ? t('picker.noSuchPlace') : t('picker.checkSpelling'))
+            : t('picker.howToType')
+        }
         onPick={(suggestion) => onPick(asTarget(suggestion))}
       />
       {/* Below the list and not in it, so that it stays put as suggestions arrive. */}
-      {name !== '' && (
+      {name !== '' && describeTyped && (
         <Card>
           <ListRow left={<Icon name="magnify" />} title={describeTyped(name)} onPress={pickTyped} />
         </Card>

@@ -1,0 +1,18 @@
+import PlacePicker from '../../Picker/PlacePicker';
+import FullScreenModal from '../../common/FullScreenModal';
+
+const KnownPlacePicker = ({ label, onPick, onClose }) => (
+  <FullScreenModal label={label} onBack={onClose}>
+    <PlacePicker
+      label={label}
+      describeTyped={null}
+      onPick={(place) => {
+        onClose();
+        onPick(place);
+      }}
+      onBack={onClose}
+    />
+  </FullScreenModal>
+);
+
+export default KnownPlacePicker;

@@ -1,0 +1,24 @@
+// Like a moderator's other decisions, these skip the outbox. Each resolves to { plan } or { problem }.
+
+import { showToast } from './toast';
+import { t } from '../../data/translate';
+import { Refusal } from '../utilities/network/errors';
+import postNameChange from '../utilities/request/postNameChange';
+
+export const previewNameChange = (store, change) =>
+  postNameChange(change, { isPreview: true }).then(
+    ({ reply }) => ({ plan: reply }),
+    (error) => ({ problem: error.message })
+  );
+
+/** Carries out what a preview gave. Repeating it after a lost reply does no harm. */
+export const changeName = async (store, plan) => {
+  try {
+    await postNameChange(plan);
+  } catch (error) {
+    const reason = error.message;
+    return { problem: error instanceof Refusal ? reason : t('names.notKnown', { reason }) };
+  }
+  showToast(store, plan.isMerge ? t('names.merged') : t('names.renamed'));
+  return { plan };
+};
