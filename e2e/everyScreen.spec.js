@@ -59,15 +59,32 @@ const JOURNEYS = {
   },
   'City Departures': async ({ page, check }) => {
     await page.goto('/city/Ranchi');
-    await check('Leaving soon');
-    await tap(page, 'See all by time');
-    await check('Group by destination');
+    await check('Main towns');
+    await page.getByRole('tab', { name: 'By time' }).click();
+    await check('7 AM');
     await tap(page, /^Stand/);
-    await check('Which stand?');
+    await check('All stands');
     await tap(page, /^Birsa Munda/);
-    await tap(page, 'Find a destination');
+    await tap(page, 'Going to…');
+    await check('Every town');
     await page.getByRole('textbox').fill('zzzz');
-    await check('No buses match');
+    await check('No buses listed to');
+    await page.goto(`/city/Ranchi?to=${LONG_TOWN}`);
+    await check('last listed');
+  },
+  'a long board': async ({ page, server, check }) => {
+    const towns = [LONG_TOWN, ...[...'ABCDEFGHIJK'].map((letter) => `${letter}alpur`)];
+    const routes = towns.flatMap((town) => [
+      bus(`${LONG_STOP}, Gumla 06:45 > ${town} 18:00`),
+      bus(`${LONG_STOP}, Gumla 05:00 > ${town} 18:00`, UNVERIFIED),
+    ]);
+    await server.seed({ routes });
+    await page.goto('/city/Gumla');
+    await check('By destination');
+    await tap(page, 'Go to a letter');
+    await check('Cancel');
+    await tap(page, 'V');
+    await check(LONG_TOWN);
   },
   'Route Detail and the report sheet': async ({ page, ids, check }) => {
     await page.goto(`/bus/${ids[0]}`);

@@ -14,7 +14,7 @@ const titles = () =>
 const visit = async (from, to) => {
   await phone.restart(to ? `/results?from=${from}&to=${to}` : `/city/${from}`);
   await screen.findAllByText(
-    /^(No buses found|Nothing is saved.*|Upcoming|Earlier today|Leaving soon)$/
+    /^(No buses found|Nothing is saved.*|Upcoming|Earlier today|By destination)$/
   );
   await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
   await tap('Back');

@@ -1,40 +1,43 @@
-import { byTime, departureOn, nextDeparture } from './departures.js';
-import { cityKey, placeKey } from './names.js';
+import { byTime, nextDeparture } from './departures.js';
+import { cityKey, normalizeName, placeKey } from './names.js';
 import { cityTarget, stopTarget } from './targets.js';
 
 const SAMPLED_BUSES = 300;
+
+const letterOf = ([first]) => (/\d/.test(first) ? '#' : first.toUpperCase());
 
 /** The last stop's city or, for a trip that ends in the board's own city, the last stop. */
 export const destinationOf = (lastPlace, city) =>
   cityKey(lastPlace) === cityKey(city) ? stopTarget(lastPlace) : cityTarget(lastPlace);
 
-/** A board's legs by destination, in alphabetical order: [{ key, destination, legs }]. */
-export const groupByDestination = (legs, placesById, city) => {
+/**
+ * A board's legs by destination: [{ key, destination, isInCity, letter, legs }], in the alphabetical
+ * order of `nameOf` each. Trips within the city come last.
+ */
+export const groupByDestination = (legs, placesById, city, nameOf = ({ name }) => name) => {
   const groups = new Map();
+  const groupEndingAt = (place) => {
+    const destination = destinationOf(place, city);
+    const isInCity = destination.kind === 'stop';
+    const key = isInCity ? placeKey(place) : cityKey(place);
+    if (!groups.has(key)) {
+      const name = normalizeName(nameOf(destination));
+      // A space sorts before any letter, which puts Ram before Ramgarh.
+      const order = `${Number(isInCity)}${name} ${key}`;
+      groups.set(key, { key, destination, isInCity, letter: letterOf(name), order, legs: [] });
+    }
+    return groups.get(key);
+  };
+
   const groupsByLastStop = new Map();
   for (const leg of legs) {
     const { placeId } = leg.route.stops.at(-1);
-    let group = groupsByLastStop.get(placeId);
-    if (!group) {
-      const place = placesById.get(placeId);
-      const destination = destinationOf(place, city);
-      const key = destination.kind === 'city' ? cityKey(place) : placeKey(place);
-      group = groups.get(key) ?? { key, destination, legs: [] };
-      groups.set(key, group);
-      groupsByLastStop.set(placeId, group);
+    if (!groupsByLastStop.has(placeId)) {
+      groupsByLastStop.set(placeId, groupEndingAt(placesById.get(placeId)));
     }
-    group.legs.push(leg);
+    groupsByLastStop.get(placeId).legs.push(leg);
   }
-  // A space sorts before any letter, which puts Ram before Ramgarh.
-  const sortable = [...groups].map(([key, group]) => [key.replaceAll('|', ' '), group]);
-  return sortable.sort(([a], [b]) => (a < b ? -1 : 1)).map(([, group]) => group);
-};
-
-/** When the first and the last of the legs leave on a day. */
-export const summarizeDay = (legs, day) => {
-  const minutes = legs.flatMap((leg) => departureOn(leg, day)?.leavesAt ?? []);
-  minutes.sort((a, b) => a - b);
-  return { first: minutes[0], last: minutes.at(-1) };
+  return [...groups.values()].sort((a, b) => (a.order < b.order ? -1 : 1));
 };
 
 /** The next few departures to anywhere. After today's last, they are tomorrow's first. */
@@ -61,14 +64,4 @@ export const busesByCity = (legs, placesById) => {
     }
   }
   return (place) => calls.get(cityKey(place)) ?? 0;
-};
-
-/** The towns passed between boarding and getting off, in order. Of many, the busiest are kept. */
-export const townsOnTheWay = ({ route, board, alight }, placesById, busesAt, count) => {
-  const places = route.stops.slice(board, alight + 1).map(({ placeId }) => placesById.get(placeId));
-  const towns = new Map(places.map((place) => [cityKey(place), place]));
-  towns.delete(cityKey(places[0]));
-  towns.delete(cityKey(places.at(-1)));
-  const busiest = [...towns.values()].sort((a, b) => busesAt(b) - busesAt(a)).slice(0, count);
-  return [...towns.values()].filter((place) => busiest.includes(place)).map(({ city }) => city);
 };

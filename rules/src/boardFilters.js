@@ -1,10 +1,6 @@
-import { departureOn } from './departures.js';
-import { findLegs } from './legs.js';
-import { createMatcher } from './matching/matcher.js';
-import { suggestionsFrom } from './matching/suggestions.js';
-import { cityKey, placeKey } from './names.js';
+import { dayOf, MINUTES_PER_DAY } from './clock.js';
 import { oncePerObject } from './once.js';
-import { targetKey } from './targets.js';
+import { startsOn } from './serviceDays.js';
 
 /** The stops where a board's buses can be boarded, busiest first: [{ placeId, buses }]. */
 export const standsOf = oncePerObject((legs) => {
@@ -17,46 +13,28 @@ export const standsOf = oncePerObject((legs) => {
   }
   return [...buses]
     .map(([placeId, count]) => ({ placeId, buses: count }))
-    .sort((a, b) => b.buses - a.buses);
+    .sort((a, b) => b.buses - a.buses || (a.placeId < b.placeId ? -1 : 1));
 });
 
-/** Looks up the cities and stops that a board's buses go to or pass. It does no work until asked. */
-export const placesOnward = (legs, placesById) => {
-  const index = oncePerObject(() => {
-    const rides = legs.map(({ route, boardings }) => ({
-      stops: route.stops.slice(boardings[0].board + 1),
-    }));
-    const ids = new Set(rides.flatMap(({ stops }) => stops.map(({ placeId }) => placeId)));
-    const places = [...ids].map((id) => placesById.get(id));
-    // Nobody at the stand is going to the city that she is in, though she may be to a stop in it.
-    const city = legs.length > 0 && cityKey(placesById.get(standsOf(legs)[0].placeId));
-    const onward = suggestionsFrom(rides, places).filter((target) => targetKey(target) !== city);
-    const idsByKey = new Map();
-    for (const place of places) {
-      for (const key of [cityKey(place), placeKey(place)])
-        idsByKey.set(key, [...(idsByKey.get(key) ?? []), place.id]);
-    }
-    return { idsByKey, matcher: createMatcher(onward) };
-  });
-  return {
-    prepare: () => index(legs),
-    /** The targets that the text names, and the ids of their stops. */
-    find: (text) => {
-      const { idsByKey, matcher } = index(legs);
-      const targets = matcher.filter(text);
-      const ids = targets.flatMap((target) => idsByKey.get(targetKey(target)));
-      return { targets, placeIds: new Set(ids) };
-    },
-  };
+const leavesThatDayFrom = (start, route, { earliest, until }) => {
+  const serviceDay = dayOf(start) - dayOf(earliest);
+  return startsOn(route, serviceDay) && serviceDay * MINUTES_PER_DAY + until >= start;
 };
 
-/** The legs that leave from `standId`, reach one of `toIds` and run on `day`. Each is optional. */
-export const filterBoard = (legs, { standId, toIds, day }) => {
-  const narrow = () => {
-    const standIds = standId ? [standId] : standsOf(legs).map(({ placeId }) => placeId);
-    const routes = legs.map(({ route }) => route);
-    return findLegs(routes, new Set(standIds), toIds);
-  };
-  const narrowed = standId || toIds ? narrow() : legs;
-  return day === undefined ? narrowed : narrowed.filter((leg) => departureOn(leg, day));
+/**
+ * The legs that leave from `standId`, between the minute `start` and the end of its day. Each is
+ * optional. A leg keeps only the boardings that qualify.
+ */
+export const filterBoard = (legs, { standId, start }) => {
+  if (!standId && start === undefined) return legs;
+  const kept = [];
+  for (const { route, boardings: all } of legs) {
+    const boardings = all.filter(
+      (boarding) =>
+        (!standId || route.stops[boarding.board].placeId === standId) &&
+        (start === undefined || leavesThatDayFrom(start, route, boarding))
+    );
+    if (boardings.length > 0) kept.push({ route, boardings });
+  }
+  return kept;
 };

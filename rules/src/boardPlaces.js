@@ -1,17 +1,23 @@
 // Where a board's buses go. A reached place is { key, target, placeIds, legs }: a town or stop that
 // is on the way or at the end, the ids of its stops, and the board's legs that get there.
 
+import { isDistrictSeat } from './districtSeats.js';
 import { findLeg } from './legs.js';
 import { createMatcher } from './matching/matcher.js';
+import { isTwin } from './matching/twins.js';
 import { cityKey, normalizeName, placeKey } from './names.js';
 import { oncePerObject } from './once.js';
 import { cityTarget, stopTarget, targetKey } from './targets.js';
 
 const NEAR_NAMES = 5;
 
-// The villages on one road all have the same buses. Of those, the place where buses end is the town.
+// The places on one road all have the same buses. The town among them is a district seat, or is
+// where buses end.
 const busiestFirst = (a, b) =>
-  b.legs.length - a.legs.length || b.ending - a.ending || (a.key < b.key ? -1 : 1);
+  b.legs.length - a.legs.length ||
+  isDistrictSeat(b.target) - isDistrictSeat(a.target) ||
+  b.ending - a.ending ||
+  (a.key < b.key ? -1 : 1);
 
 /**
  * The places that the legs reach, each by its key. `towns` and the city's own `stops` are busiest
@@ -68,7 +74,7 @@ export const legsTo = oncePerObject(({ legs, placeIds }) =>
  * The one reached place that an id or a name means: the town of that name, else the stop. A near
  * name means nothing, and neither does a name that several have.
  */
-export const findReached = ({ byKey }, { id, name, state }) => {
+export const findReached = ({ byKey }, { kind, id, name, state }) => {
   const prefix = `${normalizeName(name)}|`;
   const named = [...byKey.values()].filter(
     ({ key, target }) =>
@@ -76,9 +82,13 @@ export const findReached = ({ byKey }, { id, name, state }) => {
       (!id && key.startsWith(prefix) && (!state || target.state === state))
   );
   const towns = named.filter(({ target }) => target.kind === 'city');
-  const meant = towns.length > 0 ? towns : named;
+  const meant = towns.length > 0 || kind === 'city' ? towns : named;
   return meant.length === 1 ? meant[0] : undefined;
 };
+
+/** The reached places whose names sound the same as this place's or this text's. */
+export const reachedTwins = ({ byKey }, place) =>
+  [...byKey.values()].filter(({ target }) => isTwin(place, target));
 
 /** Looks up reached places as they are typed. Making it is slow, so it is kept. */
 export const reachedMatcher = oncePerObject(({ byKey }) => {

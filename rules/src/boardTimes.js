@@ -2,8 +2,8 @@
 // filtered by it. Without one, the board is today's, as of `now`.
 
 import { dayOf } from './clock.js';
-import { byTime, departureOn } from './departures.js';
-import { scheduleFor } from './schedule.js';
+import { byTime, dayDue, departureOn, isUpcoming, nextDeparture, soonestOf } from './departures.js';
+import { firstAndLastOn, scheduleFor } from './schedule.js';
 
 /** Each leg once, in `upcoming`, `earlier` or `otherDays`, and by time whatever its status. */
 export const inClockOrder = (legs, now, start) => {
@@ -13,6 +13,17 @@ export const inClockOrder = (legs, now, start) => {
       : { upcoming: legs.map((leg) => departureOn(leg, dayOf(start))), earlier: [], otherDays: [] };
   Object.values(schedule).forEach((departures) => departures.sort(byTime));
   return schedule;
+};
+
+/**
+ * When the last bus leaves on the day of the next one. Null if an untimed bus may come later, or if
+ * one just past midnight is upcoming too.
+ */
+export const lastListedFrom = (legs, now) => {
+  const departures = legs.map((leg) => nextDeparture(leg, now));
+  const day = dayDue(soonestOf(departures), now);
+  const runsOn = departures.some((each) => dayOf(each.sortsAt) > day && isUpcoming(each, now));
+  return runsOn ? null : firstAndLastOn(legs, day).last;
 };
 
 /** Cuts a sorted list where `keyOf` changes: [{ key, departures }]. */

@@ -1,3 +1,4 @@
+import { cityKey } from './names.js';
 import { DEFAULT_STATE } from './states.js';
 import { cityTarget } from './targets.js';
 
@@ -28,3 +29,7 @@ export const DISTRICT_SEATS = [
   'Seraikela',
   'Simdega',
 ].map((city) => cityTarget({ city, state: DEFAULT_STATE }));
+
+const seatKeys = new Set(DISTRICT_SEATS.map(cityKey));
+
+export const isDistrictSeat = (place) => seatKeys.has(cityKey(place));

@@ -2,7 +2,7 @@ import { dayOf, minuteOfDay } from './clock.js';
 import { dayDue, isTimed, isUpcoming, isVerified, nextDeparture, soonestOf } from './departures.js';
 
 /** For this long after its time, a bus may only be late. */
-const LATE_MINUTES = 15;
+export const LATE_MINUTES = 15;
 /** Any further, and two days would go by one name. */
 const NAMED_DAYS = 7;
 
@@ -23,6 +23,8 @@ const chooseNext = (legs, departures, now) => {
 
 const soonestVerified = (legs, departures, now) =>
   chooseNext(legs.filter(isVerified), departures.filter(isVerified), now).next;
+
+export const isJustDue = ({ leavesAt }, now) => leavesAt < now && now - leavesAt <= LATE_MINUTES;
 
 /** The bus that left its last stand most lately, if it may only be late. */
 export const findJustDue = (legs, now) => {

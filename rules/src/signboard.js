@@ -1,8 +1,6 @@
 import { destinationOf } from './board.js';
-import { DISTRICT_SEATS } from './districtSeats.js';
+import { isDistrictSeat } from './districtSeats.js';
 import { cityKey } from './names.js';
-
-const seatKeys = new Set(DISTRICT_SEATS.map(cityKey));
 
 /**
  * A bus's name as a rider at its boarding stop knows it: { destination, via }. `via` is a stop in the
@@ -18,7 +16,7 @@ export const signboardOf = ({ route: { stops }, board, alight }, placesById, bus
     if (ends.includes(cityKey(place))) continue;
     towns.push({
       place,
-      isSeat: seatKeys.has(cityKey(place)),
+      isSeat: isDistrictSeat(place),
       buses: busesAt(place),
       isTimed: !stops[index].isUntimed,
       offMiddle: Math.abs(2 * index - board - alight),

@@ -2,9 +2,10 @@ import { createSearch, searchKey } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import Board from './components/Board';
+import NoDepartures from './components/NoDepartures';
+import { t } from '../../data/translate';
 import { placeLabel } from '../../data/words';
 import { useAnswer } from '../../state/hooks/useAnswer';
-import NoBuses from '../Timetable/NoBuses';
 import useLinkedPlace from '../Timetable/useLinkedPlace';
 import Redirect from '../common/Redirect';
 import Screen from '../common/Screen';
@@ -12,11 +13,11 @@ import TopBar from '../common/TopBar';
 
 const Answer = ({ search }) => {
   const answer = useAnswer(search);
-  const title = `Buses from ${placeLabel(answer.from ?? search.from)}`;
-  if (answer.legs.length > 0) return <Board answer={answer} title={title} />;
+  const title = t('board.title', { city: placeLabel(answer.from ?? search.from) });
+  if (answer.legs.length > 0) return <Board answer={answer} />;
   return (
     <Screen bar={<TopBar title={title} />} progress={answer.isLoading}>
-      <NoBuses answer={answer} />
+      <NoDepartures answer={answer} />
     </Screen>
   );
 };

@@ -42,7 +42,7 @@ const NoneListed = ({ title = t('results.empty.title'), reason, onAdd }) => (
 const isSamePlace = (from, to) => searchKey({ from, to }) === searchKey({ from: to, to: from });
 
 /** Why a search or a board has no rows, and what to do next. Children are further ways on. */
-const NoBuses = ({ answer, children }) => {
+const NoBuses = ({ answer, reason: noneListed = t('results.empty.noDirect'), children }) => {
   const { search, choices, choicesFor, isWhole, isOffline, error, fetchedAt, refresh } = answer;
   const navigation = useNavigation();
   const openSearch = useOpenSearch('replace');
@@ -93,7 +93,7 @@ const NoBuses = ({ answer, children }) => {
   );
   const reason = unknown.some((side) => !search[side].state)
     ? t('results.empty.spelling')
-    : t('results.empty.noDirect');
+    : noneListed;
   // A search that failed casts no doubt on its names.
   const isMisspelt = isWhole && unknown.length > 0;
   const words =

@@ -1,49 +1,17 @@
 import { minuteOfDay } from '@local-bus-timetable/rules';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { hourName, partOfDay } from '../../data/timeWords';
 import { t } from '../../data/translate';
-import themedStyles from '../../styles/themedStyles';
 import { Chip } from '../common/Chips';
+import { Choice, ChoiceGrid } from '../common/ChoiceGrid';
 import Dialog from '../common/Dialog';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
 
 /** From 4 AM, when the first buses start. */
 const HOURS = Array.from({ length: 24 }, (_, index) => minuteOfDay((index + 4) * 60));
 const PART_STARTS = HOURS.filter((minute) => partOfDay(minute) !== partOfDay(minute - 1));
 
-const useStyles = themedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginHorizontal: 6, marginBottom: 10 },
-  choice: {
-    flexGrow: 1,
-    minWidth: '22%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-    borderRadius: 12,
-    backgroundColor: colors.background,
-  },
-  chosen: { backgroundColor: colors.amber },
-}));
-
-const Choice = ({ isChosen, children, ...props }) => {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-current={isChosen}
-      style={[styles.choice, isChosen && styles.chosen]}
-      {...props}>
-      <Text variant="strong" tone={isChosen ? 'onAmber' : 'plain'}>
-        {children}
-      </Text>
-    </Touchable>
-  );
-};
-
 const HourDialog = ({ after, noHour, onChoose, onDismiss }) => {
-  const styles = useStyles();
   const choice = (minute, words, isChosen) => (
     <Choice key={words} isChosen={isChosen} onPress={() => onChoose(minute)}>
       {words}
@@ -51,13 +19,13 @@ const HourDialog = ({ after, noHour, onChoose, onDismiss }) => {
   );
   return (
     <Dialog title={t('departure.hour.question')} onDismiss={onDismiss}>
-      <View style={styles.grid}>{choice(undefined, noHour, after === undefined)}</View>
-      <View style={styles.grid}>
+      <ChoiceGrid>{choice(undefined, noHour, after === undefined)}</ChoiceGrid>
+      <ChoiceGrid>
         {PART_STARTS.map((minute) => choice(minute, t(`departure.partOfDay.${partOfDay(minute)}`)))}
-      </View>
-      <View style={styles.grid}>
+      </ChoiceGrid>
+      <ChoiceGrid>
         {HOURS.map((minute) => choice(minute, hourName(minute), minute === after))}
-      </View>
+      </ChoiceGrid>
     </Dialog>
   );
 };

@@ -7,7 +7,7 @@ import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginBottom: 6 },
-  row: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: 2 },
+  row: { gap: 4, paddingHorizontal: GUTTER, paddingBottom: 2 },
   chip: {
     borderRadius: TOUCH_SIZE,
     borderColor: colors.outlineVariant,
@@ -17,8 +17,8 @@ const useStyles = themedStyles((colors) => ({
   label: {
     lineHeight: 24,
     marginVertical: 12,
-    marginLeft: 12,
-    marginRight: 12,
+    marginLeft: 9,
+    marginRight: 9,
     fontWeight: '700',
     color: colors.onSurface,
   },

@@ -24,10 +24,24 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
   useLayoutEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [resetKey]);
+
+  const anchor = useFallbackAnchor(list);
+  const keySought = useRef();
+  const indexSought = () =>
+    list.current.props.data.findIndex(({ key }) => key === keySought.current);
   useImperativeHandle(ref, () => ({
-    scrollToKey: (key) =>
-      list.current.scrollToIndex({ index: items.findIndex((item) => item.key === key) }),
+    scrollToKey: async (key) => {
+      keySought.current = key;
+      await list.current.scrollToIndex({ index: indexSought() });
+      keySought.current = undefined;
+    },
   }));
+  // FlashList aims once, from guessed heights, and the rows above change as they are measured.
+  const onLaidOut = () => {
+    const row = keySought.current && list.current?.getLayout(indexSought());
+    if (row) list.current.scrollToOffset({ offset: row.y, animated: false });
+    anchor.onCommitLayoutEffect();
+  };
 
   const [isPulled, setIsPulled] = useState(false);
   const pull = async () => {
@@ -49,7 +63,8 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
         keyboardShouldPersistTaps="handled"
         refreshing={isPulled}
         onRefresh={onRefresh && pull}
-        {...useFallbackAnchor(list)}
+        onScroll={anchor.onScroll}
+        onCommitLayoutEffect={onLaidOut}
         {...props}
       />
     </PausedWhileCovered>

@@ -1,97 +1,120 @@
-import { busesByCity, groupByDestination, standsOf } from '@local-bus-timetable/rules';
-import { useMemo } from 'react';
+import { useState } from 'react';
 
+import BoardBar from './BoardBar';
 import BoardChips from './BoardChips';
-import BoardList from './BoardList';
-import FilterSummary from './FilterSummary';
+import BoardNotes from './BoardNotes';
+import DestinationList from './DestinationList';
+import GoingToPicker from './GoingToPicker';
+import Highlights from './Highlights';
+import NoneLeft from './NoneLeft';
+import StandPicker from './StandPicker';
+import TimeList from './TimeList';
+import TownHeader from './TownHeader';
+import TownNotFound from './TownNotFound';
+import useBoard from './useBoard';
 import useBoardFilters from './useBoardFilters';
-import { count, dotted, withCommas } from '../../../data/words';
-import AnswerNotes from '../../Timetable/AnswerNotes';
-import OtherSpellings from '../../Timetable/OtherSpellings';
-import IconButton from '../../common/IconButton';
+import { t } from '../../../data/translate';
 import Screen from '../../common/Screen';
-import SearchBar from '../../common/SearchBar';
-import TopBar from '../../common/TopBar';
+import Tabs from '../../common/Tabs';
 import useCloseOnBack from '../../common/useCloseOnBack';
 
-const describePartial = ({ total, legs, isLoading }) => {
-  if (!total || legs.length >= total) return 'These are the saved buses. There may be more';
-  const share = `${withCommas(legs.length)} of ${count(total, 'bus')}`;
-  return isLoading
-    ? `Loading the rest: ${share} so far`
-    : `Only part of this board is saved: ${share}`;
-};
+/** With fewer destinations than this, a swipe is quicker than a letter. */
+const LONG_BOARD = 10;
 
-const Board = ({ answer, title }) => {
-  const { from: city, legs, placesById, total, isWhole, isLoading } = answer;
+const Board = ({ answer }) => {
+  const { legs, total, isLoading, refresh } = answer;
   const filters = useBoardFilters(answer);
-  const { shownLegs, isFiltered, goingTo, setGoingTo, isTyping, setIsTyping } = filters;
-  const outline = useMemo(
-    () => ({
-      groups: groupByDestination(legs, placesById, city),
-      busesAt: busesByCity(legs, placesById),
-      namesStand: standsOf(legs).length > 1,
-    }),
-    [legs, placesById, city]
-  );
-  const groups = useMemo(
-    () => (shownLegs === legs ? outline.groups : groupByDestination(shownLegs, placesById, city)),
-    [shownLegs, legs, outline, placesById, city]
-  );
-  const notes = useMemo(
-    () => (
-      <>
-        <AnswerNotes answer={answer} partial={describePartial(answer)} />
-        <OtherSpellings answer={answer} />
-      </>
-    ),
-    [answer]
-  );
-  const stopTyping = () => setIsTyping(false);
-  useCloseOnBack(isTyping, stopTyping);
+  const board = useBoard(answer, filters);
+  const { to, isByTime, question, chooseStand, chooseView } = filters;
+  /** The picker or dialog that is open. */
+  const [asking, ask] = useState();
+  const dismiss = () => ask(undefined);
 
-  const bar = isTyping ? (
-    <SearchBar
-      label="Going to"
-      placeholder="Going to, or through…"
-      value={goingTo}
-      onChangeText={setGoingTo}
-      onSubmit={stopTyping}
-      onBack={stopTyping}
-    />
-  ) : (
-    <TopBar
-      title={title}
-      subtitle={
-        isWhole
-          ? dotted(count(shownLegs.length, 'bus'), count(groups.length, 'destination'))
-          : city.state
-      }
-      right={
-        <IconButton icon="magnify" label="Find a destination" onPress={() => setIsTyping(true)} />
-      }
-    />
+  // Back from a town that she opened here returns to the board. One from a link leaves it.
+  const [hasOpenedTown, setHasOpenedTown] = useState(false);
+  const chooseTown = (place) => {
+    setHasOpenedTown(Boolean(place));
+    filters.chooseTo(place);
+  };
+  const closeTown = () => chooseTown(undefined);
+  useCloseOnBack(hasOpenedTown, closeTown);
+
+  const isLong = !to && !isByTime && board.groups.length > LONG_BOARD;
+  const jump = {
+    open: isLong && (() => ask('letter')),
+    isOpen: asking === 'letter',
+    close: dismiss,
+  };
+  const notes = <BoardNotes answer={answer} />;
+  const header = (
+    <>
+      {notes}
+      {board.town && <TownHeader board={board} onChoose={chooseTown} />}
+      <NoneLeft board={board} filters={filters} />
+    </>
   );
+
+  const renderList = () => {
+    if (to && !board.town) {
+      return (
+        <TownNotFound key={question} to={to} board={board} header={notes} onChoose={chooseTown} />
+      );
+    }
+    const shared = { board, header, onRefresh: refresh };
+    if (to || isByTime) return <TimeList key={question} {...shared} />;
+    return (
+      <DestinationList key={question} {...shared} jump={jump}>
+        {board.legs.length > 0 && (
+          <Highlights
+            board={board}
+            onChooseTown={chooseTown}
+            onChooseStand={chooseStand}
+            onShowTowns={() => ask('allTowns')}
+            onShowStands={() => ask('stand')}
+            onShowTimes={() => chooseView('time')}
+          />
+        )}
+      </DestinationList>
+    );
+  };
 
   return (
-    <Screen bar={bar} progress={isLoading && (total ? Math.min(legs.length / total, 1) : true)}>
-      <BoardChips filters={filters} placesById={placesById} />
-      {/* It comes with the keyboard, so that the first letter does not move the list. */}
-      {(isFiltered || isTyping) && <FilterSummary filters={filters} total={legs.length} />}
-      <BoardList
-        city={city}
-        outline={outline}
-        shownLegs={shownLegs}
-        groups={groups}
-        placesById={placesById}
-        isWhole={isWhole}
-        now={filters.now}
-        day={filters.day}
-        standId={filters.standId}
-        goingTo={filters.tidyText}
-        notes={notes}
-        onRefresh={answer.refresh}
+    <Screen
+      bar={
+        <BoardBar
+          board={board}
+          standName={filters.standName}
+          onJump={jump.open}
+          onBack={hasOpenedTown ? closeTown : undefined}
+        />
+      }
+      progress={isLoading && (total ? Math.min(legs.length / total, 1) : true)}>
+      <BoardChips
+        board={board}
+        filters={filters}
+        onTown={() => ask('town')}
+        onStand={() => ask('stand')}
       />
+      {!to && (
+        <Tabs
+          labels={{ destinations: t('board.tabs.destinations'), time: t('board.tabs.time') }}
+          value={isByTime ? 'time' : 'destinations'}
+          onChange={chooseView}
+        />
+      )}
+      {renderList()}
+      {(asking === 'town' || asking === 'allTowns') && (
+        <GoingToPicker
+          board={board}
+          isTyping={asking === 'town'}
+          hasTown={Boolean(to)}
+          onChoose={chooseTown}
+          onDismiss={dismiss}
+        />
+      )}
+      {asking === 'stand' && (
+        <StandPicker board={board} onChoose={chooseStand} onDismiss={dismiss} />
+      )}
     </Screen>
   );
 };

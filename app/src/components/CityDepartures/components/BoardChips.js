@@ -1,64 +1,33 @@
-import { useState } from 'react';
+import { standsOf } from '@local-bus-timetable/rules';
 
-import { dayName } from '../../../data/timeWords';
-import { count } from '../../../data/words';
+import { t } from '../../../data/translate';
+import { placeLabel } from '../../../data/words';
+import DayChip from '../../Timetable/DayChip';
+import TimeChip from '../../Timetable/TimeChip';
 import { Chip, ChipRow } from '../../common/Chips';
-import MenuDialog from '../../common/MenuDialog';
 
-const ALL_STANDS = 'All stands';
-
-const BoardChips = ({ filters, placesById }) => {
-  const { day, today, week, chooseDay, stands, standId, chooseStand, tidyText, setIsTyping } =
-    filters;
-  const [menu, setMenu] = useState(null);
-  const standName = standId ? placesById.get(standId)?.name : ALL_STANDS;
-
-  const dayMenu = () => ({
-    title: 'Which day?',
-    options: week.map((each) => ({
-      title: dayName(each, today),
-      isChosen: each === day,
-      onPress: () => chooseDay(each),
-    })),
-  });
-  const standMenu = () => ({
-    title: 'Which stand?',
-    options: [
-      { title: ALL_STANDS, isChosen: !standId, onPress: () => chooseStand(null) },
-      ...stands.map(({ placeId, buses }) => ({
-        title: placesById.get(placeId).name,
-        description: count(buses, 'bus'),
-        isChosen: placeId === standId,
-        onPress: () => chooseStand(placeId),
-      })),
-    ],
-  });
-
+const BoardChips = ({ board, filters: { time, to, standName }, onTown, onStand }) => {
+  const townName = to && placeLabel(board.town?.target ?? to);
   return (
-    <>
-      <ChipRow>
+    <ChipRow>
+      <Chip
+        isSelected={Boolean(townName)}
+        label={townName ? t('board.goingTo.chosen', { place: townName }) : undefined}
+        onPress={onTown}>
+        {townName ?? t('board.goingTo.chip')}
+      </Chip>
+      <DayChip time={time} />
+      <TimeChip time={time} />
+      {(standName || standsOf(board.allLegs).length > 1) && (
         <Chip
           opensMenu
-          isSelected={day !== today}
-          label={`Day: ${dayName(day, today)}`}
-          onPress={() => setMenu(dayMenu())}>
-          {dayName(day, today)}
+          isSelected={Boolean(standName)}
+          label={t('board.stand.label', { stand: standName ?? t('board.stand.all') })}
+          onPress={onStand}>
+          {standName ?? t('board.stand.chip')}
         </Chip>
-        {(stands.length > 1 || standId) && (
-          <Chip
-            opensMenu
-            isSelected={Boolean(standId)}
-            label={`Stand: ${standName}`}
-            onPress={() => setMenu(standMenu())}>
-            {standName}
-          </Chip>
-        )}
-        <Chip isSelected={tidyText !== ''} onPress={() => setIsTyping(true)}>
-          {tidyText ? `To “${tidyText}”` : 'Going to…'}
-        </Chip>
-      </ChipRow>
-      {menu && <MenuDialog {...menu} onDismiss={() => setMenu(null)} />}
-    </>
+      )}
+    </ChipRow>
   );
 };
 

@@ -1,33 +1,30 @@
-import { destinationOf, townsOnTheWay } from '@local-bus-timetable/rules';
+import { hasGone, isJustDue } from '@local-bus-timetable/rules';
 
-import { dotted, operatorLabel, placeLabel } from '../../../data/words';
-import { colorOfCity } from '../../../styles/theme';
+import { duration } from '../../../data/timeWords';
+import { t } from '../../../data/translate';
 import DepartureRow from '../../Timetable/DepartureRow';
-import { endsOf } from '../../Timetable/describeDeparture';
 
-const TOWNS_NAMED = 2;
+const describeGone = (departure, now) =>
+  isJustDue(departure, now)
+    ? t('board.row.justDue', { duration: duration(now - departure.leavesAt) })
+    : t('board.earlier');
 
-/** Under its destination a row leads with the operator; in the list by time, with where it goes. */
-const BoardRow = ({ departure, city, busesAt, namesStand, isByTime, ...props }) => {
-  const { placesById, now } = props;
-  const { route, alight, leavesAt } = departure;
-  const { boardAt, alightAt } = endsOf(departure, placesById);
-  const destination = destinationOf(placesById.get(route.stops.at(-1).placeId), city);
-  const towns = townsOnTheWay(departure, placesById, busesAt, TOWNS_NAMED);
-  const way = dotted(
-    isByTime && operatorLabel(route),
-    namesStand && `from ${boardAt.name}`,
-    towns.length > 0 && `via ${towns.join(', ')}`
-  );
-
+/** A bus's full row. One that has gone says so, unless the heading above it does. */
+const BoardRow = ({ item: { departure, isFirst, isLast, isUnderEarlier }, board, ...props }) => {
+  const { placesById, busesAt, namesStand, time, openDeparture } = board;
+  const saysGone = !isUnderEarlier && hasGone(departure, time.now);
   return (
     <DepartureRow
       departure={departure}
-      color={colorOfCity(destination.city)}
-      headline={isByTime ? placeLabel(destination) : undefined}
-      remark={leavesAt < now ? 'Earlier today' : undefined}
-      way={way || undefined}
-      arrivalPlace={alight < route.stops.length - 1 ? placeLabel(alightAt) : undefined}
+      placesById={placesById}
+      busesAt={busesAt}
+      now={time.now}
+      day={time.day}
+      namesStand={namesStand}
+      remark={saysGone ? describeGone(departure, time.now) : undefined}
+      isFirst={isFirst}
+      isLast={isLast}
+      onPress={openDeparture}
       {...props}
     />
   );

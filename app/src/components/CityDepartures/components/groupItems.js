@@ -1,41 +1,44 @@
-import {
-  byTrustThenTime,
-  dayOf,
-  isUpcoming,
-  leavingSoon,
-  MINUTES_PER_DAY,
-  scheduleFor,
-} from '@local-bus-timetable/rules';
+import { scheduleFor } from '@local-bus-timetable/rules';
 
-const CLOSED_ROWS = 3;
+import rowItems from './rowItems';
 
-/** An open group is the whole day. A closed one is its soonest buses, tomorrow's if need be. */
-const rowsOf = ({ legs }, isOpen, now, day) => {
-  if (isOpen) return Object.values(scheduleFor(legs, now, day)).flat();
-  const isToday = day === dayOf(now);
-  const soonest = leavingSoon(legs, isToday ? now : day * MINUTES_PER_DAY, CLOSED_ROWS);
-  const isOnShow = (departure) => !isToday || isUpcoming(departure, now);
+/** Past this many rows, the group's header is off the screen. */
+const LONG_GROUP = 8;
+
+const rowsOf = ({ legs }, { minute, start }) => {
+  const { upcoming, earlier, otherDays } = scheduleFor(legs, start ?? minute);
+  const inCard = { isFirst: false, isLast: false };
   return [
-    ...soonest.filter(isOnShow).sort(byTrustThenTime),
-    ...soonest.filter((each) => !isOnShow(each)),
+    ...rowItems(upcoming, inCard),
+    ...rowItems(earlier, { ...inCard, haveLeft: true }),
+    ...rowItems(otherDays, inCard),
   ];
 };
 
-/** The board by destination, as the items of a list. */
-const groupItems = (groups, openKeys, now, day) =>
-  groups.flatMap((group) => {
-    const { key, legs } = group;
-    const canOpen = legs.length > CLOSED_ROWS;
-    const isOpen = canOpen && openKeys.has(key);
-    const rows = rowsOf(group, isOpen, now, day).map((departure, index, all) => ({
-      type: 'row',
-      key: `${key} ${departure.route.id} ${departure.leavesAt}`,
-      departure,
-      isFirst: false,
-      isLast: !canOpen && index === all.length - 1,
-    }));
-    const toggle = canOpen ? [{ type: 'toggle', key: `${key} toggle`, group, isOpen }] : [];
-    return [{ type: 'group', key, group }, ...rows, ...toggle];
+const openGroupItems = (header, when) => {
+  const { group, passing } = header;
+  const rows = rowsOf(group, when);
+  const canClose = rows.length > LONG_GROUP;
+  const footer = { type: 'footer', key: `${group.key} footer`, group, passing, canClose };
+  const items = [
+    { ...header, isFirst: true },
+    ...rows,
+    ...(canClose || passing > 0 ? [footer] : []),
+  ];
+  return [...items.slice(0, -1), { ...items.at(-1), isLast: true }];
+};
+
+/**
+ * Groups as the items of a list. Closed ones share a card, and an open one has its own. `passing`
+ * counts the buses that call at the destination and go on, which are in other groups.
+ */
+const groupItems = (groups, { isOpen, reached, ...when }) =>
+  groups.flatMap((group, index) => {
+    const passing = reached.byKey.get(group.key).legs.length - group.legs.length;
+    const header = { type: 'group', key: group.key, group, passing, isOpen: isOpen(group) };
+    if (header.isOpen) return openGroupItems({ ...header, isLast: false }, when);
+    const endsCard = (neighbour) => !neighbour || isOpen(neighbour);
+    return { ...header, isFirst: endsCard(groups[index - 1]), isLast: endsCard(groups[index + 1]) };
   });
 
 export default groupItems;

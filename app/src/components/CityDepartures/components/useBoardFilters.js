@@ -1,49 +1,73 @@
-import { filterBoard, placesOnward, standsOf, tidyName } from '@local-bus-timetable/rules';
-import { useEffect, useMemo, useState } from 'react';
+import { cityKey, searchParams } from '@local-bus-timetable/rules';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useRecoilState } from 'recoil';
 
-import useChosenDay from '../../Timetable/useChosenDay';
+import { t } from '../../../data/translate';
+import { placeName } from '../../../data/words';
+import { boardChoicesState } from '../../../state/atoms';
+import useChosenTime from '../../Timetable/useChosenTime';
+import useLinkedPlace from '../../Timetable/useLinkedPlace';
 
-/** The rider's filters, and the legs that they leave. */
-const useBoardFilters = ({ legs, placesById }) => {
-  const chosenDay = useChosenDay();
-  const { day, today, chooseDay } = chosenDay;
-  const [standId, chooseStand] = useState(null);
-  const [goingTo, setGoingTo] = useState('');
-  const [isTyping, setIsTyping] = useState(false);
+const REMEMBERED_CITIES = 30;
 
-  const onward = useMemo(() => placesOnward(legs, placesById), [legs, placesById]);
-  // Indexing while the keyboard rises keeps the first keystroke quick.
+/** What the rider has chosen. It is kept in the link, and her tab and stand also for the city. */
+const useBoardFilters = ({ from: city, placesById }) => {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const time = useChosenTime();
+  const to = useLinkedPlace(params.to, params.toState, params.toKind);
+
+  const [choices, setChoices] = useRecoilState(boardChoicesState);
+  const remembered = choices.find((each) => each.cityKey === cityKey(city)) ?? {};
+  const remember = (choice) =>
+    setChoices(
+      [
+        { ...remembered, ...choice, cityKey: cityKey(city) },
+        ...choices.filter((each) => each !== remembered),
+      ].slice(0, REMEMBERED_CITIES)
+    );
+
+  const view = (params.view ?? remembered.view) === 'time' ? 'time' : undefined;
+  const standId = params.stand ? String(params.stand) : remembered.stand?.id;
   useEffect(() => {
-    if (isTyping) onward.prepare();
-  }, [isTyping, onward]);
-  const text = tidyName(goingTo);
-  const found = useMemo(() => (text ? onward.find(text) : undefined), [onward, text]);
+    if ((view && !params.view) || (standId && !params.stand)) {
+      navigation.setParams({ view, stand: standId });
+    }
+  }, [navigation, params, view, standId]);
 
-  const dayFilter = day === today ? undefined : day;
-  const shownLegs = useMemo(
-    () => filterBoard(legs, { standId, toIds: found?.placeIds, day: dayFilter }),
-    [legs, standId, found, dayFilter]
-  );
+  const nameStand = () => {
+    if (placesById.has(standId)) return placeName(placesById.get(standId));
+    // A stand leaves the board's places with its last bus.
+    return remembered.stand?.id === standId ? remembered.stand.name : t('bus.unknownStop');
+  };
+  const chooseStand = (place) => {
+    remember({ stand: place && { id: place.id, name: place.name } });
+    navigation.setParams({ stand: place?.id });
+  };
+  const chooseTo = (place) => {
+    const link = place && searchParams({ from: city, to: place });
+    navigation.setParams({ to: link?.to, toState: link?.toState, toKind: link?.toKind });
+  };
 
   return {
-    ...chosenDay,
-    stands: standsOf(legs),
+    time,
+    /** The minute that the list starts from, if the rider chose a day or an hour. */
+    start: time.isNow ? undefined : time.start,
+    isByTime: view === 'time',
     standId,
+    standName: standId && nameStand(),
+    to,
+    /** Changes when the rider asks something else, and not when the clock or the buses change. */
+    question: [params.day, params.after, standId, params.to].join(),
     chooseStand,
-    goingTo,
-    setGoingTo,
-    tidyText: text,
-    goingToTargets: found?.targets,
-    isTyping,
-    setIsTyping,
-    shownLegs,
-    isFiltered: Boolean(standId || text || dayFilter),
-    clear: () => {
-      chooseDay(today);
-      chooseStand(null);
-      setGoingTo('');
-      setIsTyping(false);
+    chooseTo,
+    chooseView: (tab) => {
+      const choice = { view: tab === 'time' ? tab : undefined };
+      remember(choice);
+      navigation.setParams(choice);
     },
+    clearTime: () => navigation.setParams({ day: undefined, after: undefined }),
   };
 };
 

@@ -1,0 +1,37 @@
+import { t } from '../../../data/translate';
+import { cityName, dotted, stateName } from '../../../data/words';
+import AnnouncedText from '../../common/AnnouncedText';
+import IconButton from '../../common/IconButton';
+import TopBar from '../../common/TopBar';
+
+const describeSize = ({ legs, allLegs, allReached: { towns }, city, isWhole }) => {
+  if (!isWhole) return stateName(city.state);
+  if (legs !== allLegs) return t('board.someOf', { shown: legs.length, count: allLegs.length });
+  return dotted(
+    t('bus.count', { count: legs.length }),
+    towns.length > 0 && t('board.towns', { count: towns.length })
+  );
+};
+
+/** The stand is named here too, as its chip may be off the edge of the screen. */
+const BoardBar = ({ board, standName, onJump, onBack }) => (
+  <TopBar
+    title={t('board.title', { city: cityName(board.city) })}
+    subtitle={
+      <AnnouncedText
+        isSilent={board.legs === board.allLegs}
+        variant="small"
+        tone="muted"
+        text={dotted(describeSize(board), standName)}
+      />
+    }
+    right={
+      onJump && (
+        <IconButton icon="sortAlphabeticalVariant" label={t('board.jump.title')} onPress={onJump} />
+      )
+    }
+    onBack={onBack}
+  />
+);
+
+export default BoardBar;

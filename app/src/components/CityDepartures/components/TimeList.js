@@ -1,0 +1,46 @@
+import { findJustDue, isJustDue } from '@local-bus-timetable/rules';
+import { useMemo } from 'react';
+
+import BoardRow from './BoardRow';
+import MayBeMore, { MAY_BE_MORE } from './MayBeMore';
+import timeItems from './timeItems';
+import useSteadyMinute from './useSteadyMinute';
+import JustDue from '../../Timetable/JustDue';
+import LongList from '../../common/LongList';
+import SectionTitle from '../../common/SectionTitle';
+
+/** The buses in clock order: the whole board's by the hour, or a town's with the arrival there. */
+const TimeList = ({ board, header, onRefresh }) => {
+  const { legs, town, placesById, isWhole, start, time } = board;
+  const minute = useSteadyMinute(time.now);
+  const items = useMemo(
+    () => [...timeItems(legs, { minute, start, byHour: !town }), ...(isWhole ? [] : [MAY_BE_MORE])],
+    [legs, minute, start, town, isWhole]
+  );
+  // A bus that has come due since still has its row at the top.
+  const due = useMemo(() => time.isNow && findJustDue(legs, minute), [legs, minute, time.isNow]);
+
+  const renderers = {
+    title: ({ title }) => <SectionTitle>{title}</SectionTitle>,
+    row: (item) => <BoardRow item={item} board={board} namesArrival={Boolean(town)} />,
+    mayBeMore: () => <MayBeMore />,
+  };
+
+  return (
+    <LongList
+      data={items}
+      renderItem={({ item }) => renderers[item.type](item)}
+      header={
+        <>
+          {header}
+          {due && isJustDue(due, time.now) && (
+            <JustDue departure={due} placesById={placesById} now={time.now} />
+          )}
+        </>
+      }
+      onRefresh={onRefresh}
+    />
+  );
+};
+
+export default TimeList;

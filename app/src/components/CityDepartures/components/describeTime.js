@@ -1,0 +1,26 @@
+import { dayDue, hasGone, isTimed, isVerified } from '@local-bus-timetable/rules';
+
+import { timeLeft, whenLabel } from '../../../data/departureWords';
+import { dayName } from '../../../data/timeWords';
+import { statusLabel } from '../../../data/words';
+
+/** A departure where there is no room for its row: the time, and what must be known beside it. */
+const describeTime = (departure, { placesById, time, isAnyVerified }) => {
+  const day = dayDue(departure, time.start);
+  const when = whenLabel(departure, placesById);
+  const otherDay = day > time.day && dayName(day, time.today);
+  const status = statusLabel(departure.route);
+  // When no bus is verified, the board says so once.
+  const isMarked = !isVerified(departure) && (isAnyVerified || departure.route.isWaiting);
+  const left = time.isNow && !otherDay && timeLeft(departure, time.now, { spoken: true });
+  return {
+    when,
+    isTimed: isTimed(departure),
+    otherDay,
+    warning: isMarked && status,
+    tone: hasGone(departure, time.now) ? 'muted' : 'plain',
+    spokenDetails: [otherDay, left, status],
+  };
+};
+
+export default describeTime;

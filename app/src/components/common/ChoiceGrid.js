@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import Text from './Text';
+import Touchable from './Touchable';
+import { TOUCH_SIZE } from '../../styles/theme';
+import themedStyles from '../../styles/themedStyles';
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginHorizontal: 6, marginBottom: 10 },
+  choice: {
+    flexGrow: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: 12,
+    backgroundColor: colors.background,
+  },
+  letter: { flexGrow: 0, flexBasis: '15.5%', minWidth: TOUCH_SIZE },
+  chosen: { backgroundColor: colors.amber },
+}));
+
+/** Short answers in a dialog: four to a line, or six letters. */
+export const ChoiceGrid = ({ children }) => <View style={useStyles().grid}>{children}</View>;
+
+export const Choice = ({ isChosen, isLetter, children, ...props }) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-current={isChosen}
+      style={[styles.choice, isLetter && styles.letter, isChosen && styles.chosen]}
+      {...props}>
+      <Text variant="strong" tone={isChosen ? 'onAmber' : 'plain'}>
+        {children}
+      </Text>
+    </Touchable>
+  );
+};
