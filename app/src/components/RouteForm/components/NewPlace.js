@@ -11,10 +11,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import KnownPlaces from './KnownPlaces';
-import StatePicker from './StatePicker';
 import { t } from '../../../data/translate';
 import { cityName, stateName } from '../../../data/words';
 import PlacePicker from '../../Picker/PlacePicker';
+import StatePicker from '../../Picker/StatePicker';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 import RadioGroup from '../../common/RadioGroup';
