@@ -49,7 +49,7 @@ export const sendEncoded = (reply, bytes, encoding) =>
 /** Gives the reply its ETag, and says whether the client already has that answer. */
 export const tagReply = (request, reply, tag) => {
   reply.headers({ etag: `W/"${tag}"`, 'cache-control': 'no-cache', vary: 'accept-encoding' });
-  return request.headers['if-none-match']?.includes(tag) ?? false;
+  return (request.headers['if-none-match'] ?? '').split(/[\s,"]+/).includes(tag);
 };
 
 export const sendUnchanged = (reply) => reply.code(304).send();

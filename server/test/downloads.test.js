@@ -183,3 +183,14 @@ test("a place's new name reaches the lists that pass it, in every process", asyn
   const { since, places } = await other.rider.search('Dumka', 'Deoghar', { since: version });
   assert.deepEqual([since, places[1].name], [version, 'Basukinath Dham']);
 });
+
+test('a tag that only contains the version is not taken for it', async (t) => {
+  const { rider, seed } = await startApi(t);
+  await seed(dumkaToDeoghar());
+  // No bus arrives at Dumka, so this version is no more than the end of a later one.
+  const { version } = await rider.search('Deoghar', 'Dumka');
+  const statusWith = async (tag) =>
+    (await rider.search('Deoghar', 'Dumka', {}, { 'if-none-match': tag })).status;
+  assert.equal(await statusWith(`W/"11.otherDatabase${version}"`), 200);
+  assert.equal(await statusWith(`"other", W/"${version}"`), 304);
+});
