@@ -6,8 +6,8 @@ import { startsOn } from './serviceDays.js';
 export const standsOf = oncePerObject((legs) => {
   const buses = new Map();
   for (const { route, boardings } of legs) {
-    for (const { board } of boardings) {
-      const { placeId } = route.stops[board];
+    for (const { fromIndex } of boardings) {
+      const { placeId } = route.stops[fromIndex];
       buses.set(placeId, (buses.get(placeId) ?? 0) + 1);
     }
   }
@@ -31,7 +31,7 @@ export const filterBoard = (legs, { standId, start }) => {
   for (const { route, boardings: all } of legs) {
     const boardings = all.filter(
       (boarding) =>
-        (!standId || route.stops[boarding.board].placeId === standId) &&
+        (!standId || route.stops[boarding.fromIndex].placeId === standId) &&
         (start === undefined || leavesThatDayFrom(start, route, boarding))
     );
     if (boardings.length > 0) kept.push({ route, boardings });

@@ -43,7 +43,7 @@ export const placesReached = (legs, placesById, city) => {
   for (const leg of legs) {
     const { stops } = leg.route;
     let entries;
-    for (let index = leg.boardings[0].board + 1; index < stops.length; index += 1) {
+    for (let index = leg.boardings[0].fromIndex + 1; index < stops.length; index += 1) {
       const { placeId } = stops[index];
       entries = entriesAt.get(placeId);
       if (!entries) entriesAt.set(placeId, (entries = entriesFor(placesById.get(placeId))));
@@ -65,7 +65,7 @@ export const placesReached = (legs, placesById, city) => {
 /** A reached place's legs, cut short so that the rider gets off there. */
 export const legsTo = oncePerObject(({ legs, placeIds }) =>
   legs.map(({ route, boardings }) => {
-    const standIds = new Set(boardings.map(({ board }) => route.stops[board].placeId));
+    const standIds = new Set(boardings.map(({ fromIndex }) => route.stops[fromIndex].placeId));
     return findLeg(route, standIds, placeIds);
   })
 );

@@ -1,4 +1,4 @@
-// A departure is a leg on one date: { route, board, alight, serviceDay }, with minutes that are
+// A departure is a leg on one date: { route, fromIndex, toIndex, serviceDay }. Its minutes are
 //   to show:    `leavesAt` and `arrivesAt`, each undefined where its stop is untimed. In place of
 //               `leavesAt` comes `untimed`: { afterStop, afterAt, beforeAt }, the index and time of
 //               the last timed stop before, and the time of the next one, if there is one.
@@ -10,13 +10,17 @@ import { startsOn } from './serviceDays.js';
 /** A bus after midnight still counts as upcoming when it is this close. */
 const LATE_NIGHT_MINUTES = 4 * 60;
 
-const departure = (route, { board, alight, earliest, until, arrives, untimed }, serviceDay) => {
+const departure = (
+  route,
+  { fromIndex, toIndex, earliest, until, arrives, untimed },
+  serviceDay
+) => {
   const midnight = serviceDay * MINUTES_PER_DAY;
   const sortsAt = midnight + earliest;
   return {
     route,
-    board,
-    alight,
+    fromIndex,
+    toIndex,
     serviceDay,
     sortsAt,
     goneAfter: midnight + until,

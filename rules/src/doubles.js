@@ -22,7 +22,7 @@ export const findDoubles = (added, legs, placesById) => {
 
   const nearest = ({ route, boardings }) => {
     const stands = boardings.filter(
-      (each) => isTimed(each) && keyOf(placeOf(route.stops[each.board])) === keyOf(from)
+      (each) => isTimed(each) && keyOf(placeOf(route.stops[each.fromIndex])) === keyOf(from)
     );
     if (stands.length === 0 || keyOf(placeOf(route.stops.at(-1))) !== keyOf(to)) return [];
     for (const minute of minutes) {

@@ -15,19 +15,19 @@ export const withStandInTimes = (stops) => {
   });
 };
 
-const boardingAt = (stops, board, alight) => {
-  const earliest = stopMinute(stops[board]);
+const boardingAt = (stops, fromIndex, toIndex) => {
+  const earliest = stopMinute(stops[fromIndex]);
   const boarding = {
-    board,
-    alight,
+    fromIndex,
+    toIndex,
     earliest,
     until: earliest,
-    arrives: knownMinute(stops[alight]),
+    arrives: knownMinute(stops[toIndex]),
   };
-  if (!stops[board].isUntimed) return boarding;
+  if (!stops[fromIndex].isUntimed) return boarding;
 
-  const afterStop = stops.findLastIndex((stop, index) => index < board && !stop.isUntimed);
-  const nextTimed = stops.find((stop, index) => index > board && !stop.isUntimed);
+  const afterStop = stops.findLastIndex((stop, index) => index < fromIndex && !stop.isUntimed);
+  const nextTimed = stops.find((stop, index) => index > fromIndex && !stop.isUntimed);
   const before = nextTimed && stopMinute(nextTimed);
   return {
     ...boarding,
@@ -39,20 +39,20 @@ const boardingAt = (stops, board, alight) => {
 /**
  * The part of a route that takes a rider from one of `fromIds` to one of `toIds` or, without
  * `toIds`, to the last stop. It has a boarding for each stop where she can get on, in stop order:
- * { board, alight } are indexes of stops, and the rest are `stopMinute`s. The bus is there from
+ * { fromIndex, toIndex } are indexes of stops, and the rest are `stopMinute`s. The bus is there from
  * `earliest` to `until`, which differ only if the boarding is `untimed`. `arrives` may be unknown.
  * Null when the route is no use to her.
  */
 export const findLeg = (route, fromIds, toIds) => {
   const { stops } = route;
   let boardings = null;
-  let alight = toIds ? -1 : stops.length - 1;
+  let toIndex = toIds ? -1 : stops.length - 1;
   for (let index = stops.length - 1; index >= 0; index -= 1) {
     const { placeId } = stops[index];
-    if (alight > index && fromIds.has(placeId)) {
-      (boardings ??= []).unshift(boardingAt(stops, index, alight));
+    if (toIndex > index && fromIds.has(placeId)) {
+      (boardings ??= []).unshift(boardingAt(stops, index, toIndex));
     }
-    if (toIds?.has(placeId)) alight = index;
+    if (toIds?.has(placeId)) toIndex = index;
   }
   return boardings && { route, boardings };
 };

@@ -7,11 +7,15 @@ import { cityKey } from './names.js';
  * main town before she gets off: a district seat, else the busiest by `busesAt(place)`, else a timed
  * one near the middle.
  */
-export const signboardOf = ({ route: { stops }, board, alight }, placesById, busesAt = () => 0) => {
+export const signboardOf = (
+  { route: { stops }, fromIndex, toIndex },
+  placesById,
+  busesAt = () => 0
+) => {
   const placeAt = (index) => placesById.get(stops.at(index).placeId);
-  const ends = [board, alight, -1].map((index) => cityKey(placeAt(index)));
+  const ends = [fromIndex, toIndex, -1].map((index) => cityKey(placeAt(index)));
   const towns = [];
-  for (let index = board + 1; index < alight; index += 1) {
+  for (let index = fromIndex + 1; index < toIndex; index += 1) {
     const place = placeAt(index);
     if (ends.includes(cityKey(place))) continue;
     towns.push({
@@ -19,20 +23,20 @@ export const signboardOf = ({ route: { stops }, board, alight }, placesById, bus
       isSeat: isDistrictSeat(place),
       buses: busesAt(place),
       isTimed: !stops[index].isUntimed,
-      offMiddle: Math.abs(2 * index - board - alight),
+      offMiddle: Math.abs(2 * index - fromIndex - toIndex),
     });
   }
   towns.sort(
     (a, b) =>
       b.isSeat - a.isSeat || b.buses - a.buses || b.isTimed - a.isTimed || a.offMiddle - b.offMiddle
   );
-  return { destination: destinationOf(placeAt(-1), placeAt(board)), via: towns[0]?.place };
+  return { destination: destinationOf(placeAt(-1), placeAt(fromIndex)), via: towns[0]?.place };
 };
 
 /** The place where a departure is boarded, and the one where the rider gets off. */
-export const stopsOf = ({ route, board, alight }, placesById) => ({
-  boardAt: placesById.get(route.stops[board].placeId),
-  alightAt: placesById.get(route.stops[alight].placeId),
+export const stopsOf = ({ route, fromIndex, toIndex }, placesById) => ({
+  boardAt: placesById.get(route.stops[fromIndex].placeId),
+  alightAt: placesById.get(route.stops[toIndex].placeId),
 });
 
 /** The places that are the same for all of these departures: any of { boardAt, alightAt, via }. */

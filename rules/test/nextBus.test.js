@@ -69,7 +69,7 @@ test('a bus can still be caught at its second stand, which is not the bus after'
   const early = nextBus(buses, 'Ranchi', 'Ramgarh', '2027-01-06 06:50');
   assert.equal(early.following[0].leavesAt, at('2027-01-07 07:00'));
   const late = nextBus(buses, 'Ranchi', 'Ramgarh', '2027-01-06 07:10');
-  assert.deepEqual([late.next.board, late.next.leavesAt], [1, at('2027-01-06 07:20')]);
+  assert.deepEqual([late.next.fromIndex, late.next.leavesAt], [1, at('2027-01-06 07:20')]);
 });
 
 const RURAL_BUS = 'Bolpur 08:30 > Labpur ? > Kirnahar 10:15 > Futishanko ? > Kandi ?';
@@ -113,7 +113,7 @@ test('a timed bus is the next, with an untimed one that may be sooner, unless it
 test("a bus is given at the city's stand that has a time", () => {
   const buses = [bus('Khunti 06:00 > Hatia, Ranchi ? > Khadgarha, Ranchi 07:20 > Ramgarh 08:30')];
   const { next, maybeSooner } = nextBus(buses, 'Ranchi', 'Ramgarh', '2027-01-06 06:10');
-  assert.deepEqual([next.board, maybeSooner], [2, undefined]);
+  assert.deepEqual([next.fromIndex, maybeSooner], [2, undefined]);
 });
 
 test('for a quarter of an hour after its time a bus is just due, also across midnight', () => {

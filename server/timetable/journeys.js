@@ -46,7 +46,7 @@ const findRoutes = async (db, from, to, placesById) => {
   const ends = () => journeyEnds(from.target, to.target, [...placesById.values()]);
   const [quiet, busy] = from.routeCount <= to.routeCount ? ['from', 'to'] : ['to', 'from'];
   const [ridesOf, changeStop] =
-    quiet === 'from' ? [firstRidesOf, 'alight'] : [secondRidesOf, 'board'];
+    quiet === 'from' ? [firstRidesOf, 'toIndex'] : [secondRidesOf, 'fromIndex'];
 
   const quietRoutes = new Map();
   const changeCities = new Set();

@@ -30,7 +30,7 @@ const connect = (first, second) => {
   const wait = minuteOfDay(second.leaves - first.arrives);
   if (wait > WAIT_MINUTES.most) return null;
   const isAtOneStop =
-    first.route.stops[first.alight].placeId === second.route.stops[second.board].placeId;
+    first.route.stops[first.toIndex].placeId === second.route.stops[second.fromIndex].placeId;
   if (wait < (isAtOneStop ? WAIT_MINUTES.atOneStop : WAIT_MINUTES.betweenStops)) return null;
   const secondDay = dayOf(first.arrives + wait - second.leaves);
   const days = first.route.daysOfService & daysLater(second.route.daysOfService, -secondDay);

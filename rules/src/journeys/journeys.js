@@ -5,8 +5,10 @@ import { isUpcoming, nextDeparture } from '../departures.js';
 import { findLeg } from '../legs.js';
 import { startsOn } from '../serviceDays.js';
 
-const departureOf = ({ route, board, alight }, serviceDay) => {
-  const [fromIds, toIds] = [board, alight].map((index) => new Set([route.stops[index].placeId]));
+const departureOf = ({ route, fromIndex, toIndex }, serviceDay) => {
+  const [fromIds, toIds] = [fromIndex, toIndex].map(
+    (index) => new Set([route.stops[index].placeId])
+  );
   return nextDeparture(findLeg(route, fromIds, toIds), 0, serviceDay);
 };
 
@@ -22,7 +24,7 @@ const nextJourney = ({ first, second, wait, secondDay, days }, start) => {
 };
 
 export const journeyKey = ({ first, second }) =>
-  [first.route.id, first.serviceDay, first.alight, second.route.id, second.board].join();
+  [first.route.id, first.serviceDay, first.toIndex, second.route.id, second.fromIndex].join();
 
 const byArrival = (a, b) =>
   a.arrivesAfter - b.arrivesAfter ||

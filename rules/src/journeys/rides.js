@@ -1,4 +1,4 @@
-// A ride is one bus's part of a journey: { route, board, alight }, with indexes of its stops and
+// A ride is one bus's part of a journey: { route, fromIndex, toIndex }, with indexes of its stops and
 // `stopMinute`s. `ends` is { fromIds, toIds, changeCityOf(placeId) }, where the last names a
 // place's city if a rider may change there.
 
@@ -14,12 +14,12 @@ export const firstRidesOf = (route, ends) => {
   const leg = findLeg(route, ends.fromIds);
   if (!leg || findLeg(route, ends.fromIds, ends.toIds)) return [];
   const rides = [];
-  route.stops.forEach((stop, alight) => {
-    const city = alight > leg.boardings[0].board ? changeAt(stop, ends) : undefined;
+  route.stops.forEach((stop, toIndex) => {
+    const city = toIndex > leg.boardings[0].fromIndex ? changeAt(stop, ends) : undefined;
     if (city === undefined) return;
-    const stands = leg.boardings.filter(({ board }) => board < alight);
-    const { board, earliest, until } = stands.findLast(isTimed) ?? stands.at(-1);
-    rides.push({ route, board, alight, city, earliest, until, arrives: stopMinute(stop) });
+    const stands = leg.boardings.filter(({ fromIndex }) => fromIndex < toIndex);
+    const { fromIndex, earliest, until } = stands.findLast(isTimed) ?? stands.at(-1);
+    rides.push({ route, fromIndex, toIndex, city, earliest, until, arrives: stopMinute(stop) });
   });
   return rides;
 };
@@ -28,20 +28,20 @@ export const firstRidesOf = (route, ends) => {
 export const secondRidesOf = (route, ends) => {
   const { stops } = route;
   const rides = [];
-  let alight;
-  for (let board = stops.length - 1; board >= 0; board -= 1) {
-    const stop = stops[board];
-    if (ends.toIds.has(stop.placeId)) alight = board;
-    const city = alight > board ? changeAt(stop, ends) : undefined;
+  let toIndex;
+  for (let fromIndex = stops.length - 1; fromIndex >= 0; fromIndex -= 1) {
+    const stop = stops[fromIndex];
+    if (ends.toIds.has(stop.placeId)) toIndex = fromIndex;
+    const city = toIndex > fromIndex ? changeAt(stop, ends) : undefined;
     if (city === undefined) continue;
     rides.push({
       route,
-      board,
-      alight,
+      fromIndex,
+      toIndex,
       city,
       leaves: stopMinute(stop),
-      arrives: knownMinute(stops[alight]),
-      arrivesAfter: stopMinute(stops[alight]),
+      arrives: knownMinute(stops[toIndex]),
+      arrivesAfter: stopMinute(stops[toIndex]),
     });
   }
   return rides;

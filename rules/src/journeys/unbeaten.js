@@ -7,14 +7,14 @@ import { daysLater } from '../serviceDays.js';
 
 /** The fewest days after `b` that `a` can start, and leave no earlier. */
 const fewestDays = ({ first: a }, { first: b }) =>
-  a.route === b.route && a.board === b.board
+  a.route === b.route && a.fromIndex === b.fromIndex
     ? 0
     : Math.ceil((b.until - a.earliest) / MINUTES_PER_DAY);
 
 /** The most days after `b` that `a` can start, and arrive no later. */
 const mostDays = (a, b) => {
   const gap = b.secondDay - a.secondDay;
-  if (a.second.route === b.second.route && a.second.alight === b.second.alight) return gap;
+  if (a.second.route === b.second.route && a.second.toIndex === b.second.toIndex) return gap;
   const arrives = a.second.arrives ?? Infinity;
   return gap + Math.floor((b.second.arrivesAfter - arrives) / MINUTES_PER_DAY);
 };
@@ -22,7 +22,7 @@ const mostDays = (a, b) => {
 const trust = ({ first, second }) => isVerified(first) + isVerified(second);
 
 const nameOf = ({ first, second }) =>
-  [first.route.id, second.route.id, first.alight, second.board].join();
+  [first.route.id, second.route.id, first.toIndex, second.fromIndex].join();
 
 /** Of two that leave and arrive together, the one that is likelier to work. */
 const isSafer = (a, b) =>

@@ -14,7 +14,10 @@ const range = (first, last) => Array.from({ length: last - first + 1 }, (_, step
 /** A journey as text, to compare. */
 export const journeyText = ({ first, second, wait }) =>
   [first, second]
-    .map(({ route, serviceDay, board, alight }) => `${route.id} ${serviceDay} ${board}-${alight}`)
+    .map(
+      ({ route, serviceDay, fromIndex, toIndex }) =>
+        `${route.id} ${serviceDay} ${fromIndex}-${toIndex}`
+    )
     .join(` wait ${wait} `);
 
 const everyRide = (routes, placesById, days) =>
@@ -30,29 +33,29 @@ const everyRide = (routes, placesById, days) =>
 const firstBus = ({ route, stops, serviceDay, index }, isFrom, isTo) => {
   const stands = range(0, index - 1).filter((each) => isFrom(stops[each]));
   if (stands.length === 0 || stops.slice(stands[0] + 1).some(isTo)) return [];
-  const board = stands.findLast((each) => !stops[each].isUntimed) ?? stands.at(-1);
-  const earliest = minuteOf(stops[board], serviceDay);
-  const nextTimed = stops.slice(board).find((stop) => !stop.isUntimed);
+  const fromIndex = stands.findLast((each) => !stops[each].isUntimed) ?? stands.at(-1);
+  const earliest = minuteOf(stops[fromIndex], serviceDay);
+  const nextTimed = stops.slice(fromIndex).find((stop) => !stop.isUntimed);
   const latest = minuteOf(nextTimed, serviceDay);
-  return { route, serviceDay, board, alight: index, earliest, latest, change: stops[index] };
+  return { route, serviceDay, fromIndex, toIndex: index, earliest, latest, change: stops[index] };
 };
 
 const secondBus = ({ route, stops, serviceDay, index }, isTo) => {
-  const alight = stops.findIndex((stop, each) => each > index && isTo(stop));
-  if (alight < 0) return [];
-  const earliest = minuteOf(stops[alight], serviceDay);
-  const latest = stops[alight].isUntimed ? Infinity : earliest;
-  return { route, serviceDay, board: index, alight, earliest, latest, change: stops[index] };
+  const toIndex = stops.findIndex((stop, each) => each > index && isTo(stop));
+  if (toIndex < 0) return [];
+  const earliest = minuteOf(stops[toIndex], serviceDay);
+  const latest = stops[toIndex].isUntimed ? Infinity : earliest;
+  return { route, serviceDay, fromIndex: index, toIndex, earliest, latest, change: stops[index] };
 };
 
 const isAsGood = (a, b) =>
   (a.first.earliest >= b.first.latest ||
     (a.first.route === b.first.route &&
-      a.first.board === b.first.board &&
+      a.first.fromIndex === b.first.fromIndex &&
       a.first.serviceDay >= b.first.serviceDay)) &&
   (a.second.latest <= b.second.earliest ||
     (a.second.route === b.second.route &&
-      a.second.alight === b.second.alight &&
+      a.second.toIndex === b.second.toIndex &&
       a.second.serviceDay <= b.second.serviceDay));
 
 const safetyOf = ({ first, second, wait }) =>
@@ -61,7 +64,7 @@ const safetyOf = ({ first, second, wait }) =>
   wait;
 
 const nameOf = ({ first, second }) =>
-  `${first.route.id},${second.route.id},${first.alight},${second.board}`;
+  `${first.route.id},${second.route.id},${first.toIndex},${second.fromIndex}`;
 
 const beats = (a, b) =>
   a !== b &&

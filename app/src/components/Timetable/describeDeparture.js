@@ -3,9 +3,9 @@ import { dayOf, isUpcoming, MINUTES_PER_DAY } from '@local-bus-timetable/rules';
 import { countdown, dayName } from '../../data/timeWords';
 
 /** The stop where a departure is boarded, and the one where the rider gets off. */
-export const endsOf = ({ route, board, alight }, placesById) => ({
-  boardAt: placesById.get(route.stops[board].placeId),
-  alightAt: placesById.get(route.stops[alight].placeId),
+export const endsOf = ({ route, fromIndex, toIndex }, placesById) => ({
+  boardAt: placesById.get(route.stops[fromIndex].placeId),
+  alightAt: placesById.get(route.stops[toIndex].placeId),
 });
 
 /** "in 15 min". Nothing for a bus that has left, or that is a day or more away. */

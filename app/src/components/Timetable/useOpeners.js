@@ -24,11 +24,11 @@ export const useOpenSearch = (how = 'push') => {
 export const useOpenDeparture = (isDayChosen) => {
   const navigation = useNavigation();
   return useCallback(
-    ({ route, board, alight, sortsAt }, via) =>
+    ({ route, fromIndex, toIndex, sortsAt }, via) =>
       navigation.navigate('RouteDetail', {
         id: route.id,
-        board: route.stops[board].placeId,
-        alight: route.stops[alight].placeId,
+        board: route.stops[fromIndex].placeId,
+        alight: route.stops[toIndex].placeId,
         ...(via && { via: via.id }),
         ...(isDayChosen && { day: dayOf(sortsAt) }),
       }),

@@ -25,8 +25,8 @@ const describeUnderWay = (trip, placesById, now) =>
 
 /** Her own departure, with the bus's name and its days at her stop. It stays above the stops. */
 const BusHeader = ({ departure, underWay, placesById, now, hasStatus }) => {
-  const { route, board } = departure;
-  const stop = route.stops[board];
+  const { route, fromIndex } = departure;
+  const stop = route.stops[fromIndex];
   const place = placeLabel(placesById.get(stop.placeId));
   const time = whenLabel(departure, placesById);
   const days = daysLabel(daysAt(route, stop));

@@ -49,21 +49,22 @@ const describeBoarding = ({ departure, justDue, now }, options) => {
 const StopLine = ({ ride, places, onBoardingLaidOut }) => {
   const styles = useStyles();
   const grey = useTheme().colors.outlineVariant;
-  const { route, board, alight } = ride.departure;
+  const { route, fromIndex, toIndex } = ride.departure;
   const color = colorOfCity(ride.destination.city);
   const stretchColor = (from) => {
     if (from < 0 || from === route.stops.length - 1) return 'transparent';
-    return from >= board && from < alight ? color : grey;
+    return from >= fromIndex && from < toIndex ? color : grey;
   };
   const marks = (index, options) => {
-    if (ride.isHers && index === board) return [t('detail.board'), describeBoarding(ride, options)];
-    return ride.isHers && index === alight ? [t('detail.alight')] : [];
+    if (ride.isHers && index === fromIndex)
+      return [t('detail.board'), describeBoarding(ride, options)];
+    return ride.isHers && index === toIndex ? [t('detail.alight')] : [];
   };
 
   return (
     <View role="list" style={styles.list}>
       {route.stops.map((stop, index) => {
-        const isRidden = index >= board && index <= alight;
+        const isRidden = index >= fromIndex && index <= toIndex;
         const tone = isRidden ? 'plain' : 'muted';
         const time = !stop.isUntimed && clockTime(knownMinute(stop));
         const name = placeLabel(places[index]);
@@ -79,7 +80,7 @@ const StopLine = ({ ride, places, onBoardingLaidOut }) => {
               name,
               ...marks(index, { spoken: true })
             )}
-            onLayout={index === board ? onBoardingLaidOut : undefined}
+            onLayout={index === fromIndex ? onBoardingLaidOut : undefined}
             style={styles.stop}>
             <View style={styles.rail}>
               <View style={[styles.above, { backgroundColor: stretchColor(index - 1) }]} />

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({ body: { paddingHorizontal: GUTTER, gap: 6 } }
 
 /** Shows the listed bus that a new route seems to repeat. She can't vote for one of her own. */
 const DoubleDialog = ({ departure, placesById, onAddAnyway, onChosen, onDismiss }) => {
-  const { route, board, leavesAt } = departure;
+  const { route, fromIndex, leavesAt } = departure;
   const places = route.stops.map(({ placeId }) => placesById.get(placeId));
   const ownRoutes = useRecoilValue(ownRoutesState);
   const isMine = route.isWaiting || ownRoutes.some((own) => own.route.id === route.id);
@@ -35,7 +35,7 @@ const DoubleDialog = ({ departure, placesById, onAddAnyway, onChosen, onDismiss 
       onDismiss={onDismiss}>
       <View testID="double" style={styles.body}>
         <Text variant="time">{clockTime(leavesAt)}</Text>
-        <Text>{searchTitle({ from: places[board], to: places.at(-1) })}</Text>
+        <Text>{searchTitle({ from: places[fromIndex], to: places.at(-1) })}</Text>
         <Row>
           <Text variant="small" tone="muted">
             {dotted(operatorLabel(route), daysLabel(route.daysOfService))}
