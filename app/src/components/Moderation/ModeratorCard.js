@@ -1,16 +1,21 @@
 import RouteDecisions from './components/RouteDecisions';
 import useDecision from './components/useDecision';
+import { t } from '../../data/translate';
 import Card from '../common/Card';
+import SectionTitle from '../common/SectionTitle';
 
 /** A moderator's buttons on a route's own screen. */
 const ModeratorCard = ({ route, places, isMine, onChange }) => (
-  <Card>
-    <RouteDecisions
-      route={{ ...route, hasAuthor: !isMine }}
-      places={places}
-      {...useDecision(onChange)}
-    />
-  </Card>
+  <>
+    <SectionTitle>{t('moderation.onlyModerators')}</SectionTitle>
+    <Card>
+      <RouteDecisions
+        route={{ ...route, hasAuthor: !isMine }}
+        places={places}
+        {...useDecision(onChange)}
+      />
+    </Card>
+  </>
 );
 
 export default ModeratorCard;

@@ -23,17 +23,21 @@ const RouteDecisions = ({ route, places, isBusy, decide }) => {
   );
 
   return (
-    <ButtonRow>
-      {route.hasAuthor && asking('author', block, 'author')}
-      {route.behind?.hidIt && asking('hiders', block, 'hiders')}
-      <Button
-        disabled={isBusy}
-        onPress={() => navigation.navigate('RouteForm', { copy: route.id })}>
-        {t('moderation.copy')}
-      </Button>
-      {isHidden && asking('restore', restoreRoute)}
-      {route.hiddenBy !== 'moderator' && asking(isHidden ? 'keepHidden' : 'hide', hideRoute)}
-    </ButtonRow>
+    <>
+      <ButtonRow>
+        {route.hasAuthor && asking('author', block, 'author')}
+        {route.behind?.hidIt && asking('hiders', block, 'hiders')}
+        <Button
+          disabled={isBusy}
+          onPress={() => navigation.navigate('RouteForm', { copy: route.id })}>
+          {t('moderation.copy')}
+        </Button>
+      </ButtonRow>
+      <ButtonRow>
+        {isHidden && asking('restore', restoreRoute)}
+        {route.hiddenBy !== 'moderator' && asking(isHidden ? 'keepHidden' : 'hide', hideRoute)}
+      </ButtonRow>
+    </>
   );
 };
 
