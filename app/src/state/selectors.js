@@ -8,6 +8,7 @@ import {
   outboxState,
   recentSearchesState,
 } from './atoms';
+import { journeysToKeep } from './timetable/journeys';
 import { savedCities } from './timetable/savedSuggestions';
 import { namedTwins } from './timetable/twins';
 import { waitingRouteWrites, withUnsent } from './utilities/outbox/unsentRoutes';
@@ -37,18 +38,21 @@ export const recentPlacesState = derived('recentPlaces', ({ get }) => {
   return [...new Map(places.map((place) => [targetKey(place), place])).values()];
 });
 
-// As text, so that what follows from it changes only when the twins do, not with every saved page.
-const twinsTextState = derived('twinsText', ({ get }) => {
+// The searches' twins and journeys. As text, so that what follows changes only when they do.
+const relatedTextState = derived('relatedText', ({ get }) => {
   const timetable = get(savedTimetableState);
   return JSON.stringify(
-    get(recentSearchesState).flatMap((search) => namedTwins(timetable, search))
+    get(recentSearchesState).flatMap((search) => [
+      ...namedTwins(timetable, search),
+      ...journeysToKeep(timetable, search),
+    ])
   );
 });
 
 /** The searches whose lists are checked behind the screens and evicted last, most wanted first. */
 export const keptSearchesState = derived('keptSearches', ({ get }) => [
   ...get(recentSearchesState),
-  ...JSON.parse(get(twinsTextState)),
+  ...JSON.parse(get(relatedTextState)),
 ]);
 
 export const savedCitiesState = derived('savedCities', ({ get }) =>

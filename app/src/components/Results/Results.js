@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import ResultChips from './components/ResultChips';
 import ResultsBar from './components/ResultsBar';
 import useChosenTime from '../Timetable/useChosenTime';
+import Journeys from './components/Journeys';
 import OtherStops from './components/OtherStops';
 import ResultList from './components/ResultList';
 import { screenFor } from '../../links';
@@ -26,6 +27,7 @@ const Answer = ({ search }) => {
       ) : (
         <NoBuses answer={answer}>
           <OtherStops answer={answer} />
+          <Journeys answer={answer} time={time} />
         </NoBuses>
       )}
     </Screen>

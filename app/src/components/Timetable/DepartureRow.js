@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
  */
 const DepartureRow = (props) => {
   const { departure, placesById, busesAt, now, day, remark, isFirst, isLast, onPress } = props;
-  const { namesStand, namesArrival, hidesDestination } = props;
+  const { namesStand, namesArrival, hidesDestination, isInJourney } = props;
   const styles = useStyles();
   const { route } = departure;
   const { destination, via } = signboardOf(departure, placesById, busesAt);
@@ -65,7 +65,7 @@ const DepartureRow = (props) => {
   const otherDay = dueOn > day && dayName(dueOn, dayOf(now));
   const isMuted = isGone || (otherDay && !isComing);
   const when = whenLabel(departure, placesById);
-  const left = timeLeft(departure, now, { within: COUNTDOWN_MINUTES });
+  const left = !isInJourney && timeLeft(departure, now, { within: COUNTDOWN_MINUTES });
 
   const place = placeLabel(destination);
   const stand = namesStand && standLabel(departure, placesById);
@@ -87,7 +87,7 @@ const DepartureRow = (props) => {
   return (
     <Card isFirst={isFirst} isLast={isLast}>
       <Touchable
-        testID="departure-row"
+        testID={isInJourney ? 'journey-bus' : 'departure-row'}
         label={spoken}
         style={styles.row}
         onPress={() => onPress(departure, via)}>

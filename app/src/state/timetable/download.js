@@ -1,6 +1,15 @@
 import { toTime } from '@local-bus-timetable/rules';
 
-import { asMeant, caughtUp, isIntact, listsFor, willFit, withList, withRoutes } from './lists';
+import {
+  asMeant,
+  caughtUp,
+  isForJourneys,
+  isIntact,
+  listsFor,
+  willFit,
+  withList,
+  withRoutes,
+} from './lists';
 import { routesOf } from './packing';
 import readAnswer from './readAnswer';
 import { withFetchedRoutes, withGoneRoutes } from './routes';
@@ -15,7 +24,8 @@ const MOST_STARTS = 3;
 
 /** Notes as gone the buses that the phone would have listed, and this whole list lacks. */
 const withoutMissing = (timetable, search, list) => {
-  if (!list.isWhole || list.fields.choices) return timetable;
+  // A bus drops out of the journeys when a better one is added, and is not gone for that.
+  if (!list.isWhole || list.fields.choices || isForJourneys(search)) return timetable;
   const meaning = asMeant(search, list.fields);
   const listed = new Set(list.pages.flatMap(routesOf).map(({ id }) => id));
   const shown = readAnswer(timetable, meaning).legs.map(({ route }) => route);

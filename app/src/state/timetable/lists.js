@@ -19,7 +19,9 @@ const MOST_LISTS = 60;
 /** Smaller pages are packed again with whatever is added, so that they don't pile up. */
 const SMALL_PAGE_BYTES = 4000;
 
-export const listKey = searchKey;
+export const isForJourneys = ({ kind }) => kind === 'journeys';
+
+export const listKey = (search) => (isForJourneys(search) ? '+' : '') + searchKey(search);
 
 /** False if a page was damaged on the disk. */
 export const isIntact = ({ pages, buses }) => countRoutes(pages) === buses;

@@ -8,7 +8,7 @@ import {
   targetKey,
 } from '@local-bus-timetable/rules';
 
-import { isIntact, listKey, listsFor } from './lists';
+import { isForJourneys, isIntact, listKey, listsFor } from './lists';
 import { routesOf } from './packing';
 import { isLatestCopy } from './routes';
 import { byId, newestFirst, placesById, placesOf } from './timetable';
@@ -38,35 +38,51 @@ const resolve = ({ lists, routes, unsent }, search, { fields = {}, stamp = 0 } =
   };
 };
 
+/** Journeys have no legs of their own: any bus that calls at either end may be part of one. */
+const findParts = (routes, fromIds, toIds) =>
+  routes
+    .filter(({ stops }) => stops.some(({ placeId }) => fromIds.has(placeId) || toIds.has(placeId)))
+    .map((route) => ({ route }));
+
+const finderFor = (search) => (isForJourneys(search) ? findParts : findLegs);
+
 const legsByQuestion = oncePerObject(() => new Map());
 
 /** A list's legs stay the same array while its pages do, so that screens can keep their work. */
-const legsOfList = ({ pages, places }, from, to) => {
+const legsOfList = ({ pages, places }, search) => {
+  const { from, to } = search;
   const known = legsByQuestion(pages);
-  const question = `${targetKey(from)}>${to && targetKey(to)}`;
+  const question = `${targetKey(from)}>${to && targetKey(to)} ${search.kind}`;
   if (!known.has(question)) {
     const [fromIds, toIds] = [from, to].map((target) => target && placeIdsOf(target, places));
-    const mayHaveSome = fromIds.size > 0 && toIds?.size !== 0;
-    known.set(question, mayHaveSome ? findLegs(pages.flatMap(routesOf), fromIds, toIds) : []);
+    const mayHaveSome = isForJourneys(search)
+      ? fromIds.size + toIds.size > 0
+      : fromIds.size > 0 && toIds?.size !== 0;
+    known.set(
+      question,
+      mayHaveSome ? finderFor(search)(pages.flatMap(routesOf), fromIds, toIds) : []
+    );
   }
   return known.get(question);
 };
 
 /** The legs of these lists, newest first, with the single routes learnt after `stamp` laid over. */
-const readLegs = (timetable, lists, stamp, { from, to }) => {
+const readLegs = (timetable, lists, stamp, search) => {
+  const { from, to } = search;
   const { routes, unsent } = timetable;
-  const sources = lists.filter((list) => legsOfList(list, from, to).length > 0).reverse();
+  const sources = lists.filter((list) => legsOfList(list, search).length > 0).reverse();
   const later = new Map([...[...routes].filter(([, word]) => word.stamp > stamp), ...unsent]);
   const singles = [...later.values()].flatMap((word) => word?.route ?? []);
   const groups = [placesOf(unsent), placesOf(routes), ...sources.map(({ places }) => places)];
   const idsOf = (target) => new Set(groups.flatMap((places) => [...placeIdsOf(target, places)]));
-  const singleLegs = singles.length > 0 ? findLegs(singles, idsOf(from), to && idsOf(to)) : [];
+  const singleLegs =
+    singles.length > 0 ? finderFor(search)(singles, idsOf(from), to && idsOf(to)) : [];
   const listLegs = sources.flatMap((list) =>
-    legsOfList(list, from, to).filter(({ route }) => isLatestCopy(timetable, route, list))
+    legsOfList(list, search).filter(({ route }) => isLatestCopy(timetable, route, list))
   );
 
   const [oldest] = sources;
-  const asFetched = sources.length === 1 && legsOfList(oldest, from, to);
+  const asFetched = sources.length === 1 && legsOfList(oldest, search);
   if (asFetched && singleLegs.length === 0 && listLegs.length === asFetched.length)
     return { legs: asFetched, places: placesById(oldest.places), oldest };
 
@@ -89,18 +105,22 @@ const readAnswer = (timetable, search) => {
   const { from, to } = meaning;
   const isUnderstood = from && (to || !search.to);
   const listsKeyed = (key) => timetable.lists.filter(({ keys }) => keys[0] === key);
-  const meant = isUnderstood ? listsKeyed(listKey({ ...search, from, to })) : [];
+  const understood = { ...search, from, to };
+  const meant = isUnderstood ? listsKeyed(listKey(understood)) : [];
   const own = newestFirst([...asked, ...meant]);
   // A board with none of the buses may only know a place by another name, so an own list is surer.
   const hasOwn = own.some(({ isWhole }) => isWhole);
-  const covers = (list) => !hasOwn || (isUnderstood && legsOfList(list, from, to).length > 0);
-  const board = from ? listsKeyed(listKey({ from: cityTarget(from) })).filter(covers) : [];
+  const covers = (list) => !hasOwn || (isUnderstood && legsOfList(list, understood).length > 0);
+  const board =
+    from && !isForJourneys(search)
+      ? listsKeyed(listKey({ from: cityTarget(from) })).filter(covers)
+      : [];
   const covering = newestFirst([...own, ...board]).filter(({ isWhole }) => isWhole);
   const whole = covering.find(isIntact);
 
   const lists = whole ? [whole] : newestFirst(timetable.lists);
   const { legs, places, oldest } = isUnderstood
-    ? readLegs(timetable, lists, whole?.stamp ?? 0, meaning)
+    ? readLegs(timetable, lists, whole?.stamp ?? 0, understood)
     : NO_LEGS;
   return {
     ...own[0]?.fields,

@@ -9,7 +9,7 @@ import {
   twinsOf,
 } from '@local-bus-timetable/rules';
 
-import { listKey, listsFor } from './lists';
+import { isForJourneys, listKey, listsFor } from './lists';
 import readAnswer from './readAnswer';
 
 const distinct = (items, keyOf) => [...new Map(items.map((item) => [keyOf(item), item])).values()];
@@ -49,7 +49,7 @@ const guessTwins = (timetable, { from, to }) => {
  */
 export const readTwins = (timetable, search, answer) => {
   const read = (twin) => ({ ...readAnswer(timetable, twin), search: twin });
-  if (answer.choices) return [];
+  if (answer.choices || isForJourneys(search)) return [];
   const [own] = listsAnswering(timetable, search, answer);
   if (own) return (own.fields.twins ?? []).map(read);
 

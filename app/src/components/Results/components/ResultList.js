@@ -7,6 +7,7 @@ import {
 } from '@local-bus-timetable/rules';
 import { useMemo, useRef } from 'react';
 
+import Journeys from './Journeys';
 import NextBusCard from './NextBusCard';
 import OtherStops from './OtherStops';
 import SharedPlaces from './SharedPlaces';
@@ -97,6 +98,7 @@ const ResultList = ({ answer, time }) => {
       )}
       <OtherSpellings answer={answer} />
       <OtherStops answer={answer} filters={time.params} />
+      {schedule.upcoming.length === 0 && <Journeys answer={answer} time={time} />}
     </>
   );
 

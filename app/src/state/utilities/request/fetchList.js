@@ -11,10 +11,10 @@ import callServer from '../network/callServer';
 const boardUrl = ({ name }) =>
   `/cities/${encodeURIComponent(name.replace(/^\.+$/, '-'))}/departures`;
 
-/** A search's or a board's list. `query` is { startAt, since? } or { cursor }. */
+/** The list of a search, of its journeys or of a board. `query` is { startAt, since? } or { cursor }. */
 const fetchList = (search, query) => {
   const [schema, url, params] = search.to
-    ? [searchReplySchema, '/routes', searchParams(search)]
+    ? [searchReplySchema, `/${search.kind ?? 'routes'}`, searchParams(search)]
     : [boardReplySchema, boardUrl(search.from), boardParams(search.from)];
   const etag = query.since && `W/"${query.since}"`;
   return callServer(schema, { url, params: { ...params, ...query }, etag });
