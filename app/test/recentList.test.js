@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
 import { launchStore, typed } from './support/store';
+import { pinSearch, unpinSearch } from '../src/state/actions/pins';
 import { clearRecents, rememberSearch, removeRecent } from '../src/state/actions/recents';
 import { recentSearchesState, toastState } from '../src/state/atoms';
 import openStorage from '../src/state/utilities/storage/openStorage';
@@ -16,7 +17,9 @@ const spellings = [
 ];
 
 const label = ({ from, to }) => `${from.name}>${to?.name ?? ''}`.toLowerCase();
-const listed = (store) => store.get(recentSearchesState).map(label);
+const recents = (store) => store.get(recentSearchesState).filter(({ isPinned }) => !isPinned);
+const pins = (store) => store.get(recentSearchesState).filter(({ isPinned }) => isPinned);
+const listed = (store) => recents(store).map(label);
 
 const realMultiSet = AsyncStorage.multiSet.getMockImplementation();
 const setDiskWorks = (works) =>
@@ -33,20 +36,52 @@ const place = fc
   .tuple(fc.constantFrom(...TOWNS), fc.constantFrom(...spellings))
   .map(([name, spell]) => spell(name));
 
-// The model is two lists of labels, the one on screen and the one on the disk.
-const change = (model, list) => {
-  model.list = list.slice(0, 10);
-  if (model.diskWorks) model.disk = model.list;
+// The model is the labels of the recent and the pinned searches, on screen and on the disk.
+const change = (model, list, pinned = model.pinned) => {
+  Object.assign(model, { list: list.slice(0, 10), pinned });
+  // An empty list is removed from the disk, which needs no room.
+  if (model.diskWorks || list.length + pinned.length === 0)
+    model.disk = { list: model.list, pinned };
 };
+
+const isSameTrip = (a, b) =>
+  a === b || (!a.endsWith('>') && a === b.split('>').reverse().join('>'));
+const findPin = (model, entry) => model.pinned.find((pinned) => isSameTrip(pinned, entry));
 
 const steps = {
   search: async (model, phone, { from, to }) => {
     await phone.store.run(rememberSearch, { from, to });
-    change(model, [...new Set([label({ from, to }), ...model.list])]);
+    const entry = label({ from, to });
+    change(model, findPin(model, entry) ? model.list : [...new Set([entry, ...model.list])]);
+  },
+  pin: async (model, phone, { index }) => {
+    const entry = model.list[index];
+    if (!entry) return;
+    await phone.store.run(pinSearch, recents(phone.store)[index]);
+    model.removed = null;
+    if (model.pinned.length === 5) return;
+    change(
+      model,
+      model.list.filter((other) => !isSameTrip(other, entry)),
+      [...model.pinned, entry]
+    );
+  },
+  unpin: async (model, phone, { index, isUndone }) => {
+    const entry = model.pinned[index];
+    if (!entry) return;
+    const { list, pinned } = model;
+    const { searchedAt } = pins(phone.store)[index];
+    const newer = recents(phone.store).filter((recent) => recent.searchedAt > searchedAt).length;
+    await phone.store.run(unpinSearch, pins(phone.store)[index]);
+    model.removed = null;
+    change(model, list.toSpliced(newer, 0, entry), pinned.toSpliced(index, 1));
+    if (!isUndone) return;
+    await phone.store.run(({ get }) => get(toastState).action.onPress());
+    change(model, list, pinned);
   },
   remove: async (model, phone, { index }) => {
     if (index >= model.list.length) return;
-    await phone.store.run(removeRecent, phone.store.get(recentSearchesState)[index].id);
+    await phone.store.run(removeRecent, recents(phone.store)[index].id);
     model.removed = { index, entry: model.list[index] };
     change(
       model,
@@ -58,7 +93,8 @@ const steps = {
     await phone.store.run(({ get }) => get(toastState).action.onPress());
     const { index, entry } = model.removed;
     model.removed = null;
-    if (!model.list.includes(entry)) change(model, model.list.toSpliced(index, 0, entry));
+    if (!model.list.includes(entry) && !findPin(model, entry))
+      change(model, model.list.toSpliced(index, 0, entry));
   },
   clear: async (model, phone) => {
     await phone.store.run(clearRecents);
@@ -66,7 +102,7 @@ const steps = {
   },
   restart: async (model, phone) => {
     phone.store = await phone.store.restart();
-    Object.assign(model, { list: model.disk, removed: null });
+    Object.assign(model, model.disk, { removed: null });
   },
   flipDisk: (model) => {
     model.diskWorks = !model.diskWorks;
@@ -74,7 +110,16 @@ const steps = {
   },
 };
 
-const WEIGHTS = { search: 24, remove: 4, undo: 4, restart: 3, flipDisk: 2, clear: 1 };
+const WEIGHTS = {
+  search: 24,
+  remove: 4,
+  undo: 4,
+  pin: 5,
+  unpin: 3,
+  restart: 3,
+  flipDisk: 2,
+  clear: 1,
+};
 
 const step = fc.record({
   name: fc.oneof(
@@ -83,26 +128,35 @@ const step = fc.record({
   from: place,
   to: fc.option(place),
   index: fc.nat(5),
+  isUndone: fc.boolean(),
 });
 
-test('through any searches, removals, undos, restarts and failed writes, the list is the model', async () => {
-  let longest = 0;
+test('through any searches, pins, removals, undos, restarts and failed writes, the list is the model', async () => {
+  let [longest, mostPins] = [0, 0];
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), async (sequence) => {
       setDiskWorks(true);
       await AsyncStorage.clear();
       const phone = { store: await launchStore() };
-      const model = { list: [], disk: [], diskWorks: true, removed: null };
+      const model = {
+        list: [],
+        pinned: [],
+        disk: { list: [], pinned: [] },
+        diskWorks: true,
+        removed: null,
+      };
       for (const each of sequence) {
         await steps[each.name](model, phone, each);
         expect(listed(phone.store)).toEqual(model.list);
+        expect(pins(phone.store).map(label)).toEqual(model.pinned);
+        mostPins = Math.max(mostPins, model.pinned.length);
         longest = Math.max(longest, model.list.length);
       }
       phone.store.quit();
     }),
     { seed: 6, numRuns: 30 }
   );
-  expect(longest).toBe(10);
+  expect([longest, mostPins]).toEqual([10, 5]);
 });
 
 test('a search in the first instant after launch joins the saved list, however slow the disk', async () => {

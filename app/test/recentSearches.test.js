@@ -59,14 +59,14 @@ test('each row says its next bus plainly, offline, and moves on with the clock',
   expect(spoken('recent-search')).toEqual([
     'Gumla to Ranchi, Not saved: needs a connection.',
     'Pakur to Godda, No buses found yet.',
-    'All buses from Dumka, 7:05 AM, in 15 minutes, to Deoghar, available offline.',
-    'Deoghar to Dumka, Tomorrow 5:00 AM, in 22 hours 10 minutes, Unverified, then Friday 5:00 AM, available offline.',
-    'Dumka to Deoghar, 7:05 AM, in 15 minutes, then 8:30 AM, available offline.',
+    'All buses from Dumka, 7:05 AM, in 15 minutes, to Deoghar, 2 buses.',
+    'Deoghar to Dumka, Tomorrow, 5:00 AM, in 22 hours 10 minutes, Unverified, Last listed bus, then Friday 5:00 AM.',
+    'Dumka to Deoghar, 7:05 AM, in 15 minutes, then 8:30 AM, tomorrow 7:05 AM.',
   ]);
   phone.setClock('2027-01-06 07:06');
   await phone.returnToApp();
   expect(spoken('recent-search').at(-1)).toContain(
-    '8:30 AM, in 1 hour 24 minutes, then tomorrow 7:05 AM'
+    '8:30 AM, in 1 hour 24 minutes, Last listed bus, then tomorrow 7:05 AM'
   );
 });
 
@@ -233,7 +233,5 @@ test('a saved board that loses a bus is fetched afresh, and works offline again'
   await phone.restart(`/bus/${id}`);
   await screen.findByText('This bus is no longer listed');
   await tap('Back');
-  await waitFor(() =>
-    expect(spoken('recent-search')[0]).toMatch(/8:00 AM.*to Jama, available offline/)
-  );
+  await waitFor(() => expect(spoken('recent-search')[0]).toMatch(/8:00 AM.*to Jama, 1 bus\.$/));
 });

@@ -21,9 +21,10 @@ test('what version 1.0.0 stored opens whole, with no network', async () => {
   await AsyncStorage.multiSet(Object.entries(storedByFirstRelease));
   await phone.goOffline();
   await phone.launch();
+  await screen.findByText(/^to Deoghar/);
   expect(spoken('recent-search')).toEqual([
-    'Pakur to Godda, 8:00 AM, in 1 hour 10 minutes, then tomorrow 8:00 AM, available offline.',
-    'All buses from Dumka, 7:00 AM, in 10 minutes, to Deoghar, available offline.',
+    'Pakur to Godda, 8:00 AM, in 1 hour 10 minutes, Last listed bus, then tomorrow 8:00 AM.',
+    'All buses from Dumka, 7:00 AM, in 10 minutes, to Deoghar, 2 buses.',
   ]);
 
   await tap(/^All buses from Dumka/);

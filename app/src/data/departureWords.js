@@ -24,6 +24,10 @@ import { cityName, dotted, placeLabel, placeName } from './words';
 
 const isBeforeNoon = (minute) => minuteOfDay(minute) < MINUTES_PER_DAY / 2;
 
+/** Whether one "AM", or one Hindi word for the part of the day, serves for both. */
+export const sharePartOfDay = (a, b) =>
+  [partOfDay, isBeforeNoon].every((part) => part(a) === part(b));
+
 /** "8:40 AM", "Between 8:30 and 10:15 AM" or "After 5:30 PM from Ranchi". */
 export const whenLabel = ({ route, leavesAt, untimed }, placesById) => {
   if (!untimed) return clockTime(leavesAt);
@@ -33,8 +37,7 @@ export const whenLabel = ({ route, leavesAt, untimed }, placesById) => {
     const place = placeLabel(placesById.get(route.stops[afterStop].placeId));
     return t('departure.after', { start, place });
   }
-  const isNear = [partOfDay, isBeforeNoon].every((part) => part(afterAt) === part(beforeAt));
-  return t(isNear ? 'departure.betweenNear' : 'departure.between', {
+  return t(sharePartOfDay(afterAt, beforeAt) ? 'departure.betweenNear' : 'departure.between', {
     start,
     end: clockTime(beforeAt),
     bareStart: bareTime(afterAt),

@@ -31,9 +31,18 @@ export const placeLabel = (place) => {
   return saysWhere ? placeName(place) : `${name}, ${cityName(place)}`;
 };
 
+/** As `placeLabel`, but never the same for a city and its stop, or for a place that `namesState`. */
+export const placeTitle = (place) => {
+  const isStopOfThatName = place.kind === 'stop' && place.name === place.city;
+  const label = isStopOfThatName
+    ? t('bus.stopOfThatName', { name: placeName(place) })
+    : placeLabel(place);
+  return place.namesState ? `${label} (${stateName(place.state)})` : label;
+};
+
 export const searchTitle = ({ from, to }, isSpoken) => {
-  if (!to) return t('bus.allFrom', { city: placeLabel(from) });
-  const names = { from: placeLabel(from), to: placeLabel(to) };
+  if (!to) return t('bus.allFrom', { city: placeTitle(from) });
+  const names = { from: placeTitle(from), to: placeTitle(to) };
   return isSpoken ? t('bus.spokenTrip', names) : `${names.from} → ${names.to}`;
 };
 

@@ -69,7 +69,11 @@ export const checksState = atom({
   dangerouslyAllowMutability: true,
 });
 
+/** The pinned searches too, at its head. */
 export const recentSearchesState = savedList('recentSearches', recentSearchSchema);
+
+/** The searches that she is being asked whether to pin. */
+export const pinOffersState = savedList('pinOffers', recentSearchSchema);
 
 /** The tab and the stand that were last chosen on each city's board, newest first. */
 export const boardChoicesState = savedList(

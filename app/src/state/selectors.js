@@ -12,6 +12,7 @@ import { journeysToKeep } from './timetable/journeys';
 import { savedCities } from './timetable/savedSuggestions';
 import { namedTwins } from './timetable/twins';
 import { waitingRouteWrites, withUnsent } from './utilities/outbox/unsentRoutes';
+import { directionsOf } from './utilities/recentList';
 
 // By default a selector keeps every value that it ever had.
 const derived = (key, get) =>
@@ -38,11 +39,16 @@ export const recentPlacesState = derived('recentPlaces', ({ get }) => {
   return [...new Map(places.map((place) => [targetKey(place), place])).values()];
 });
 
+/** A search for each row on Home, the pinned ones first. */
+export const homeSearchesState = derived('homeSearches', ({ get }) =>
+  get(recentSearchesState).flatMap((search) => (search.isPinned ? directionsOf(search) : search))
+);
+
 // The searches' twins and journeys. As text, so that what follows changes only when they do.
 const relatedTextState = derived('relatedText', ({ get }) => {
   const timetable = get(savedTimetableState);
   return JSON.stringify(
-    get(recentSearchesState).flatMap((search) => [
+    get(homeSearchesState).flatMap((search) => [
       ...namedTwins(timetable, search),
       ...journeysToKeep(timetable, search),
     ])
@@ -51,7 +57,7 @@ const relatedTextState = derived('relatedText', ({ get }) => {
 
 /** The searches whose lists are checked behind the screens and evicted last, most wanted first. */
 export const keptSearchesState = derived('keptSearches', ({ get }) => [
-  ...get(recentSearchesState),
+  ...get(homeSearchesState),
   ...JSON.parse(get(relatedTextState)),
 ]);
 

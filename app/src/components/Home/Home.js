@@ -1,25 +1,62 @@
+import { createSearch } from '@local-bus-timetable/rules';
 import { useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useRecoilValue } from 'recoil';
 
 import HomeBar from './components/HomeBar';
-import RecentSearches from './components/RecentSearches';
 import SearchForm from './components/SearchForm';
+import Searches from './components/Searches';
 import { t } from '../../data/translate';
+import { checkHomeSearches } from '../../state/actions/checks';
+import { recentSearchesState } from '../../state/atoms';
+import useAction from '../../state/hooks/useAction';
+import BusiestCities from '../Timetable/BusiestCities';
+import { useOpenSearch } from '../Timetable/useOpeners';
 import UpdateBanner from '../Update/UpdateBanner';
 import Note from '../common/Note';
+import PausedWhileCovered from '../common/PausedWhileCovered';
 import Screen from '../common/Screen';
+import Text from '../common/Text';
+import usePull from '../common/usePull';
+
+const BUSIEST_CITIES = 4;
+
+const styles = StyleSheet.create({ hint: { marginHorizontal: 20, marginBottom: 12 } });
+
+const FirstSteps = () => {
+  const openSearch = useOpenSearch();
+  return (
+    <>
+      <BusiestCities
+        title={t('home.busiest')}
+        count={BUSIEST_CITIES}
+        onPick={(city) => openSearch(createSearch(city))}
+      />
+      <Text variant="small" tone="muted" style={styles.hint}>
+        {t('home.hint')}
+      </Text>
+    </>
+  );
+};
 
 const Home = () => {
   const scroller = useRef(null);
+  const searches = useRecoilValue(recentSearchesState);
+  const pull = usePull(useAction(checkHomeSearches));
   return (
     <Screen bar={<HomeBar />}>
-      <ScrollView ref={scroller}>
+      <ScrollView ref={scroller} refreshControl={<RefreshControl {...pull} />}>
         <UpdateBanner isDismissible />
         <SearchForm />
-        <RecentSearches showForm={() => scroller.current.scrollTo({ y: 0 })} />
+        <PausedWhileCovered>
+          {searches.length > 0 && (
+            <Searches searches={searches} showForm={() => scroller.current.scrollTo({ y: 0 })} />
+          )}
+        </PausedWhileCovered>
         <Note caution icon="informationOutline">
           {t('about.independence')} {t('about.timings')}
         </Note>
+        {searches.length === 0 && <FirstSteps />}
       </ScrollView>
     </Screen>
   );

@@ -6,6 +6,7 @@ import SuggestionList from './components/SuggestionList';
 import { t } from '../../data/translate';
 import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
 import { recentPlacesState } from '../../state/selectors';
+import BusiestCities from '../Timetable/BusiestCities';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
@@ -13,6 +14,8 @@ import Screen from '../common/Screen';
 import SearchBar from '../common/SearchBar';
 
 const offerAsTyped = (name) => t('picker.asTyped', { name });
+
+const BUSIEST_CITIES = 8;
 
 /**
  * The full-screen picker. `onPick` gets a target, or a typed place. Children are rows to offer
@@ -46,7 +49,16 @@ const PlacePicker = ({
         />
       }>
       <SuggestionList
-        header={!name && children}
+        header={
+          !name && (
+            <>
+              {children}
+              {recentPlaces.length === 0 && (
+                <BusiestCities title={t('picker.busiest')} count={BUSIEST_CITIES} onPick={onPick} />
+              )}
+            </>
+          )
+        }
         title={!name && t('picker.recent')}
         suggestions={name ? suggestions : recentPlaces}
         isOffline={isOffline}

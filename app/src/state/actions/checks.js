@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { settleRecent } from './recents';
 import { checksState, isOnlineState, savedTimetableState } from '../atoms';
-import { keptSearchesState } from '../selectors';
+import { homeSearchesState, keptSearchesState } from '../selectors';
 import downloadList from '../timetable/download';
 import { inOrderOf, listKey, listsFor } from '../timetable/lists';
 import { newestFirst, thisMoment } from '../timetable/timetable';
@@ -51,6 +51,9 @@ export const hurryCheck = (store, search, isUrgent = true) => {
 /** The rider asked for it, so it goes first. */
 export const refreshSearch = (store, search) =>
   hurryCheck(store, search) ?? startCheck(store, search, { isUrgent: true });
+
+export const checkHomeSearches = (store) =>
+  Promise.all(store.get(homeSearchesState).map((search) => refreshSearch(store, search)));
 
 // The phone's clock can be put back, and its uptime stands still while it sleeps.
 const ageOf = ({ fetchedAt, uptime }) =>

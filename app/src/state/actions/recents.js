@@ -1,10 +1,27 @@
-import { isTyped } from '@local-bus-timetable/rules';
+import { dayOf, isTyped } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
 import { showToast } from './toast';
-import { savedTimetableState, recentSearchesState } from '../atoms';
+import { t } from '../../data/translate';
+import {
+  nowState,
+  pinOffersState,
+  recentSearchesState,
+  savedTimetableState,
+  searchFormState,
+} from '../atoms';
 import { listsFor } from '../timetable/lists';
-import { withMeaning, withRestored, withSearch } from '../utilities/recentList';
+import {
+  couldBeSamePlace,
+  findFadingHabit,
+  pinnedOf,
+  recentsOf,
+  withGoingTo,
+  withMeaning,
+  withOffered,
+  withRestored,
+  withSearch,
+} from '../utilities/recentList';
 
 const isUnchanged = (place, said) =>
   !isTyped(place) && ['kind', 'name', 'city', 'state'].every((key) => place[key] === said[key]);
@@ -19,14 +36,30 @@ const meaningOf = (timetable, search) => {
   return { from: meaning('from'), to: meaning('to') };
 };
 
+/** The search as an entry of the list, run just now. */
+export const entryFor = ({ get }, search) => ({
+  id: randomUUID(),
+  ...meaningOf(get(savedTimetableState), search),
+  searchedAt: Date.now(),
+  days: [dayOf(get(nowState))],
+});
+
+const correctForm = (form, search, mistake) => {
+  const corrected = (side) =>
+    form[side] && isTyped(form[side]) && couldBeSamePlace(form[side], mistake[side])
+      ? search[side]
+      : form[side];
+  return { from: corrected('from'), to: corrected('to') };
+};
+
 /** `inPlaceOf` is a misspelt or ambiguous search that this one corrects. */
-export const rememberSearch = ({ get, set }, search, inPlaceOf = search) => {
-  const entry = {
-    id: randomUUID(),
-    ...meaningOf(get(savedTimetableState), search),
-    searchedAt: Date.now(),
-  };
-  set(recentSearchesState, (recents) => withSearch(recents, entry, inPlaceOf));
+export const rememberSearch = (store, search, inPlaceOf) => {
+  const { get, set } = store;
+  if (inPlaceOf) set(searchFormState, (form) => correctForm(form, search, inPlaceOf));
+  const list = withSearch(get(recentSearchesState), entryFor(store, search), inPlaceOf ?? search);
+  const habit = findFadingHabit(list);
+  set(recentSearchesState, habit ? withOffered(list, habit) : list);
+  if (habit) set(pinOffersState, (offers) => [...offers, habit]);
 };
 
 /** Once a typed name has a meaning, or a place a new name, its recent search follows. */
@@ -35,18 +68,25 @@ export const settleRecent = ({ get, set }, search) => {
   set(recentSearchesState, (recents) => withMeaning(recents, search, meaning));
 };
 
+export const rememberGoingTo = ({ set }, board, place) =>
+  set(recentSearchesState, (list) => withGoingTo(list, board, place));
+
 export const removeRecent = (store, id) => {
-  const recents = store.get(recentSearchesState);
+  const list = store.get(recentSearchesState);
+  const recents = recentsOf(list);
   const index = recents.findIndex((recent) => recent.id === id);
   if (index < 0) return;
   store.set(
     recentSearchesState,
-    recents.filter((recent) => recent.id !== id)
+    list.filter((entry) => entry.id !== id)
   );
-  showToast(store, 'Search removed', {
-    label: 'Undo',
+  showToast(store, t('home.removed'), {
+    label: t('home.undo'),
     onPress: () => store.set(recentSearchesState, (later) => withRestored(later, recents, index)),
   });
 };
 
-export const clearRecents = ({ set }) => set(recentSearchesState, []);
+export const clearRecents = ({ get, set }) => {
+  set(recentSearchesState, pinnedOf);
+  if (get(pinOffersState).length > 0) set(pinOffersState, []);
+};

@@ -13,6 +13,7 @@ import TownHeader from './TownHeader';
 import TownNotFound from './TownNotFound';
 import useBoard from './useBoard';
 import useBoardFilters from './useBoardFilters';
+import useRememberTown from './useRememberTown';
 import { t } from '../../../data/translate';
 import Screen from '../../common/Screen';
 import Tabs from '../../common/Tabs';
@@ -25,12 +26,13 @@ const Board = ({ answer }) => {
   const { legs, total, isLoading, refresh } = answer;
   const filters = useBoardFilters(answer);
   const board = useBoard(answer, filters);
+  useRememberTown(board);
   const { to, isByTime, question, chooseStand, chooseView } = filters;
   /** The picker or dialog that is open. */
   const [asking, ask] = useState();
   const dismiss = () => ask(undefined);
 
-  // Back from a town that she opened here returns to the board. One from a link leaves it.
+  // Back closes a town that she opened from a list. One from the chip or a link is a filter.
   const [hasOpenedTown, setHasOpenedTown] = useState(false);
   const chooseTown = (place) => {
     setHasOpenedTown(Boolean(place));
@@ -108,7 +110,7 @@ const Board = ({ answer }) => {
           board={board}
           isTyping={asking === 'town'}
           hasTown={Boolean(to)}
-          onChoose={chooseTown}
+          onChoose={asking === 'town' && !hasOpenedTown ? filters.chooseTo : chooseTown}
           onDismiss={dismiss}
         />
       )}

@@ -1,5 +1,9 @@
+import { createSearch } from '@local-bus-timetable/rules';
+
 import { t } from '../../../data/translate';
-import { cityName, dotted, stateName } from '../../../data/words';
+import { dotted, placeTitle, stateName } from '../../../data/words';
+import PinButton from '../../Timetable/PinButton';
+import useNamesakes from '../../Timetable/useNamesakes';
 import AnnouncedText from '../../common/AnnouncedText';
 import IconButton from '../../common/IconButton';
 import TopBar from '../../common/TopBar';
@@ -14,24 +18,35 @@ const describeSize = ({ legs, allLegs, allReached: { towns }, city, isWhole }) =
 };
 
 /** The stand is named here too, as its chip may be off the edge of the screen. */
-const BoardBar = ({ board, standName, onJump, onBack }) => (
-  <TopBar
-    title={t('board.title', { city: cityName(board.city) })}
-    subtitle={
-      <AnnouncedText
-        isSilent={board.legs === board.allLegs}
-        variant="small"
-        tone="muted"
-        text={dotted(describeSize(board), standName)}
-      />
-    }
-    right={
-      onJump && (
-        <IconButton icon="sortAlphabeticalVariant" label={t('board.jump.title')} onPress={onJump} />
-      )
-    }
-    onBack={onBack}
-  />
-);
+const BoardBar = ({ board, standName, onJump, onBack }) => {
+  const search = createSearch(board.city);
+  const { from } = useNamesakes(search);
+  return (
+    <TopBar
+      title={t('board.title', { city: placeTitle(from) })}
+      subtitle={
+        <AnnouncedText
+          isSilent={board.legs === board.allLegs}
+          variant="small"
+          tone="muted"
+          text={dotted(describeSize(board), standName)}
+        />
+      }
+      right={
+        <>
+          {onJump && (
+            <IconButton
+              icon="sortAlphabeticalVariant"
+              label={t('board.jump.title')}
+              onPress={onJump}
+            />
+          )}
+          <PinButton search={search} />
+        </>
+      }
+      onBack={onBack}
+    />
+  );
+};
 
 export default BoardBar;

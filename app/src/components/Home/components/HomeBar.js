@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import LanguageButton from './LanguageButton';
 import { t } from '../../../data/translate';
 import { configState } from '../../../state/atoms';
 import NoticesButton from '../../Notices/NoticesButton';
@@ -11,7 +12,7 @@ import IconButton from '../../common/IconButton';
 import MenuDialog from '../../common/MenuDialog';
 import TopBar from '../../common/TopBar';
 
-const styles = StyleSheet.create({ logo: { paddingLeft: 14, paddingRight: 8 } });
+const styles = StyleSheet.create({ logo: { paddingLeft: 12, paddingRight: 2 } });
 
 const HomeBar = () => {
   const navigation = useNavigation();
@@ -34,21 +35,22 @@ const HomeBar = () => {
         }
         right={
           <>
+            <LanguageButton />
             <NoticesButton />
-            <IconButton icon="menu" label="Menu" onPress={() => setIsMenuOpen(true)} />
+            <IconButton icon="menu" label={t('home.menu')} onPress={() => setIsMenuOpen(true)} />
           </>
         }
       />
       {isMenuOpen && (
         <MenuDialog
-          title="Menu"
-          dismissLabel="Close"
+          title={t('home.menu')}
+          dismissLabel={t('home.close')}
           onDismiss={() => setIsMenuOpen(false)}
           options={[
-            link('Add a route', 'plus', 'RouteForm'),
-            link('My contributions', 'playlistEdit', 'Contributions'),
-            isModerator && link('Moderator queue', 'shieldCheckOutline', 'ModeratorQueue'),
-            link('About', 'informationOutline', 'About'),
+            link(t('home.addRoute'), 'plus', 'RouteForm'),
+            link(t('home.contributions'), 'playlistEdit', 'Contributions'),
+            isModerator && link(t('home.moderation'), 'shieldCheckOutline', 'ModeratorQueue'),
+            link(t('about.title'), 'informationOutline', 'About'),
           ]}
         />
       )}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useRecoilState } from 'recoil';
 
+import { t } from '../../../data/translate';
 import { placeLabel } from '../../../data/words';
 import { searchFormState } from '../../../state/atoms';
 import { GUTTER } from '../../../styles/theme';
@@ -30,8 +31,8 @@ const useStyles = themedStyles((colors) => ({
   },
   rule: { height: 1, backgroundColor: colors.outlineVariant },
   swap: { backgroundColor: colors.background },
-  actions: { marginHorizontal: GUTTER, marginBottom: 4 },
-  search: { flexGrow: 1, maxWidth: 220 },
+  actions: { marginHorizontal: GUTTER, marginBottom: 8, columnGap: 8, rowGap: 8 },
+  action: { flexGrow: 1, minWidth: '45%' },
 }));
 
 const Field = ({ side, icon, label, placeholder, place, error }) => {
@@ -73,31 +74,33 @@ const SearchForm = () => {
           <Field
             side="from"
             icon="circleOutline"
-            label="From"
-            placeholder="Town or stop"
+            label={t('home.form.from')}
+            placeholder={t('home.form.fromHint')}
             place={from}
-            error={wasTried && !from && 'Choose where you start'}
+            error={wasTried && !from && t('home.form.needsFrom')}
           />
           <View style={styles.rule} />
           <Field
             side="to"
             icon="mapMarker"
-            label="To (optional)"
-            placeholder="Any destination"
+            label={t('home.form.to')}
+            placeholder={t('home.form.toHint')}
             place={to}
           />
         </View>
         <IconButton
           icon="swapVertical"
-          label="Swap From and To"
+          label={t('home.form.swap')}
           style={styles.swap}
           onPress={() => setForm({ from: to, to: from })}
         />
       </Card>
       <Row spread style={styles.actions}>
-        <Button onPress={() => navigation.navigate('PickCity')}>Browse from city</Button>
-        <Button filled style={styles.search} onPress={search}>
-          Search
+        <Button outlined style={styles.action} onPress={() => navigation.navigate('PickCity')}>
+          {t('home.form.browse')}
+        </Button>
+        <Button filled style={styles.action} onPress={search}>
+          {t('home.form.search')}
         </Button>
       </Row>
     </>

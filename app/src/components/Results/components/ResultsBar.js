@@ -4,6 +4,8 @@ import { useMemo } from 'react';
 import { clockTime } from '../../../data/timeWords';
 import { t } from '../../../data/translate';
 import { dotted, searchTitle } from '../../../data/words';
+import PinButton from '../../Timetable/PinButton';
+import useNamesakes from '../../Timetable/useNamesakes';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import IconButton from '../../common/IconButton';
 import TopBar from '../../common/TopBar';
@@ -12,6 +14,7 @@ const ResultsBar = ({ answer, time }) => {
   const { search, legs, isWhole, hasEveryBus } = answer;
   const openSearch = useOpenSearch('replace');
   const trip = { from: answer.from ?? search.from, to: answer.to ?? search.to };
+  const titled = useNamesakes(trip);
   const { first, last } = useMemo(() => firstAndLastOn(legs, time.day), [legs, time.day]);
   const hasSpan = hasEveryBus && first !== null && last > first;
   const summary = dotted(
@@ -20,15 +23,18 @@ const ResultsBar = ({ answer, time }) => {
   );
   return (
     <TopBar
-      title={searchTitle(trip)}
-      spokenTitle={searchTitle(trip, true)}
+      title={searchTitle(titled)}
+      spokenTitle={searchTitle(titled, true)}
       subtitle={isWhole && legs.length > 0 && summary}
       right={
-        <IconButton
-          icon="swapHorizontal"
-          label={t('results.reverse')}
-          onPress={() => openSearch({ from: trip.to, to: trip.from, filters: time.params })}
-        />
+        <>
+          <PinButton search={trip} />
+          <IconButton
+            icon="swapHorizontal"
+            label={t('results.reverse')}
+            onPress={() => openSearch({ from: trip.to, to: trip.from, filters: time.params })}
+          />
+        </>
       }
     />
   );

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { useRecoilValue } from 'recoil';
+
+import { t } from '../../../data/translate';
+import { searchTitle } from '../../../data/words';
+import { dropPinOffer, pinSearch } from '../../../state/actions/pins';
+import { pinOffersState } from '../../../state/atoms';
+import useAction from '../../../state/hooks/useAction';
+import Button from '../../common/Button';
+import ButtonRow from '../../common/ButtonRow';
+import Card from '../../common/Card';
+import Text from '../../common/Text';
+
+const styles = StyleSheet.create({ question: { marginHorizontal: 14, marginTop: 12 } });
+
+/** It waits for an answer, even after its search has dropped off the list. */
+const PinOffer = () => {
+  const [offer] = useRecoilValue(pinOffersState);
+  const pin = useAction(pinSearch);
+  const decline = useAction(dropPinOffer);
+  if (!offer) return null;
+  return (
+    <Card key={offer.id}>
+      <Text style={styles.question}>{t('home.pin.offer', { search: searchTitle(offer) })}</Text>
+      <ButtonRow>
+        <Button onPress={() => decline(offer)}>{t('home.pin.decline')}</Button>
+        <Button icon="pinOutline" onPress={() => pin(offer)}>
+          {t('home.pin.accept')}
+        </Button>
+      </ButtonRow>
+    </Card>
+  );
+};
+
+export default PinOffer;

@@ -1,0 +1,28 @@
+import { asTarget, targetKey } from '@local-bus-timetable/rules';
+
+import SuggestionRow from './SuggestionRow';
+import useSuggestions, { CITIES } from '../../state/hooks/useSuggestions';
+import Card from '../common/Card';
+import SectionTitle from '../common/SectionTitle';
+
+/** Somewhere to start, for a rider who has searched for nothing yet. */
+const BusiestCities = ({ title, count, onPick }) => {
+  const cities = useSuggestions('', CITIES).suggestions.slice(0, count);
+  if (cities.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Card>
+        {cities.map((city) => (
+          <SuggestionRow
+            key={targetKey(city)}
+            suggestion={city}
+            onPress={() => onPick(asTarget(city))}
+          />
+        ))}
+      </Card>
+    </>
+  );
+};
+
+export default BusiestCities;

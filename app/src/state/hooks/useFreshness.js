@@ -1,0 +1,24 @@
+import { useRecoilValue } from 'recoil';
+
+import { lastCheckOf } from '../actions/checks';
+import { checksState, isOnlineState, savedTimetableState } from '../atoms';
+import { homeSearchesState } from '../selectors';
+import { listsFor } from '../timetable/lists';
+import { Refusal } from '../utilities/network/errors';
+
+/** How far Home's rows can be trusted. `fetchedAt` is that of the oldest, if any is saved. */
+const useFreshness = () => {
+  const searches = useRecoilValue(homeSearchesState);
+  const timetable = useRecoilValue(savedTimetableState);
+  const allChecks = useRecoilValue(checksState);
+  const isOnline = useRecoilValue(isOnlineState);
+  const checks = searches.flatMap((search) => lastCheckOf(timetable, allChecks, search) ?? []);
+  const times = searches.flatMap((search) => listsFor(timetable, search)[0]?.fetchedAt ?? []);
+  return {
+    fetchedAt: times.length > 0 ? Math.min(...times) : undefined,
+    isChecking: checks.some(({ running }) => running),
+    isOffline: !isOnline || checks.some(({ error }) => error && !(error instanceof Refusal)),
+  };
+};
+
+export default useFreshness;
