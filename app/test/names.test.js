@@ -99,6 +99,15 @@ test('a likely place stays above a distant town that has the very name typed, an
   expect(spoken('suggestion')[0]).toMatch(/^Ranchi/);
 });
 
+test('a misspelling is offered each search once, and the one that sounds the same with its buses', async () => {
+  await server.seed(bus('Dumka 07:00 > Deoghar 09:30 > Bus Stand, Deoghar 09:40'));
+  await phone.launch('/results?from=Dumka&to=Devghar');
+  await screen.findByRole('button', { name: /^Dumka to Bus Stand, Deoghar/ });
+  expect(screen.getAllByRole('button', { name: /^Dumka to Deoghar/ })).toHaveLength(1);
+  await tap(/^Dumka to Deoghar, Jharkhand, 1 bus, next 7:00\sAM/);
+  await screen.findByTestId('next-bus');
+});
+
 test('nothing is suggested in place of a search that failed', async () => {
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
   await server.fail({ kind: 'status', status: 500, path: '/routes' });

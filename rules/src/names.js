@@ -35,5 +35,8 @@ export const cityKey = oncePerObject(({ city, state }) => `${normalizeName(city)
 /** The same for every spelling of one stop. */
 export const placeKey = oncePerObject((place) => `${normalizeName(place.name)}|${cityKey(place)}`);
 
+/** The place that is a town itself, rather than one of its stands. */
+export const isNamedAsCity = ({ name, city }) => normalizeName(name) === normalizeName(city);
+
 /** No name is mistaken for a place's id, which lets one parameter take either. */
 export const isPlaceId = (text) => /^p_[\w-]{12}$/.test(text);

@@ -1,16 +1,13 @@
 // Which spelling of a name is shown: the gazetteer's for one of its towns, else the first, until
 // its author or a moderator respells it. Respelling keeps the normalized name, and so the id.
 
-import { cityKey, normalizeName, oncePerObject } from '@local-bus-timetable/rules';
+import { cityKey, isNamedAsCity, oncePerObject } from '@local-bus-timetable/rules';
 
 import { readGazetteer } from '../suggestions/gazetteer.js';
 
 const spellingsByKey = oncePerObject(
   (towns) => new Map(towns.map((town) => [cityKey(town), town.city]))
 );
-
-/** The place that is a town itself, rather than one of its stands. */
-export const isNamedAsCity = ({ name, city }) => normalizeName(name) === normalizeName(city);
 
 /** A place, { name, city, state }, with the gazetteer's spelling of its town. */
 export const spelledAsUsual = (place) => {

@@ -30,9 +30,11 @@ const copyToPostgres = async (sqlite, url) => {
   await db.destroy();
 };
 
-const openReleasedDatabase = async (t) => {
+const openReleasedDatabase = async (t, moreSql = '') => {
   const url = await sharedDatabase(t);
-  const sqlite = new Database(POSTGRES_URL ? ':memory:' : url).exec(`begin; ${DUMP} commit;`);
+  const sqlite = new Database(POSTGRES_URL ? ':memory:' : url).exec(
+    `begin; ${DUMP} ${moreSql} commit;`
+  );
   const documents = sqlite.prepare('select document from routes order by id').pluck().all();
   if (POSTGRES_URL) await copyToPostgres(sqlite, url);
   sqlite.close();
@@ -88,4 +90,24 @@ test("release 1.0.1's database knows who hid each route, and who may not hide on
   const url = `/moderation/routes/${hiddenByRiders[0].id}/block`;
   const { block } = await moderator.post(url, { who: 'hiders' });
   assert.deepEqual([block.installs, block.routesRestored], [3, 2]);
+});
+
+test("release 1.0.1's names are tidied, its unused places go, and its twins are found", async (t) => {
+  const { rider, db } = await openReleasedDatabase(
+    t,
+    `update cities set name = 'dUMKA,' where name = 'Dumka';
+    update places set city = 'dUMKA,' where city = 'Dumka';
+    insert into cities values (900, 'Nowhere', 'Bihar', 'nowhere', 0, 0, 1, '');
+    insert into places values
+      (900, 'p_nowhere00000', 'Nowhere', 'Nowhere', 'Bihar', 'nowhere', 900, 0, 1, null, '');`
+  );
+  const { twins } = await rider.board('Doomka');
+  assert.equal(twins[0].from.name, 'Dumka');
+  assert.ok((await rider.board('Dumka')).places.every(({ city }) => city !== 'dUMKA,'));
+  for (const table of ['cities', 'places']) {
+    assert.deepEqual(
+      await db.selectFrom(table).select('name').where('number', '=', 900).execute(),
+      []
+    );
+  }
 });

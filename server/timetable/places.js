@@ -1,9 +1,16 @@
-import { cityKey, normalizeName, placeKey, PROBLEMS, soundKey } from '@local-bus-timetable/rules';
+import {
+  cityKey,
+  isNamedAsCity,
+  normalizeName,
+  placeKey,
+  PROBLEMS,
+  soundKey,
+} from '@local-bus-timetable/rules';
 
 import { inChunks, insertRows } from '../database/chunks.js';
 import { nextNumber } from '../database/write.js';
 import { shortHash } from '../hash.js';
-import { isNamedAsCity, spelledAsUsual } from '../names/spelling.js';
+import { spelledAsUsual } from '../names/spelling.js';
 import { badInput } from '../refusal.js';
 
 /** Made from the name, so that a place has the same id on every server. */

@@ -1,5 +1,7 @@
 import {
   asTarget,
+  cityTarget,
+  isNamedAsCity,
   createSearch,
   normalizeName,
   searchKey,
@@ -26,7 +28,10 @@ const useReadings = (place, isDoubtful) => {
   if (!place || !isDoubtful) return [place];
   const isTheSame = ({ name, state }) =>
     normalizeName(name) === normalizeName(place.name) && state === (place.state ?? state);
-  return suggestions.filter((each) => each.buses > 0 && !isTheSame(each)).map(asTarget);
+  // A stop that is named as its city would read as that city, twice over.
+  return suggestions
+    .filter((each) => each.buses > 0 && !isTheSame(each))
+    .map((each) => (isNamedAsCity(each) ? cityTarget(each) : asTarget(each)));
 };
 
 const bestPairs = (froms, tos) =>
