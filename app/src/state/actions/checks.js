@@ -28,7 +28,8 @@ const startCheck = (store, search, { isUrgent, error }) => {
   const check = { ...thisMoment(), uptime: globalThis.performance.now(), turn };
   const note = (status) =>
     store.set(checksState, (checks) => ({ ...checks, [listKey(search)]: { ...check, ...status } }));
-  const send = (request, isLarge) => inItsTurn(turn, request, isLarge);
+  // A check that failed may have been crowded out, so it now gets more of the line.
+  const send = (request, isLarge) => inItsTurn(turn, request, isLarge || Boolean(error));
   const running = downloadList(store, search, { send, isWatched: () => turn.isUrgent }).then(
     () => {
       note({});

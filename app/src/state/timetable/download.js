@@ -35,7 +35,7 @@ const withoutMissing = (timetable, search, list) => {
 
 /**
  * Brings a search's list up to date: what changed since the saved one, then any pages still to come,
- * then what changed meanwhile. `send(request, isPage)` runs each request in its turn. A list that
+ * then what changed meanwhile. `send(request, isLarge)` runs each request in its turn. A list that
  * could not be stored is only fetched in full while `isWatched()`, and not again at each launch.
  */
 const downloadList = async ({ get, set }, search, { send, isWatched }) => {
@@ -50,7 +50,7 @@ const downloadList = async ({ get, set }, search, { send, isWatched }) => {
       if (reply && (search.to || reply.since))
         set(savedTimetableState, (timetable) => withFetchedRoutes(timetable, reply, moment));
       return { reply, moment };
-    }, Boolean(query.cursor));
+    }, !query.since);
   const show = () => {
     if (list === shown) return;
     const timetable = get(savedTimetableState);

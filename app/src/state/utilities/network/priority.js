@@ -1,9 +1,9 @@
 // On one bar of signal, a quiet check must not share the line with what the rider is waiting for,
 // and quiet checks must not crowd each other past their deadline.
 
-/** Four small requests at once, or one large and one small. */
-const QUIET_ROOM = 4;
-const LARGE = 3;
+/** Twelve small requests at once, or one large and five small. */
+const QUIET_ROOM = 12;
+const LARGE = 7;
 
 let urgent = 0;
 let quiet = 0;
