@@ -9,7 +9,7 @@ import { cityKey, normalizeName, placeKey } from './names.js';
 import { oncePerObject } from './once.js';
 import { cityTarget, stopTarget, targetKey } from './targets.js';
 
-const NEAR_NAMES = 5;
+const NEAR_NAMES = 3;
 
 // The places on one road all have the same buses. The town among them is a district seat, or is
 // where buses end.

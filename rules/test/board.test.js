@@ -100,8 +100,8 @@ test('towns are ranked by the buses that reach them, on the way or at the end', 
   assert.deepEqual(counted(towns), [
     ['Ramgarh', 2],
     ['Kuju', 2],
-    ['Barhi', 1],
     ['Khunti', 1],
+    ['Barhi', 1],
   ]);
   assert.deepEqual(counted(stops), [['Booty More', 1]]);
 });

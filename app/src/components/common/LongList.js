@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { createContext, use, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import PausedWhileCovered from './PausedWhileCovered';
@@ -11,6 +11,27 @@ const DRAW_AHEAD = 120;
 // As an item, the header too can grow above the reader's row without moving it.
 const HEADER = { key: 'header', type: 'header' };
 
+const SPARE = { key: 'spare', type: 'spare' };
+
+/** FlashList looks for a row that has moved far only if the count has changed, so it always does. */
+const useItems = (data) => {
+  const [last, setLast] = useState({ data, items: [HEADER, ...data] });
+  if (last.data === data) return last.items;
+  const items = [HEADER, ...data];
+  if (items.length === last.items.length) items.push(SPARE);
+  setLast({ data, items });
+  return items;
+};
+
+const ListContext = createContext();
+
+/** FlashList throws if a row reports its size after the list has grown shorter than its index. */
+const Cell = ({ onLayout, ...props }) => {
+  const list = use(ListContext);
+  const isInList = () => props.index < list.current?.props.data.length;
+  return <View {...props} onLayout={(event) => isInList() && onLayout(event)} />;
+};
+
 const typeOf = (item) => item.type;
 
 /**
@@ -20,7 +41,7 @@ const typeOf = (item) => item.type;
  */
 const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props }) => {
   const list = useRef(null);
-  const items = useMemo(() => [HEADER, ...data], [data]);
+  const items = useItems(data);
   useLayoutEffect(() => {
     list.current?.scrollToTop({ animated: false });
   }, [resetKey]);
@@ -52,21 +73,27 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
 
   return (
     <PausedWhileCovered>
-      <FlashList
-        ref={list}
-        data={items}
-        renderItem={({ item }) => (item === HEADER ? <View>{header}</View> : renderItem({ item }))}
-        // After a reset no key is the same, so the list has no row to follow away from the top.
-        keyExtractor={(item) => (item === HEADER ? item.key : `${resetKey} ${item.key}`)}
-        getItemType={typeOf}
-        drawDistance={DRAW_AHEAD}
-        keyboardShouldPersistTaps="handled"
-        refreshing={isPulled}
-        onRefresh={onRefresh && pull}
-        onScroll={anchor.onScroll}
-        onCommitLayoutEffect={onLaidOut}
-        {...props}
-      />
+      <ListContext value={list}>
+        <FlashList
+          ref={list}
+          data={items}
+          renderItem={({ item }) => {
+            if (item === SPARE) return null;
+            return item === HEADER ? <View>{header}</View> : renderItem({ item });
+          }}
+          CellRendererComponent={Cell}
+          // After a reset no key is the same, so the list has no row to follow away from the top.
+          keyExtractor={(item) => (item === HEADER ? item.key : `${resetKey} ${item.key}`)}
+          getItemType={typeOf}
+          drawDistance={DRAW_AHEAD}
+          keyboardShouldPersistTaps="handled"
+          refreshing={isPulled}
+          onRefresh={onRefresh && pull}
+          onScroll={anchor.onScroll}
+          onCommitLayoutEffect={onLaidOut}
+          {...props}
+        />
+      </ListContext>
     </PausedWhileCovered>
   );
 };

@@ -11,7 +11,13 @@ import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
 
 const useStyles = themedStyles((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginHorizontal: GUTTER },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginHorizontal: GUTTER,
+    marginBottom: 4,
+  },
   tile: {
     flexGrow: 1,
     flexBasis: '45%',

@@ -20,9 +20,13 @@ const TimeList = ({ board, header, onRefresh }) => {
   // A bus that has come due since still has its row at the top.
   const due = useMemo(() => time.isNow && findJustDue(legs, minute), [legs, minute, time.isNow]);
 
+  const namesArrival = ({ route, toIndex }) =>
+    town?.placeIds.size > 1 || toIndex < route.stops.length - 1;
   const renderers = {
     title: ({ title }) => <SectionTitle>{title}</SectionTitle>,
-    row: (item) => <BoardRow item={item} board={board} namesArrival={Boolean(town)} />,
+    row: (item) => (
+      <BoardRow item={item} board={board} namesArrival={namesArrival(item.departure)} />
+    ),
     mayBeMore: () => <MayBeMore />,
   };
 
