@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { myInstallId, saveRoute, setTime, writesSeen } from './support/contribute';
@@ -45,7 +50,7 @@ test('a corrected copy hides its original, whose card stays put until its report
   await tap('Back');
   await screen.findByText('Hidden');
   await decide('Mark resolved');
-  await waitFor(() => expect(screen.queryByTestId('report')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByTestId('report'));
   expect(screen.getByText('Open reports')).toBeOnTheScreen();
   await tap('Refresh');
   await screen.findByText('Hidden by a moderator');

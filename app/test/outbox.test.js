@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { myContributions, writesSeen } from './support/contribute';
+import { myContributions, myInstallId, writesSeen } from './support/contribute';
 import { phone, withPhoneAndServer } from './support/phone';
 import { launchSender, routeBody, until } from './support/sender';
 import { server } from './support/server';
@@ -208,6 +208,17 @@ test('a delete made while the add is on its way follows it', async () => {
   await removal;
   expect(await writesSeen()).toEqual(['POST /routes 201', 'DELETE /routes/:id 200']);
   expect(app.get(ownRoutesState)).toEqual([]);
+});
+
+test('a corrected copy that is edited while it waits still hides its original', async () => {
+  const [replaces] = await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
+  await server.control('moderator', { installId: await myInstallId() });
+  await phone.goOffline();
+  await saveRoute(app, 'add', id, { ...routeBody('First'), replaces });
+  await edit('Second');
+  await reconnect();
+  const { routes } = await server.call('GET', '/routes?from=Dumka&to=Deoghar');
+  expect(routes).toMatchObject([{ operatorName: 'Second' }]);
 });
 
 test('a stuck route holds up no other', async () => {

@@ -60,10 +60,10 @@ const receiveError = async (store, write, error) => {
   else if (kept && hasFailed(kept)) showToast(store, writeText(write, 'failed'));
 };
 
-/** A report may have hidden its route, and a refusal may mean that the route has changed. */
-const refreshAffected = async (store, { kind, action, routeId }, error) => {
-  if (routeId && action !== 'add' && (error || kind === 'report'))
-    await refreshRoute(store, routeId).catch(() => {});
+/** A report or a corrected copy may have hidden a route, and a refusal may mean that it changed. */
+const refreshAffected = async (store, { kind, action, routeId, payload }, error) => {
+  const id = action === 'add' ? payload.replaces : (error || kind === 'report') && routeId;
+  if (id) await refreshRoute(store, id).catch(() => {});
 };
 
 /** Makes one attempt at the write that is due, if any. After `signal` aborts, nothing is noted. */

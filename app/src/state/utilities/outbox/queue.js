@@ -75,7 +75,8 @@ const followingAdd = (add, write) => {
     return add.refusal ? [write] : [add, write];
   }
   // The server ignores a repeated add, so one that may have landed needs an edit behind it.
-  const corrected = { ...add, payload: write.payload, subject: write.subject };
+  const payload = { ...write.payload, replaces: add.payload.replaces };
+  const corrected = { ...add, payload, subject: write.subject };
   return add.wasSent ? [corrected, { ...write, action: 'edit' }] : [corrected];
 };
 
