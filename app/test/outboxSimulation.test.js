@@ -14,8 +14,8 @@ import { bus } from '../../rules/test/support/bus';
 import contributionItems from '../src/components/Contributions/components/contributionItems';
 import { castVote, removeRoute, saveRoute, sendReport } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
+import { isStuck } from '../src/state/outbox/queue';
 import { emptyTimetable, withTheirPlaces } from '../src/state/timetable/timetable';
-import { isStuck } from '../src/state/utilities/outbox/queue';
 
 withPhoneAndServer();
 

@@ -2,9 +2,9 @@ import { announcementSchema, configReplySchema } from '@local-bus-timetable/rule
 import { atom } from 'recoil';
 import * as z from 'zod';
 
+import { withWritesOf, writeSchema } from './outbox/queue';
 import { followsClockGap, followsMinute } from './utilities/clock';
 import { followsConnection } from './utilities/network/connection';
-import { withWritesOf, writeSchema } from './utilities/outbox/queue';
 import {
   newestThatFit,
   ownReportSchema,

@@ -8,10 +8,10 @@ import {
   outboxState,
   recentSearchesState,
 } from './atoms';
+import { waitingRouteWrites, withUnsent } from './outbox/unsentRoutes';
 import { journeysToKeep } from './timetable/journeys';
 import { savedCities } from './timetable/savedSuggestions';
 import { namedTwins } from './timetable/twins';
-import { waitingRouteWrites, withUnsent } from './utilities/outbox/unsentRoutes';
 import { directionsOf } from './utilities/recentList';
 
 // By default a selector keeps every value that it ever had.

@@ -8,8 +8,8 @@ import { changeOutbox } from '../../src/state/actions/outbox';
 import { isOnlineState, outboxState } from '../../src/state/atoms';
 import useAction from '../../src/state/hooks/useAction';
 import useOutboxSender from '../../src/state/hooks/useOutboxSender';
+import { nextWrite } from '../../src/state/outbox/queue';
 import { timetableState } from '../../src/state/selectors';
-import { nextWrite } from '../../src/state/utilities/outbox/queue';
 import { inTurn } from '../../src/state/utilities/storage/disk';
 import openStorage from '../../src/state/utilities/storage/openStorage';
 

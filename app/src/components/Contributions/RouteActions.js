@@ -5,7 +5,7 @@ import { describeRoute, routeTitle } from '../../data/contributionWords';
 import { t } from '../../data/translate';
 import { removeRoute } from '../../state/actions/contributions';
 import useAction from '../../state/hooks/useAction';
-import { isStuck } from '../../state/utilities/outbox/queue';
+import { isStuck } from '../../state/outbox/queue';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import ConfirmDialog from '../common/ConfirmDialog';

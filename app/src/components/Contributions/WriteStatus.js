@@ -8,7 +8,7 @@ import { discardWrite } from '../../state/actions/contributions';
 import { sendNow } from '../../state/actions/outbox';
 import { isOnlineState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
-import { canSendAgain, hasFailed, isStuck, MAX_ATTEMPTS } from '../../state/utilities/outbox/queue';
+import { canSendAgain, hasFailed, isStuck, MAX_ATTEMPTS } from '../../state/outbox/queue';
 import themedStyles from '../../styles/themedStyles';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';

@@ -5,11 +5,11 @@ import { refreshRoute } from '../../state/actions/routes';
 import { isOnlineState, outboxState, ownRoutesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
+import { routeWrites } from '../../state/outbox/queue';
+import { draftOf } from '../../state/outbox/unsentRoutes';
 import { timetableState } from '../../state/selectors';
 import { readRoute } from '../../state/timetable/routes';
 import { withTheirPlaces } from '../../state/timetable/timetable';
-import { routeWrites } from '../../state/utilities/outbox/queue';
-import { draftOf } from '../../state/utilities/outbox/unsentRoutes';
 
 /** A hidden route is never saved, so a moderator sees it straight from the reply. */
 const hiddenCopy = (reply) =>

@@ -4,16 +4,9 @@ import { forgetRoute, receiveDetail, refreshRoute } from './routes';
 import { showToast } from './toast';
 import { writeText } from '../../data/contributionWords';
 import { isOnlineState, outboxState, ownReportsState } from '../atoms';
+import { hasFailed, nextWrite, withFailure, without, withRefusal, withSent } from '../outbox/queue';
 import { Refusal } from '../utilities/network/errors';
 import { urgently } from '../utilities/network/priority';
-import {
-  hasFailed,
-  nextWrite,
-  withFailure,
-  without,
-  withRefusal,
-  withSent,
-} from '../utilities/outbox/queue';
 import deleteRoute from '../utilities/request/deleteRoute';
 import postReport from '../utilities/request/postReport';
 import postRoute from '../utilities/request/postRoute';

@@ -7,8 +7,8 @@ import { showToast } from './toast';
 import { writeText } from '../../data/contributionWords';
 import { t } from '../../data/translate';
 import { isOnlineState, OUTBOX_KEY, outboxState } from '../atoms';
+import { hasRested, withDue, withRetry, withWrite, without } from '../outbox/queue';
 import { Refusal } from '../utilities/network/errors';
-import { hasRested, withDue, withRetry, withWrite, without } from '../utilities/outbox/queue';
 import { save } from '../utilities/storage/saved';
 
 /** How long a screen waits for the server before it leaves its write to the outbox. */

@@ -6,7 +6,7 @@ import { useOnWakeUp } from './useWakeUps';
 import { deliverNext } from '../actions/delivery';
 import { hurryWrites } from '../actions/outbox';
 import { isOnlineState, nowState, outboxState } from '../atoms';
-import { nextWrite } from '../utilities/outbox/queue';
+import { nextWrite } from '../outbox/queue';
 
 /** The one sender: while there is a connection, it sends each write in turn as it falls due. */
 const useOutboxSender = () => {

@@ -1,8 +1,8 @@
 import { reportTitle } from '../../../data/contributionWords';
 import { t } from '../../../data/translate';
+import { routeWrites } from '../../../state/outbox/queue';
+import { draftOf } from '../../../state/outbox/unsentRoutes';
 import { byId } from '../../../state/timetable/timetable';
-import { routeWrites } from '../../../state/utilities/outbox/queue';
-import { draftOf } from '../../../state/utilities/outbox/unsentRoutes';
 
 const routeItems = (ownRoutes, outbox, timetable) => {
   const confirmed = new Map(ownRoutes.map((own) => [own.route.id, own]));

@@ -3,7 +3,7 @@
 import { oncePerObject, placeKey } from '@local-bus-timetable/rules';
 
 import { routeWrites } from './queue';
-import { placeGroups } from '../../timetable/timetable';
+import { placeGroups } from '../timetable/timetable';
 
 const placesByKey = oncePerObject(
   (places) => new Map(places.map((place) => [placeKey(place), place]))
