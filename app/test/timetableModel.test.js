@@ -4,12 +4,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
-import { manyBuses } from './support/buses';
+import { bus as sampleBus, manyBuses } from './support/buses';
 import { disk } from './support/disk';
 import { withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { launchStore, typed } from './support/store';
-import { randomBus } from '../../rules/test/support/timetable';
 import { checkKeptSearches, refreshSearch } from '../src/state/actions/checks';
 import { rememberSearch } from '../src/state/actions/recents';
 import { refreshRoute } from '../src/state/actions/routes';
@@ -32,27 +31,40 @@ const SEARCHES = [
 
 const FAULTS = [
   { kind: 'dropReply' },
+  { kind: 'dropRequest', path: 'cursor=' },
   { kind: 'dropReply', path: 'cursor=' },
   { kind: 'dropRequest', path: 'since=' },
   { kind: 'html' },
   { kind: 'status', status: 500 },
 ];
 
+// So few that most changes touch a saved list, and most edits move a bus from one list to another.
+const randomBus = fc
+  .constantFrom(
+    'Dumka 07:00 > Deoghar 09:30',
+    'Dumka 07:10 > Khadgarha, Ranchi 12:00 > Deoghar 18:00',
+    'Bus Stand, Dumka 08:00 > Namkum, Ranchi 13:00 > Jama 19:00',
+    'Khadgarha, Ranchi 06:00 > Jama 11:00 > Deoghar 12:00',
+    'Khadgarha, Ranchi 06:20 > Jama 11:20',
+    'Namkum, Ranchi 22:00 > Dumka 04:00+1'
+  )
+  .map((stops) => sampleBus(stops));
+
 const anySearch = fc.constantFrom(...SEARCHES);
-const anyBus = fc.nat(50);
+const anyBus = fc.constantFrom(0, 1, 2, 3, 4);
 const step = (weight, kind, fields) => ({
   weight,
   arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
 });
 const anyStep = fc.oneof(
   step(7, 'search', { search: anySearch }),
-  step(3, 'searchAndFail', { search: anySearch, fault: fc.constantFrom(...FAULTS) }),
+  step(4, 'searchAndFail', { search: anySearch, fault: fc.constantFrom(...FAULTS) }),
   step(4, 'open', { bus: anyBus }),
   step(4, 'add', { sample: randomBus }),
-  step(4, 'edit', { bus: anyBus, sample: randomBus }),
+  step(6, 'edit', { bus: anyBus, sample: randomBus }),
   step(2, 'vote', { bus: anyBus }),
-  step(2, 'hide', { bus: anyBus }),
-  step(2, 'delete', { bus: anyBus }),
+  step(1, 'hide', { bus: anyBus }),
+  step(1, 'delete', { bus: anyBus }),
   step(1, 'restoreBackup'),
   step(3, 'restart'),
   step(1, 'fillDisk', { room: fc.constantFrom(0, 600, 5000) }),
@@ -98,7 +110,7 @@ const liveThrough = async (firstBuses, steps, seen) => {
   const startServer = async () => {
     await server.control('reset');
     // Enough that Dumka's lists come in pages.
-    await server.seed(...manyBuses(155, 'Dumka', 'Deoghar'));
+    await server.seed(...manyBuses(260, 'Dumka', 'Deoghar'));
     for (const [sample, id] of backup) await post(sample, id);
   };
   const idOf = (bus) => [...author.keys()][bus % author.size];
@@ -161,6 +173,7 @@ const liveThrough = async (firstBuses, steps, seen) => {
 
     SEARCHES.forEach((asked, index) => {
       const answer = store.answer(asked);
+      if (answer.total) seen.arriving += 1;
       if (!answer.isWhole) return;
       // It is the server's answer at the time that it claims, but for what the phone learnt since.
       const claimed = history.findIndex((moment) => moment.clock === answer.fetchedAt);
@@ -188,20 +201,21 @@ const liveThrough = async (firstBuses, steps, seen) => {
 };
 
 test("a whole answer is the server's at the time that it claims, and within five minutes the server's now", async () => {
-  const seen = { whole: 0, withLaterWords: 0, current: 0 };
+  const seen = { whole: 0, arriving: 0, withLaterWords: 0, current: 0 };
   await fc.assert(
     fc.asyncProperty(
-      fc.array(randomBus, { minLength: 4, maxLength: 4 }),
+      fc.array(randomBus, { minLength: 3, maxLength: 3 }),
       fc.array(anyStep, { minLength: 40, maxLength: 40 }),
       (buses, steps) => liveThrough(buses, steps, seen)
     ),
     {
       seed: Number(process.env.MODEL_SEED ?? 13),
-      numRuns: Number(process.env.MODEL_RUNS ?? 8),
+      numRuns: Number(process.env.MODEL_RUNS ?? 12),
       endOnFailure: true,
     }
   );
   expect(seen.whole).toBeGreaterThan(500);
+  expect(seen.arriving).toBeGreaterThan(0);
   expect(seen.withLaterWords).toBeGreaterThan(100);
   expect(seen.current).toBeGreaterThan(30);
 }, 600_000);
