@@ -55,6 +55,7 @@ test('each row says its next bus plainly, offline, and moves on with the clock',
   await phone.goOffline();
   await visit('Gumla', 'Ranchi');
   await phone.restart();
+  await screen.findByText(/^to Deoghar/);
 
   expect(spoken('recent-search')).toEqual([
     'Gumla to Ranchi, Not saved: needs a connection.',

@@ -1,6 +1,6 @@
 import { findNextBus, searchParams } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
@@ -109,4 +109,5 @@ const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
   );
 };
 
-export default memo(SearchRow);
+// Not a `memo`: inside one, React 19.2 never updates an effect event, and the answer's hook has some.
+export default SearchRow;
