@@ -20,24 +20,21 @@ export const findVotes = selectRoutes(sql`"id", "status", "upVotes", "downVotes"
 
 export const isListed = ({ status }) => status !== 'hidden';
 
-/** Gives the trips their documents, and leaves out any that has been hidden since it was found. */
+/** The trips with their documents, but for any that has been hidden since it was found. */
 export const withDocuments = async (db, trips) => {
-  const unread = new Map(trips.filter((trip) => !trip.document).map((trip) => [trip.number, trip]));
-  if (unread.size === 0) return trips;
-  for (const row of await selectDocuments(db, [...unread.values()])) {
-    if (isListed(row)) unread.get(row.number).document = row.document;
-  }
-  return trips.filter(({ document }) => document);
+  if (trips.every(({ document }) => document)) return trips;
+  const rows = (await selectDocuments(db, trips)).filter(isListed);
+  const documents = new Map(rows.map(({ number, document }) => [number, document]));
+  return trips
+    .filter(({ number }) => documents.has(number))
+    .map((trip) => ({ ...trip, document: documents.get(trip.number) }));
 };
 
-/** The same, a page's worth at a time, keeping none. Other requests get a turn in between. */
+/** The same, a page's worth at a time. Other requests get a turn in between. */
 export async function* inPieces(db, trips) {
   for (let rest = trips; rest.length > 0;) {
     const piece = fitInto(rest, PAGE_BYTES.later);
-    yield await withDocuments(
-      db,
-      piece.map((trip) => ({ ...trip }))
-    );
+    yield await withDocuments(db, piece);
     rest = rest.slice(piece.length);
     if (rest.length > 0) await setImmediate();
   }

@@ -83,7 +83,7 @@ const buildList = async (db, from, to, fields) => {
   return {
     version: shortHash(JSON.stringify([fields, places]) + documents, 16),
     fields,
-    findTrips: async () => trips.map((trip) => ({ ...trip })),
+    findTrips: async () => trips,
     bytes: documents.length + 1024,
   };
 };

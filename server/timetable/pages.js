@@ -19,7 +19,7 @@ export const isSmallList = (trips) =>
   trips.reduce((sum, { stopCount }) => sum + stopCount, 0) <= SMALL_LIST.stops;
 
 export const inTimeOrder = (trips) =>
-  trips.sort(
+  trips.toSorted(
     (a, b) => minuteOfDay(a.firstMinute) - minuteOfDay(b.firstMinute) || a.number - b.number
   );
 
@@ -45,7 +45,12 @@ const byWait = (a, b) => a.wait - b.wait || a.number - b.number;
 /** The trips that follow a position, soonest first and on past midnight, each with its `wait`. */
 export const tripsAfter = (trips, position) =>
   trips
-    .map((trip) => Object.assign(trip, { wait: waitFor(trip, position.start) }))
+    .map((trip) => ({
+      number: trip.number,
+      stopCount: trip.stopCount,
+      document: trip.document,
+      wait: waitFor(trip, position.start),
+    }))
     .filter((trip) => byWait(trip, position) > 0)
     .sort(byWait);
 

@@ -66,7 +66,7 @@ const Journeys = ({ answer, time }) => {
       <SectionTitle>{t('journeys.title')}</SectionTitle>
       {isOffline && !isTagged && <OfflineTag fetchedAt={fetchedAt} />}
       {!isWhole && <Note icon="alertCircleOutline">{t('journeys.mayBeMore')}</Note>}
-      {isWhole && later.length > 0 && (
+      {isWhole && answer.hasEveryBus && later.length > 0 && (
         <Note icon="informationOutline">{t('journeys.noneLeft')}</Note>
       )}
       <JourneyList
