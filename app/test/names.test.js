@@ -9,6 +9,13 @@ withPhoneAndServer();
 
 const city = (name) => ({ kind: 'city', name, city: name, state: 'Jharkhand' });
 
+const merge = async (from, to) => {
+  const installId = randomUUID();
+  await server.control('moderator', { installId });
+  const change = { from: city(from), to: city(to), isMerge: true };
+  await server.call('POST', '/moderation/names', change, installId);
+};
+
 const expectPointer = (words) =>
   waitFor(() => expect(spoken('other-spelling')).toEqual([expect.stringMatching(words)]));
 
@@ -56,13 +63,20 @@ describe('other spellings', () => {
     await expectPointer(/Doomka to Godda, 1 bus/);
   });
 
+  test('show on Home, offline too, in place of a claim that there is no bus', async () => {
+    await phone.launch('/results?from=Dumka&to=Godda');
+    await expectPointer(/Doomka to Godda, 1 bus/);
+    await phone.goOffline();
+    await phone.restart();
+    await screen.findByTestId('recent-search');
+    expect(spoken('recent-search')[0]).toMatch(/Doomka to Godda, 1 bus, next 1:00 PM/);
+    expect(spoken('recent-search')[0]).not.toMatch(/No buses/);
+  });
+
   test('give way to the buses themselves after a merge, which recent searches follow', async () => {
     await phone.launch('/results?from=Dumka&to=देवघर');
     await expectPointer(/Dumka to Deoghar, 1 bus/);
-    const installId = randomUUID();
-    await server.control('moderator', { installId });
-    const merge = { from: city('देवघर'), to: city('Deoghar'), isMerge: true };
-    await server.call('POST', '/moderation/names', merge, installId);
+    await merge('देवघर', 'Deoghar');
 
     await phone.restart();
     await waitFor(async () => expect(await storedSearches()).toEqual(['Dumka>Deoghar']));
@@ -70,6 +84,16 @@ describe('other spellings', () => {
     await phone.restart('/results?from=Dumka&to=Deoghar');
     await waitFor(() => expect(spoken('departure-row')).toHaveLength(3));
     expect(spoken('other-spelling')).toEqual([]);
+  });
+
+  test('are gone from a pinned search after a merge', async () => {
+    await phone.launch('/results?from=Doomka&to=Godda');
+    await screen.findByTestId('next-bus');
+    await tap(/^Pin/);
+    await merge('Doomka', 'Dumka');
+    await phone.restart();
+    await waitFor(() => expect(spoken('pinned-search')[0]).toMatch(/^Dumka to Godda.*1:00 PM/));
+    await waitFor(async () => expect(await storedSearches()).toEqual(['Dumka>Godda']));
   });
 });
 
@@ -106,6 +130,7 @@ test('a misspelling is offered each search once, and the one that sounds the sam
   expect(screen.getAllByRole('button', { name: /^Dumka to Deoghar/ })).toHaveLength(1);
   await tap(/^Dumka to Deoghar, Jharkhand, 1 bus, next 7:00\sAM/);
   await screen.findByTestId('next-bus');
+  await waitFor(async () => expect(await storedSearches()).toEqual(['Dumka>Deoghar']));
 });
 
 test('nothing is suggested in place of a search that failed', async () => {

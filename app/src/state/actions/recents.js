@@ -56,7 +56,9 @@ const correctForm = (form, search, mistake) => {
 export const rememberSearch = (store, search, inPlaceOf) => {
   const { get, set } = store;
   if (inPlaceOf) set(searchFormState, (form) => correctForm(form, search, inPlaceOf));
-  const list = withSearch(get(recentSearchesState), entryFor(store, search), inPlaceOf ?? search);
+  // By now the mistake's entry has the meaning of any name that was spelled rightly.
+  const asked = inPlaceOf ? meaningOf(get(savedTimetableState), inPlaceOf) : search;
+  const list = withSearch(get(recentSearchesState), entryFor(store, search), asked);
   const habit = findFadingHabit(list);
   set(recentSearchesState, habit ? withOffered(list, habit) : list);
   if (habit) set(pinOffersState, (offers) => [...offers, habit]);

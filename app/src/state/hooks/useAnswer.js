@@ -7,7 +7,6 @@ import { checkIfDue, hurryCheck, lastCheckOf, refreshSearch } from '../actions/c
 import { rememberSearch } from '../actions/recents';
 import { checksState, isOnlineState, nowState, timetableDiskState } from '../atoms';
 import { timetableState } from '../selectors';
-import { listKey } from '../timetable/lists';
 import readAnswer from '../timetable/readAnswer';
 import { readTwins } from '../timetable/twins';
 
@@ -43,17 +42,19 @@ const useReadAnswer = (search) => {
 /** Keeps an answer and its twins checked while its screen is in view. */
 const useChecks = (answer, { isUrgent }) => {
   const check = useAction(checkIfDue);
-  const twins = answer?.otherSpellings.map(({ search }) => search);
-  const lookOver = useEffectEvent(() => {
-    check(answer.search, { isUrgent });
-    twins.forEach((twin) => check(twin));
-  });
-  const keyInView = useIsFocused() && answer && [answer.search, ...twins].map(listKey).join();
+  // As text, and not through an effect event, which React leaves stale in a memoized row.
+  const searchesInView =
+    useIsFocused() &&
+    answer &&
+    JSON.stringify([answer, ...answer.otherSpellings].map(({ search }) => search));
   const now = useRecoilValue(nowState);
   const isOnline = useRecoilValue(isOnlineState);
   useEffect(() => {
-    if (keyInView) lookOver();
-  }, [keyInView, now, isOnline, answer?.isWhole]);
+    if (!searchesInView) return;
+    const [search, ...twins] = JSON.parse(searchesInView);
+    check(search, { isUrgent });
+    twins.forEach((twin) => check(twin));
+  }, [check, searchesInView, isUrgent, now, isOnline, answer?.isWhole]);
 };
 
 /** The answer to a search that is only shown in passing, as on Home. Undefined with no search. */
