@@ -123,6 +123,19 @@ test.each(['online', 'offline'])(
   }
 );
 
+test('an author can respell a place that only her route uses', async () => {
+  await phone.launch();
+  await phone.restart(`/add?edit=${await addMine('Dumka 07:00 > noni hat ?')}`);
+  await tap(/^Stop 2:/);
+  fireEvent.changeText(await screen.findByPlaceholderText(/a town or stop/), 'Nonihat');
+  await tap('Spell it “Nonihat”');
+  await tap('Use this place');
+  await screen.findByLabelText('Stop 2: Nonihat, Jharkhand');
+  await saveRoute();
+  expect(await myTrips()).toEqual(['Dumka 07:00 > Nonihat ?']);
+  await screen.findByText('Bus to Nonihat');
+});
+
 test("another trip on anyone's route takes three taps and one typed time, and so does the way back", async () => {
   const [id] = await server.seed(bus(RURAL_BUS, { operatorName: 'Maa Tara', daysOfService: 63 }));
   await phone.launch(`/bus/${id}`);
