@@ -1,4 +1,9 @@
-import { clippedText, doubleTextSize, seriousAxeFindings, smallTargets } from './support/inspect.js';
+import {
+  clippedText,
+  doubleTextSize,
+  seriousAxeFindings,
+  smallTargets,
+} from './support/inspect.js';
 import { expect, shown, tap, test } from './support/test.js';
 import { bus } from '../rules/test/support/bus.js';
 
@@ -34,7 +39,10 @@ test('a half-filled route outlasts a reload', async ({ page }) => {
   await expect(page.getByRole('switch', { name: 'Time not known, at stop 2' })).toBeChecked();
 });
 
-test("the form's offers and questions fit a small screen with large text", async ({ page, server }) => {
+test("the form's offers and questions fit a small screen with large text", async ({
+  page,
+  server,
+}) => {
   const expectUsable = async () => {
     await doubleTextSize(page);
     await expect.poll(() => seriousAxeFindings(page)).toEqual([]);

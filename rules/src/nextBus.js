@@ -1,5 +1,13 @@
 import { dayOf, minuteOfDay } from './clock.js';
-import { dayDue, isTimed, isUpcoming, isVerified, nextDeparture, soonestOf } from './departures.js';
+import {
+  dayDue,
+  hasGone,
+  isTimed,
+  isUpcoming,
+  isVerified,
+  nextDeparture,
+  soonestOf,
+} from './departures.js';
 
 /** For this long after its time, a bus may only be late. */
 export const LATE_MINUTES = 15;
@@ -81,4 +89,14 @@ export const findNextBus = (legs, now, count = 2) => {
     following: findFollowing(legs, departures, next, now, count),
     nextVerified: isVerified(next) ? undefined : soonestVerified(legs, departures, now),
   };
+};
+
+/**
+ * For where there is room for only one time: the next bus, unless an untimed one will have come and
+ * gone by then. Undefined when there are no legs.
+ */
+export const findFirstToCome = (legs, now) => {
+  const departures = legs.map((leg) => nextDeparture(leg, now));
+  const { next } = chooseNext(legs, departures, now);
+  return soonestOf(departures.filter((each) => hasGone(each, next.sortsAt))) ?? next;
 };

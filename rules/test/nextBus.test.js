@@ -11,6 +11,7 @@ import {
   timetable,
 } from './support/timetable.js';
 import {
+  findFirstToCome,
   findNextBus,
   indiaMinute,
   isUpcoming,
@@ -108,6 +109,15 @@ test('a timed bus is the next, with an untimed one that may be sooner, unless it
   assert.deepEqual([today.next.route.id, today.maybeSooner.route.id], ['bus-1', 'bus-0']);
   const { next, maybeSooner } = nextBus(buses(MONDAYS), 'Labpur', 'Kandi', '2027-01-06 09:00');
   assert.deepEqual([next.route.id, maybeSooner], ['bus-0', undefined]);
+});
+
+test('where only one time fits, it does not pass over an untimed bus that will have gone by then', () => {
+  const first = (time) => {
+    const { legs } = timetable(bus(RURAL_BUS), bus(`Labpur ${time} > Kandi ?`));
+    return findFirstToCome(legs('Labpur', 'Kandi'), at('2027-01-06 07:00')).route.id;
+  };
+  assert.deepEqual([first('10:15'), first('10:16')], ['bus-1', 'bus-0']);
+  assert.equal(findFirstToCome([], at('2027-01-06 07:00')), undefined);
 });
 
 test("a bus is given at the city's stand that has a time", () => {

@@ -1,4 +1,4 @@
-import { findNextBus } from '@local-bus-timetable/rules';
+import { findFirstToCome } from '@local-bus-timetable/rules';
 
 import { dayAndWhen } from './departureWords';
 import { t } from './translate';
@@ -18,7 +18,7 @@ export const twinTitle = ({ search }, isSpoken) => {
 /** "17 buses · next 12:20 PM", for one of an answer's `otherSpellings`, as far as the phone knows. */
 export const twinBuses = ({ legs, placesById, isWhole, total }, now) => {
   if (!isWhole && !total) return t('names.hasBuses');
-  const next = isWhole && findNextBus(legs, now, 0)?.next;
+  const next = isWhole && findFirstToCome(legs, now);
   return dotted(
     t('bus.count', { count: total ?? legs.length }),
     next && t('names.next', { when: dayAndWhen(next, placesById, now, { midSentence: true }) })

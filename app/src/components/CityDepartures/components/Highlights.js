@@ -1,4 +1,4 @@
-import { findNextBus, leavingSoon, signboardOf, standsOf } from '@local-bus-timetable/rules';
+import { findFirstToCome, leavingSoon, signboardOf, standsOf } from '@local-bus-timetable/rules';
 
 import { Tile, Tiles } from './Tiles';
 import describeTime from './describeTime';
@@ -34,7 +34,7 @@ const MainPlaces = ({ board, onChooseTown, onShowTowns }) => {
       <Tiles>
         {places.slice(0, TILES).map((place) => {
           const legs = board.legsReaching(place);
-          const time = describeTime(findNextBus(legs, board.time.start, 0).next, board);
+          const time = describeTime(findFirstToCome(legs, board.time.start), board);
           return (
             <Tile
               key={place.key}

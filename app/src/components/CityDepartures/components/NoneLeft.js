@@ -1,6 +1,6 @@
 import {
   filterBoard,
-  findNextBus,
+  findFirstToCome,
   isUpcoming,
   legsTo,
   nextDeparture,
@@ -25,7 +25,7 @@ const NoneLeft = ({ board, filters }) => {
   if (legs.some(isComing)) return null;
 
   const fromStand = filterBoard(town ? legsTo(town) : allLegs, { standId });
-  const next = findNextBus(fromStand, Math.max(time.start, time.now), 0)?.next;
+  const next = findFirstToCome(fromStand, Math.max(time.start, time.now));
   const when = next && dayAndWhen(next, placesById, time.now, { midSentence: true });
   return (
     <Card padded aria-live="polite">

@@ -1,4 +1,4 @@
-import { cityKey, findNextBus } from '@local-bus-timetable/rules';
+import { cityKey, findFirstToCome } from '@local-bus-timetable/rules';
 import { StyleSheet, View } from 'react-native';
 
 import TimeRemarks from './TimeRemarks';
@@ -35,7 +35,7 @@ const PlaceRow = ({ place, board, isFirst, isLast, onPress }) => {
   const buses = board.reached.byKey.get(key)?.legs.length ?? 0;
   // Across the city, the time depends on where she gets on.
   const needsStand = board.namesStand && cityKey(target) === cityKey(board.city);
-  const next = !needsStand && findNextBus(board.legsReaching(place), board.time.start, 0)?.next;
+  const next = !needsStand && findFirstToCome(board.legsReaching(place), board.time.start);
   const time = next && describeTime(next, board);
   const name = nameOnBoard(target, board.city);
   const count = describeCount(buses, board.isWhole);
