@@ -32,6 +32,8 @@ import TopBar from '../common/TopBar';
 const BOARDING_IN_VIEW = 260;
 
 const styles = StyleSheet.create({
+  // With long names and large text, the header would leave no room for the stops.
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
   footer: { marginLeft: 20, marginRight: 12, marginBottom: 72 },
 });
 
@@ -56,7 +58,9 @@ const Detail = ({ detail, params, onReport }) => {
           subtitle={viaLabel(ride.via)}
         />
       }>
-      <BusHeader {...ride} hasStatus={!(route.isWaiting && write?.refusal)} />
+      <ScrollView style={styles.header}>
+        <BusHeader {...ride} hasStatus={!(route.isWaiting && write?.refusal)} />
+      </ScrollView>
       {isOffline && fetchedAt && <OfflineTag fetchedAt={fetchedAt} />}
       <ScrollView ref={scroller}>
         <IndiaTimeNote />
