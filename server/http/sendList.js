@@ -24,7 +24,8 @@ export const downloadFields = {
 };
 
 /** A small buffer is a view of a larger one, and would keep all of that. */
-const copyOf = (bytes) => Buffer.from(new Uint8Array(bytes).buffer);
+const copyOf = (bytes) =>
+  bytes.length < bytes.buffer.byteLength ? Buffer.from(new Uint8Array(bytes).buffer) : bytes;
 
 export const createListSender = (db, lists) => {
   const cached = createCache(CACHED_BYTES, ({ length }) => length + BYTES_PER_ENTRY);
@@ -44,9 +45,9 @@ export const createListSender = (db, lists) => {
 
     const encoding = encodingFor(request);
     const make = () => bodyOf(list, request.query, encoding);
-    // Plain text is too large to keep, and few ask for it.
-    if (encoding === 'identity') return sendEncoded(reply, await make(), encoding);
-    const key = `${list.version} ${encoding} ${startAt} ${cursor} ${since}`;
+    // Plain text is too large to keep, and few riders are at the same cursor.
+    if (encoding === 'identity' || cursor) return sendEncoded(reply, await make(), encoding);
+    const key = `${list.version} ${encoding} ${startAt} ${since}`;
     return sendEncoded(reply, await cached(key, async () => copyOf(await make())), encoding);
   };
 };
