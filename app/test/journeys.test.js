@@ -115,6 +115,41 @@ test("a journey is offered only after the day's last direct bus", async () => {
   expect(journeyRows()).toEqual([]);
 });
 
+test('a recent or pinned search with no direct bus shows its next journey on Home', async () => {
+  await seedTwoJourneys();
+  await openJourneys();
+  await phone.goOffline();
+  await phone.restart();
+  const row =
+    'Deoghar to Pakur, 8:30 AM, in 1 hour 40 minutes, Unverified, With one change, at Dumka, ' +
+    'arrives 1:05 PM.';
+  await waitFor(() => expect(spoken('recent-search')).toEqual([row]));
+
+  await phone.goOnline();
+  await server.seed(bus('Pakur 09:00 > Godda 11:00'), bus('Godda 11:30 > Deoghar 14:00'));
+  await tap('Options for Deoghar to Pakur');
+  await tap('Pin');
+  const back = expect.stringMatching(/^Pakur to Deoghar, 9:00 AM.*With one change, at Godda/);
+  await waitFor(() => expect(spoken('pinned-search')).toEqual([row, back]));
+});
+
+test("after the day's last direct bus, Home names a journey under tomorrow's", async () => {
+  await seedTwoJourneys();
+  await server.seed(bus('Deoghar 06:00 > Pakur 10:00'));
+  await openJourneys();
+  await phone.restart();
+  const row =
+    /^Deoghar to Pakur, Tomorrow, 6:00 AM.*With one change, at Dumka, 8:30 AM, Unverified/;
+  await waitFor(() => expect(spoken('recent-search')).toEqual([expect.stringMatching(row)]));
+});
+
+test('a town that no bus of a board reaches leads to its journeys', async () => {
+  await seedTwoJourneys();
+  await phone.launch('/city/Deoghar?to=Pakur&toState=Jharkhand');
+  await tap(/^Search Deoghar/);
+  await screen.findAllByTestId('journey-row');
+});
+
 test('the empty state does not wait for the journeys', async () => {
   await seedTwoJourneys();
   await server.fail({ kind: 'hold', path: '^/journeys' });

@@ -5,29 +5,24 @@ import { useSavedAnswer } from './useAnswer';
 import { journeysSearch } from '../timetable/journeys';
 
 /**
- * The journeys with one change for the answer to a search, from the minute `start` on: the rules'
- * { upcoming, later }, with the fields of their own answer. Undefined unless there are any to show.
+ * The journeys with one change for a search's answer, from the minute `start` on: the rules'
+ * { upcoming, later }, with the fields of their own answer. Undefined unless there are any.
+ * With `mayBePartial`, an offline phone that lacks their list makes do with its other buses.
  */
-const useJourneys = (direct, start) => {
-  const { from, to } = direct;
-  const isKnown = direct.isWhole || direct.isOffline;
-  const wanted = useMemo(
-    () => (isKnown ? journeysSearch({ from, to }) : undefined),
-    [isKnown, from, to]
-  );
+const useJourneys = (direct, start, { mayBePartial } = {}) => {
+  const isUsable = (answer) => answer?.isWhole || (mayBePartial && answer?.isOffline);
+  const { from, to } = isUsable(direct) ? direct : {};
+  const search = useMemo(() => journeysSearch({ from, to }), [from, to]);
   // What is known of direct buses is drawn first.
-  const search = useDeferredValue(wanted, null);
-  const answer = useSavedAnswer((wanted && search) ?? undefined);
+  const isReady = useDeferredValue(Boolean(search), false);
+  const answer = useSavedAnswer(isReady ? search : undefined);
 
-  const { legs, placesById } = answer?.isWhole || answer?.isOffline ? answer : {};
+  const { legs, placesById } = isUsable(answer) ? answer : {};
   const connections = useMemo(() => {
-    if (!legs || !wanted) return [];
-    const ends = journeyEnds(wanted.from, wanted.to, [...placesById.values()]);
-    return findConnections(
-      legs.map(({ route }) => route),
-      ends
-    );
-  }, [legs, placesById, wanted]);
+    if (!legs) return [];
+    const routes = legs.map(({ route }) => route);
+    return findConnections(routes, journeyEnds(from, to, [...placesById.values()]));
+  }, [legs, placesById, from, to]);
   const journeys = useMemo(() => journeysFrom(connections, start), [connections, start]);
   return connections.length > 0 ? { ...answer, ...journeys } : undefined;
 };

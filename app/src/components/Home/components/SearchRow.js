@@ -1,4 +1,4 @@
-import { findNextBus, searchParams } from '@local-bus-timetable/rules';
+import { findNextBus, isUpcoming, searchParams } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { searchTitle, sentence, statusLabel } from '../../../data/words';
 import { screenFor } from '../../../links';
 import { nowState } from '../../../state/atoms';
 import { useSavedAnswer } from '../../../state/hooks/useAnswer';
+import useJourneys from '../../../state/hooks/useJourneys';
 import StatusBadge from '../../Timetable/StatusBadge';
 import useNamesakes from '../../Timetable/useNamesakes';
 import Card from '../../common/Card';
@@ -43,11 +44,15 @@ const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
   const answer = useSavedAnswer(isReady ? search : undefined);
   const { legs, stand } = useRowLegs(search, answer ?? NOT_READ_YET);
   const nextBus = useMemo(() => findNextBus(legs, now), [legs, now]);
+  const hasBusToday = nextBus && isUpcoming(nextBus.next, now);
+  const journeys = useJourneys(hasBusToday ? undefined : answer, now);
   const describe = (options) =>
-    answer ? describeRow({ ...answer, legs, stand }, nextBus, now, options) : { remarks: [] };
-  const { time, day, left, isUnverified, facts, remarks } = describe();
+    answer
+      ? describeRow({ ...answer, legs, stand, journeys }, nextBus, now, options)
+      : { remarks: [] };
+  const { time, day, left, leavesAt, unverified, facts, remarks } = describe();
   const spoken = describe({ spoken: true });
-  const isSoon = left && nextBus.next.leavesAt - now < SOON_MINUTES;
+  const isSoon = left && leavesAt - now < SOON_MINUTES;
 
   // A typed name is shown as the timetable spells it, once that is known.
   const named = { from: answer?.from ?? search.from, to: answer?.to ?? search.to };
@@ -63,7 +68,7 @@ const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
           day,
           time,
           spoken.left,
-          isUnverified && statusLabel(nextBus.next.route),
+          unverified && statusLabel(unverified),
           spoken.facts,
           ...spoken.remarks
         )}
@@ -74,7 +79,7 @@ const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
           <View style={styles.words}>
             <Text>{searchTitle(titled)}</Text>
             <Row>
-              {isUnverified && <StatusBadge route={nextBus.next.route} />}
+              {unverified && <StatusBadge route={unverified} />}
               {Boolean(facts) && (
                 <Text variant="small" tone="muted">
                   {facts}

@@ -5,13 +5,15 @@ import {
   isTimed,
   isVerified,
   signboardOf,
+  stopsOf,
 } from '@local-bus-timetable/rules';
 
 import { dayAndWhen, justDueLabel, sharePartOfDay, timeLeft } from '../../../data/departureWords';
+import { journeyArrivalLabel } from '../../../data/journeyWords';
 import { bareTime, clockTime, dayAndTime, dayName } from '../../../data/timeWords';
 import { t } from '../../../data/translate';
 import { twinBuses, twinTitle } from '../../../data/twinWords';
-import { dotted, placeLabel } from '../../../data/words';
+import { cityName, dotted, placeLabel, statusLabel } from '../../../data/words';
 
 const whyNoBus = ({ search, choicesFor, isWhole, isOffline, hasEveryBus }) => {
   if (choicesFor) return t('home.row.choose', { name: search[choicesFor].name });
@@ -45,26 +47,67 @@ const describeBoard = (next, { search: { goingTo }, stand, legs, placesById, isW
   next && isWhole && t('bus.count', { count: legs.length }),
 ];
 
+const describeTime = (departure, now, options) => {
+  const dueOn = dayDue(departure, now);
+  return {
+    leavesAt: departure.leavesAt,
+    time: isTimed(departure) && clockTime(departure.leavesAt),
+    day: isTimed(departure) && dueOn > dayOf(now) && dayName(dueOn, dayOf(now)),
+    left: timeLeft(departure, now, options),
+  };
+};
+
+const unverifiedOf = (...departures) => departures.find((each) => !isVerified(each))?.route;
+
+const describeChange = ({ first }, placesById) =>
+  t('journeys.withChangeAt', { town: cityName(stopsOf(first, placesById).alightAt) });
+
+/** Stands in for the next bus where no direct one is listed. */
+const describeJourney = ({ upcoming, later, placesById }, now, options) => {
+  const journey = upcoming[0] ?? later[0];
+  const { first, second } = journey;
+  return {
+    ...describeTime(first, now, options),
+    unverified: unverifiedOf(first, second),
+    facts: dotted(
+      describeChange(journey, placesById),
+      !isTimed(first) && dayAndWhen(first, placesById, now),
+      journeyArrivalLabel(journey)
+    ),
+  };
+};
+
+/** Goes under the next direct bus, once that is on another day. */
+const describeSoonerJourney = ({ upcoming: [journey], placesById }, now) => {
+  if (!journey) return undefined;
+  const unverified = unverifiedOf(journey.first, journey.second);
+  return dotted(
+    describeChange(journey, placesById),
+    dayAndWhen(journey.first, placesById, now),
+    unverified && statusLabel(unverified)
+  );
+};
+
 /**
- * What a row on Home says: { time, day, left, isUnverified }, where it has a bus, and its `facts` and
- * `remarks`. A list that is not whole gets no countdown, since a sooner bus may be missing from it.
+ * What a row on Home says: its `facts` and `remarks` and, where it has a bus, { leavesAt, time, day,
+ * left } and the route that is `unverified`. A list that is not whole gets no countdown, since a
+ * sooner bus may be missing from it.
  */
 const describeRow = (answer, nextBus, now, options = {}) => {
-  const { search, placesById, isWhole, isStored, otherSpellings } = answer;
+  const { search, placesById, isWhole, isStored, otherSpellings, journeys } = answer;
   const twins = otherSpellings.map((twin) =>
     dotted(twinTitle(twin, options.spoken), twinBuses(twin, now))
   );
   const board = search.to ? [] : describeBoard(nextBus?.next, answer);
+  if (!nextBus && journeys) return { ...describeJourney(journeys, now, options), remarks: twins };
   if (!nextBus) return { facts: dotted(...board, whyNoBus(answer)), remarks: twins };
 
   const { next, justDue, maybeSooner } = nextBus;
-  const dueOn = dayDue(next, now);
   const destination = !search.to && justDue && signboardOf(justDue, placesById).destination;
   return {
-    time: isTimed(next) && clockTime(next.leavesAt),
-    day: isTimed(next) && dueOn > dayOf(now) && dayName(dueOn, dayOf(now)),
-    left: isWhole && timeLeft(next, now, options),
-    isUnverified: !isVerified(next),
+    ...describeTime(next, now, options),
+    ...(!isWhole && { left: false }),
+    unverified: unverifiedOf(next),
     facts: dotted(
       !isTimed(next) && dayAndWhen(next, placesById, now),
       ...board,
@@ -72,6 +115,7 @@ const describeRow = (answer, nextBus, now, options = {}) => {
     ),
     remarks: [
       justDue && justDueLabel(justDue, now, { destination, ...options }),
+      journeys && describeSoonerJourney(journeys, now),
       maybeSooner && t('home.row.maybeSooner'),
       ...twins,
       !isWhole && t('home.row.partial'),

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { timeLeft, whenLabel } from '../../../data/departureWords';
-import { changeLabel, journeyArrival } from '../../../data/journeyWords';
+import { changeLabel, journeyArrival, journeyArrivalLabel } from '../../../data/journeyWords';
 import { dayName } from '../../../data/timeWords';
 import { t } from '../../../data/translate';
 import { dotted, placeLabel, sentence, statusLabel } from '../../../data/words';
@@ -45,7 +45,7 @@ const JourneyRow = (props) => {
     timeLeft(first, now, SPOKEN),
     changeLabel(journey, placesById, SPOKEN),
     ...describeBus(second, placesById),
-    arrival ? t('departure.arrives', { time: arrival }) : t('departure.arrivalNotKnown')
+    journeyArrivalLabel(journey)
   );
   const heading = (
     <Row spread>

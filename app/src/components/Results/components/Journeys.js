@@ -54,7 +54,7 @@ const JourneyList = ({ journeys, placesById, time }) => {
 
 /** The ways to get there with one change, for a search with no direct bus, or none left that day. */
 const Journeys = ({ answer, time }) => {
-  const found = useJourneys(answer, time.start);
+  const found = useJourneys(answer, time.start, { mayBePartial: true });
   const hasDirect = answer.legs.length > 0;
   if (!found || (hasDirect && found.upcoming.length === 0)) return null;
   const { upcoming, later, placesById, isWhole, isOffline, fetchedAt } = found;
