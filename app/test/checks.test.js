@@ -17,16 +17,17 @@ const times = () => spoken('departure-row').map((row) => row.match(/\d+:\d\d [AP
 const recentRow = () => spoken('recent-search')[0];
 
 const open = async (link, text = /7:30/) => {
-  await phone.restart(link);
+  ticks.clear();
+  await phone.launch(link);
   await screen.findAllByText(text);
 };
 
 // A jest spy on the timers would be taken for fake ones.
 const realSetTimeout = setTimeout;
-let tick;
+const ticks = new Set();
 beforeAll(() => {
   globalThis.setTimeout = (callback, ...rest) => {
-    if (callback.name === 'tick') tick = callback;
+    if (callback.name === 'tick') ticks.add(callback);
     return realSetTimeout(callback, ...rest);
   };
 });
@@ -34,10 +35,10 @@ afterAll(() => {
   globalThis.setTimeout = realSetTimeout;
 });
 
-/** Moves the clock, and fires the timer that the app has set for the next minute. */
+/** Moves the clock, and fires the timers that the app has set for the next minute. */
 const letTimePassTo = (time) => {
   phone.setClock(`2027-01-06 ${time}`);
-  return act(async () => tick());
+  return act(async () => ticks.forEach((tick) => tick()));
 };
 
 const comeBackAt = (time) => {
@@ -121,4 +122,13 @@ test('a board that was cut short is called partial in the picker and on its scre
   expect(spoken('suggestion')).toEqual([expect.stringMatching(/302 buses, partly saved/)]);
   await tap(/^Dumka/);
   await screen.findAllByText(/\d+ of 302/);
+});
+
+test('behind a Wi-Fi login page, Home has the offline tag with the age, and loses nothing', async () => {
+  await open(RESULTS);
+  await server.fail({ kind: 'html' });
+  phone.setClock('2027-03-17 06:50');
+  await phone.restart();
+  await screen.findByText(/^Offline – cached data.*saved 2 months ago/);
+  expect(recentRow()).toMatch(/^Dumka to Deoghar, 7:30 AM/);
 });
