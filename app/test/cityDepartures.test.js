@@ -344,4 +344,31 @@ describe('the city picker', () => {
     await tap(/^Dumka/);
     expect(await screen.findByText('Buses from Dumka')).toBeTruthy();
   });
+
+  test('offline, says which cities are saved whole, and which have only some buses', async () => {
+    await server.seed(TO_DEOGHAR, TO_RANCHI);
+    await openBoard('Jamtara');
+    await phone.restart('/results?from=Dumka&to=Deoghar');
+    await screen.findByTestId('next-bus');
+    await phone.goOffline();
+    await phone.restart('/browse');
+    expect(spoken('suggestion')).toEqual([
+      'Jamtara, Jharkhand, 1 bus, saved.',
+      'Dumka, Jharkhand, partly saved.',
+    ]);
+    await tap(/^Dumka/);
+    await screen.findByText('These are the saved buses. There may be more');
+    expect(firstWords('destination-group')).toEqual(['To Deoghar', 'To Ranchi']);
+  });
+
+  test('offline with nothing saved, offers a city that opens when the signal returns', async () => {
+    await server.seed(TO_DEOGHAR);
+    await phone.goOffline();
+    await phone.launch('/browse');
+    await screen.findByText(/^Offline, and no city is saved yet/);
+    await tap(/^Dumka/);
+    await screen.findByText('Nothing is saved for this search');
+    await phone.goOnline();
+    await screen.findByText('1 bus · 2 towns');
+  });
 });

@@ -1,4 +1,10 @@
-import { cityKey, tidyName, createSearch, typedPlace } from '@local-bus-timetable/rules';
+import {
+  cityKey,
+  DISTRICT_SEATS,
+  tidyName,
+  createSearch,
+  typedPlace,
+} from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
@@ -7,6 +13,7 @@ import { t } from '../../data/translate';
 import useSuggestions, { CITIES } from '../../state/hooks/useSuggestions';
 import { savedCitiesState } from '../../state/selectors';
 import { useOpenSearch } from '../Timetable/useOpeners';
+import Note from '../common/Note';
 import Screen from '../common/Screen';
 import SearchBar from '../common/SearchBar';
 
@@ -19,6 +26,8 @@ const PickCity = () => {
     const saved = savedCities.find((each) => cityKey(each) === cityKey(city));
     return saved && (saved.isWhole ? t('saved.whole') : t('saved.partly'));
   };
+  // With no network and nothing saved, there is still a city to open as soon as the signal returns.
+  const offersSeats = isOffline && !name && suggestions.length === 0;
   const openSearch = useOpenSearch('replace');
   const browse = (city) => openSearch(createSearch(city));
 
@@ -36,9 +45,10 @@ const PickCity = () => {
         />
       }>
       <SuggestionList
-        suggestions={suggestions}
+        header={offersSeats && <Note icon="cloudOffOutline">{t('board.nothingSaved')}</Note>}
+        suggestions={offersSeats ? DISTRICT_SEATS : suggestions}
         noteFor={noteSaved}
-        isOffline={isOffline}
+        isOffline={isOffline && !offersSeats}
         whenEmpty={!isLoading && (name ? t('picker.noSuchCity') : t('picker.noCities'))}
         onPick={browse}
       />

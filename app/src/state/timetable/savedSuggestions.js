@@ -3,6 +3,7 @@
 
 import {
   cityKey,
+  cityTarget,
   createMatcher,
   DISTRICT_SEATS,
   oncePerObject,
@@ -15,8 +16,7 @@ import { byId, placesById, placesOf } from './timetable';
 
 const SLICE_MS = 6;
 
-/** The cities whose board is saved, each with its `buses`, of which the phone has `savedBuses`. */
-export const savedCities = oncePerObject(({ lists }) => {
+const savedBoards = (lists) => {
   const boards = lists.filter(({ fields }) => fields.from && fields.to === undefined);
   const isShown = ({ keys, isWhole }) =>
     isWhole || !boards.some((other) => other.isWhole && other.keys[0] === keys[0]);
@@ -25,9 +25,19 @@ export const savedCities = oncePerObject(({ lists }) => {
     .map(({ fields, buses, total, isWhole }) => ({
       ...fields.from,
       buses: isWhole ? buses : total,
-      savedBuses: buses,
       isWhole,
     }));
+};
+
+/** The cities from which buses are saved: whole boards, then parts of boards, then searches. */
+export const savedCities = oncePerObject(({ lists }) => {
+  const boards = savedBoards(lists).sort((a, b) => b.isWhole - a.isWhole);
+  const searched = lists
+    .filter(({ fields, buses }) => fields.from && fields.to && buses > 0)
+    .map(({ fields }) => ({ ...cityTarget(fields.from), isUncounted: true, isWhole: false }));
+  return [...boards, ...searched].filter(
+    (city, index, all) => all.findIndex((each) => cityKey(each) === cityKey(city)) === index
+  );
 });
 
 /** Each page's routes and their places, and then the single routes'. */
@@ -86,7 +96,7 @@ export const createPlaceIndex = () => {
     suggestCities: (text, limit, boards) =>
       matcher.suggest(text, limit, (each) =>
         each.kind === 'city' && each.isSaved
-          ? (boards.find((city) => cityKey(city) === cityKey(each)) ?? each)
+          ? (boards.find((city) => !city.isUncounted && cityKey(city) === cityKey(each)) ?? each)
           : null
       ),
   };

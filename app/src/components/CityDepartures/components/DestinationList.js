@@ -1,7 +1,7 @@
-import { findJustDue } from '@local-bus-timetable/rules';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
 import BoardRow from './BoardRow';
+import DueBefore from './DueBefore';
 import Group from './Group';
 import GroupFooter from './GroupFooter';
 import LetterDialog from './LetterDialog';
@@ -10,7 +10,6 @@ import groupItems from './groupItems';
 import useSteadyMinute from './useSteadyMinute';
 import { t } from '../../../data/translate';
 import { cityName } from '../../../data/words';
-import JustDue from '../../Timetable/JustDue';
 import Button from '../../common/Button';
 import LongList from '../../common/LongList';
 import Note from '../../common/Note';
@@ -29,13 +28,16 @@ const useStartsOpen = ({ legs, isWhole }) => {
 
 /** The board by destination, with `children` above its groups. */
 const DestinationList = ({ board, header, jump, onRefresh, children }) => {
-  const { city, legs, groups, placesById, reached, isWhole, start, time } = board;
+  const { city, legs, groups, reached, isWhole, start, time } = board;
   const list = useRef(null);
   const minute = useSteadyMinute(time.now);
   const startsOpen = useStartsOpen(board);
   const [opened, setOpened] = useState({});
   const isOpen = useCallback(({ key }) => opened[key] ?? startsOpen, [opened, startsOpen]);
-  const toggle = (group) => setOpened({ ...opened, [group.key]: !isOpen(group) });
+  const setOpen = useCallback(
+    ({ key }, value) => setOpened((all) => ({ ...all, [key]: value })),
+    []
+  );
 
   const parts = useMemo(
     () =>
@@ -43,12 +45,12 @@ const DestinationList = ({ board, header, jump, onRefresh, children }) => {
         {
           key: 'towns',
           title: t('board.byDestination'),
-          groups: groups.filter((g) => !g.isInCity),
+          groups: groups.filter(({ isInCity }) => !isInCity),
         },
         {
           key: 'inCity',
           title: t('board.within', { city: cityName(city) }),
-          groups: groups.filter((g) => g.isInCity),
+          groups: groups.filter(({ isInCity }) => isInCity),
         },
       ].filter((part) => part.groups.length > 0),
     [groups, city]
@@ -65,7 +67,7 @@ const DestinationList = ({ board, header, jump, onRefresh, children }) => {
   );
 
   const closeFromFoot = (group) => {
-    toggle(group);
+    setOpen(group, false);
     list.current.scrollToKey(group.key);
   };
   const renderers = {
@@ -78,9 +80,7 @@ const DestinationList = ({ board, header, jump, onRefresh, children }) => {
         {item.title}
       </SectionTitle>
     ),
-    group: ({ key, ...item }) => (
-      <Group {...item} board={board} onPress={() => toggle(item.group)} />
-    ),
+    group: ({ key, ...item }) => <Group {...item} board={board} setOpen={setOpen} />,
     row: (item) => <BoardRow item={item} board={board} hidesDestination />,
     footer: (item) => (
       <GroupFooter item={item} board={board} onClose={() => closeFromFoot(item.group)} />
@@ -97,13 +97,7 @@ const DestinationList = ({ board, header, jump, onRefresh, children }) => {
         header={
           <>
             {header}
-            {startsOpen && time.isNow && (
-              <JustDue
-                departure={findJustDue(legs, time.now)}
-                placesById={placesById}
-                now={time.now}
-              />
-            )}
+            {startsOpen && <DueBefore minute={minute} board={board} />}
             {!startsOpen && !board.isAnyVerified && legs.length > 0 && (
               <Note icon="informationOutline">{t('board.noneVerified')}</Note>
             )}

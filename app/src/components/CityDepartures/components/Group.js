@@ -1,4 +1,5 @@
 import { findJustDue, lastListedFrom, leavingSoon } from '@local-bus-timetable/rules';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import GroupTimes from './GroupTimes';
@@ -40,15 +41,8 @@ const describeStands = (departures, placesById) => {
 };
 
 /** A destination with its count and its last bus and, while it is closed, its next times. */
-const Group = ({
-  group: { destination, legs },
-  passing,
-  board,
-  isOpen,
-  isFirst,
-  isLast,
-  onPress,
-}) => {
+const Group = ({ group, passing, board, isOpen, isFirst, isLast, setOpen }) => {
+  const { destination, legs } = group;
   const { city, placesById, isWhole, hasEveryBus, namesStand, time } = board;
   const departures = leavingSoon(legs, time.start, TIMES_SHOWN);
   const last = hasEveryBus && lastListedFrom(legs, time.start);
@@ -78,7 +72,7 @@ const Group = ({
         )}
         aria-expanded={isOpen}
         style={styles.header}
-        onPress={onPress}>
+        onPress={() => setOpen(group, !isOpen)}>
         <PlaceAvatar place={destination} />
         <View style={styles.words}>
           <Row spread>
@@ -109,4 +103,4 @@ const Group = ({
   );
 };
 
-export default Group;
+export default memo(Group);

@@ -1,24 +1,21 @@
-import { findJustDue, isJustDue } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import BoardRow from './BoardRow';
+import DueBefore from './DueBefore';
 import MayBeMore, { MAY_BE_MORE } from './MayBeMore';
 import timeItems from './timeItems';
 import useSteadyMinute from './useSteadyMinute';
-import JustDue from '../../Timetable/JustDue';
 import LongList from '../../common/LongList';
 import SectionTitle from '../../common/SectionTitle';
 
 /** The buses in clock order: the whole board's by the hour, or a town's with the arrival there. */
 const TimeList = ({ board, header, onRefresh }) => {
-  const { legs, town, placesById, isWhole, start, time } = board;
+  const { legs, town, isWhole, start, time } = board;
   const minute = useSteadyMinute(time.now);
   const items = useMemo(
     () => [...timeItems(legs, { minute, start, byHour: !town }), ...(isWhole ? [] : [MAY_BE_MORE])],
     [legs, minute, start, town, isWhole]
   );
-  // A bus that has come due since still has its row at the top.
-  const due = useMemo(() => time.isNow && findJustDue(legs, minute), [legs, minute, time.isNow]);
 
   const namesArrival = ({ route, toIndex }) =>
     town?.placeIds.size > 1 || toIndex < route.stops.length - 1;
@@ -37,9 +34,7 @@ const TimeList = ({ board, header, onRefresh }) => {
       header={
         <>
           {header}
-          {due && isJustDue(due, time.now) && (
-            <JustDue departure={due} placesById={placesById} now={time.now} />
-          )}
+          <DueBefore minute={minute} board={board} />
         </>
       }
       onRefresh={onRefresh}

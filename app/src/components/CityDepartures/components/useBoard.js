@@ -20,7 +20,7 @@ const NO_LEGS = [];
 
 /** What the filters leave of a board, and all else that its lists share. */
 const useBoard = (answer, { time, start, standId, to }) => {
-  const { from, legs: allLegs, placesById, isWhole } = answer;
+  const { from, legs: allLegs, placesById, isWhole, hasEveryBus } = answer;
   const { city: name, state } = from;
   const city = useMemo(() => cityTarget({ city: name, state }), [name, state]);
   const allReached = useMemo(
@@ -44,45 +44,68 @@ const useBoard = (answer, { time, start, standId, to }) => {
     () => (town ? reachedTwins(allReached, town.target) : []),
     [allReached, town]
   );
-  const legsReaching = (place) => {
-    const filtered = reached.byKey.get(place?.key);
-    return filtered ? legsTo(filtered) : NO_LEGS;
-  };
+  const busesAt = useCallback(
+    (place) => allReached.byKey.get(cityKey(place))?.legs.length ?? 0,
+    [allReached]
+  );
+  const openDeparture = useOpenDeparture(time.day !== time.today);
 
-  return {
+  // The same object until the buses, the filters or the minute change, so that a check redraws no row.
+  return useMemo(() => {
+    const legsReaching = (place) => {
+      const filtered = reached.byKey.get(place?.key);
+      return filtered ? legsTo(filtered) : NO_LEGS;
+    };
+    return {
+      city,
+      placesById,
+      isWhole,
+      time,
+      start,
+      standId,
+      /** Before any filter. */
+      allLegs,
+      allReached,
+      /** The places that buses reach from the chosen stand, on the chosen day and from the hour. */
+      reached,
+      legsReaching,
+      groups,
+      town,
+      twins,
+      /** Whether a bus can be called the last, or none said to be left. */
+      hasEveryBus: hasEveryBus && twins.length === 0,
+      /** The buses that pass every filter. */
+      legs: to ? legsReaching(town) : leaving,
+      busesAt,
+      namesStand: !standId && standsOf(allLegs).length > 1,
+      isAnyVerified: allLegs.some(isVerified),
+      /** The search from the chosen stand or the city, on the same day and from the same hour. */
+      searchTo: (place) => ({
+        from: placesById.has(standId) ? stopTarget(placesById.get(standId)) : city,
+        to: place,
+        filters: time.params,
+      }),
+      openDeparture,
+    };
+  }, [
     city,
     placesById,
     isWhole,
+    hasEveryBus,
     time,
     start,
     standId,
-    /** Before any filter. */
+    to,
     allLegs,
     allReached,
-    /** The places that buses reach from the chosen stand, on the chosen day and from the hour. */
+    leaving,
     reached,
-    legsReaching,
     groups,
     town,
     twins,
-    /** Whether a bus can be called the last, or none said to be left. */
-    hasEveryBus: answer.hasEveryBus && twins.length === 0,
-    /** The buses that pass every filter. */
-    legs: to ? legsReaching(town) : leaving,
-    busesAt: useCallback(
-      (place) => allReached.byKey.get(cityKey(place))?.legs.length ?? 0,
-      [allReached]
-    ),
-    namesStand: !standId && standsOf(allLegs).length > 1,
-    isAnyVerified: useMemo(() => allLegs.some(isVerified), [allLegs]),
-    /** The search from the chosen stand or the city, on the same day and from the same hour. */
-    searchTo: (place) => ({
-      from: placesById.has(standId) ? stopTarget(placesById.get(standId)) : city,
-      to: place,
-      filters: time.params,
-    }),
-    openDeparture: useOpenDeparture(time.day !== time.today),
-  };
+    busesAt,
+    openDeparture,
+  ]);
 };
 
 export default useBoard;
