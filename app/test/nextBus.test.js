@@ -98,7 +98,7 @@ test('an untimed stop is given the times around it, and never one of its own', a
   );
   await open('Labpur', 'Kandi');
   expect(spoken('next-bus')[0]).toMatch(
-    /^Next bus, Last listed bus, 11:00 AM.*may come sooner: Between 8:30 and 10:15 AM/
+    /^Next bus with a known time, Last listed bus, 11:00 AM.*may come sooner: Between 8:30 and 10:15 AM/
   );
   expect(spoken('departure-row')[0]).toBe(
     'Between 8:30 and 10:15 AM to Kandi, Local bus, via Kirnahar, arrival not known, Verified, score 3.'

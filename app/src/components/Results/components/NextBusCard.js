@@ -53,11 +53,15 @@ const describeArrival = (departure, place, options) => {
 };
 
 /** Only a list that is whole, with no bus under another spelling, can say what is next or last. */
-const describeRank = ({ next, justDue }, { isWhole, hasEveryBus, isLastBus, now }) => {
+const describeRank = ({ next, justDue, maybeSooner }, { isWhole, hasEveryBus, isLastBus, now }) => {
   if (!isWhole) return [t('results.saved')];
   if (!hasEveryBus) return [t('results.nextUnderName')];
   const isDayOver = !isUpcoming(next, now) && !justDue;
-  return [isDayOver && t('results.noneLeft'), t('results.next'), isLastBus && t('results.last')];
+  return [
+    isDayOver && t('results.noneLeft'),
+    t(maybeSooner ? 'results.nextTimed' : 'results.next'),
+    isLastBus && t('results.last'),
+  ];
 };
 
 const NextBusCard = ({ nextBus, placesById, busesAt, onPress, ...props }) => {
