@@ -57,6 +57,19 @@ const JOURNEYS = {
     await page.reload();
     await check('Looking for buses');
   },
+  'journeys with one change': async ({ page, server, check }) => {
+    const routes = [
+      bus(`Gumla 10:00 > ${LONG_STOP}, Ranchi 12:15`),
+      bus('Lohardaga 05:00 > Gumla ? > Booty More, Ranchi 06:55', UNVERIFIED),
+    ];
+    await server.seed({ routes });
+    await page.goto(`/results?from=Gumla&to=${LONG_TOWN}`);
+    await check("Buses don't wait");
+    await shown(page, 'journey-row').last().click();
+    await check('12:40 AM next day');
+    await page.goto('/');
+    await check('With one change');
+  },
   'City Departures': async ({ page, check }) => {
     await page.goto('/city/Ranchi');
     await check('Main towns');
