@@ -87,6 +87,7 @@ test('a disk that refuses every write loses nothing, and the rider is told', asy
   store.quit();
   const before = await disk.entries();
   disk.refuseEveryWrite();
+  await phone.goOffline();
   await phone.launch();
   await tap(/^All buses from Pakur/);
   await screen.findByText(FULL);
