@@ -31,6 +31,18 @@ const privateParts = readdirSync(new URL(COMPONENTS, import.meta.url)).flatMap((
     : [{ target: `${COMPONENTS}/common`, from: `${COMPONENTS}/${feature}` }]),
 ]);
 
+const SHOWN = '/^(title|subtitle|text|placeholder|description|hint|message|.*[lL]abel)$/';
+
+const wordsInScreens = [
+  'JSXText[value=/[A-Za-z]/]',
+  `JSXAttribute[name.name=${SHOWN}] > Literal[value=/[A-Za-z]/]`,
+  `Property[key.name=${SHOWN}] > Literal[value=/[A-Za-z]/]`,
+  'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
+  // An Error's own text is for developers.
+  ':not(NewExpression) > Literal[value=/[A-Za-z] [a-z]{2}|[\\u0900-\\u097f]/]',
+  'TemplateElement[value.raw=/[A-Za-z] [a-z]{2}|[\\u0900-\\u097f]/]',
+].map((selector) => ({ selector, message: 'Words belong in data/locales. Show them with t().' }));
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'test-results/']),
   { files: ['app/**'], extends: [native] },
@@ -69,6 +81,10 @@ export default defineConfig([
         { object: 'Map', property: 'groupBy', message: missingInHermes },
       ],
     },
+  },
+  {
+    files: ['app/src/components/**', 'app/src/state/**'],
+    rules: { 'no-restricted-syntax': ['error', ...wordsInScreens] },
   },
   {
     files: ['server/**'],

@@ -152,7 +152,7 @@ test('when the only bus of a search is hidden, it is gone online and then offlin
 
   await phone.goOffline();
   await phone.restart();
-  expect(spoken('recent-search')).toEqual(expected);
+  await waitFor(() => expect(spoken('recent-search')).toEqual(expected));
 });
 
 test('typed or picked, a search is one entry; a stop of the same name elsewhere is another', async () => {

@@ -1,12 +1,6 @@
 import { cityKey, isPlaceId, normalizeName } from '@local-bus-timetable/rules';
 
-import { placeNames, t, withCommas } from './translate';
-
-export { withCommas };
-
-/** "1 bus", "2,481 buses". */
-export const count = (number, noun, plural = noun.endsWith('s') ? `${noun}es` : `${noun}s`) =>
-  `${withCommas(number)} ${number === 1 ? noun : plural}`;
+import { placeNames, t } from './translate';
 
 /** Lists separate facts, with dots between that never begin a line. */
 export const dotted = (...facts) => facts.filter(Boolean).join('\u00a0· ');

@@ -18,7 +18,7 @@ import { configState } from '../../state/atoms';
 import AddTrips from '../AddTrips/AddTrips';
 import ModeratorCard from '../Moderation/ModeratorCard';
 import WithReportSheet from '../Report/WithReportSheet';
-import IndiaTimeNote from '../Timetable/IndiaTimeNote';
+import ClockNotes from '../Timetable/ClockNotes';
 import OfflineTag from '../Timetable/OfflineTag';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -63,7 +63,7 @@ const Detail = ({ detail, params, onReport }) => {
       </ScrollView>
       {isOffline && fetchedAt && <OfflineTag fetchedAt={fetchedAt} />}
       <ScrollView ref={scroller}>
-        <IndiaTimeNote />
+        <ClockNotes />
         <Card>
           <StopLine ride={ride} places={places} onBoardingLaidOut={showBoarding} />
         </Card>

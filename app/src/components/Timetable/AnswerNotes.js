@@ -1,6 +1,6 @@
 import { useRecoilValue } from 'recoil';
 
-import IndiaTimeNote from './IndiaTimeNote';
+import ClockNotes from './ClockNotes';
 import OfflineTag from './OfflineTag';
 import { t } from '../../data/translate';
 import { isStorageFullState } from '../../state/selectors';
@@ -16,7 +16,7 @@ const AnswerNotes = ({ answer, partial = t('saved.mayBeMore') }) => {
       {answer.isWhole && !answer.isStored && (
         <Note icon="alertCircleOutline">{isFull ? t('saved.noRoom') : t('saved.tooMany')}</Note>
       )}
-      <IndiaTimeNote />
+      <ClockNotes />
     </>
   );
 };

@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
  */
 const DepartureRow = (props) => {
   const { departure, placesById, busesAt, now, day, remark, isFirst, isLast, onPress } = props;
-  const { namesStand, namesArrival, hidesDestination, isInJourney } = props;
+  const { namesStand, namesArrival, hidesDestination, hidesVia, isInJourney } = props;
   const styles = useStyles();
   const { route } = departure;
   const { destination, via } = signboardOf(departure, placesById, busesAt);
@@ -115,7 +115,12 @@ const DepartureRow = (props) => {
             <StatusBadge withScore route={route} />
           </Row>
           <Text variant="small" tone="muted">
-            {dotted(!hidesDestination && operatorLabel(route), stand, viaLabel(via), arrival)}
+            {dotted(
+              !hidesDestination && operatorLabel(route),
+              stand,
+              !hidesVia && viaLabel(via),
+              arrival
+            )}
           </Text>
         </View>
       </Touchable>

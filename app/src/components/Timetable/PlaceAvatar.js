@@ -1,5 +1,6 @@
 import { Avatar, useTheme } from 'react-native-paper';
 
+import { placeName } from '../../data/words';
 import { colorOfCity } from '../../styles/theme';
 
 const SIZE = 36;
@@ -24,7 +25,7 @@ const PlaceAvatar = ({ place, icon }) => {
     <Avatar.Icon icon={icon} {...disc} />
   ) : (
     <Avatar.Text
-      label={initials(place.name)}
+      label={initials(placeName(place))}
       labelStyle={LETTERS}
       maxFontSizeMultiplier={1}
       {...disc}

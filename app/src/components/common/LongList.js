@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import PausedWhileCovered from './PausedWhileCovered';
 import useFallbackAnchor from './useFallbackAnchor';
+import usePull from './usePull';
 
 /** About two rows past the screen's edge. More would be redrawn between two keystrokes. */
 const DRAW_AHEAD = 120;
@@ -64,12 +65,7 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
     anchor.onCommitLayoutEffect();
   };
 
-  const [isPulled, setIsPulled] = useState(false);
-  const pull = async () => {
-    setIsPulled(true);
-    await onRefresh();
-    setIsPulled(false);
-  };
+  const pull = usePull(onRefresh);
 
   return (
     <PausedWhileCovered>
@@ -87,8 +83,7 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
           getItemType={typeOf}
           drawDistance={DRAW_AHEAD}
           keyboardShouldPersistTaps="handled"
-          refreshing={isPulled}
-          onRefresh={onRefresh && pull}
+          {...pull}
           onScroll={anchor.onScroll}
           onCommitLayoutEffect={onLaidOut}
           {...props}

@@ -20,7 +20,10 @@ export const pinSearch = (store, search) => {
     return showToast(store, t('home.pin.full', { count: PINNED_SEARCHES }));
   }
   const entry = entryFor(store, search);
-  store.set(recentSearchesState, withPinned(list, entry));
+  store.set(
+    recentSearchesState,
+    withPinned(list, { ...entry, searchedAt: search.searchedAt ?? entry.searchedAt })
+  );
   dropPinOffer(store, entry);
   return showToast(store, t('home.pin.done'));
 };

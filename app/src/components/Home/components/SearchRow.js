@@ -114,5 +114,4 @@ const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
   );
 };
 
-// Not a `memo`: inside one, React 19.2 never updates an effect event, and the answer's hook has some.
 export default SearchRow;

@@ -8,7 +8,7 @@ import { t } from '../../../data/translate';
 import { clearRecents } from '../../../state/actions/recents';
 import useAction from '../../../state/hooks/useAction';
 import { directionsOf, pinnedOf, recentsOf } from '../../../state/utilities/recentList';
-import IndiaTimeNote from '../../Timetable/IndiaTimeNote';
+import ClockNotes from '../../Timetable/ClockNotes';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
 import SectionTitle from '../../common/SectionTitle';
@@ -59,7 +59,7 @@ const Searches = ({ searches, showForm }) => {
   return (
     <>
       <NotChecked />
-      <IndiaTimeNote />
+      <ClockNotes />
       {pinned.length > 0 && (
         <SectionTitle action={<LastChecked />}>{t('home.pinned')}</SectionTitle>
       )}

@@ -95,9 +95,9 @@ const describeSoonerJourney = ({ upcoming: [journey], placesById }, now) => {
  */
 const describeRow = (answer, nextBus, now, options = {}) => {
   const { search, placesById, isWhole, isStored, otherSpellings, journeys } = answer;
-  const twins = otherSpellings.map((twin) =>
-    dotted(twinTitle(twin, options.spoken), twinBuses(twin, now))
-  );
+  const twins = otherSpellings
+    .slice(0, 1)
+    .map((twin) => dotted(twinTitle(twin, options.spoken), twinBuses(twin, now)));
   const board = search.to ? [] : describeBoard(nextBus?.next, answer);
   if (!nextBus && journeys) return { ...describeJourney(journeys, now, options), remarks: twins };
   if (!nextBus) return { facts: dotted(...board, whyNoBus(answer)), remarks: twins };
@@ -116,7 +116,7 @@ const describeRow = (answer, nextBus, now, options = {}) => {
     remarks: [
       justDue && justDueLabel(justDue, now, { destination, ...options }),
       journeys && describeSoonerJourney(journeys, now),
-      maybeSooner && t('home.row.maybeSooner'),
+      maybeSooner && t('results.maybeSooner', { when: dayAndWhen(maybeSooner, placesById, now) }),
       ...twins,
       !isWhole && t('home.row.partial'),
       isWhole && !isStored && t('home.row.notSaved'),

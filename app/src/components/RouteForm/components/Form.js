@@ -16,7 +16,7 @@ import { saveRoute } from '../../../state/actions/contributions';
 import useAction from '../../../state/hooks/useAction';
 import { GUTTER } from '../../../styles/theme';
 import PostingRulesLine from '../../PostingRules/PostingRulesLine';
-import IndiaTimeNote from '../../Timetable/IndiaTimeNote';
+import ClockNotes from '../../Timetable/ClockNotes';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 import Note from '../../common/Note';
@@ -104,7 +104,7 @@ const Form = ({ purpose, values, draft, original, stopsAt }) => {
           </Note>
         )}
         {!isEdit && <RoutesLeft />}
-        <IndiaTimeNote />
+        <ClockNotes />
         {isResumed && (
           <Card padded>
             <Row spread>

@@ -16,7 +16,7 @@ const own = StyleSheet.create({ input: { maxWidth: '100%' } });
 
 const read = (text) => readTypedTime(text) ?? text;
 
-/** `value` is "HH:MM", or text that could not be read. Beside it is what it was taken to mean. */
+/** `value` is {t('form.timePattern')}, or text that could not be read. Beside it is what it was taken to mean. */
 const TimeField = ({ label, heading = label, value, startAt, isWrong, autoFocus, onChange }) => {
   const styles = useFieldStyles();
   const width = WIDTH * useWindowDimensions().fontScale;
@@ -31,7 +31,7 @@ const TimeField = ({ label, heading = label, value, startAt, isWrong, autoFocus,
         <TextInput
           aria-label={label}
           aria-invalid={isWrong}
-          placeholder="HH:MM"
+          placeholder={t('form.timePattern')}
           placeholderTextColor={styles.hint.color}
           keyboardType="numbers-and-punctuation"
           autoComplete="off"

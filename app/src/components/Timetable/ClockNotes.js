@@ -7,7 +7,7 @@ import { nowState } from '../../state/atoms';
 import Note from '../common/Note';
 
 /** Says why the times on show may not match the phone's own clock. */
-const IndiaTimeNote = () => {
+const ClockNotes = () => {
   const now = useRecoilValue(nowState);
   return (
     <>
@@ -19,4 +19,4 @@ const IndiaTimeNote = () => {
   );
 };
 
-export default IndiaTimeNote;
+export default ClockNotes;
