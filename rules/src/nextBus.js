@@ -11,7 +11,7 @@ import {
 
 /** For this long after its time, a bus may only be late. */
 export const LATE_MINUTES = 15;
-/** Any further, and two days would go by one name. */
+/** Later buses are given by weekday, which would be ambiguous past a week. */
 const NAMED_DAYS = 7;
 
 /** A timed bus is preferred, unless that would pass over the last bus of an earlier day. */

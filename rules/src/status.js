@@ -2,7 +2,7 @@ export const VERIFY_AT_SCORE = 3;
 const HIDE_AT_SCORE = -3;
 const HIDE_AT_REPORTS = 3;
 
-/** After a restore, the installs whose reports it dismissed can't hide the route for this long. */
+/** After a restore, the installs that had hidden the route can't hide it again for this long. */
 export const RESTORE_GRACE_DAYS = 7;
 
 /** Votes never take a route back to pending, and never unhide one. */

@@ -16,7 +16,7 @@ const byFirstLetter = oncePerObject((places) => {
   return Object.entries(groups).map(([letter, group]) => ({ start: normalizeName(letter), group }));
 });
 
-/** Those whose city may have this key. Normalizing every name that a phone holds would be slow. */
+/** Those whose city may have this key. Normalizing every saved name would be slow. */
 const mayBeIn = (key, places) =>
   byFirstLetter(places).flatMap(({ start, group }) => (key.startsWith(start) ? group : []));
 

@@ -1,4 +1,4 @@
-import { toTime } from './clock.js';
+import { MINUTES_PER_DAY, toTime } from './clock.js';
 
 /** The zero of each Indian script, and of Urdu. The other digits follow it in Unicode. */
 const ZEROS = [...'०০੦૦୦௦౦೦൦٠۰꯰᱐'].map((zero) => zero.codePointAt(0));
@@ -59,5 +59,5 @@ export const readTypedTime = (typed) => {
   if (!face || (fraction && minutes)) return undefined;
   const hour = part ? hourWithin(Number(face), part) : Number(face);
   if (hour === undefined || (!part && hour > 24)) return undefined;
-  return toTime(24 * 60 + hour * 60 + Number(minutes ?? fraction?.[1] ?? 0));
+  return toTime(MINUTES_PER_DAY + hour * 60 + Number(minutes ?? fraction?.[1] ?? 0));
 };

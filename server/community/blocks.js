@@ -7,7 +7,7 @@ import { findHiders, forgetHiders, hidingByReports, standingByVotes } from './hi
 import { isModerator } from './moderators.js';
 import { requireReport } from './reports.js';
 import { inChunks, insertRows } from '../database/chunks.js';
-import { joinDocuments } from '../timetable/lists.js';
+import { joinDocuments } from '../timetable/replyTexts.js';
 import { findRoute, updateRoute } from '../timetable/routeStore.js';
 
 const BLOCK_COLUMNS = [

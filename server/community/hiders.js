@@ -1,4 +1,5 @@
-// When riders' votes or reports hide a route, and whose they were.
+// When riders' votes or reports hide a route, and whose they were. After a restore those installs
+// are muted for a while: they can't hide that route again.
 
 import { RESTORE_GRACE_DAYS, statusAfterReport, statusAfterVote } from '@local-bus-timetable/rules';
 

@@ -21,8 +21,9 @@ import { respellOwnPlaces } from '../names/respell.js';
 import { removeUnusedPlaces } from '../names/unused.js';
 import { conflict, forbidden, idTaken } from '../refusal.js';
 import { addRoutes } from '../timetable/addRoutes.js';
-import { joinDocuments } from '../timetable/lists.js';
-import { checkStops, noteNewPlaces, resolveStops, storeNewPlaces } from '../timetable/places.js';
+import { noteNewPlaces, storeNewPlaces } from '../timetable/newPlaces.js';
+import { checkStops, resolveStops } from '../timetable/places.js';
+import { joinDocuments } from '../timetable/replyTexts.js';
 import { findRoute, publicStops, updateRoute } from '../timetable/routeStore.js';
 
 const MAX_CONTRIBUTIONS = 1000;

@@ -12,7 +12,7 @@ const COUNTS_AS_FULL_MS = 60_000;
 export const DAMAGE_CODES = /^(SQLITE_(CORRUPT|NOTADB)|XX00[12])/;
 const FULL_CODES = /^(SQLITE_FULL|53100)/;
 
-/** There and back, since SQLite would skip a write that changes nothing. */
+/** Adds one and takes it off again, since SQLite would skip a write that changes nothing. */
 const tryWriting = (db) =>
   db.transaction().execute(async (transaction) => {
     for (const step of [1, -1]) {

@@ -40,6 +40,7 @@ class Driver extends SqliteDriver {
         deadline ??= performance.now() + LOCK_WAIT_MS;
         if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > deadline) throw error;
       }
+      // Outside a transaction, other requests can use the connection meanwhile.
       const canLend = !this.#database.inTransaction;
       if (canLend) await super.releaseConnection();
       await sleep(LOCK_RETRY_MS);

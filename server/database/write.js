@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { reusable } from './reusable.js';
+
 /**
  * Runs `work(change)` as one transaction, where `change` is { db, number, now, time }.
  * It starts by raising the change number, which locks out every other writer in every process:
@@ -25,5 +27,6 @@ export const nextNumber = async (change, table) => {
   return (last ?? 0) + 1;
 };
 
-export const lastChangeNumber = async (db) =>
-  (await db.selectFrom('lastChange').select('changeNumber').executeTakeFirstOrThrow()).changeNumber;
+const selectLastChange = reusable(sql`select "changeNumber" from "lastChange"`);
+
+export const lastChangeNumber = async (db) => (await selectLastChange(db))[0].changeNumber;

@@ -20,7 +20,7 @@ import { watchHealth } from '../database/health.js';
 import { logError } from '../log.js';
 import { badInput } from '../refusal.js';
 import suggestions from './handlers/suggestions.js';
-import { createLists } from '../timetable/lists.js';
+import { createReplyTexts } from '../timetable/replyTexts.js';
 import { VERSION } from '../version.js';
 
 const OPENAPI = {
@@ -79,7 +79,7 @@ export const buildApp = async ({
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
   await serveWebApp(app, webAppFolder);
 
-  const context = { db, clock, health, isDemo, contact, lists: createLists(db) };
+  const context = { db, clock, health, isDemo, contact, replyTexts: createReplyTexts(db) };
   const subjects = [
     service,
     routes,

@@ -17,7 +17,7 @@ const CONTENT_SECURITY_POLICY = {
   'frame-ancestors': ["'none'"],
 };
 
-const QUIET = {
+const NO_LIMIT_HEADERS = {
   'x-ratelimit-limit': false,
   'x-ratelimit-remaining': false,
   'x-ratelimit-reset': false,
@@ -53,7 +53,7 @@ export const protect = async (app, { requestsPerMinute }) => {
     timeWindow: 60_000,
     store: RequestCounts,
     allowList: ({ url }) => url === '/health',
-    addHeadersOnExceeding: QUIET,
+    addHeadersOnExceeding: NO_LIMIT_HEADERS,
     errorResponseBuilder: () => new Refusal(429, 'busy', 'The server is busy. Try again shortly.'),
   });
   // As a hook of the whole app, it comes before the routes' own, and covers unknown paths.

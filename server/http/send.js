@@ -21,11 +21,12 @@ const ENCODERS = {
   identity: (text) => Buffer.from(text),
 };
 
-const ROOMY = { chunkSize: 256 * 1024, highWaterMark: 2 * 1024 * 1024 };
+/** Large buffers, so that a long list makes few trips to the other thread. */
+const LARGE_BUFFERS = { chunkSize: 256 * 1024, highWaterMark: 2 * 1024 * 1024 };
 
 const STREAM_ENCODERS = {
-  br: () => zlib.createBrotliCompress({ ...brotliAt(2), ...ROOMY }),
-  gzip: () => zlib.createGzip({ level: 3, ...ROOMY }),
+  br: () => zlib.createBrotliCompress({ ...brotliAt(2), ...LARGE_BUFFERS }),
+  gzip: () => zlib.createGzip({ level: 3, ...LARGE_BUFFERS }),
   identity: () => new PassThrough(),
 };
 

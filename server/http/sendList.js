@@ -27,13 +27,13 @@ export const downloadFields = {
 const copyOf = (bytes) =>
   bytes.length < bytes.buffer.byteLength ? Buffer.from(new Uint8Array(bytes).buffer) : bytes;
 
-export const createListSender = (db, lists) => {
+export const createListSender = (db, replyTexts) => {
   const cached = createCache(CACHED_BYTES, ({ length }) => length + BYTES_PER_ENTRY);
 
   const bodyOf = async (list, query, encoding) => {
     const { pieces, ...fields } = await download(db, list, query);
-    if (!pieces) return encode(await lists.list(fields), encoding);
-    const text = lists.listInPieces(pieces, fields);
+    if (!pieces) return encode(await replyTexts.list(fields), encoding);
+    const text = replyTexts.listInPieces(pieces, fields);
     return encoding === 'identity'
       ? Readable.from(text, { objectMode: false })
       : encodePieces(text, encoding);

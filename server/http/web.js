@@ -8,7 +8,7 @@ import { notFound } from '../refusal.js';
 export const WEB_APP_FOLDER = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
 const API_PATH =
-  /^\/(routes|cities|places|reports|me|moderation|announcements|push-token|config|health)([/?]|$)/;
+  /^\/(routes|journeys|cities|places|reports|me|moderation|announcements|push-token|config|health)([/?]|$)/;
 const APP_LINK = /^\/(results|city\/[^/?]+|bus\/[^/?]+)?(\?|$)/;
 
 /** Expo puts a hash of the content in these files' names. */

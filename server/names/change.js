@@ -6,14 +6,15 @@ import { planChange } from './plan.js';
 import { respellCity, respellPlace } from './respell.js';
 import { inChunks } from '../database/chunks.js';
 import { conflict } from '../refusal.js';
-import { findCities, findPlaces, noteNewPlaces, storeNewPlaces } from '../timetable/places.js';
+import { noteNewPlaces, storeNewPlaces } from '../timetable/newPlaces.js';
+import { findCities, findPlaces } from '../timetable/places.js';
 import { replacePlaces } from '../timetable/routeStore.js';
 import { renewEditVersion } from '../timetable/versions.js';
 
 const IN_USE = { movedTo: null, isMended: 1 };
 
 /** The row, and all that led to it, now lead to another. */
-const leadOn = ({ db }, table, from, to) =>
+const redirect = ({ db }, table, from, to) =>
   db
     .updateTable(table)
     .set({ movedTo: to.number })
@@ -45,7 +46,7 @@ const finishCity = async (change, { city, to }) => {
   const stored = (await findCities(change.db, [to])).get(cityKey(to));
   await change.db.updateTable('cities').set(IN_USE).where('number', '=', stored.number).execute();
   if (stored.city !== to.city) await respellCity(change, stored.number, to.city);
-  if (stored.number !== city.number) await leadOn(change, 'cities', city, stored);
+  if (stored.number !== city.number) await redirect(change, 'cities', city, stored);
 };
 
 /** Renames a place or a city or, only if `isMerge` says that it is meant, merges it into another. */
@@ -63,7 +64,7 @@ export const changeName = async (change, request) => {
     if (to.id !== from.id) moves.push({ from, to });
   }
   await replacePlaces(change, moves);
-  for (const { from, to } of moves) await leadOn(change, 'places', from, to);
+  for (const { from, to } of moves) await redirect(change, 'places', from, to);
   if (plan.city) await finishCity(change, plan);
   await renewEditVersion(change);
   return plan;

@@ -3,9 +3,6 @@
 
 import { STATES } from '@local-bus-timetable/rules';
 
-export const readChangeNumber = async (db) =>
-  (await db.selectFrom('lastChange').select('changeNumber').executeTakeFirstOrThrow()).changeNumber;
-
 /** The numbers of the cities that changed or went, or whose stops did, after that change, in order. */
 export const findChangedCities = async (db, changeNumber) => {
   const since = (table, column) =>

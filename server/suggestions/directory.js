@@ -10,9 +10,10 @@ import {
 } from '@local-bus-timetable/rules';
 import { setImmediate } from 'node:timers/promises';
 
-import { findChangedCities, readChangeNumber, readCities } from './changes.js';
+import { findChangedCities, readCities } from './changes.js';
 import { readGazetteer } from './gazetteer.js';
 import { oneAtATime } from './oneAtATime.js';
+import { lastChangeNumber } from '../database/write.js';
 
 const CITIES_PER_QUERY = 5000;
 const ITEMS_PER_TURN = 500;
@@ -58,7 +59,7 @@ export const createDirectory = (db) => {
   };
 
   const catchUp = oneAtATime(async () => {
-    const latest = await readChangeNumber(db);
+    const latest = await lastChangeNumber(db);
     if (!towns) await offerTowns();
     if (latest === seen) return;
     const numbers = await findChangedCities(db, seen);

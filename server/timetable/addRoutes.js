@@ -1,4 +1,5 @@
-import { checkStops, noteNewPlaces, resolveStops, storeNewPlaces } from './places.js';
+import { noteNewPlaces, storeNewPlaces } from './newPlaces.js';
+import { checkStops, resolveStops } from './places.js';
 import { insertRoutes } from './routeStore.js';
 import { inChunks } from '../database/chunks.js';
 

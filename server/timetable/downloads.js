@@ -6,7 +6,6 @@
 import { parseTime } from '@local-bus-timetable/rules';
 
 import { findVotes, inPieces, isListed, withDocuments } from './documents.js';
-import { joinDocuments } from './lists.js';
 import {
   BYTES,
   cursorOf,
@@ -18,6 +17,7 @@ import {
   startPosition,
   tripsAfter,
 } from './pages.js';
+import { joinDocuments } from './replyTexts.js';
 
 async function* documentsInPieces(db, trips) {
   for await (const piece of inPieces(db, trips)) {

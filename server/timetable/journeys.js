@@ -10,8 +10,8 @@ import {
 import { sql } from 'kysely';
 
 import { inPieces } from './documents.js';
-import { emptyList } from './listOf.js';
-import { joinDocuments, placeCodesIn } from './lists.js';
+import { emptyList } from './lists.js';
+import { joinDocuments, placeCodesIn } from './replyTexts.js';
 import { findEnds } from './search.js';
 import { findTripsAt, findTripsVia } from './trips.js';
 import { createCache } from '../cache.js';

@@ -1,55 +1,84 @@
-// The one place where stored routes become replies. Their documents are joined as text, because
-// parsing and rewriting them would be most of the cost of a search.
+// Makes the lists that `download` takes, from what a request's names mean. Those `ends` are
+// { from?, to?, fields, findMoreFields? }: a board has only `from`, and a list with neither is empty.
 
-import { createPlaceTexts } from './placeTexts.js';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
-/** Quotes in riders' text are escaped, so only a real stop can match. */
-const STOP_START = '{"placeId":"p_';
-const CODE_LENGTH = 12;
-const STOP_LENGTH = '{"placeId":"p_123456789012","time":"07:00","dayOffset":0},'.length;
+import { isSmallList } from './pages.js';
+import { findChangedRoutes, findTripsAt, findTripsBetween } from './trips.js';
+import { earlierVersion, findChangeNumber } from './versions.js';
+import { reusable } from '../database/reusable.js';
+import { shortHash } from '../hash.js';
 
-/**
- * Adds each stop's place code, which is its id without "p_". V8 would keep a whole id as a view
- * into the documents, which is slow to hash and keeps them in memory.
- */
-export const placeCodesIn = (documents, codes = new Set()) => {
-  let stop = documents.indexOf(STOP_START);
-  while (stop >= 0) {
-    const start = stop + STOP_START.length;
-    codes.add(documents.slice(start, start + CODE_LENGTH));
-    stop += STOP_LENGTH;
-    if (documents[stop - 1] !== ',') stop = documents.indexOf(STOP_START, stop);
-  }
-  return codes;
+const REMEMBERED_BYTES = 8 * 1024 * 1024;
+const BYTES_PER_ENTRY = 1500;
+const REMEMBERED_TRIPS = 60_000;
+
+/** For a name that has no one meaning. Its fields are all that there is to change. */
+export const emptyList = (fields) => ({
+  version: shortHash(JSON.stringify(fields)),
+  fields,
+  findTrips: async () => [],
+});
+
+const findChanges = async (db, { from, to = from, meaning }, since) => {
+  if (!since.endsWith(meaning)) return null;
+  const after = await findChangeNumber(db, since.slice(0, -meaning.length));
+  if (after === undefined) return null;
+  const routes = await findChangedRoutes(db, from, to, after);
+  return routes.map(({ number, editNumber }) => ({ number, isEdited: editNumber > after }));
 };
 
-export const joinDocuments = (rows) => rows.map(({ document }) => document).join(',');
+const findTrips = (db, { from, to }) =>
+  to
+    ? findTripsBetween(db, from, to)
+    : findTripsAt(db, 'from', { from: { cityNumber: from.cityNumber } });
 
-export const createLists = (db) => {
-  const textsOf = createPlaceTexts(db);
+const selectVersions = reusable(sql`
+  select "editVersion",
+    (select "version" from "cities" where "number" = ${'from'}) as "version",
+    (select "arrivalVersion" from "cities" where "number" = ${'to'}) as "arrivalVersion"
+  from "lastChange"`);
 
-  /** What follows the routes. There must be at least one field. */
-  const endOf = async (codes, fields) =>
-    `,"places":[${(await textsOf(codes)).join(',')}],${JSON.stringify(fields).slice(1)}`;
+/**
+ * Gives `findList(names, findEnds)`. Most requests only ask whether a list has changed, and take one
+ * query: what their `names` mean is remembered until a route is added, edited or hidden anywhere.
+ * So are a large list's trips, which each of its pages needs.
+ */
+export const createListFinder = (db) => {
+  const remembered = new LRUCache({ maxSize: REMEMBERED_BYTES });
+  const largeLists = new LRUCache({ maxSize: REMEMBERED_TRIPS });
 
-  return {
-    /** { routes, places, ...fields } as JSON, from `documents` that are joined by commas. */
-    list: async ({ documents = '', ...fields }) =>
-      `{"routes":[${documents}]${await endOf(placeCodesIn(documents), fields)}`,
+  const tripsOf = async (ends) => {
+    const trips = largeLists.get(ends) ?? (await findTrips(db, ends));
+    if (!isSmallList(trips)) largeLists.set(ends, trips, { size: trips.length });
+    return trips;
+  };
 
-    /** The same in pieces, from pages of documents, so that it is never all in memory as text. */
-    async *listInPieces(pages, fields) {
-      const codes = new Set();
-      yield '{"routes":[';
-      for await (const documents of pages) {
-        yield codes.size > 0 ? `,${documents}` : documents;
-        placeCodesIn(documents, codes);
-      }
-      yield `]${await endOf(codes, fields)}`;
-    },
+  /** A write to one of its buses gives both ends a new version, so a list is as of the earlier. */
+  const listOf = (ends, version, arrivalVersion) => {
+    const { from, to, fields, meaning, findMoreFields } = ends;
+    if (!from) return emptyList(fields);
+    return {
+      version: (to ? earlierVersion(version, arrivalVersion) : version) + meaning,
+      fields,
+      findTrips: () => tripsOf(ends),
+      findChanges: (since) => findChanges(db, ends, since),
+      findMoreFields,
+    };
+  };
 
-    /** { route, places, ...fields } as JSON. */
-    detail: async ({ document, ...fields }) =>
-      `{"route":${document}${await endOf(placeCodesIn(document), fields)}`,
+  return async (names, findEnds) => {
+    const known = remembered.get(names);
+    const cities = { from: known?.from?.cityNumber ?? 0, to: known?.to?.cityNumber ?? 0 };
+    const [{ editVersion, version, arrivalVersion }] = await selectVersions(db, cities);
+    if (known?.editVersion === editVersion) return listOf(known, version, arrivalVersion);
+
+    const found = await findEnds();
+    const { from, to, fields } = found;
+    const text = JSON.stringify([fields, from?.cityNumber, to?.cityNumber]);
+    const ends = { ...found, editVersion, meaning: `.${shortHash(text)}` };
+    remembered.set(names, ends, { size: BYTES_PER_ENTRY + names.length + text.length });
+    return listOf(ends, from?.version, to?.arrivalVersion);
   };
 };

@@ -3,7 +3,7 @@
 
 import { minuteOfDay } from '@local-bus-timetable/rules';
 
-import { placeCodesIn } from './lists.js';
+import { placeCodesIn } from './replyTexts.js';
 
 const SMALL_LIST = { buses: 150, stops: 1500 };
 

@@ -3,11 +3,10 @@ import { LRUCache } from 'lru-cache';
 
 import { inChunks } from '../database/chunks.js';
 import { reusable } from '../database/reusable.js';
+import { lastChangeNumber } from '../database/write.js';
 
 /** After more changes than this, it's quicker to start again. */
 const MAX_CHANGED_PLACES = 2000;
-
-const selectLastChange = reusable(sql`select "changeNumber" from "lastChange"`);
 
 const selectChanged = reusable(sql`
   select "id" from "places" where "changeNumber" > ${'after'} limit ${sql.lit(MAX_CHANGED_PLACES)}`);
@@ -23,7 +22,7 @@ export const createPlaceTexts = (db) => {
   let seen = Infinity;
 
   const forgetChanged = async () => {
-    const [{ changeNumber }] = await selectLastChange(db);
+    const changeNumber = await lastChangeNumber(db);
     if (changeNumber === seen) return;
     const changed = changeNumber > seen && (await selectChanged(db, { after: seen }));
     if (!changed || changed.length === MAX_CHANGED_PLACES) remembered.clear();

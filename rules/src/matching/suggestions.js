@@ -1,4 +1,4 @@
-import { cityKey, normalizeName } from '../names.js';
+import { cityKey, isNamedAsCity } from '../names.js';
 
 /**
  * A city, { city, state, buses }, and its stops, [{ id, name, buses }], as suggestions. What has no
@@ -7,8 +7,7 @@ import { cityKey, normalizeName } from '../names.js';
 export const suggestionsOfCity = ({ city, state, buses }, stops) => {
   if (buses === 0) return [];
   const served = stops.filter((stop) => stop.buses > 0);
-  const isJustTheCity =
-    served.length === 1 && normalizeName(served[0].name) === normalizeName(city);
+  const isJustTheCity = served.length === 1 && isNamedAsCity({ name: served[0].name, city });
   const ofCity = { kind: 'city', name: city, city, state, buses };
   const ofStop = ({ id, name, buses }) => ({ kind: 'stop', id, name, city, state, buses });
   return isJustTheCity ? [ofCity] : [ofCity].concat(served.map(ofStop));

@@ -16,7 +16,7 @@ export const targetSchema = placeSchema
   .partial({ id: true })
   .extend({ kind: z.enum(['city', 'stop']) });
 
-export const suggestionSchema = targetSchema.extend({
+const suggestionSchema = targetSchema.extend({
   buses: z.int(),
   otherName: z.string().optional(),
 });

@@ -14,7 +14,7 @@ import { forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
 
 export default async (app, context) => {
-  const { db, lists, clock } = context;
+  const { db, replyTexts, clock } = context;
 
   app.post(
     '/reports',
@@ -38,7 +38,7 @@ export default async (app, context) => {
       response: replies(contributionsReplySchema),
     }),
     async ({ installId }, reply) =>
-      sendJson(reply, await lists.list(await findContributions(db, installId)))
+      sendJson(reply, await replyTexts.list(await findContributions(db, installId)))
   );
 
   app.get(

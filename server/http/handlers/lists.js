@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { findBoard } from '../../timetable/boards.js';
 import { createJourneyFinder } from '../../timetable/journeys.js';
-import { createListFinder } from '../../timetable/listOf.js';
+import { createListFinder } from '../../timetable/lists.js';
 import { findSearch } from '../../timetable/search.js';
 import { optionalStateField, replies, searchField } from '../fields.js';
 import { createListSender, downloadFields } from '../sendList.js';
@@ -21,8 +21,8 @@ const searchQuerySchema = z.object({
   ...downloadFields,
 });
 
-export default async (app, { db, lists }) => {
-  const sendList = createListSender(db, lists);
+export default async (app, { db, replyTexts }) => {
+  const sendList = createListSender(db, replyTexts);
   const findList = createListFinder(db);
   const findJourneys = createJourneyFinder(db);
   const serveList = (path, schema, listFor) =>

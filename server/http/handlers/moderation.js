@@ -19,13 +19,13 @@ import { sendJson } from '../send.js';
 const orNoBody = (schema) => schema.nullish().transform((body) => body ?? {});
 
 export default async (app, context) => {
-  const { db, lists } = context;
+  const { db, replyTexts } = context;
 
   const list = (path, summary, schema, find) =>
     app.get(
       `/moderation/${path}`,
       forModerators(db, { summary, response: replies(schema) }),
-      async (request, reply) => sendJson(reply, await lists.list(await find(db)))
+      async (request, reply) => sendJson(reply, await replyTexts.list(await find(db)))
     );
 
   list('queue', 'What needs a moderator', queueReplySchema, findQueue);

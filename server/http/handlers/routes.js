@@ -17,14 +17,14 @@ import { forAnyone, forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
 
 export default async (app, context) => {
-  const { db, lists } = context;
+  const { db, replyTexts } = context;
   const oneRoute = { params: idParams, response: replies(detailReplySchema) };
 
   const sendDetail = async (reply, route, installId, more) => {
     const isMine = isCreator(route, installId);
     return sendJson(
       reply,
-      await lists.detail({ document: route.document, isMine, myVote: null, ...more })
+      await replyTexts.detail({ document: route.document, isMine, myVote: null, ...more })
     );
   };
 

@@ -1,6 +1,7 @@
-import { cityTarget, normalizeName, suggestionsReplySchema } from '@local-bus-timetable/rules';
+import { normalizeName, suggestionsReplySchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
+import { findBusiestCities } from '../../suggestions/busiestCities.js';
 import { createDirectory } from '../../suggestions/directory.js';
 import { replies } from '../fields.js';
 
@@ -26,19 +27,6 @@ const CITIES = describe(
   '`buses` counts departures. Without `q`, the busiest cities are given.'
 );
 
-const busiestCities = async (db) => {
-  const rows = await db
-    .selectFrom('cities')
-    .select(['name as city', 'state', 'departureCount'])
-    .where('departureCount', '>', 0)
-    .orderBy('departureCount', 'desc')
-    .orderBy('normalizedName')
-    .orderBy('state')
-    .limit(MAX_CITIES)
-    .execute();
-  return rows.map((row) => ({ ...cityTarget(row), buses: row.departureCount }));
-};
-
 export default async (app, { db }) => {
   const directory = createDirectory(db);
 
@@ -56,6 +44,6 @@ export default async (app, { db }) => {
   app.get('/cities', CITIES, async ({ query: { q } }) => ({
     suggestions: await (normalizeName(q)
       ? directory.suggestBoards(q, MAX_CITIES)
-      : busiestCities(db)),
+      : findBusiestCities(db, MAX_CITIES)),
   }));
 };
