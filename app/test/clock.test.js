@@ -25,7 +25,7 @@ test.each([
 ])('a clock that is a minute out, at %s, is left alone', async (time, countdown) => {
   await openWithPhoneAt(time);
   await expectCard(countdown);
-  expect(screen.queryByText(ABOUT_THE_CLOCK)).toBeNull();
+  expect(screen.queryByText(ABOUT_THE_CLOCK)).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -62,7 +62,7 @@ test.each(['07:02', '06:38', '01:20'])(
     phone.setClock('2027-01-06 06:50');
     await phone.returnToApp();
     await expectCard('in 10 minutes');
-    expect(screen.queryByText(ABOUT_THE_CLOCK)).toBeNull();
+    expect(screen.queryByText(ABOUT_THE_CLOCK)).not.toBeOnTheScreen();
   }
 );
 

@@ -87,7 +87,7 @@ test('Acceptance 8: a vote cast offline uploads on reconnecting, and counts once
 
   await phone.goOnline();
   await expectScore('+1');
-  await waitFor(() => expect(screen.queryByText('Waiting to upload')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Waiting to upload')).not.toBeOnTheScreen());
   expect(await writesSeen()).toEqual(['PUT /routes/:id/vote 200']);
 
   await phone.goOffline();
@@ -107,11 +107,11 @@ test('a vote on a route that has since been edited is refused, and the new times
   await screen.findByText('Not accepted');
   await screen.findByText('7:45 AM');
   expect(voteButton('up')).not.toBeSelected();
-  expect(screen.queryByText('Send again')).toBeNull();
+  expect(screen.queryByText('Send again')).not.toBeOnTheScreen();
 
   await tap(/^Vote up/);
   await expectScore('+1');
-  await waitFor(() => expect(screen.queryByText('Not accepted')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Not accepted')).not.toBeOnTheScreen());
 });
 
 test('the report sheet checks its input, keeps it after a refusal, and is closed first by Back', async () => {
@@ -180,7 +180,7 @@ test("one's own hidden route stays readable offline, and is in no search", async
   await tap(/^7:00.AM Dumka to Deoghar/);
   await screen.findByText('9:30 AM');
   expect(screen.getAllByText('A moderator hid this route.').at(-1)).toBeOnTheScreen();
-  expect(screen.queryByText('Edit')).toBeNull();
+  expect(screen.queryByText('Edit')).not.toBeOnTheScreen();
   await phone.restart('/results?from=Dumka&to=Deoghar');
   await screen.findByText('No buses found');
 });
@@ -264,7 +264,7 @@ test("a stored refusal and its subject show in the present language, and release
   expect(screen.getByText('यह बस अब सूची में नहीं है।')).toBeOnTheScreen();
   expect(screen.getByText(/^6:00 AM Pakur → Godda/)).toBeOnTheScreen();
   expect(screen.getByText(/^यह रूट बदल गया है/)).toBeOnTheScreen();
-  expect(screen.queryByText('दोबारा भेजें')).toBeNull();
+  expect(screen.queryByText('दोबारा भेजें')).not.toBeOnTheScreen();
 });
 
 test("the rules for posting open offline from above Send, and About links to the server's pages", async () => {

@@ -38,7 +38,7 @@ const addMine = async (stops) =>
 test('a blank time is an error until its stop is marked as untimed, and an edit shows no stand-in', async () => {
   await phone.launch('/add');
   await fillRoute('Dumka 07:00 > Deoghar ');
-  expect(screen.queryByLabelText('Time not known, at stop 1')).toBeNull();
+  expect(screen.queryByLabelText('Time not known, at stop 1')).not.toBeOnTheScreen();
   await tap('Save route');
   await screen.findByText('Not saved yet. Check stop 2.');
   await turnSwitch('Time not known, at stop 2');
@@ -260,5 +260,5 @@ test('a half-filled route goes only when she discards it or starts again, not wh
   expect(screen.getByLabelText(/^Operator/)).toHaveDisplayValue('');
   await phone.restart('/add');
   await screen.findByText('Save route');
-  expect(screen.queryByText('You left this unsaved.')).toBeNull();
+  expect(screen.queryByText('You left this unsaved.')).not.toBeOnTheScreen();
 });

@@ -103,7 +103,7 @@ test('a list that cannot be stored names the cause, and is stored by itself when
 
   disk.free();
   await phone.returnToApp();
-  await waitFor(() => expect(screen.queryByText(/won't work offline/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/won't work offline/)).not.toBeOnTheScreen());
   await phone.quit();
   expect(await phone.stored('recentSearches')).toHaveLength(4);
   store = await launchStore();

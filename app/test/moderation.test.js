@@ -76,7 +76,7 @@ test('a moderator hides and restores any route from its own screen, and a rider 
   const [id] = await server.seed(bus(TRIP));
   await phone.launch(`/bus/${id}`);
   await screen.findByTestId('score');
-  expect(screen.queryByText('Hide')).toBeNull();
+  expect(screen.queryByText('Hide')).not.toBeOnTheScreen();
 
   await becomeModerator(`/bus/${id}`);
   await decide('Hide', 'Hide route');
@@ -159,7 +159,7 @@ test('other installs get no queue, from the menu or by its link', async () => {
   await tap('Back');
   await tap('Menu');
   await screen.findByText('My contributions');
-  expect(screen.queryByText('Moderator queue')).toBeNull();
+  expect(screen.queryByText('Moderator queue')).not.toBeOnTheScreen();
 });
 
 const writeAnnouncement = async () => {

@@ -43,13 +43,13 @@ describe('other spellings', () => {
     await expectPointer(/Dumka to देवघर, 2 buses, next 12:20 PM/);
     await tap(/another spelling/);
     await expectPointer(/Dumka to Deoghar, 1 bus, next tomorrow 7:00 AM/);
-    expect(screen.queryByText(/Last listed bus/)).toBeNull();
+    expect(screen.queryByText(/Last listed bus/)).not.toBeOnTheScreen();
   });
 
   test('take the place of "No buses found"', async () => {
     await phone.launch('/results?from=Dumka&to=Godda');
     await expectPointer(/Doomka to Godda, 1 bus, next 1:00 PM/);
-    expect(screen.queryByText('No buses found')).toBeNull();
+    expect(screen.queryByText('No buses found')).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add this route' })).toBeTruthy();
   });
 
@@ -112,7 +112,7 @@ test('a picked town with no buses is not taken for a stop of its name', async ()
   await screen.findByText('No buses found');
   await tap('Add this route');
   expect(await screen.findByRole('button', { name: /Stop 1.*Kadma/ })).toBeTruthy();
-  expect(screen.queryByText(/Jamshedpur/)).toBeNull();
+  expect(screen.queryByText(/Jamshedpur/)).not.toBeOnTheScreen();
 });
 
 test('a likely place stays above a distant town that has the very name typed, and no buses', async () => {
@@ -140,7 +140,7 @@ test('nothing is suggested in place of a search that failed', async () => {
   await search('Dumka', 'Deoghr');
   await screen.findByText('Nothing is saved for this search');
   await server.log();
-  expect(screen.queryByText('Did you mean…')).toBeNull();
+  expect(screen.queryByText('Did you mean…')).not.toBeOnTheScreen();
 });
 
 describe("the moderator's screen for names", () => {

@@ -48,7 +48,7 @@ test('for 15 minutes the last bus may be late, and only then is none left', asyn
   expect(spoken('next-bus')[0]).toMatch(/^Next bus, Tomorrow/);
 
   await at('07:16');
-  expect(screen.queryByText(/may be late/)).toBeNull();
+  expect(screen.queryByText(/may be late/)).not.toBeOnTheScreen();
   expect(spoken('next-bus')[0]).toMatch(/^No more buses listed today, Next bus, Tomorrow/);
 });
 
@@ -121,18 +121,18 @@ test('while the trip is under way, Route Detail says when it is due', async () =
   await open('Dumka', 'Deoghar');
   await tap(/^Next bus/);
   await heading('Bus to Jasidih');
-  expect(screen.queryByText(/^Due at/)).toBeNull();
+  expect(screen.queryByText(/^Due at/)).not.toBeOnTheScreen();
   await at('08:50');
   expect(screen.getByText('Due at Deoghar at 9:30 AM, in 40 min, if on time')).toBeTruthy();
   await at('09:31');
-  expect(screen.queryByText(/^Due at/)).toBeNull();
+  expect(screen.queryByText(/^Due at/)).not.toBeOnTheScreen();
 });
 
 test.each(['Dumka', 'Nowhere'])('from %s to itself says that they are the same', async (name) => {
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
   await phone.launch(`/results?from=${name}&to=${name.toUpperCase()}`);
   await screen.findByText('From and To are the same place');
-  expect(screen.queryByText(/Did you mean/)).toBeNull();
+  expect(screen.queryByText(/Did you mean/)).not.toBeOnTheScreen();
 });
 
 test('between two stops of one city, no other stops are offered', async () => {
@@ -141,5 +141,5 @@ test('between two stops of one city, no other stops are offered', async () => {
     bus('Hatia, Ranchi 09:00 > Kanke, Ranchi 10:00')
   );
   await open('Kanke', 'Doranda');
-  expect(screen.queryByText(/other stops/)).toBeNull();
+  expect(screen.queryByText(/other stops/)).not.toBeOnTheScreen();
 });

@@ -114,7 +114,7 @@ test('an app that is too old still shows saved buses when the server is out of r
   await server.fail({ kind: 'dropRequest' });
   await phone.restart('/results?from=Dumka&to=Deoghar');
   await screen.findByText(/Offline – cached data/);
-  expect(screen.queryByText('Update required')).toBeNull();
+  expect(screen.queryByText('Update required')).not.toBeOnTheScreen();
   await tap('Back');
   await tap('Notices');
   await screen.findByText('Update required');
@@ -127,7 +127,7 @@ test('the prompt lets a half-filled form be saved, and the outbox goes on behind
   await fillRoute('Dumka 07:00 > Deoghar 09:30');
   await phone.goOnline();
   await whenConfigIsIn();
-  expect(screen.queryByText('Update required')).toBeNull();
+  expect(screen.queryByText('Update required')).not.toBeOnTheScreen();
 
   await server.fail({ kind: 'dropRequest', method: 'POST', times: 1 });
   await tap('Save route');
@@ -173,7 +173,7 @@ test('a newer version gets a banner, which stays dismissed until there is anothe
   await phone.launch();
   await tap('Not now');
   await phone.restart();
-  expect(screen.queryByText(/^Version/)).toBeNull();
+  expect(screen.queryByText(/^Version/)).not.toBeOnTheScreen();
 
   await server.control('versions', { min: '1.0.0', latest: '1.10.0' });
   await phone.restart();
@@ -269,7 +269,7 @@ test('About says what the app is, and shows the install ID only on request', asy
   await fromMenu('About');
   await screen.findByText('Local Bus Timetable, version 1.0.0');
   expect(screen.getByText(/no link to any government/)).toBeOnTheScreen();
-  expect(screen.queryByText(await myInstallId())).toBeNull();
+  expect(screen.queryByText(await myInstallId())).not.toBeOnTheScreen();
   await tap('Show my install ID');
   await screen.findByText(await myInstallId());
 });

@@ -16,7 +16,7 @@ const visit = async (from, to) => {
   await screen.findAllByText(
     /^(No buses found|Nothing is saved.*|Upcoming|Earlier today|By destination)$/
   );
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   await tap('Back');
 };
 

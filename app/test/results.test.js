@@ -52,7 +52,7 @@ test('Acceptance 7: a search made once works in airplane mode, tagged as cached'
     expect.stringContaining('arrives 9:00 AM'),
     expect.stringContaining('arrives 9:30 AM'),
   ]);
-  expect(screen.queryByText(OFFLINE_TAG)).toBeNull();
+  expect(screen.queryByText(OFFLINE_TAG)).not.toBeOnTheScreen();
 
   await phone.goOffline();
   await phone.restart();
@@ -153,7 +153,7 @@ test('offline, part of an answer says so, and no answer does not say that there 
 
   await phone.restart('/results?from=Deoghar&to=Dumka');
   await screen.findByText('Nothing is saved for this search');
-  expect(screen.queryByText('No buses found')).toBeNull();
+  expect(screen.queryByText('No buses found')).not.toBeOnTheScreen();
 });
 
 test('pulling down fetches a bus that was added meanwhile, and one tap reverses the trip', async () => {
@@ -266,6 +266,6 @@ describe('the picker', () => {
     await server.log();
     expect(atOnce).toEqual(['Deoghar, Jharkhand.']);
     expect(firstOffer()).toBe('Deoghar, Jharkhand, 1 bus.');
-    expect(screen.queryByText('Pakur')).toBeNull();
+    expect(screen.queryByText('Pakur')).not.toBeOnTheScreen();
   });
 });

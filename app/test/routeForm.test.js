@@ -81,7 +81,7 @@ test('Acceptance 3: a stop earlier than the one before blocks the save, until it
   expect(await phone.stored('outbox')).toBeUndefined();
 
   await turnSwitch('After midnight, at stop 2');
-  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   await saveRoute();
   expect(await storedStops()).toEqual([
     'Dumka | Dumka | Jharkhand | 23:30 | 0',
@@ -146,7 +146,7 @@ test('Back closes the picker step by step, and then asks before a half-filled fo
   await pressBackInDialog();
   await screen.findByDisplayValue('Nonihat');
   await pressBackInDialog();
-  expect(screen.queryByDisplayValue('Nonihat')).toBeNull();
+  expect(screen.queryByDisplayValue('Nonihat')).not.toBeOnTheScreen();
 
   await phone.pressBack();
   await tap('Keep editing');
@@ -244,7 +244,7 @@ test("a link to edit another rider's route opens no form", async () => {
   const [id] = await server.seed(bus(TRIP));
   await phone.launch(`/add?edit=${id}`);
   await screen.findByText("This is another rider's route");
-  expect(screen.queryByText('Save route')).toBeNull();
+  expect(screen.queryByText('Save route')).not.toBeOnTheScreen();
 });
 
 test('an edit made offline is kept with the reason if the route was verified meanwhile', async () => {
@@ -269,6 +269,6 @@ test('an edit made offline is kept with the reason if the route was verified mea
   await tap('Back');
   await tap('Discard');
   await tap('Yes, discard');
-  await waitFor(() => expect(screen.queryByText('Edit')).toBeNull());
-  expect(screen.queryByText('Delete')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Edit')).not.toBeOnTheScreen());
+  expect(screen.queryByText('Delete')).not.toBeOnTheScreen();
 });

@@ -76,5 +76,5 @@ test('a double tap presses nothing that its first half uncovered', async () => {
   touch('Close', 1200, 44);
   expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
   touch('Close', 1500, 44);
-  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
 });
