@@ -1,4 +1,10 @@
-import { findConnections, journeyEnds, journeysFrom, toTime } from '@local-bus-timetable/rules';
+import {
+  byId,
+  findConnections,
+  journeyEnds,
+  journeysFrom,
+  toTime,
+} from '@local-bus-timetable/rules';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 
@@ -9,7 +15,6 @@ import { launchStore, typed } from './support/store';
 import { everyJourney, journeyText, randomMeetingBus } from '../../rules/test/support/everyJourney';
 import { randomMinute } from '../../rules/test/support/timetable';
 import { refreshSearch } from '../src/state/actions/checks';
-import { byId } from '../src/state/timetable/timetable';
 
 withPhoneAndServer();
 

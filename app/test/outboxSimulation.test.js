@@ -1,6 +1,7 @@
 // Several installs take turns on one phone's disk, and write through a network that keeps failing.
 // Now and then a moderator blocks one of them for a while.
 
+import { withTheirPlaces } from '@local-bus-timetable/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
@@ -15,7 +16,7 @@ import contributionItems from '../src/components/Contributions/components/contri
 import { castVote, removeRoute, saveRoute, sendReport } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
 import { isStuck } from '../src/state/outbox/queue';
-import { emptyTimetable, withTheirPlaces } from '../src/state/timetable/timetable';
+import { emptyTimetable } from '../src/state/timetable/timetable';
 
 withPhoneAndServer();
 

@@ -11,6 +11,7 @@ export * from './journeys/journeys.js';
 export * from './journeys/rides.js';
 export * from './legs.js';
 export * from './limits.js';
+export * from './lookups.js';
 export * from './matching/matcher.js';
 export * from './matching/otherNames.js';
 export * from './matching/suggestions.js';

@@ -1,6 +1,7 @@
 // A target is what From or To means: { kind: 'city' | 'stop', id?, name, city, state }.
 // Suggestions have the same shape, with a count of buses.
 
+import { distinctBy } from './lookups.js';
 import { cityKey, isPlaceId, normalizeName, placeKey } from './names.js';
 import { oncePerObject } from './once.js';
 
@@ -27,8 +28,6 @@ export const placeIdsOf = (target, places) => {
   return new Set(meant.map(({ id }) => id));
 };
 
-const distinct = (targets) => [...new Map(targets.map((t) => [targetKey(t), t])).values()];
-
 /**
  * What an id or a typed name can mean among places that have buses: the cities of that name, else
  * the stops of that name. With more than one meaning, the rider has to choose.
@@ -39,5 +38,8 @@ export const meaningsOf = (text, state, places) => {
   const named = (keyOf, among) =>
     among.filter((place) => keyOf(place).startsWith(prefix) && (!state || place.state === state));
   const cities = named(cityKey, mayBeIn(prefix, places)).map(cityTarget);
-  return distinct(cities.length > 0 ? cities : named(placeKey, places).map(stopTarget));
+  return distinctBy(
+    cities.length > 0 ? cities : named(placeKey, places).map(stopTarget),
+    targetKey
+  );
 };

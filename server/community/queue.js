@@ -1,5 +1,6 @@
 // What needs a moderator. It counts the installs behind each case, and names none.
 
+import { distinctBy } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
 import { REPORT_COLUMNS } from './reports.js';
@@ -38,7 +39,7 @@ const findRoutes = async (db) => {
     first(routes.where('score', '<', sql.lit(0)).where('status', '<>', 'hidden').orderBy('score')),
     ...Object.keys(MODERATOR_CAUSES).map(hiddenBy),
   ]);
-  return [...new Map(kinds.flat().map((route) => [route.id, route])).values()];
+  return distinctBy(kinds.flat(), ({ id }) => id);
 };
 
 /** Every open report on these routes, and the feedback, oldest first. */

@@ -1,5 +1,6 @@
 import {
   cityTarget,
+  distinctBy,
   isPlaceId,
   normalizeName,
   stopTarget,
@@ -54,8 +55,7 @@ const stopsSounding = reusable(sql`
 /** Several old names can lead to one row. */
 const asMeanings = (rows, state) => {
   const inState = state ? rows.filter(({ namedState }) => namedState === state) : rows;
-  const distinct = new Map(inState.map((row) => [row.id ?? row.cityNumber, row]));
-  return [...distinct.values()].map((row) =>
+  return distinctBy(inState, (row) => row.id ?? row.cityNumber).map((row) =>
     Object.assign(row, { target: row.id ? stopTarget(row) : cityTarget(row) })
   );
 };

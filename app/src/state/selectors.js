@@ -1,4 +1,4 @@
-import { targetKey, isTyped } from '@local-bus-timetable/rules';
+import { distinctBy, isTyped, targetKey } from '@local-bus-timetable/rules';
 import { selector } from 'recoil';
 
 import {
@@ -36,7 +36,7 @@ export const recentPlacesState = derived('recentPlaces', ({ get }) => {
   const places = get(recentSearchesState)
     .flatMap(({ from, to }) => [from, to])
     .filter((place) => place && !isTyped(place));
-  return [...new Map(places.map((place) => [targetKey(place), place])).values()];
+  return distinctBy(places, targetKey);
 });
 
 /** A search for each row on Home, the pinned ones first. */

@@ -1,3 +1,4 @@
+import { withTheirPlaces } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import AskingButton from './components/AskingButton';
@@ -7,7 +8,6 @@ import { subjectOf } from '../../data/contributionWords';
 import { t } from '../../data/translate';
 import { liftBlock } from '../../state/actions/moderation';
 import { useBlocks } from '../../state/hooks/useModeratorList';
-import { withTheirPlaces } from '../../state/timetable/timetable';
 import ReportRow from '../Contributions/ReportRow';
 import ButtonRow from '../common/ButtonRow';
 import Card from '../common/Card';

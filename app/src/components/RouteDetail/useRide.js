@@ -1,4 +1,5 @@
 import {
+  byId,
   findJustDue,
   findLeg,
   findTripUnderWay,
@@ -11,7 +12,7 @@ import useChosenTime from '../Timetable/useChosenTime';
 /** The part of the route that the link says she rides or, if it says none, the whole of it. */
 const useRide = ({ route, places }, params) => {
   const { now, start, isNow } = useChosenTime();
-  const placesById = new Map(places.map((place) => [place.id, place]));
+  const placesById = byId(places);
   const linked = findLeg(route, new Set([params.board]), params.alight && new Set([params.alight]));
   const leg = linked ?? findLeg(route, new Set([route.stops[0].placeId]));
   const departure = nextDeparture(leg, start);

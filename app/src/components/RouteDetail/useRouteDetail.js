@@ -1,3 +1,4 @@
+import { withTheirPlaces } from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent } from 'react';
 import { useRecoilValue } from 'recoil';
 
@@ -6,10 +7,9 @@ import { isOnlineState, outboxState, ownRoutesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
 import { routeWrites } from '../../state/outbox/queue';
-import { draftOf } from '../../state/outbox/unsentRoutes';
+import { unsentRouteOf } from '../../state/outbox/unsentRoutes';
 import { timetableState } from '../../state/selectors';
 import { readRoute } from '../../state/timetable/routes';
-import { withTheirPlaces } from '../../state/timetable/timetable';
 
 /** A hidden route is never saved, so a moderator sees it straight from the reply. */
 const hiddenCopy = (reply) =>
@@ -17,7 +17,7 @@ const hiddenCopy = (reply) =>
 
 /**
  * The saved route at once, refreshed behind it. `write` is the first of the rider's own changes to
- * it that the server has not accepted, and `draft` is the route as she last entered it.
+ * it that the server has not accepted, and `asEntered` is the route as she last entered it.
  */
 const useRouteDetail = (id) => {
   const timetable = useRecoilValue(timetableState);
@@ -25,7 +25,7 @@ const useRouteDetail = (id) => {
   const own = useRecoilValue(ownRoutesState).find(({ route }) => route.id === id);
   const writes = routeWrites(useRecoilValue(outboxState), id);
   const [write] = writes;
-  const draft = write?.payload && draftOf(write, timetable);
+  const asEntered = write?.payload && unsentRouteOf(write, timetable);
   const isUnsent = write?.action === 'add';
 
   const fetchDetail = useAction(refreshRoute);
@@ -44,11 +44,11 @@ const useRouteDetail = (id) => {
   const isGone = error?.status === 404 || error?.status === 400;
   const isBeingDeleted = timetable.unsent.get(id) === null;
   const saved =
-    readRoute(timetable, id) ?? own ?? draft ?? (isGone ? undefined : hiddenCopy(reply));
+    readRoute(timetable, id) ?? own ?? asEntered ?? (isGone ? undefined : hiddenCopy(reply));
   return {
     ...(!isBeingDeleted && saved),
     write,
-    draft,
+    asEntered,
     isMine: Boolean(own ?? write),
     isLoading,
     isGone: isGone || isBeingDeleted,

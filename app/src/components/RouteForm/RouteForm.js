@@ -41,7 +41,7 @@ const FromRoute = ({ purpose, id }) => {
   // Once the form is filled, nothing that happens to the route takes it away.
   const [source, setSource] = useState(null);
   const isAllowed = purpose !== 'edit' || detail.isMine;
-  if (!source && detail.route && isAllowed) setSource(detail.draft ?? detail);
+  if (!source && detail.route && isAllowed) setSource(detail.asEntered ?? detail);
   if (!source) {
     return (
       <Screen bar={<TopBar title={t(`form.title.${purpose}`)} />} progress={detail.isLoading}>

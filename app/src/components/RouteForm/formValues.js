@@ -1,8 +1,8 @@
 import {
   EVERY_DAY,
   findState,
+  isNamedAsCity,
   isPlaceId,
-  normalizeName,
   returnTrip,
   shiftTrip,
   tidyName,
@@ -24,8 +24,7 @@ export const timedBefore = (stops, index) => stops.slice(0, index).findLast(hasT
 /** Stops go to the server by name, from which it finds the place or makes it. */
 export const placeFields = ({ name, city, state }) => ({ name, city, state });
 
-export const isWholeTown = ({ name, city }) =>
-  Boolean(city) && normalizeName(name) === normalizeName(city);
+export const isWholeTown = (place) => Boolean(place.city) && isNamedAsCity(place);
 
 /** A name without a city was only typed, unless it is a town that was picked for a recent search. */
 const linkedPlace = (params, side, recentPlaces) => {

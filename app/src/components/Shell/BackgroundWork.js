@@ -1,5 +1,6 @@
+import { keepAlertsWorking } from '../../state/actions/alerts';
 import { refreshConfig } from '../../state/actions/config';
-import { keepAlertsWorking, refreshNotices } from '../../state/actions/notices';
+import { refreshNotices } from '../../state/actions/notices';
 import { alertsState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useOutboxSender from '../../state/hooks/useOutboxSender';

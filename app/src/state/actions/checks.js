@@ -9,7 +9,7 @@ import downloadList from '../timetable/download';
 import { inOrderOf, listKey, listsFor } from '../timetable/lists';
 import { newestFirst, thisMoment } from '../timetable/timetable';
 import { Refusal } from '../utilities/network/errors';
-import { inItsTurn, startWaiting } from '../utilities/network/priority';
+import { inItsTurn, startWaitingRequests } from '../utilities/network/priority';
 
 /** Lists are looked over each minute, so none goes five minutes unchecked. */
 const DUE_AFTER_MS = 3.5 * 60_000;
@@ -45,7 +45,7 @@ const startCheck = (store, search, { isUrgent, error }) => {
 export const hurryCheck = (store, search, isUrgent = true) => {
   const { turn, running } = lastCheck(store, search) ?? {};
   if (running) turn.isUrgent = isUrgent;
-  startWaiting();
+  startWaitingRequests();
   return running;
 };
 

@@ -1,8 +1,10 @@
+import { byId, withTheirPlaces } from '@local-bus-timetable/rules';
+
 import { dropWrite, queueWrite } from './outbox';
 import { describeRoute, subjectOf } from '../../data/contributionWords';
 import { savedTimetableState, ownReportsState, ownRoutesState } from '../atoms';
 import { withGoneRoutes } from '../timetable/routes';
-import { byId, thisMoment, withTheirPlaces } from '../timetable/timetable';
+import { thisMoment } from '../timetable/timetable';
 import { urgently } from '../utilities/network/priority';
 import fetchContributions from '../utilities/request/fetchContributions';
 

@@ -1,9 +1,10 @@
 import { countRouteSent } from './limits';
-import { changeOutbox, describeSent, noteAttempt, votesClearedBy } from './outbox';
+import { changeOutbox } from './outbox';
 import { forgetRoute, receiveDetail, refreshRoute } from './routes';
 import { showToast } from './toast';
 import { writeText } from '../../data/contributionWords';
 import { isOnlineState, outboxState, ownReportsState } from '../atoms';
+import { describeSent, noteAttempt, votesClearedBy } from './writeOutcomes';
 import { hasFailed, nextWrite, withFailure, without, withRefusal, withSent } from '../outbox/queue';
 import { Refusal } from '../utilities/network/errors';
 import { urgently } from '../utilities/network/priority';

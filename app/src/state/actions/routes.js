@@ -1,11 +1,13 @@
+import { withTheirPlaces } from '@local-bus-timetable/rules';
+
 import { ownRoutesState, ownVotesState, savedTimetableState } from '../atoms';
 import { withFetchedRoutes, withGoneRoutes } from '../timetable/routes';
-import { thisMoment, withTheirPlaces } from '../timetable/timetable';
+import { thisMoment } from '../timetable/timetable';
 import { urgently } from '../utilities/network/priority';
 import { withOwnRoute, withOwnVote } from '../utilities/ownRecords';
 import fetchRoute from '../utilities/request/fetchRoute';
 
-/** Takes in the server's latest word on one route, from a read or a write. */
+/** Takes in the server's latest copy of one route, from a read or a write. */
 export const receiveDetail = ({ set }, detail, moment = thisMoment()) => {
   const { route, places, isMine, myVote } = detail;
   set(savedTimetableState, (timetable) =>

@@ -1,4 +1,10 @@
-import { createMatcher, normalizeName, targetKey, tidyName } from '@local-bus-timetable/rules';
+import {
+  createMatcher,
+  distinctBy,
+  normalizeName,
+  targetKey,
+  tidyName,
+} from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
@@ -32,9 +38,7 @@ export const CITIES = {
 const readTimetable = ({ get }) => get(timetableState);
 
 /** Later suggestions join below, so that no row moves under a finger. */
-const join = (shown, later = []) => [
-  ...new Map([...shown, ...later].map((each) => [targetKey(each), each])).values(),
-];
+const join = (shown, later = []) => distinctBy([...shown, ...later], targetKey);
 
 /** The very name that was typed moves up, past those rows that the matcher ranks below it. */
 const exactFirst = (suggestions, text) => {

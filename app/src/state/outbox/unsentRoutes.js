@@ -14,8 +14,8 @@ const savedPlace = (timetable, place) =>
     .map((places) => placesByKey(places).get(placeKey(place)))
     .find(Boolean);
 
-/** An add or an edit as { route, places }. A place that the phone doesn't know gets a passing id. */
-export const draftOf = ({ routeId, payload, createdAt }, timetable) => {
+/** An add or an edit as { route, places }. A place that the phone doesn't know gets a temporary id. */
+export const unsentRouteOf = ({ routeId, payload, createdAt }, timetable) => {
   const places = payload.stops.map(
     ({ place }) => savedPlace(timetable, place) ?? { id: `new:${placeKey(place)}`, ...place }
   );
@@ -57,6 +57,6 @@ export const waitingRouteWrites = (outbox) => {
 
 export const withUnsent = (timetable, writes) => {
   if (writes.length === 0) return timetable;
-  const entry = (write) => [write.routeId, write.payload ? draftOf(write, timetable) : null];
+  const entry = (write) => [write.routeId, write.payload ? unsentRouteOf(write, timetable) : null];
   return { ...timetable, unsent: new Map(writes.map(entry)) };
 };

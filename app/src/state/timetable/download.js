@@ -1,12 +1,12 @@
 import { toTime } from '@local-bus-timetable/rules';
 
+import { willFit } from './budget';
 import {
   asMeant,
   caughtUp,
   isForJourneys,
   isIntact,
   listsFor,
-  willFit,
   withList,
   withRoutes,
 } from './lists';

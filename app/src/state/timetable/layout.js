@@ -1,12 +1,12 @@
 // How the timetable lies on the disk. A list is a small header, which names the pieces that hold its
 // places and pages. A piece never changes, so a check rewrites only the header and what is new.
 
-import { targetSchema } from '@local-bus-timetable/rules';
+import { targetSchema, withTheirPlaces } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
 import { packPage, routesOf } from './packing';
-import { emptyTimetable, newestFirst, placesOf, withTheirPlaces } from './timetable';
+import { emptyTimetable, newestFirst, placesOf } from './timetable';
 import { TIMETABLE_PREFIX } from '../utilities/storage/formats';
 
 const LIST_PREFIX = `${TIMETABLE_PREFIX}list/`;
@@ -33,8 +33,8 @@ export const valuesOf = (item) => {
     return [{ ...item, places, pages }, item.places, ...item.pages];
   }
   const page = packPage([...item.values()].flatMap(({ route }) => route ?? []));
-  const words = [...item].map(([id, { route, places, ...word }]) => [id, word]);
-  return [{ page, places: placesOf(item), words }];
+  const entries = [...item].map(([id, { route, places, ...entry }]) => [id, entry]);
+  return [{ page, places: placesOf(item), entries }];
 };
 
 const headerSchema = z.object({
@@ -78,13 +78,13 @@ export const readTimetable = (stored) => {
     const list = { ...header, places, pages };
     return isSoundList(list) && list;
   });
-  const routes = readEach(stored, ROUTES_KEY, ({ page, places, words }) => {
+  const routes = readEach(stored, ROUTES_KEY, ({ page, places, entries }) => {
     const saved = withTheirPlaces(routesOf(page), places);
     const copies = new Map(saved.map((copy) => [copy.route.id, copy]));
     const isSound =
       saved.every((copy) => copy.places.every(isPlace)) &&
-      words.every(([, { stamp }]) => Number.isFinite(stamp));
-    return isSound && words.map(([id, word]) => [id, { ...word, ...copies.get(id) }]);
+      entries.every(([, { stamp }]) => Number.isFinite(stamp));
+    return isSound && entries.map(([id, entry]) => [id, { ...entry, ...copies.get(id) }]);
   });
   return { ...emptyTimetable, lists: newestFirst(lists), routes: new Map(routes) };
 };

@@ -8,13 +8,11 @@
 //
 // A whole list of buses stays until the one that is arriving under its key is whole.
 
-import { oncePerObject, searchKey } from '@local-bus-timetable/rules';
+import { byId, searchKey } from '@local-bus-timetable/rules';
 
+import { withinBudget } from './budget';
 import { countRoutes, packPages, routesOf } from './packing';
-import { byId, newestFirst } from './timetable';
-
-const BUDGET_BYTES = 3_000_000;
-const MOST_LISTS = 60;
+import { newestFirst } from './timetable';
 
 /** Smaller pages are packed again with whatever is added, so that they don't pile up. */
 const SMALL_PAGE_BYTES = 4000;
@@ -66,26 +64,6 @@ export const caughtUp = (list, search, reply, moment) => {
   const keys = [listKey(asMeant(search, fields))];
   const start = since ? list : { pages: [], places: [], buses: 0, total, next };
   return { ...withRoutes(start, reply), ...moment, keys, fields, version, isWhole: !start.next };
-};
-
-const placeBytes = oncePerObject((places) => JSON.stringify(places).length);
-
-const pageBytes = ({ pages }) => pages.reduce((sum, { text }) => sum + text.length, 0);
-
-export const listBytes = (list) => pageBytes(list) + placeBytes(list.places);
-
-/** The one rule of eviction: in their order, each list is kept whole if it fits, or not at all. */
-export const withinBudget = (lists, bytesOf = listBytes) => {
-  let room = BUDGET_BYTES;
-  const fits = (list) => bytesOf(list) <= room && (room -= bytesOf(list)) >= 0;
-  return lists.filter(fits).slice(0, MOST_LISTS);
-};
-
-/** Whether a list that is arriving could be stored once it is whole. */
-export const willFit = ({ lists }, arriving) => {
-  const isIt = ({ keys }) => keys[0] === arriving.keys[0];
-  const expected = (pageBytes(arriving) / arriving.buses) * arriving.total;
-  return withinBudget(lists, (list) => (isIt(list) ? expected : listBytes(list))).some(isIt);
 };
 
 /**

@@ -1,7 +1,7 @@
 // Keeps the disk in step with the timetable. What can't be written stays in memory until it can.
 
+import { listBytes, withinBudget } from './budget';
 import { keysOf, readTimetable, valuesOf } from './layout';
-import { listBytes, withinBudget } from './lists';
 import { nextStamp } from './timetable';
 import withFirstRelease from './upgrade';
 import * as disk from '../utilities/storage/disk';

@@ -1,17 +1,20 @@
 import {
+  byId,
   cityTarget,
+  distinctBy,
   findLegs,
   isTyped,
   meaningsOf,
   oncePerObject,
   placeIdsOf,
+  placeLookup,
   targetKey,
 } from '@local-bus-timetable/rules';
 
 import { isForJourneys, isIntact, listKey, listsFor } from './lists';
 import { routesOf } from './packing';
 import { isLatestCopy } from './routes';
-import { byId, newestFirst, placesById, placesOf } from './timetable';
+import { newestFirst, placesOf } from './timetable';
 
 /** What each side means: what the server last said, else what the places saved since tell. */
 const resolve = ({ lists, routes, unsent }, search, { fields = {}, stamp = 0 } = {}) => {
@@ -25,7 +28,7 @@ const resolve = ({ lists, routes, unsent }, search, { fields = {}, stamp = 0 } =
       meaningsOf(place.name, place.state, places)
     );
     const cities = named.filter(({ kind }) => kind === 'city');
-    return [...new Map((cities[0] ? cities : named).map((t) => [targetKey(t), t])).values()];
+    return distinctBy(cities[0] ? cities : named, targetKey);
   };
   const [from, to] = [meanings('from'), meanings('to')];
   const only = (targets) => (targets.length === 1 ? targets[0] : undefined);
@@ -71,8 +74,8 @@ const readLegs = (timetable, lists, stamp, search) => {
   const { from, to } = search;
   const { routes, unsent } = timetable;
   const sources = lists.filter((list) => legsOfList(list, search).length > 0).reverse();
-  const later = new Map([...[...routes].filter(([, word]) => word.stamp > stamp), ...unsent]);
-  const singles = [...later.values()].flatMap((word) => word?.route ?? []);
+  const later = new Map([...[...routes].filter(([, entry]) => entry.stamp > stamp), ...unsent]);
+  const singles = [...later.values()].flatMap((entry) => entry?.route ?? []);
   const groups = [placesOf(unsent), placesOf(routes), ...sources.map(({ places }) => places)];
   const idsOf = (target) => new Set(groups.flatMap((places) => [...placeIdsOf(target, places)]));
   const singleLegs =
@@ -84,7 +87,7 @@ const readLegs = (timetable, lists, stamp, search) => {
   const [oldest] = sources;
   const asFetched = sources.length === 1 && legsOfList(oldest, search);
   if (asFetched && singleLegs.length === 0 && listLegs.length === asFetched.length)
-    return { legs: asFetched, places: placesById(oldest.places), oldest };
+    return { legs: asFetched, places: placeLookup(oldest.places), oldest };
 
   // Of a route's copies the last stands. A list's copy is only left if no single is newer.
   const legs = new Map([...singleLegs, ...listLegs].map((leg) => [leg.route.id, leg]));

@@ -1,24 +1,28 @@
-// The latest word on single routes: { route, places, stamp, fetchedAt }, or { stamp, path? } for one
-// that is gone. With a `path`, it has only left a list, and may live on with other stops.
+// Routes that are saved singly, beside the lists. An entry is { route, places, stamp, fetchedAt }, or
+// { stamp, path? } for one that is gone. With a `path`, the ids of the stops that it had, the route
+// has only left a list, and may still exist with other stops.
+
+import { withTheirPlaces } from '@local-bus-timetable/rules';
 
 import { routesOf } from './packing';
-import { newestFirst, withTheirPlaces } from './timetable';
+import { newestFirst } from './timetable';
 
 const SAVED_ROUTES = 500;
 
 const pathOf = ({ stops }) => stops?.map(({ placeId }) => placeId).join();
 
-const mayLiveOn = (word, route) => Boolean(word.path && route) && pathOf(route) !== word.path;
+const mayBeRerouted = (entry, route) =>
+  Boolean(entry.path && route) && pathOf(route) !== entry.path;
 
-/** Takes in [id, word] pairs. The least recently fetched go first, and so do the longest gone. */
-const withWords = (timetable, words) => {
-  if (words.length === 0) return timetable;
+/** Takes in [id, entry] pairs. The least recently fetched go first, and so do the longest gone. */
+const withEntries = (timetable, entries) => {
+  if (entries.length === 0) return timetable;
   const routes = new Map(timetable.routes);
-  for (const [id, word] of words) {
+  for (const [id, entry] of entries) {
     const known = routes.get(id);
-    if (known?.stamp > word.stamp || mayLiveOn(word, known?.route)) continue;
+    if (known?.stamp > entry.stamp || mayBeRerouted(entry, known?.route)) continue;
     routes.delete(id);
-    routes.set(id, word);
+    routes.set(id, entry);
   }
   const newest = (isGone) =>
     [...routes].filter(([, { route }]) => !route === isGone).slice(-SAVED_ROUTES);
@@ -27,7 +31,7 @@ const withWords = (timetable, words) => {
 
 /** A hidden route reaches its author and moderators, but must never turn up in a search. */
 export const withFetchedRoutes = (timetable, { routes, places }, moment) =>
-  withWords(
+  withEntries(
     timetable,
     withTheirPlaces(routes, places).map((saved) => [
       saved.route.id,
@@ -37,15 +41,17 @@ export const withFetchedRoutes = (timetable, { routes, places }, moment) =>
 
 /** Takes routes that have left a list, or { id } for those that are gone from all. */
 export const withGoneRoutes = (timetable, routes, { stamp }) =>
-  withWords(
+  withEntries(
     timetable,
     routes.map((route) => [route.id, { stamp, path: pathOf(route) }])
   );
 
 /** Whether nothing has been learnt of a route since it came in this list. */
 export const isLatestCopy = ({ routes, unsent }, route, list) => {
-  const word = routes.get(route.id);
-  return !unsent.has(route.id) && (!word || word.stamp <= list.stamp || mayLiveOn(word, route));
+  const entry = routes.get(route.id);
+  return (
+    !unsent.has(route.id) && (!entry || entry.stamp <= list.stamp || mayBeRerouted(entry, route))
+  );
 };
 
 /** { route, places, fetchedAt } with a place for each stop, or undefined if it is not saved. */
@@ -58,6 +64,6 @@ export const readRoute = (timetable, id) => {
     if (route && isLatestCopy(timetable, route, list))
       return { ...withTheirPlaces([route], list.places)[0], fetchedAt: list.fetchedAt };
   }
-  const word = timetable.routes.get(id);
-  return word?.route && word;
+  const entry = timetable.routes.get(id);
+  return entry?.route && entry;
 };

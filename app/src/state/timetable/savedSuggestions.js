@@ -2,17 +2,19 @@
 // stall the keyboard, so it is done in slices, and the index is kept from one picker to the next.
 
 import {
+  byId,
   cityKey,
   cityTarget,
   createMatcher,
   DISTRICT_SEATS,
   oncePerObject,
+  placeLookup,
   suggestionsFrom,
   targetKey,
 } from '@local-bus-timetable/rules';
 
 import { routesOf } from './packing';
-import { byId, placesById, placesOf } from './timetable';
+import { placesOf } from './timetable';
 
 const SLICE_MS = 6;
 
@@ -43,9 +45,9 @@ export const savedCities = oncePerObject(({ lists }) => {
 /** Each page's routes and their places, and then the single routes'. */
 function* savedPages({ lists, routes, unsent }) {
   for (const { pages, places } of lists)
-    for (const page of pages) yield [routesOf(page), placesById(places)];
-  for (const words of [routes, unsent])
-    yield [[...words.values()].flatMap((word) => word?.route ?? []), byId(placesOf(words))];
+    for (const page of pages) yield [routesOf(page), placeLookup(places)];
+  for (const entries of [routes, unsent])
+    yield [[...entries.values()].flatMap((entry) => entry?.route ?? []), byId(placesOf(entries))];
 }
 
 export const createPlaceIndex = () => {

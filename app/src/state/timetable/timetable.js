@@ -1,10 +1,10 @@
 // All that the phone has saved of the server's timetable. It is never changed in place.
 //
 //   lists   the server's answers to searches, most wanted first (lists.js)
-//   routes  route id → the latest word on that route alone, oldest first (routes.js)
+//   routes  route id → the latest entry for that route alone, oldest first (routes.js)
 //   unsent  route id → { route, places }, or null if deleted: the outbox's view, added on reading
 
-import { oncePerObject } from '@local-bus-timetable/rules';
+import { byId, oncePerObject } from '@local-bus-timetable/rules';
 
 export const emptyTimetable = { lists: [], routes: new Map(), unsent: new Map() };
 
@@ -18,17 +18,6 @@ export const nextStamp = (after = 0) =>
 export const thisMoment = () => ({ stamp: nextStamp(), fetchedAt: Date.now() });
 
 export const newestFirst = (items) => [...items].sort((a, b) => b.stamp - a.stamp);
-
-export const byId = (items) => new Map(items.map((item) => [item.id, item]));
-
-export const placesById = oncePerObject(byId);
-
-/** A reply's routes, each as { route, places } with a place for each stop. */
-export const withTheirPlaces = (routes, places) =>
-  routes.map((route) => ({
-    route,
-    places: route.stops.map(({ placeId }) => placesById(places).get(placeId)),
-  }));
 
 /** The places of a map of single routes, each once. */
 export const placesOf = oncePerObject((routes) => [

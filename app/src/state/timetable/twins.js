@@ -3,6 +3,7 @@
 
 import {
   cityTarget,
+  distinctBy,
   oncePerObject,
   stopTarget,
   targetKey,
@@ -11,8 +12,6 @@ import {
 
 import { isForJourneys, listKey, listsFor } from './lists';
 import readAnswer from './readAnswer';
-
-const distinct = (items, keyOf) => [...new Map(items.map((item) => [keyOf(item), item])).values()];
 
 const listsAnswering = (timetable, search, { from = search.from, to = search.to } = {}) =>
   listsFor(timetable, search).concat(listsFor(timetable, { from, to }));
@@ -32,7 +31,7 @@ const guessTwins = (timetable, { from, to }) => {
     .flatMap((search) => [search.from, search.to])
     .filter(Boolean);
   const namesOf = (place, among) =>
-    distinct([place, ...twinsOf(place, among)], (each) => listKey({ from: each }));
+    distinctBy([place, ...twinsOf(place, among)], (each) => listKey({ from: each }));
   const froms = namesOf(from, ends);
   if (!to) return froms.slice(1).map((city) => ({ from: cityTarget(city), to: null }));
 
@@ -57,5 +56,5 @@ export const readTwins = (timetable, search, answer) => {
   const found = guessTwins(timetable, meant)
     .map(read)
     .filter(({ legs, from, to }) => legs.length > 0 && (!to || targetKey(from) !== targetKey(to)));
-  return distinct(found, listKey);
+  return distinctBy(found, listKey);
 };

@@ -17,7 +17,7 @@ const withFirstRelease = (timetable, stored) => {
       stamp: fetchedAt || 0,
     }))
       .sort((a, b) => a.stamp - b.stamp)
-      .map((word) => [word.route.id, word])
+      .map((entry) => [entry.route.id, entry])
   );
 
   const searches = readEach(stored, 'timetable/search/', (search, key) => {
@@ -25,8 +25,11 @@ const withFirstRelease = (timetable, stored) => {
     const { from, to } = fields;
     // A board's search held only its name. A search that had lost routes was no longer an answer.
     if ((from && key.endsWith('>')) || !routeIds.every((id) => routes.has(id))) return null;
-    const words = routeIds.map((id) => routes.get(id));
-    const reply = { routes: words.map((w) => w.route), places: words.flatMap((w) => w.places) };
+    const entries = routeIds.map((id) => routes.get(id));
+    const reply = {
+      routes: entries.map(({ route }) => route),
+      places: entries.flatMap(({ places }) => places),
+    };
     const sideKey = (target, at) =>
       target ? listKey({ from: target }).slice(0, -1) : key.split('>')[at];
     const keys = [...new Set([[from, to].map(sideKey).join('>'), key])];

@@ -1,6 +1,12 @@
 // The rider's searches are one list: the pinned ones first, then the recent ones, newest first.
 
-import { normalizeName, targetKey, targetSchema, isTyped } from '@local-bus-timetable/rules';
+import {
+  isNamedAsCity,
+  isTyped,
+  normalizeName,
+  targetKey,
+  targetSchema,
+} from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
 const RECENT_SEARCHES = 10;
@@ -27,14 +33,13 @@ export const recentSearchSchema = z.object({
   goingTo: placeSchema.optional(),
 });
 
-const isNamedAsItsCity = ({ kind, name, city }) =>
-  kind === 'stop' && normalizeName(name) === normalizeName(city);
+const isStopNamedAsCity = (place) => place.kind === 'stop' && isNamedAsCity(place);
 
 export const couldBeSamePlace = (a, b) => {
   if (!a || !b) return a === b;
   if (!isTyped(a) && !isTyped(b)) return targetKey(a) === targetKey(b);
   // Typed, that name means the city and not the stop.
-  if (isNamedAsItsCity(a) || isNamedAsItsCity(b)) return false;
+  if (isStopNamedAsCity(a) || isStopNamedAsCity(b)) return false;
   return (
     normalizeName(a.name) === normalizeName(b.name) && (!a.state || !b.state || a.state === b.state)
   );

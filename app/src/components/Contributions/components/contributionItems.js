@@ -1,8 +1,9 @@
+import { byId } from '@local-bus-timetable/rules';
+
 import { reportTitle } from '../../../data/contributionWords';
 import { t } from '../../../data/translate';
 import { routeWrites } from '../../../state/outbox/queue';
-import { draftOf } from '../../../state/outbox/unsentRoutes';
-import { byId } from '../../../state/timetable/timetable';
+import { unsentRouteOf } from '../../../state/outbox/unsentRoutes';
 
 const routeItems = (ownRoutes, outbox, timetable) => {
   const confirmed = new Map(ownRoutes.map((own) => [own.route.id, own]));
@@ -11,8 +12,8 @@ const routeItems = (ownRoutes, outbox, timetable) => {
     const writes = routeWrites(outbox, id);
     const [write] = writes;
     const isDeleted = writes.at(-1)?.action === 'delete' && !write.refusal;
-    const showsDraft = write?.payload && !(write.refusal && confirmed.has(id));
-    const entry = showsDraft ? draftOf(write, timetable) : confirmed.get(id);
+    const showsUnsent = write?.payload && !(write.refusal && confirmed.has(id));
+    const entry = showsUnsent ? unsentRouteOf(write, timetable) : confirmed.get(id);
     if (entry && !isDeleted) return { type: 'route', key: id, ...entry, write };
     // While it is deleted, what holds that up is spoken of, and retried, as the delete.
     const shown = { ...write, action: 'delete', discardId: writes.at(-1).id };

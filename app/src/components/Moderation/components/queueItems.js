@@ -1,4 +1,4 @@
-import { withTheirPlaces } from '../../../state/timetable/timetable';
+import { withTheirPlaces } from '@local-bus-timetable/rules';
 
 const SECTIONS = ['hiddenByRiders', 'reported', 'lowScore', 'feedback', 'hiddenByModerator'];
 

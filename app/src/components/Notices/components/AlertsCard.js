@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
 import { t } from '../../../data/translate';
-import { enableAlerts } from '../../../state/actions/notices';
+import { enableAlerts } from '../../../state/actions/alerts';
 import { alertsState } from '../../../state/atoms';
 import useAction from '../../../state/hooks/useAction';
 import AnnouncedText from '../../common/AnnouncedText';

@@ -1,15 +1,15 @@
 // On one bar of signal, a quiet check must not share the line with what the rider is waiting for,
 // and quiet checks must not crowd each other past their deadline.
 
-/** Twelve small requests at once, or one large and five small. */
+/** A small request takes up 1 of this room, so twelve go at once, or one large and five small. */
 const QUIET_ROOM = 12;
-const LARGE = 7;
+const LARGE_REQUEST = 7;
 
 let urgent = 0;
 let quiet = 0;
 let waiting = [];
 
-export const startWaiting = () => {
+export const startWaitingRequests = () => {
   waiting = waiting.filter(({ turn, size, start }) => {
     const mustWait = !turn.isUrgent && (urgent > 0 || quiet + size > QUIET_ROOM);
     if (!mustWait) start();
@@ -18,7 +18,7 @@ export const startWaiting = () => {
 };
 
 // The pause lets an urgent download ask for its next page before anything quiet slips in.
-const startSoon = () => setTimeout(startWaiting);
+const startSoon = () => setTimeout(startWaitingRequests);
 
 export const urgently = (work) => {
   urgent += 1;
@@ -39,7 +39,7 @@ const quietly = (work, size) => {
 /** Runs a request at once if `turn.isUrgent`, which can change as it waits, or else in its turn. */
 export const inItsTurn = (turn, request, isLarge) => {
   if (turn.isUrgent) return urgently(request());
-  const size = isLarge ? LARGE : 1;
+  const size = isLarge ? LARGE_REQUEST : 1;
   startSoon();
   return new Promise((resolve) => {
     const start = () => resolve(turn.isUrgent ? urgently(request()) : quietly(request(), size));

@@ -1,0 +1,70 @@
+// What became of a write, for the screen that is waiting to say so.
+
+import { DAILY_LIMITS } from '@local-bus-timetable/rules';
+
+import { showToast } from './toast';
+import { writeText } from '../../data/contributionWords';
+import { t } from '../../data/translate';
+import { isOnlineState, outboxState } from '../atoms';
+import { Refusal } from '../utilities/network/errors';
+
+/** How long a screen waits for the server before it leaves its write to the outbox. */
+const PATIENCE_MS = 3000;
+
+const watchers = new Set();
+
+export const noteAttempt = (write, outcome) => watchers.forEach((watch) => watch(write, outcome));
+
+/** Resolves to { reply } once all these writes are sent, to the first { error }, or in time to {}. */
+const firstAttempt = (ids) =>
+  new Promise((resolve) => {
+    const finish = (outcome) => {
+      clearTimeout(timer);
+      watchers.delete(watch);
+      resolve(outcome);
+    };
+    const watch = ({ id }, { reply, error }) => {
+      if (error && ids.includes(id)) finish({ error });
+      else if (id === ids.at(-1)) finish({ reply });
+    };
+    const timer = setTimeout(finish, PATIENCE_MS, {});
+    watchers.add(watch);
+  });
+
+const outcomeOf = ({ get }, { id, kind, routeId }) => {
+  const ids = get(outboxState)
+    .filter((other) =>
+      kind === 'route' ? other.kind === kind && other.routeId === routeId : other.id === id
+    )
+    .map((other) => other.id);
+  // A route that is deleted before it was ever sent leaves nothing to send.
+  if (ids.length === 0) return { reply: {} };
+  return get(isOnlineState) ? firstAttempt(ids) : {};
+};
+
+/** A repeat of an edit, or one that changes nothing, is told of the votes that the last cleared. */
+export const votesClearedBy = ({ revision = 1 }, { route, clearedVotes = 0 }) =>
+  route?.revision > revision ? clearedVotes : 0;
+
+export const describeSent = (write, reply) => {
+  const count = votesClearedBy(write, reply);
+  return count > 0 ? t('contributions.votesCleared', { count }) : writeText(write, 'sent');
+};
+
+const describeWaiting = (outbox, write, error) => {
+  const adds = outbox.filter(({ action, refusal }) => action === 'add' && !refusal);
+  const waiting =
+    write.action === 'add' && adds.length > DAILY_LIMITS.route
+      ? t('contributions.overLimit')
+      : writeText(write, 'waiting');
+  return error?.status ? t('contributions.serverProblem', { waiting }) : waiting;
+};
+
+/** Waits a moment for a write that is due, and says what became of it. Gives any refusal. */
+export const followWrite = async (store, write) => {
+  const { reply, error } = await outcomeOf(store, write);
+  if (error instanceof Refusal) return error;
+  const outbox = store.get(outboxState);
+  showToast(store, reply ? describeSent(write, reply) : describeWaiting(outbox, write, error));
+  return undefined;
+};
