@@ -6,6 +6,7 @@ import {
   seriousAxeFindings,
   smallTargets,
 } from './support/inspect.js';
+import { messagesIn } from './support/messages.js';
 import { cutOffApi, expect, shown, tap, test } from './support/test.js';
 import { bus, MONDAYS, UNVERIFIED } from '../rules/test/support/bus.js';
 
@@ -23,69 +24,79 @@ const BUSES = [
   bus('Bus Stand, Dumka 07:00 > Bus Stand, Deoghar 09:30'),
 ];
 
+const MODERATOR_SCREENS = {
+  '/announce': 'moderation.announce.title',
+  '/names': 'names.title',
+  '/blocks': 'moderation.blocks.title',
+};
+
 /** Each journey calls `check` with a text that shows when the state has been reached. */
 const JOURNEYS = {
-  'Home and the pickers': async ({ page, check }) => {
+  'Home and the pickers': async ({ page, check, say }) => {
     await page.goto('/');
-    await check('Your searches will stay here');
-    await tap(page, /^From/);
-    await check('Type the first letters');
+    await check(say('home.hint'));
+    await tap(page, say('home.form.from'));
+    await check(say('picker.howToType'));
     await page.getByRole('textbox').fill('birsa munda');
-    await check('Ranchi, Jharkhand');
+    await check(LONG_STOP);
     await page.goto('/browse');
-    await check('4 buses');
+    await check(say('bus.count_other'));
     await page.goto(TO_LONG_TOWN);
     await shown(page, 'next-bus').waitFor();
     await page.goto('/');
-    await check('Recent searches');
-    await tap(page, /^Options for/);
-    await check('Return trip');
+    await check(say('home.recent'));
+    await tap(page, say('home.options.label'));
+    await check(say('home.options.back'));
+    await tap(page, say('home.options.pin'));
+    await check(say('home.pinned'));
   },
-  Results: async ({ page, server, check }) => {
+  Results: async ({ page, server, check, say }) => {
     await page.goto(TO_LONG_TOWN);
-    await check('Next verified bus');
+    await check(say('results.nextVerified'));
+    await tap(page, say('departure.hour.label'));
+    await check(say('departure.hour.question'));
     await page.goto('/results?from=Dumka&to=Devghar');
-    await check('Did you mean');
+    await check(say('names.didYouMean'));
     await page.goto('/results?from=Bus Stand&to=Ranchi');
-    await check('Which Bus Stand?');
+    await check(say('results.empty.which'));
     await cutOffApi(server);
     await page.goto('/results?from=Ranchi&to=देवघर');
-    await check('Offline – cached data');
+    await check(say('common.offline'));
     await page.goto('/results?from=Pakur&to=Godda');
-    await check('Nothing is saved');
+    await check(say('results.empty.nothingSaved'));
     await server.faults({ faults: [{ kind: 'hold', path: '^/routes' }] });
     await page.reload();
-    await check('Looking for buses');
+    await check(say('results.empty.looking'));
   },
-  'journeys with one change': async ({ page, server, check }) => {
+  'journeys with one change': async ({ page, server, check, say }) => {
     const routes = [
       bus(`Gumla 10:00 > ${LONG_STOP}, Ranchi 12:15`),
       bus('Lohardaga 05:00 > Gumla ? > Booty More, Ranchi 06:55', UNVERIFIED),
     ];
     await server.seed({ routes });
     await page.goto(`/results?from=Gumla&to=${LONG_TOWN}`);
-    await check("Buses don't wait");
+    await check(say('journeys.warning'));
     await shown(page, 'journey-row').last().click();
-    await check('12:40 AM next day');
+    await check(/12:40.AM next.day|अगले.दिन.रात.12:40/);
     await page.goto('/');
-    await check('With one change');
+    await check(say('journeys.withChangeAt'));
   },
-  'City Departures': async ({ page, check }) => {
+  'City Departures': async ({ page, check, say }) => {
     await page.goto('/city/Ranchi');
-    await check('Main towns');
-    await page.getByRole('tab', { name: 'By time' }).click();
-    await check('7 AM');
-    await tap(page, /^Stand/);
-    await check('All stands');
+    await check(say('board.main.title.towns'));
+    await page.getByRole('tab', { name: say('board.tabs.time') }).click();
+    await check(/^(7.AM|सुबह.7.बजे)$/);
+    await tap(page, say('board.stand.label'));
+    await check(say('board.stand.all'));
     await tap(page, /^Birsa Munda/);
-    await tap(page, 'Going to…');
-    await check('Every town');
+    await tap(page, say('board.goingTo.chip'));
+    await check(say('board.goingTo.busiestFirst'));
     await page.getByRole('textbox').fill('zzzz');
-    await check('No buses listed to');
+    await check(say('board.goingTo.notFound.none'));
     await page.goto(`/city/Ranchi?to=${LONG_TOWN}`);
-    await check('last listed');
+    await check(say('board.lastListed'));
   },
-  'a long board': async ({ page, server, check }) => {
+  'a long board': async ({ page, server, check, say }) => {
     const towns = [LONG_TOWN, ...[...'ABCDEFGHIJK'].map((letter) => `${letter}alpur`)];
     const routes = towns.flatMap((town) => [
       bus(`${LONG_STOP}, Gumla 06:45 > ${town} 18:00`),
@@ -93,31 +104,31 @@ const JOURNEYS = {
     ]);
     await server.seed({ routes });
     await page.goto('/city/Gumla');
-    await check('By destination');
-    await tap(page, 'Go to a letter');
-    await check('Cancel');
+    await check(say('board.byDestination'));
+    await tap(page, say('board.jump.title'));
+    await check(say('common.cancel'));
     await tap(page, 'V');
     await check(LONG_TOWN);
   },
-  'Route Detail and the report sheet': async ({ page, ids, check }) => {
+  'Route Detail and the report sheet': async ({ page, ids, check, say }) => {
     await page.goto(`/bus/${ids[0]}`);
-    await check('Arrive 5–10 minutes early');
-    await tap(page, 'Report wrong info');
-    await check('Wrong time');
+    await check(say('detail.warning'));
+    await tap(page, say('detail.report'));
+    await check(say('report.reasons.wrong_time'));
     await page.goto('/bus/gone');
-    await check('no longer listed');
+    await check(say('detail.gone'));
   },
-  'the route form and My Contributions': async ({ page, check }) => {
+  'the route form and My Contributions': async ({ page, check, say }) => {
     await page.goto(`/add?from=${LONG_STOP}&fromCity=Ranchi&fromState=Jharkhand&to=${LONG_TOWN}`);
-    await check('Save');
-    await tap(page, /^Save/);
-    await check('Enter a');
+    await check(say('form.save'));
+    await tap(page, say('form.save'));
+    await check(/Enter a time|समय लिखें/);
     await page.goto('/contributions');
-    await check('Nothing here yet');
+    await check(say('contributions.emptyTitle'));
   },
-  'Notices, About and the Moderator Queue': async ({ page, server, ids, check }) => {
+  'Notices, About and the Moderator Queue': async ({ page, server, ids, check, say }) => {
     await page.goto('/notices');
-    await check('update alerts');
+    await check(say('notices.title'));
     await page.goto('/about');
     await check('GeoNames');
     const { installId } = await page.evaluate(() => JSON.parse(localStorage.install).data);
@@ -125,9 +136,13 @@ const JOURNEYS = {
     const data = { routeId: ids[0], reason: 'wrong_time', note: LONG_TOWN };
     await page.request.post('/reports', { data, headers: { 'X-Install-Id': installId } });
     await page.goto('/moderator');
-    await check('Wrong time');
+    await check(say('report.reasons.wrong_time'));
+    for (const [link, title] of Object.entries(MODERATOR_SCREENS)) {
+      await page.goto(link);
+      await check(say(title));
+    }
     await page.goto('/contributions');
-    await check('Wrong time');
+    await check(say('report.reasons.wrong_time'));
   },
 };
 
@@ -135,30 +150,34 @@ const MODES = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },
   'with 200% text': { colorScheme: 'light', isTextDoubled: true },
+  'in Hindi with 200% text': { colorScheme: 'light', language: 'hi', isTextDoubled: true },
 };
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-for (const [mode, { colorScheme, isTextDoubled }] of Object.entries(MODES)) {
-  for (const [name, journey] of Object.entries(JOURNEYS)) {
-    test(`${name}, ${mode}: nothing is clipped, too small or a serious axe finding`, async ({
-      page,
-      server,
-    }) => {
-      await page.emulateMedia({ colorScheme });
-      const { ids } = await server.seed({ routes: BUSES });
-      const check = async (text) => {
-        await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-        if (isTextDoubled) await doubleTextSize(page);
-        // Sheets slide in, and lists lay themselves out again.
-        await page.waitForTimeout(400);
-        expect.soft(await clippedText(page), text).toEqual([]);
-        expect.soft(await smallTargets(page), text).toEqual([]);
-        if (!isTextDoubled) expect.soft(await seriousAxeFindings(page), text).toEqual([]);
-      };
-      await journey({ page, server, ids, check });
-    });
-  }
+for (const [mode, { colorScheme, language = 'en', isTextDoubled }] of Object.entries(MODES)) {
+  test.describe(mode, () => {
+    test.use({ locale: `${language}-IN` });
+    for (const [name, journey] of Object.entries(JOURNEYS)) {
+      test(`${name}: nothing is clipped, too small or a serious axe finding`, async ({
+        page,
+        server,
+      }) => {
+        await page.emulateMedia({ colorScheme });
+        const { ids } = await server.seed({ routes: BUSES });
+        const check = async (text) => {
+          await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+          if (isTextDoubled) await doubleTextSize(page);
+          // Sheets slide in, and lists lay themselves out again.
+          await page.waitForTimeout(400);
+          expect.soft(await clippedText(page), String(text)).toEqual([]);
+          expect.soft(await smallTargets(page), String(text)).toEqual([]);
+          if (!isTextDoubled) expect.soft(await seriousAxeFindings(page), String(text)).toEqual([]);
+        };
+        await journey({ page, server, ids, check, say: messagesIn(language) });
+      });
+    }
+  });
 }
 
 test('with 200% text, "12:45 PM" stays on one line and its row grows', async ({ page, server }) => {

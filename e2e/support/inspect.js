@@ -28,8 +28,14 @@ export const clippedText = (page) =>
       const range = document.createRange();
       range.selectNodeContents(node);
       const edges = [...range.getClientRects()].filter(({ width }) => width > 12);
+      let isInScroller = false;
       for (let box = node.parentElement; box; box = box.parentElement) {
-        const { overflowX } = getComputedStyle(box);
+        const { overflowX, overflowY } = getComputedStyle(box);
+        isInScroller ||= overflowY === 'auto' || overflowY === 'scroll';
+        const { top, bottom } = box.getBoundingClientRect();
+        // Devanagari's vowel marks go above and below its letters.
+        const isCut = edges.some((edge) => edge.top < top - 2 || edge.bottom > bottom + 2);
+        if (overflowY === 'hidden' && !isInScroller && isCut) return true;
         if (overflowX === 'auto' || overflowX === 'scroll') return false;
         const { left, right } = box.getBoundingClientRect();
         const spills = edges.some((edge) => edge.right > right + 10 || edge.left < left - 1);
