@@ -8,7 +8,7 @@ import { launchStore, typed } from './support/store';
 import { refreshSearch } from '../src/state/actions/checks';
 import { clearRecents, rememberSearch } from '../src/state/actions/recents';
 import { isStorageFullState } from '../src/state/selectors';
-import { save, storeAgain } from '../src/state/utilities/storage/saved';
+import { storeOwn, storeAgain } from '../src/state/utilities/storage/ownData';
 
 withPhoneAndServer();
 afterEach(disk.free);
@@ -72,7 +72,7 @@ test('none gives way to a list that would not fit anyway, which is stored once t
 
 test('lists that gave way in vain are put back', async () => {
   disk.fill();
-  await store.run(() => expect(save('large', 'x'.repeat(100_000))).rejects.toThrow('full'));
+  await store.run(() => expect(storeOwn('large', 'x'.repeat(100_000))).rejects.toThrow('full'));
   expect(await wholeAfterRestart(DAILY, OLDER, OLDEST)).toEqual([true, true, true]);
 });
 

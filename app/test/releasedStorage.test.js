@@ -13,7 +13,7 @@ import * as atoms from '../src/state/atoms';
 import { readRoute } from '../src/state/timetable/routes';
 import { UPGRADES } from '../src/state/utilities/storage/formats';
 import { currentInstallId } from '../src/state/utilities/storage/install';
-import { save } from '../src/state/utilities/storage/saved';
+import { storeOwn } from '../src/state/utilities/storage/ownData';
 
 withPhoneAndServer();
 
@@ -132,7 +132,7 @@ describe('what version 1.0.1 stored', () => {
       expect(currentInstallId()).toBe(dataOf('install').installId);
       expect(store.get(atoms.outboxState)).toHaveLength(7);
 
-      await save('dismissedVersion', 'v1.0.3');
+      await storeOwn('dismissedVersion', 'v1.0.3');
       expect((await store.restart()).get(atoms.dismissedVersionState)).toBe('v1.0.3');
     } finally {
       delete UPGRADES.dismissedVersion;

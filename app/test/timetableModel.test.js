@@ -13,7 +13,7 @@ import { checkKeptSearches, refreshSearch } from '../src/state/actions/checks';
 import { rememberSearch } from '../src/state/actions/recents';
 import { refreshRoute } from '../src/state/actions/routes';
 import { recentSearchesState } from '../src/state/atoms';
-import { storeAgain } from '../src/state/utilities/storage/saved';
+import { storeAgain } from '../src/state/utilities/storage/ownData';
 
 withPhoneAndServer();
 afterEach(disk.free);

@@ -16,10 +16,10 @@ import { LANGUAGES } from '../data/translate';
 import { followsDisk, storedOnDisk } from './timetable/persist';
 import { createPlaceIndex } from './timetable/savedSuggestions';
 import { routeDraftSchema } from './utilities/routeDrafts';
-import { followsUnstored, listOf, readFrom, savedAs } from './utilities/storage/saved';
+import { followsUnstored, listOf, readFrom, storedAs } from './utilities/storage/ownData';
 
-const savedList = (key, item, trim) =>
-  atom({ key, default: [], effects: [savedAs(key, listOf(item), trim)] });
+const storedList = (key, item, trim) =>
+  atom({ key, default: [], effects: [storedAs(key, listOf(item), trim)] });
 
 /** The present minute on India's clock. */
 export const nowState = atom({ key: 'now', effects: [followsMinute] });
@@ -33,7 +33,7 @@ export const isOnlineState = atom({ key: 'isOnline', default: true, effects: [fo
 export const configState = atom({
   key: 'config',
   default: null,
-  effects: [savedAs('config', configReplySchema)],
+  effects: [storedAs('config', configReplySchema)],
 });
 
 /** The timetable as fetched. Screens read `timetableState`, which adds what is not sent yet. */
@@ -70,13 +70,13 @@ export const checksState = atom({
 });
 
 /** The pinned searches too, at its head. */
-export const recentSearchesState = savedList('recentSearches', recentSearchSchema);
+export const recentSearchesState = storedList('recentSearches', recentSearchSchema);
 
 /** The searches that she is being asked whether to pin. */
-export const pinOffersState = savedList('pinOffers', recentSearchSchema);
+export const pinOffersState = storedList('pinOffers', recentSearchSchema);
 
 /** The tab and the stand that were last chosen on each city's board, newest first. */
-export const boardChoicesState = savedList(
+export const boardChoicesState = storedList(
   'boardChoices',
   z.object({
     cityKey: z.string(),
@@ -96,22 +96,22 @@ export const outboxState = atom({
   effects: [readFrom(OUTBOX_KEY, listOf(writeSchema), withWritesOf)],
 });
 
-export const ownRoutesState = savedList('ownRoutes', ownRouteSchema, newestThatFit);
+export const ownRoutesState = storedList('ownRoutes', ownRouteSchema, newestThatFit);
 
-export const routeDraftsState = savedList('routeDrafts', routeDraftSchema);
+export const routeDraftsState = storedList('routeDrafts', routeDraftSchema);
 
 /** How many more routes the server would take, as last known, and on which day. */
 export const routesLeftState = atom({
   key: 'routesLeft',
   default: { day: 0, count: 0 },
-  effects: [savedAs('routesLeft', z.object({ day: z.int(), count: z.int() }))],
+  effects: [storedAs('routesLeft', z.object({ day: z.int(), count: z.int() }))],
 });
 
-export const ownReportsState = savedList('ownReports', ownReportSchema);
+export const ownReportsState = storedList('ownReports', ownReportSchema);
 
-export const ownVotesState = savedList('ownVotes', ownVoteSchema);
+export const ownVotesState = storedList('ownVotes', ownVoteSchema);
 
-export const noticesState = savedList('notices', announcementSchema);
+export const noticesState = storedList('notices', announcementSchema);
 
 /** The ETag of the notices, once they have been fetched since launch. */
 export const noticesTagState = atom({ key: 'noticesTag', default: undefined });
@@ -120,14 +120,14 @@ export const noticesTagState = atom({ key: 'noticesTag', default: undefined });
 export const noticesReadAtState = atom({
   key: 'noticesReadAt',
   default: '',
-  effects: [savedAs('noticesReadAt', z.string())],
+  effects: [storedAs('noticesReadAt', z.string())],
 });
 
 /** 'off' until the rider asks for alerts. 'waiting' is allowed, but not yet known to the server. */
 export const alertsState = atom({
   key: 'alerts',
   default: 'off',
-  effects: [savedAs('alerts', z.enum(['denied', 'unavailable', 'waiting', 'on']))],
+  effects: [storedAs('alerts', z.enum(['denied', 'unavailable', 'waiting', 'on']))],
 });
 
 /** Whether `configState` came from the server since launch, and not from the disk. */
@@ -137,14 +137,14 @@ export const isConfigLiveState = atom({ key: 'isConfigLive', default: false });
 export const dismissedVersionState = atom({
   key: 'dismissedVersion',
   default: null,
-  effects: [savedAs('dismissedVersion', z.string())],
+  effects: [storedAs('dismissedVersion', z.string())],
 });
 
 /** The language that the rider chose. Until she does, it is the phone's. */
 export const languageState = atom({
   key: 'language',
   default: null,
-  effects: [savedAs('language', z.enum(Object.keys(LANGUAGES)))],
+  effects: [storedAs('language', z.enum(Object.keys(LANGUAGES)))],
 });
 
 /** How many forms hold input that has not been saved. */

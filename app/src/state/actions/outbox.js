@@ -7,7 +7,7 @@ import { t } from '../../data/translate';
 import { OUTBOX_KEY, outboxState } from '../atoms';
 import { followWrite } from './writeOutcomes';
 import { hasRested, withDue, withRetry, withWrite, without } from '../outbox/queue';
-import { save } from '../utilities/storage/saved';
+import { storeOwn } from '../utilities/storage/ownData';
 
 let lastChange = Promise.resolve();
 
@@ -19,7 +19,7 @@ export const changeOutbox = ({ get, set }, change, { mustBeStored = false } = {}
   const turn = lastChange.then(async () => {
     const outbox = change(get(outboxState));
     if (outbox === get(outboxState)) return;
-    await save(OUTBOX_KEY, outbox).catch((error) => {
+    await storeOwn(OUTBOX_KEY, outbox).catch((error) => {
       if (mustBeStored) throw error;
     });
     set(outboxState, outbox);

@@ -8,7 +8,7 @@ import { checkKeptSearches } from '../actions/checks';
 import { showToast } from '../actions/toast';
 import { isOnlineState, nowState } from '../atoms';
 import { isStorageFullState, keptSearchesState } from '../selectors';
-import { storeAgain } from '../utilities/storage/saved';
+import { storeAgain } from '../utilities/storage/ownData';
 
 const keepUp = (store) => {
   checkKeptSearches(store);

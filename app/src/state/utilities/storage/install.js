@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
 import { INSTALL_KEY, storedAtLaunch } from './disk';
-import { save } from './saved';
+import { storeOwn } from './ownData';
 
 let installId;
 
@@ -12,7 +12,7 @@ export const openInstall = async () => {
     .object({ installId: z.guid() })
     .safeParse(storedAtLaunch().own.get(INSTALL_KEY)).data;
   const install = stored ?? { installId: randomUUID() };
-  if (!stored) await save(INSTALL_KEY, install);
+  if (!stored) await storeOwn(INSTALL_KEY, install);
   installId = install.installId;
 };
 

@@ -7,23 +7,23 @@ import { encode } from './formats';
 import watchOtherTabs from './otherTabs';
 import { storeTimetable, writeMakingRoom } from '../../timetable/persist';
 
-const lastSaved = new Map();
+const lastStored = new Map();
 
 /** Resolves once the value is on the disk, and rejects if no room could be made for it. */
-export const save = (key, data) =>
+export const storeOwn = (key, data) =>
   inTurn(async () => {
     await writeMakingRoom(() => writeEntries([[key, data]]));
-    lastSaved.set(key, data);
+    lastStored.set(key, data);
   });
 
 /** By key, the values that the disk has refused. */
 const unstored = new Map();
 let reportUnstored = () => {};
 
-const saveOrKeep = async (key, data) => {
+const storeOrKeep = async (key, data) => {
   unstored.delete(key);
   try {
-    await save(key, data);
+    await storeOwn(key, data);
     unstored.delete(key);
   } catch {
     unstored.set(key, data);
@@ -41,7 +41,7 @@ export const followsUnstored = ({ setSelf }) => {
 
 /** Tries again all that the disk has refused, the rider's own data first. */
 export const storeAgain = () => {
-  [...unstored].forEach(([key, data]) => saveOrKeep(key, data));
+  [...unstored].forEach(([key, data]) => storeOrKeep(key, data));
   storeTimetable();
 };
 
@@ -62,18 +62,18 @@ export const readFrom =
     return watchOtherTabs(key, (data, storedText) => {
       const theirs = schema.safeParse(data);
       if (!theirs.success) return;
-      const ours = lastSaved.get(key);
+      const ours = lastStored.get(key);
       const wroteOver = storedText === encode(key, ours) && storedText !== encode(key, data);
       const value = wroteOver ? merge(ours, theirs.data) : theirs.data;
       setSelf(value);
-      if (wroteOver) save(key, value).catch(() => {});
+      if (wroteOver) storeOwn(key, value).catch(() => {});
     });
   };
 
 /** An atom effect: as `readFrom`, and stores each change, or what `trim` leaves of it. */
-export const savedAs =
+export const storedAs =
   (key, schema, trim = (value) => value) =>
   (recoil) => {
-    recoil.onSet((value) => saveOrKeep(key, trim(value)));
+    recoil.onSet((value) => storeOrKeep(key, trim(value)));
     return readFrom(key, schema)(recoil);
   };
