@@ -37,3 +37,6 @@ export const notFound = (message) => new Refusal(404, 'not_found', message);
 export const conflict = (code, message) => new Refusal(409, code, message);
 
 export const idTaken = () => conflict('id_taken', PROBLEMS.request.idTaken);
+
+export const unavailable = () =>
+  new Refusal(503, 'unavailable', "The timetable can't be reached just now. Try again soon.");

@@ -85,7 +85,9 @@ export const editRoute = async (change, installId, id, body) => {
   if (isDeepStrictEqual(content, contentOf(route))) {
     // A new spelling alone leaves the timetable, and so its votes, as they were.
     const mayEdit = route.status === 'pending' && !(await isBlocked(change.db, installId));
-    if (mayEdit) await respellOwnPlaces(change, installId, stops);
+    if (mayEdit && (await respellOwnPlaces(change, installId, stops))) {
+      await countTowardsLimit(change, installId, 'edit');
+    }
     return route;
   }
   await requireUnblocked(change.db, installId);

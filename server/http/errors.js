@@ -5,7 +5,7 @@ import { STATUS_CODES } from 'node:http';
 
 import { DAMAGE_CODES } from '../database/health.js';
 import { describeError } from '../log.js';
-import { Refusal, refusalOfIssues } from '../refusal.js';
+import { Refusal, refusalOfIssues, unavailable } from '../refusal.js';
 
 const OUTAGE_CODES =
   /^(SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|25006|25P03|53|57)/;
@@ -14,9 +14,6 @@ const OUTAGE_MESSAGES =
 
 const isOutage = ({ code = '', message }) =>
   OUTAGE_CODES.test(code) || DAMAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message);
-
-export const unavailable = () =>
-  new Refusal(503, 'unavailable', "The timetable can't be reached just now. Try again soon.");
 
 const unreadable = (status) => new Refusal(status, 'bad_request', "This request can't be read.");
 

@@ -44,11 +44,15 @@ const mayRespell = async (db, installId, table, number) => {
   return !anothersRoute;
 };
 
-/** Takes an author's spellings, in the stops of her saved route, of what only her routes use. */
+/**
+ * Takes an author's spellings, in the stops of her saved route, of what only her routes use. Says
+ * whether there were any.
+ */
 export const respellOwnPlaces = async (change, installId, stops) => {
   const placesById = await findPlaces(change.db, stops);
   const isHers = (table, number) => mayRespell(change.db, installId, table, number);
   const cityNumbers = new Set();
+  let isRespelled = false;
   for (const stop of stops.filter(({ place }) => place)) {
     const { name, city } = stop.place;
     const { number, cityNumber, ...stored } = placesById.get(stop.placeId);
@@ -56,9 +60,14 @@ export const respellOwnPlaces = async (change, installId, stops) => {
     if (placeKey(stop.place) !== placeKey(stored)) continue;
     if (name !== stored.name && (await isHers('places', number))) {
       await respellPlace(change, number, name);
+      isRespelled = true;
     }
     if (city === stored.city || cityNumbers.has(cityNumber)) continue;
     cityNumbers.add(cityNumber);
-    if (await isHers('cities', cityNumber)) await respellCity(change, cityNumber, city);
+    if (await isHers('cities', cityNumber)) {
+      await respellCity(change, cityNumber, city);
+      isRespelled = true;
+    }
   }
+  return isRespelled;
 };

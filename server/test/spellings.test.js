@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { bus, idsOf, times } from './support/builders.js';
 import { countRows } from '../database/copy.js';
+import { createReplyTexts } from '../timetable/replyTexts.js';
+import { findRoute } from '../timetable/routeStore.js';
 
 const namesIn = ({ places }) => places.map(({ name }) => name);
 const withStops = (route, ...stops) => ({ ...bus(...stops), id: route.id });
@@ -77,6 +79,30 @@ test('an install can make 50 edits a day, and repeats are free', async (t) => {
   const edit = async (daysOfService) => (await api.rider.edit({ ...route, daysOfService })).status;
   for (let days = 1; days <= 50; days += 1) assert.equal(await edit(days), 200);
   assert.deepEqual([await edit(50), await edit(51)], [200, 429]);
+});
+
+test('a new spelling counts as an edit', async (t) => {
+  const api = await startApi(t);
+  const route = bus('Dumka 07:00', 'noni hat 09:00');
+  await api.rider.add(route);
+  const spell = async (name) =>
+    (await api.rider.edit(withStops(route, 'Dumka 07:00', `${name} 09:00`))).status;
+  for (let edit = 1; edit <= 50; edit += 1) {
+    assert.equal(await spell(edit % 2 ? 'Nonihat' : 'Noni Hat'), 200);
+  }
+  assert.deepEqual([await spell('Noni Hat'), await spell('Nonihat')], [200, 429]);
+  assert.deepEqual(namesIn(await api.rider.open(route)), ['Dumka', 'Noni Hat']);
+});
+
+test('no list is sent without a place that was removed while it was being read', async (t) => {
+  const api = await startApi(t);
+  const route = bus('Dumka 07:00', 'Nonihat 08:00');
+  await api.rider.add(route);
+  const { document } = await findRoute(api.db, route.id);
+  await api.rider.remove(route);
+  await assert.rejects(createReplyTexts(api.db).list({ documents: document, version: '1' }), {
+    status: 503,
+  });
 });
 
 test('a list loses a deleted route, though its town went and came back meanwhile', async (t) => {

@@ -2,6 +2,7 @@
 // parsing and rewriting them would be most of the cost of a search.
 
 import { createPlaceTexts } from './placeTexts.js';
+import { unavailable } from '../refusal.js';
 
 /** Quotes in riders' text are escaped, so only a real stop can match. */
 const STOP_START = '{"placeId":"p_';
@@ -25,17 +26,24 @@ export const placeCodesIn = (documents, codes = new Set()) => {
 
 export const joinDocuments = (rows) => rows.map(({ document }) => document).join(',');
 
+/** What follows the routes. There must be at least one field. */
+const endOf = (places, fields) =>
+  `,"places":[${places.join(',')}],${JSON.stringify(fields).slice(1)}`;
+
 export const createReplyTexts = (db) => {
   const textsOf = createPlaceTexts(db);
 
-  /** What follows the routes. There must be at least one field. */
-  const endOf = async (codes, fields) =>
-    `,"places":[${(await textsOf(codes)).join(',')}],${JSON.stringify(fields).slice(1)}`;
+  /** A phone would save a list that lacks a place, and could not draw it. */
+  const everyPlace = async (codes) => {
+    const places = await textsOf(codes);
+    if (places.length < codes.size) throw unavailable();
+    return places;
+  };
 
   return {
     /** { routes, places, ...fields } as JSON, from `documents` that are joined by commas. */
     list: async ({ documents = '', ...fields }) =>
-      `{"routes":[${documents}]${await endOf(placeCodesIn(documents), fields)}`,
+      `{"routes":[${documents}]${endOf(await everyPlace(placeCodesIn(documents)), fields)}`,
 
     /** The same in pieces, from pages of documents, so that it is never all in memory as text. */
     async *listInPieces(pages, fields) {
@@ -45,11 +53,11 @@ export const createReplyTexts = (db) => {
         yield codes.size > 0 ? `,${documents}` : documents;
         placeCodesIn(documents, codes);
       }
-      yield `]${await endOf(codes, fields)}`;
+      yield `]${endOf(await everyPlace(codes), fields)}`;
     },
 
     /** { route, places, ...fields } as JSON. */
     detail: async ({ document, ...fields }) =>
-      `{"route":${document}${await endOf(placeCodesIn(document), fields)}`,
+      `{"route":${document}${endOf(await textsOf(placeCodesIn(document)), fields)}`,
   };
 };

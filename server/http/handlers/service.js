@@ -2,7 +2,7 @@ import { configReplySchema, okReplySchema } from '@local-bus-timetable/rules';
 
 import { findAppVersions } from '../../community/appVersions.js';
 import { isModerator } from '../../community/moderators.js';
-import { unavailable } from '../errors.js';
+import { unavailable } from '../../refusal.js';
 import { replies } from '../fields.js';
 import { forAnyone } from '../guards.js';
 
