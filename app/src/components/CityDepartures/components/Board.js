@@ -19,16 +19,13 @@ import Screen from '../../common/Screen';
 import Tabs from '../../common/Tabs';
 import useCloseOnBack from '../../common/useCloseOnBack';
 
-/** With fewer destinations than this, a swipe is quicker than a letter. */
-const LONG_BOARD = 10;
-
 const Board = ({ answer }) => {
   const { legs, total, isLoading, refresh } = answer;
   const filters = useBoardFilters(answer);
   const board = useBoard(answer, filters);
   useRememberTown(board);
   const { to, isByTime, question, chooseStand, chooseView } = filters;
-  /** The picker or dialog that is open. */
+  /** The picker that is open. */
   const [asking, ask] = useState();
   const dismiss = () => ask(undefined);
 
@@ -41,12 +38,6 @@ const Board = ({ answer }) => {
   const closeTown = () => chooseTown(undefined);
   useCloseOnBack(hasOpenedTown, closeTown);
 
-  const isLong = !to && !isByTime && board.groups.length > LONG_BOARD;
-  const jump = {
-    open: isLong && (() => ask('letter')),
-    isOpen: asking === 'letter',
-    close: dismiss,
-  };
   const notes = <BoardNotes answer={answer} />;
   const header = (
     <>
@@ -65,7 +56,7 @@ const Board = ({ answer }) => {
     const shared = { board, header, onRefresh: refresh };
     if (to || isByTime) return <TimeList key={question} {...shared} />;
     return (
-      <DestinationList key={question} {...shared} jump={jump}>
+      <DestinationList key={question} {...shared}>
         {board.legs.length > 0 && (
           <Highlights
             board={board}
@@ -86,7 +77,6 @@ const Board = ({ answer }) => {
         <BoardBar
           board={board}
           standName={filters.standName}
-          onJump={jump.open}
           onBack={hasOpenedTown ? closeTown : undefined}
         />
       }

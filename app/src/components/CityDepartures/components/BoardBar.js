@@ -5,7 +5,6 @@ import { dotted, placeTitle, stateName } from '../../../data/words';
 import PinButton from '../../Timetable/PinButton';
 import useNamesakes from '../../Timetable/useNamesakes';
 import AnnouncedText from '../../common/AnnouncedText';
-import IconButton from '../../common/IconButton';
 import TopBar from '../../common/TopBar';
 
 const describeSize = ({ legs, allLegs, allReached: { towns }, city, isWhole }) => {
@@ -18,7 +17,7 @@ const describeSize = ({ legs, allLegs, allReached: { towns }, city, isWhole }) =
 };
 
 /** The stand is named here too, as its chip may be off the edge of the screen. */
-const BoardBar = ({ board, standName, onJump, onBack }) => {
+const BoardBar = ({ board, standName, onBack }) => {
   const search = createSearch(board.city);
   const { from } = useNamesakes(search);
   return (
@@ -32,18 +31,7 @@ const BoardBar = ({ board, standName, onJump, onBack }) => {
           text={dotted(describeSize(board), standName)}
         />
       }
-      right={
-        <>
-          {onJump && (
-            <IconButton
-              icon="sortAlphabeticalVariant"
-              label={t('board.jump.title')}
-              onPress={onJump}
-            />
-          )}
-          <PinButton search={search} />
-        </>
-      }
+      right={<PinButton search={search} />}
       onBack={onBack}
     />
   );

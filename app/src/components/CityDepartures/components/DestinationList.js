@@ -1,22 +1,24 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 
+import AllUnverified from './AllUnverified';
 import BoardRow from './BoardRow';
 import DueBefore from './DueBefore';
 import Group from './Group';
 import GroupFooter from './GroupFooter';
+import LetterButton, { CLEAR_OF_BUTTON } from './LetterButton';
 import LetterDialog from './LetterDialog';
 import MayBeMore, { MAY_BE_MORE } from './MayBeMore';
 import groupItems from './groupItems';
+import { SMALL_BOARD } from './useBoard';
 import useSteadyMinute from './useSteadyMinute';
 import { t } from '../../../data/translate';
 import { cityName } from '../../../data/words';
 import Button from '../../common/Button';
 import LongList from '../../common/LongList';
-import Note from '../../common/Note';
 import SectionTitle from '../../common/SectionTitle';
 
-/** Up to this many buses, every group starts open. */
-const SMALL_BOARD = 20;
+/** With no more destinations than this, a swipe is quicker than a letter. */
+const LONG_BOARD = 10;
 
 /** Decided once, so that a bus added later closes nothing. */
 const useStartsOpen = ({ legs, isWhole }) => {
@@ -27,8 +29,8 @@ const useStartsOpen = ({ legs, isWhole }) => {
 };
 
 /** The board by destination, with `children` above its groups. */
-const DestinationList = ({ board, header, jump, onRefresh, children }) => {
-  const { city, legs, groups, reached, isWhole, start, time } = board;
+const DestinationList = ({ board, header, onRefresh, children }) => {
+  const { city, groups, reached, isWhole, start, time } = board;
   const list = useRef(null);
   const minute = useSteadyMinute(time.now);
   const startsOpen = useStartsOpen(board);
@@ -36,6 +38,15 @@ const DestinationList = ({ board, header, jump, onRefresh, children }) => {
   const isOpen = useCallback(({ key }) => opened[key] ?? startsOpen, [opened, startsOpen]);
   const setOpen = useCallback(
     ({ key }, value) => setOpened((all) => ({ ...all, [key]: value })),
+    []
+  );
+
+  const isLong = groups.length > LONG_BOARD;
+  const [isJumping, setIsJumping] = useState(false);
+  const askLetter = () => setIsJumping(true);
+  const [isTitleGone, setIsTitleGone] = useState(false);
+  const noteTopItem = useCallback(
+    ({ viewableItems: [top] }) => top && setIsTitleGone(top.index > 1),
     []
   );
 
@@ -75,7 +86,7 @@ const DestinationList = ({ board, header, jump, onRefresh, children }) => {
       <SectionTitle
         action={
           item === items[0] &&
-          jump.open && <Button onPress={jump.open}>{t('board.jump.button')}</Button>
+          isLong && <Button onPress={askLetter}>{t('board.jump.button')}</Button>
         }>
         {item.title}
       </SectionTitle>
@@ -98,19 +109,20 @@ const DestinationList = ({ board, header, jump, onRefresh, children }) => {
           <>
             {header}
             {startsOpen && <DueBefore minute={minute} board={board} />}
-            {!startsOpen && !board.isAnyVerified && legs.length > 0 && (
-              <Note icon="informationOutline">{t('board.noneVerified')}</Note>
-            )}
+            <AllUnverified board={board} />
             {children}
           </>
         }
+        contentContainerStyle={isLong ? CLEAR_OF_BUTTON : undefined}
+        onViewableItemsChanged={noteTopItem}
         onRefresh={onRefresh}
       />
-      {jump.isOpen && (
+      {isLong && isTitleGone && <LetterButton onPress={askLetter} />}
+      {isJumping && (
         <LetterDialog
           parts={parts}
           onJump={(key) => list.current.scrollToKey(key)}
-          onDismiss={jump.close}
+          onDismiss={() => setIsJumping(false)}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import {
 } from '@local-bus-timetable/rules';
 import { useEffect, useMemo, useState } from 'react';
 
+import AllUnverified from './AllUnverified';
 import MayBeMore from './MayBeMore';
 import PlaceList from './PlaceList';
 import { NotListed, SearchOnward } from './TownNotFound';
@@ -97,6 +98,7 @@ const GoingToPicker = ({ board, isTyping, hasTown, onChoose, onDismiss }) => {
           resetKey={text}
           header={
             <>
+              {!text && <AllUnverified board={board} />}
               {!text && hasTown && (
                 <Card>
                   <ListRow

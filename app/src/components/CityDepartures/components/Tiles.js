@@ -48,7 +48,7 @@ export const Tile = ({ place, buses, time, ...props }) => {
       <Text variant="strong">{placeName(place)}</Text>
       <Row spread>
         {time && (
-          <Text variant={time.isTimed ? 'title' : 'small'} tone={time.tone}>
+          <Text variant={time.isTimed ? 'title' : 'strong'} tone={time.tone}>
             {time.when}
           </Text>
         )}

@@ -5,13 +5,12 @@ import { dayName } from '../../../data/timeWords';
 import { statusLabel } from '../../../data/words';
 
 /** A departure where there is no room for its row: the time, and what must be known beside it. */
-const describeTime = (departure, { placesById, time, isAnyVerified }) => {
+const describeTime = (departure, { placesById, time, marksUnverified }) => {
   const day = dayDue(departure, time.start);
   const when = whenLabel(departure, placesById);
   const otherDay = day > time.day && dayName(day, time.today);
   const status = statusLabel(departure.route);
-  // When no bus is verified, the board says so once.
-  const isMarked = !isVerified(departure) && (isAnyVerified || departure.route.isWaiting);
+  const isMarked = !isVerified(departure) && (marksUnverified || departure.route.isWaiting);
   const left = time.isNow && !otherDay && timeLeft(departure, time.now, { spoken: true });
   return {
     when,

@@ -16,6 +16,9 @@ import { useCallback, useMemo } from 'react';
 import { placeName } from '../../../data/words';
 import { useOpenDeparture } from '../../Timetable/useOpeners';
 
+/** Up to this many buses, a board shows them all in full. */
+export const SMALL_BOARD = 20;
+
 const NO_LEGS = [];
 
 /** What the filters leave of a board, and all else that its lists share. */
@@ -78,7 +81,7 @@ const useBoard = (answer, { time, start, standId, to }) => {
       legs: to ? legsReaching(town) : leaving,
       busesAt,
       namesStand: !standId && standsOf(allLegs).length > 1,
-      isAnyVerified: allLegs.some(isVerified),
+      marksUnverified: allLegs.length <= SMALL_BOARD || allLegs.some(isVerified),
       /** The search from the chosen stand or the city, on the same day and from the same hour. */
       searchTo: (place) => ({
         from: placesById.has(standId) ? stopTarget(placesById.get(standId)) : city,
