@@ -12,6 +12,7 @@ const toLatinDigit = (digit) => {
 /** Words for a part of the day, with the first and last hour that each can mean. */
 const PARTS_OF_DAY = [
   [/morning|subah|सुबह|सवेरे|सबेरे|प्रातः?|भोर|সকাল|ভোর/, 1, 11],
+  [/तड़?के/, 0, 7],
   [/(?:after)?noon|dopahar|दोपहर|दिन|দুপুর/, 10, 17],
   [/evening|shaa?m|शाम|सायं|বিকেল|বিকাল|সন্ধ্যা|সন্ধে/, 15, 22],
   [/(?:mid)?night|raat|रात्रि|रात|রাত/, 18, 29],

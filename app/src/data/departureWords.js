@@ -1,13 +1,6 @@
 // A departure in words. An untimed stop has no time of its own, and none is ever given for it.
 
-import {
-  dayDue,
-  dayOf,
-  isTimed,
-  minuteOfDay,
-  MINUTES_PER_DAY,
-  stopsOf,
-} from '@local-bus-timetable/rules';
+import { dayDue, dayOf, isTimed, MINUTES_PER_DAY, stopsOf } from '@local-bus-timetable/rules';
 
 import {
   arrivalTime,
@@ -22,11 +15,8 @@ import {
 import { t } from './translate';
 import { cityName, dotted, placeLabel, placeName } from './words';
 
-const isBeforeNoon = (minute) => minuteOfDay(minute) < MINUTES_PER_DAY / 2;
-
 /** Whether one "AM", or one Hindi word for the part of the day, serves for both. */
-export const sharePartOfDay = (a, b) =>
-  [partOfDay, isBeforeNoon].every((part) => part(a) === part(b));
+export const sharePartOfDay = (a, b) => partOfDay(a) === partOfDay(b);
 
 /** "8:40 AM", "Between 8:30 and 10:15 AM" or "After 5:30 PM from Ranchi". */
 export const whenLabel = ({ route, leavesAt, untimed }, placesById) => {

@@ -14,12 +14,15 @@ import { dateLocale, t } from './translate';
 
 const hourOf = (minute) => Math.floor(minuteOfDay(minute) / 60);
 
-/** What Hindi says in place of AM and PM. */
+/**
+ * What Hindi says in place of AM and PM. The hours after midnight have a word of their own, since
+ * "tomorrow, 1 at night" is heard as a day later than it is.
+ */
 export const partOfDay = (minute) => {
   const hour = hourOf(minute);
-  if (hour < 4 || hour >= 20) return 'night';
-  if (hour < 12) return 'morning';
-  return hour < 16 ? 'afternoon' : 'evening';
+  if (hour < 12) return hour < 4 ? 'smallHours' : 'morning';
+  if (hour < 16) return 'afternoon';
+  return hour < 20 ? 'evening' : 'night';
 };
 
 const withPartOfDay = (time, minute) =>

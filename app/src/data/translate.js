@@ -10,9 +10,10 @@ import { createInstance } from 'i18next';
 import english from './locales/en';
 import hindi from './locales/hi';
 
+/** `timeWidth` holds the widest time of a row, so that the rows' words line up beside it. */
 export const LANGUAGES = {
-  en: { name: 'English', translation: english, dateLocale: enUS },
-  hi: { name: 'हिंदी', translation: hindi, dateLocale: hi },
+  en: { name: 'English', translation: english, dateLocale: enUS, timeWidth: 86 },
+  hi: { name: 'हिंदी', translation: hindi, dateLocale: hi, timeWidth: 98 },
 };
 
 export const phoneLanguage =
@@ -45,6 +46,8 @@ export const setLanguage = (language) => {
 };
 
 export const dateLocale = () => LANGUAGES[i18next.language].dateLocale;
+
+export const timeWidth = () => LANGUAGES[i18next.language].timeWidth;
 
 /** A language's own names for `states` and `cities`, where it has some. */
 export const placeNames = () => LANGUAGES[i18next.language].translation.places;

@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import StatusBadge from './StatusBadge';
 import { arrivalLabel, standLabel, timeLeft, viaLabel, whenLabel } from '../../data/departureWords';
 import { dayName } from '../../data/timeWords';
-import { t } from '../../data/translate';
+import { t, timeWidth } from '../../data/translate';
 import {
   dotted,
   operatorLabel,
@@ -42,10 +42,9 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 3,
     backgroundColor: colors.outlineVariant,
   },
-  when: { minWidth: 86, maxWidth: '100%' },
-  whenUntimed: { width: '100%' },
+  when: { maxWidth: '100%' },
   // With large text there is no room beside the time, and these drop below it.
-  details: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' },
+  details: { flexGrow: 1, flexBasis: 155, maxWidth: '100%' },
 }));
 
 /**
@@ -94,7 +93,7 @@ const DepartureRow = (props) => {
         <View
           style={[styles.edge, !isMuted && { backgroundColor: colorOfCity(destination.city) }]}
         />
-        <View style={isTimed(departure) ? styles.when : styles.whenUntimed}>
+        <View style={[styles.when, { minWidth: isTimed(departure) ? timeWidth() : '100%' }]}>
           <Text variant={isTimed(departure) ? 'time' : 'title'} tone={isMuted ? 'muted' : 'plain'}>
             {when}
           </Text>

@@ -9,7 +9,9 @@ import Dialog from '../common/Dialog';
 
 /** From 4 AM, when the first buses start. */
 const HOURS = Array.from({ length: 24 }, (_, index) => minuteOfDay((index + 4) * 60));
-const PART_STARTS = HOURS.filter((minute) => partOfDay(minute) !== partOfDay(minute - 1));
+const PART_STARTS = HOURS.filter(
+  (minute) => minute > 0 && partOfDay(minute) !== partOfDay(minute - 1)
+);
 
 const HourDialog = ({ after, noHour, onChoose, onDismiss }) => {
   const choice = (minute, words, isChosen) => (

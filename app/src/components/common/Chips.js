@@ -9,12 +9,15 @@ const useStyles = themedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginBottom: 6 },
   row: { gap: 4, paddingHorizontal: GUTTER, paddingBottom: 2 },
   chip: {
+    minWidth: 56,
     borderRadius: TOUCH_SIZE,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
   // A chip is as high as its label, so these add up to a thumb's height.
   label: {
+    flexGrow: 1,
+    textAlign: 'center',
     lineHeight: 24,
     marginVertical: 12,
     marginLeft: 9,
