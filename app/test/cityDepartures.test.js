@@ -210,6 +210,9 @@ test('By time has a heading for each hour, and after the last bus names the next
   expect(times()).toEqual(['8:00 AM', '8:45 AM', '7:00 AM']);
   expect(headings()).toEqual(expect.arrayContaining(['8 AM', 'Earlier today · 7 AM']));
 
+  await setClock('08:50');
+  expect(screen.getByText(/was due 5\smin ago/)).toBeTruthy();
+  expect(screen.queryByText('No more buses listed today')).toBeNull();
   await setClock('22:00');
   expect(screen.getByText('No more buses listed today')).toBeTruthy();
   expect(screen.getByText(/^The next listed bus: tomorrow 7:00/)).toBeTruthy();

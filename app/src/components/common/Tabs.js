@@ -35,7 +35,11 @@ const Tabs = ({ labels, value, onChange }) => {
           aria-selected={each === value}
           style={[styles.tab, each === value && styles.chosen]}
           onPress={() => onChange(each)}>
-          <Text variant="strong" tone={each === value ? 'plain' : 'muted'} style={styles.label}>
+          <Text
+            variant="strong"
+            tone={each === value ? 'plain' : 'muted'}
+            maxFontSizeMultiplier={1.5}
+            style={styles.label}>
             {title}
           </Text>
         </Touchable>

@@ -45,8 +45,11 @@ const findMatches = (reached, text) => {
     [target.name, placeName(target)].some((name) => normalizeName(name) === key);
   const exact = starting.filter(isExact);
   const guesses = key.length >= LETTERS_TO_GUESS || starting.length === 0 ? near(text) : [];
-  const others = [...new Set([...starting, ...guesses])].filter((place) => !exact.includes(place));
-  return { exact, others, isUnlike: starting.length === 0 };
+  return {
+    exact,
+    plain: [...new Set([...exact, ...starting])],
+    guesses: guesses.filter((place) => !starting.includes(place)),
+  };
 };
 
 /** Every place that the board's buses reach, with its next bus, narrowed by what she types. */
@@ -54,7 +57,10 @@ const GoingToPicker = ({ board, isTyping, hasTown, onChoose, onDismiss }) => {
   const { allReached } = board;
   const [typed, setTyped] = useState('');
   const text = tidyName(typed);
-  const matches = useMemo(() => text && findMatches(allReached, text), [allReached, text]);
+  const matches = useMemo(
+    () => (text ? findMatches(allReached, text) : undefined),
+    [allReached, text]
+  );
   // Indexing once the list is drawn, as the keyboard rises, keeps the first keystroke quick.
   useEffect(() => {
     const timer = setTimeout(reachedMatcher, 100, allReached);
@@ -68,12 +74,13 @@ const GoingToPicker = ({ board, isTyping, hasTown, onChoose, onDismiss }) => {
   const to = typedPlace(text);
   const submit = () => text && choose(matches.exact.length === 1 ? matches.exact[0].target : to);
   const isKnown = !matches || matches.exact.length > 0;
+  const isUnlike = matches?.plain.length === 0;
   const sections = matches
     ? [
-        { places: matches.exact },
+        { places: matches.plain },
         {
-          title: isKnown ? t('board.goingTo.similar') : t('board.goingTo.didYouMean'),
-          places: matches.others,
+          title: isUnlike ? t('board.goingTo.didYouMean') : t('board.goingTo.similar'),
+          places: matches.guesses,
         },
       ]
     : everyPlace(board);
@@ -108,11 +115,11 @@ const GoingToPicker = ({ board, isTyping, hasTown, onChoose, onDismiss }) => {
                   />
                 </Card>
               )}
-              {matches && matches.isUnlike && (
+              {isUnlike && (
                 <NotListed
                   to={to}
                   board={board}
-                  mayBeMisspelt={matches.others.some(({ target }) => isTwin(to, target))}
+                  mayBeMisspelt={matches.guesses.some(({ target }) => isTwin(to, target))}
                 />
               )}
             </>

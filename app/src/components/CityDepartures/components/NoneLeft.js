@@ -1,6 +1,7 @@
 import {
   filterBoard,
   findFirstToCome,
+  findJustDue,
   isUpcoming,
   legsTo,
   nextDeparture,
@@ -18,11 +19,11 @@ const titleOf = ({ legs, hasEveryBus }) => {
   return legs.length > 0 ? t('board.none.today') : t('board.none.match');
 };
 
-/** Says when no bus is left today or under the filters, and names the next with its day. */
+/** Says when no bus is left today, even a late one, or under the filters, and names the next with its day. */
 const NoneLeft = ({ board, filters }) => {
   const { legs, allLegs, town, standId, placesById, isWhole, time } = board;
   const isComing = (leg) => isUpcoming(nextDeparture(leg, time.start), time.start);
-  if (legs.some(isComing)) return null;
+  if (legs.some(isComing) || (time.isNow && findJustDue(legs, time.now))) return null;
 
   const fromStand = filterBoard(town ? legsTo(town) : allLegs, { standId });
   const next = findFirstToCome(fromStand, Math.max(time.start, time.now));
