@@ -132,3 +132,14 @@ test('behind a Wi-Fi login page, Home has the offline tag with the age, and lose
   await screen.findByText(/^Offline – cached data.*saved 2 months ago/);
   expect(recentRow()).toMatch(/^Dumka to Deoghar, 7:30 AM/);
 });
+
+test('while a new list is cut short, Home gives the age of the old one that it shows', async () => {
+  await open(BOARD);
+  await server.control('reset');
+  await server.seed(...manyBuses(300, 'Dumka', 'Jama'));
+  await server.fail({ kind: 'dropRequest', path: 'cursor=' });
+  phone.setClock('2027-03-17 06:50');
+  await phone.restart();
+  await screen.findByText(/^Offline – cached data.*saved 2 months ago/);
+  expect(recentRow()).toMatch(/7:30 AM.*2 buses/);
+});

@@ -6,6 +6,12 @@ import { homeSearchesState } from '../selectors';
 import { listsFor } from '../timetable/lists';
 import { Refusal } from '../utilities/network/errors';
 
+/** An older whole list answers while a new one arrives. */
+const shownList = (timetable, search) => {
+  const lists = listsFor(timetable, search);
+  return lists.find(({ isWhole }) => isWhole) ?? lists[0];
+};
+
 /** How far Home's rows can be trusted. `fetchedAt` is that of the oldest, if any is saved. */
 const useFreshness = () => {
   const searches = useRecoilValue(homeSearchesState);
@@ -13,7 +19,7 @@ const useFreshness = () => {
   const allChecks = useRecoilValue(checksState);
   const isOnline = useRecoilValue(isOnlineState);
   const checks = searches.flatMap((search) => lastCheckOf(timetable, allChecks, search) ?? []);
-  const times = searches.flatMap((search) => listsFor(timetable, search)[0]?.fetchedAt ?? []);
+  const times = searches.flatMap((search) => shownList(timetable, search)?.fetchedAt ?? []);
   return {
     fetchedAt: times.length > 0 ? Math.min(...times) : undefined,
     isChecking: checks.some(({ running }) => running),
