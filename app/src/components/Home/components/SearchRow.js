@@ -42,13 +42,13 @@ const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
   // A city may have thousands of buses to unpack, so Home is drawn first.
   const isReady = useDeferredValue(true, Boolean(search.to));
   const answer = useSavedAnswer(isReady ? search : undefined);
-  const { legs, stand } = useRowLegs(search, answer ?? NOT_READ_YET);
+  const { legs, ...narrowed } = useRowLegs(search, answer ?? NOT_READ_YET);
   const nextBus = useMemo(() => findNextBus(legs, now), [legs, now]);
   const hasBusToday = nextBus && isUpcoming(nextBus.next, now);
   const journeys = useJourneys(hasBusToday ? undefined : answer, now);
   const describe = (options) =>
     answer
-      ? describeRow({ ...answer, legs, stand, journeys }, nextBus, now, options)
+      ? describeRow({ ...answer, legs, ...narrowed, journeys }, nextBus, now, options)
       : { remarks: [] };
   const { time, day, left, leavesAt, unverified, facts, remarks } = describe();
   const spoken = describe({ spoken: true });

@@ -38,7 +38,7 @@ const describeLater = ({ next, following }, { legs, search, hasEveryBus }, now, 
   ];
 };
 
-const describeBoard = (next, { search: { goingTo }, stand, legs, placesById, isWhole }) => [
+const describeBoard = (next, { goingTo, stand, legs, placesById, isWhole }) => [
   stand && t('departure.from', { stand: stand.name }),
   goingTo && t('home.row.goingTo', { place: placeLabel(goingTo) }),
   next &&
@@ -94,8 +94,8 @@ const describeSoonerJourney = ({ upcoming: [journey], placesById }, now) => {
  * sooner bus may be missing from it.
  */
 const describeRow = (answer, nextBus, now, options = {}) => {
-  const { search, placesById, isWhole, isStored, otherSpellings, journeys } = answer;
-  const twins = otherSpellings
+  const { search, placesById, isWhole, isStored, otherSpellings, twinTowns, journeys } = answer;
+  const twins = [...twinTowns.map((twin) => ({ ...twin, placesById, isWhole })), ...otherSpellings]
     .slice(0, 1)
     .map((twin) => dotted(twinTitle(twin, options.spoken), twinBuses(twin, now)));
   const board = search.to ? [] : describeBoard(nextBus?.next, answer);
