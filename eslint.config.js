@@ -15,6 +15,11 @@ const oneWayImports = [
   { target: './app/src', from: './server' },
   { target: './app/src/state', from: './app/src/components' },
   { target: './app/src/state/utilities', from: './app/src/state/actions' },
+  {
+    target: './app/src/components',
+    from: ['outbox', 'timetable', 'utilities'].map((folder) => `./app/src/state/${folder}`),
+    message: 'Screens reach state through hooks, atoms, selectors and actions.',
+  },
   { target: './server/!(http|commands|test)/**', from: './server/http' },
 ];
 

@@ -16,7 +16,7 @@ import {
 } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
 import { isOnlineState, savedTimetableState, ownRoutesState, toastState } from '../src/state/atoms';
-import { timetableState } from '../src/state/selectors';
+import { contributionsState, timetableState } from '../src/state/selectors';
 
 withPhoneAndServer();
 
@@ -268,13 +268,7 @@ test('discarding a delete that is stuck behind its add keeps the route', async (
   await server.fail({ kind: 'status', status: 500 });
   await saveRoute(app, 'add', id, routeBody('Mine'));
   await removeRoute(app, { routeId: id });
-  const state = {
-    ownRoutes: [],
-    ownReports: [],
-    outbox: app.outbox(),
-    timetable: app.get(savedTimetableState),
-  };
-  await discardWrite(app, contributionItems(state).at(-1).write);
+  await discardWrite(app, contributionItems(app.get(contributionsState)).at(-1).write);
   expect(app.outbox().map(({ action }) => action)).toEqual(['add']);
 });
 

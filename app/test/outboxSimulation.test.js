@@ -15,6 +15,7 @@ import { bus } from '../../rules/test/support/bus';
 import contributionItems from '../src/components/Contributions/components/contributionItems';
 import { castVote, removeRoute, saveRoute, sendReport } from '../src/state/actions/contributions';
 import { retryWrite } from '../src/state/actions/outbox';
+import listContributions from '../src/state/outbox/listContributions';
 import { isStuck } from '../src/state/outbox/queue';
 import { emptyTimetable } from '../src/state/timetable/timetable';
 
@@ -113,12 +114,14 @@ const differences = async () => {
 };
 
 const idsShownAsStuck = () =>
-  contributionItems({
-    ownRoutes: [],
-    ownReports: [],
-    outbox: app.outbox(),
-    timetable: emptyTimetable,
-  })
+  contributionItems(
+    listContributions({
+      ownRoutes: [],
+      ownReports: [],
+      outbox: app.outbox(),
+      timetable: emptyTimetable,
+    })
+  )
     .filter(({ write }) => write && isStuck(write))
     .map(({ write }) => write.routeId ?? write.id);
 

@@ -16,6 +16,7 @@ import { LANGUAGES } from '../data/translate';
 import { followsDisk, storedOnDisk } from './timetable/persist';
 import { createPlaceIndex } from './timetable/savedSuggestions';
 import { routeDraftSchema } from './utilities/routeDrafts';
+import { currentInstallId } from './utilities/storage/install';
 import { followsUnstored, listOf, readFrom, storedAs } from './utilities/storage/ownData';
 
 const storedList = (key, item, trim) =>
@@ -28,6 +29,11 @@ export const nowState = atom({ key: 'now', effects: [followsMinute] });
 export const clockGapState = atom({ key: 'clockGap', effects: [followsClockGap] });
 
 export const isOnlineState = atom({ key: 'isOnline', default: true, effects: [followsConnection] });
+
+export const installIdState = atom({
+  key: 'installId',
+  effects: [({ setSelf }) => setSelf(currentInstallId())],
+});
 
 /** What the server last said of itself and of this install. */
 export const configState = atom({

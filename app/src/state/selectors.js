@@ -3,16 +3,19 @@ import { selector } from 'recoil';
 
 import {
   hasUnstoredDataState,
+  outboxState,
+  ownReportsState,
+  ownRoutesState,
+  recentSearchesState,
   savedTimetableState,
   timetableDiskState,
-  outboxState,
-  recentSearchesState,
 } from './atoms';
+import listContributions from './outbox/listContributions';
 import { waitingRouteWrites, withUnsent } from './outbox/unsentRoutes';
 import { journeysToKeep } from './timetable/journeys';
 import { savedCities } from './timetable/savedSuggestions';
 import { namedTwins } from './timetable/twins';
-import { directionsOf } from './utilities/recentList';
+import { directionsOf, pinnedOf, recentsOf } from './utilities/recentList';
 
 // By default a selector keeps every value that it ever had.
 const derived = (key, get) =>
@@ -39,10 +42,17 @@ export const recentPlacesState = derived('recentPlaces', ({ get }) => {
   return distinctBy(places, targetKey);
 });
 
+/** Home's searches: each `pinned` one as its directions, and then the `recents`. */
+export const homeSectionsState = derived('homeSections', ({ get }) => {
+  const searches = get(recentSearchesState);
+  return { pinned: pinnedOf(searches).map(directionsOf), recents: recentsOf(searches) };
+});
+
 /** A search for each row on Home, the pinned ones first. */
-export const homeSearchesState = derived('homeSearches', ({ get }) =>
-  get(recentSearchesState).flatMap((search) => (search.isPinned ? directionsOf(search) : search))
-);
+export const homeSearchesState = derived('homeSearches', ({ get }) => {
+  const { pinned, recents } = get(homeSectionsState);
+  return [...pinned.flat(), ...recents];
+});
 
 // The searches' twins and journeys. As text, so that what follows changes only when they do.
 const relatedTextState = derived('relatedText', ({ get }) => {
@@ -63,6 +73,15 @@ export const keptSearchesState = derived('keptSearches', ({ get }) => [
 
 export const savedCitiesState = derived('savedCities', ({ get }) =>
   savedCities(get(savedTimetableState))
+);
+
+export const contributionsState = derived('contributions', ({ get }) =>
+  listContributions({
+    ownRoutes: get(ownRoutesState),
+    ownReports: get(ownReportsState),
+    outbox: get(outboxState),
+    timetable: get(savedTimetableState),
+  })
 );
 
 export const isStorageFullState = derived(

@@ -10,14 +10,9 @@ import WriteStatus from './WriteStatus';
 import contributionItems from './components/contributionItems';
 import { t } from '../../data/translate';
 import { refreshContributions } from '../../state/actions/contributions';
-import {
-  savedTimetableState,
-  outboxState,
-  ownReportsState,
-  ownRoutesState,
-} from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
 import useRefresh from '../../state/hooks/useRefresh';
+import { contributionsState } from '../../state/selectors';
 import WithReportSheet from '../Report/WithReportSheet';
 import OfflineTag from '../Timetable/OfflineTag';
 import Button from '../common/Button';
@@ -46,15 +41,9 @@ const Contribution = ({ type, onEditReport, ...item }) => {
 };
 
 const Contributions = ({ navigation }) => {
-  const ownRoutes = useRecoilValue(ownRoutesState);
-  const ownReports = useRecoilValue(ownReportsState);
-  const outbox = useRecoilValue(outboxState);
-  const timetable = useRecoilValue(savedTimetableState);
+  const contributions = useRecoilValue(contributionsState);
   const { isLoading, error, refresh } = useRefresh(useAction(refreshContributions));
-  const items = useMemo(
-    () => contributionItems({ ownRoutes, ownReports, outbox, timetable }),
-    [ownRoutes, ownReports, outbox, timetable]
-  );
+  const items = useMemo(() => contributionItems(contributions), [contributions]);
   const [editedReport, setEditedReport] = useState(null);
   const renderItem = ({ item: { key, ...item } }) =>
     item.type === 'title' ? (

@@ -5,7 +5,7 @@ import { describeRoute, routeTitle } from '../../data/contributionWords';
 import { t } from '../../data/translate';
 import { removeRoute } from '../../state/actions/contributions';
 import useAction from '../../state/hooks/useAction';
-import { isStuck } from '../../state/outbox/queue';
+import useWriteProgress from '../../state/hooks/useWriteProgress';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import ConfirmDialog from '../common/ConfirmDialog';
@@ -17,7 +17,7 @@ const RouteActions = ({ route, places, write, onDeleted }) => {
   const [isDeleting, setIsDeleting] = useState(false);
   const isPending = route.status === 'pending';
   // Its status already offers to discard it.
-  const isStuckAdd = write?.action === 'add' && isStuck(write);
+  const isStuckAdd = useWriteProgress(write).isStuck && write.action === 'add';
 
   const confirm = () => {
     remove(describeRoute({ route, places }));

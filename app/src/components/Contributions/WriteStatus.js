@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useRecoilValue } from 'recoil';
 
 import { subjectText, writeText } from '../../data/contributionWords';
 import { refusalText, t } from '../../data/translate';
 import { discardWrite } from '../../state/actions/contributions';
 import { sendNow } from '../../state/actions/outbox';
-import { isOnlineState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
-import { canSendAgain, hasFailed, isStuck, MAX_ATTEMPTS } from '../../state/outbox/queue';
+import useWriteProgress from '../../state/hooks/useWriteProgress';
 import themedStyles from '../../styles/themedStyles';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
@@ -22,25 +20,25 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1 },
 }));
 
-const describe = (write, isOnline) => {
+const describe = (write, { hasFailed, canSend, maxAttempts }) => {
   if (write.refusal) {
     return {
       title: t('contributions.notAccepted'),
       text: refusalText(write.refusal),
-      retry: canSendAgain(write) && t('contributions.sendAgain'),
+      retry: canSend && t('contributions.sendAgain'),
     };
   }
-  if (hasFailed(write)) {
+  if (hasFailed) {
     return {
       title: t('contributions.uploadFailed'),
-      text: writeText(write, 'gaveUp', { tries: MAX_ATTEMPTS }),
+      text: writeText(write, 'gaveUp', { tries: maxAttempts }),
       retry: t('contributions.retry'),
     };
   }
   return {
     title: t('bus.status.waiting'),
     text: writeText(write, 'saved'),
-    retry: isOnline && write.attempts > 0 && t('contributions.sendNow'),
+    retry: canSend && t('contributions.sendNow'),
   };
 };
 
@@ -50,13 +48,14 @@ const WriteStatus = ({ write, onEdit }) => {
   const sendAgain = useAction(sendNow);
   const discard = useAction(discardWrite);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const { title, text, retry } = describe(write, useRecoilValue(isOnlineState));
+  const { isStuck, ...progress } = useWriteProgress(write);
+  const { title, text, retry } = describe(write, progress);
 
   return (
     <View style={styles.strip}>
       <View aria-live="polite" style={styles.row}>
         <Icon
-          name={isStuck(write) ? 'alertCircleOutline' : 'cloudUploadOutline'}
+          name={isStuck ? 'alertCircleOutline' : 'cloudUploadOutline'}
           size={20}
           color="caution"
         />
@@ -68,9 +67,7 @@ const WriteStatus = ({ write, onEdit }) => {
         </View>
       </View>
       <ButtonRow>
-        {isStuck(write) && (
-          <Button onPress={() => setIsDiscarding(true)}>{t('common.discard')}</Button>
-        )}
+        {isStuck && <Button onPress={() => setIsDiscarding(true)}>{t('common.discard')}</Button>}
         {onEdit && <Button onPress={onEdit}>{t('contributions.edit')}</Button>}
         {retry && <Button onPress={() => sendAgain(write)}>{retry}</Button>}
       </ButtonRow>

@@ -8,8 +8,8 @@ import SearchForm from './components/SearchForm';
 import Searches from './components/Searches';
 import { t } from '../../data/translate';
 import { checkHomeSearches } from '../../state/actions/checks';
-import { recentSearchesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
+import { homeSectionsState } from '../../state/selectors';
 import BusiestCities from '../Timetable/BusiestCities';
 import { useOpenSearch } from '../Timetable/useOpeners';
 import UpdateBanner from '../Update/UpdateBanner';
@@ -41,7 +41,8 @@ const FirstSteps = () => {
 
 const Home = () => {
   const scroller = useRef(null);
-  const searches = useRecoilValue(recentSearchesState);
+  const { pinned, recents } = useRecoilValue(homeSectionsState);
+  const hasSearches = pinned.length + recents.length > 0;
   const pull = usePull(useAction(checkHomeSearches));
   return (
     <Screen bar={<HomeBar />}>
@@ -49,14 +50,18 @@ const Home = () => {
         <UpdateBanner isDismissible />
         <SearchForm />
         <PausedWhileCovered>
-          {searches.length > 0 && (
-            <Searches searches={searches} showForm={() => scroller.current.scrollTo({ y: 0 })} />
+          {hasSearches && (
+            <Searches
+              pinned={pinned}
+              recents={recents}
+              showForm={() => scroller.current.scrollTo({ y: 0 })}
+            />
           )}
         </PausedWhileCovered>
         <Note caution icon="informationOutline">
           {t('about.independence')} {t('about.timings')}
         </Note>
-        {searches.length === 0 && <FirstSteps />}
+        {!hasSearches && <FirstSteps />}
       </ScrollView>
     </Screen>
   );

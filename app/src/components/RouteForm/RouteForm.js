@@ -3,11 +3,11 @@ import { useRecoilValue } from 'recoil';
 
 import Form from './components/Form';
 import { valuesOfLink, valuesOfRoute, valuesOfTrip } from './formValues';
-import useRouteDraft from './useRouteDraft';
 import { t } from '../../data/translate';
+import useRouteDetail from '../../state/hooks/useRouteDetail';
+import useRouteDraft from '../../state/hooks/useRouteDraft';
 import { recentPlacesState } from '../../state/selectors';
 import Missing from '../RouteDetail/Missing';
-import useRouteDetail from '../RouteDetail/useRouteDetail';
 import Message from '../common/Message';
 import Screen from '../common/Screen';
 import TopBar from '../common/TopBar';

@@ -1,19 +1,10 @@
-import { useEffect, useState } from 'react';
-
 import ErrorScreen from './ErrorScreen';
 import { t } from '../../data/translate';
-import openStorage from '../../state/utilities/storage/openStorage';
+import useStorage from '../../state/hooks/useStorage';
 
 /** Shows the app only once what the phone has stored has been read. */
 const StorageGate = ({ children }) => {
-  const [status, setStatus] = useState('opening');
-  useEffect(() => {
-    if (status !== 'opening') return;
-    openStorage().then(
-      () => setStatus('open'),
-      () => setStatus('failed')
-    );
-  }, [status]);
+  const { status, retry } = useStorage();
 
   if (status === 'open') return children;
   return (
@@ -22,7 +13,7 @@ const StorageGate = ({ children }) => {
         title={t('shell.storageFailed')}
         text={t('shell.freeSpace')}
         actionLabel={t('common.tryAgain')}
-        onAction={() => setStatus('opening')}
+        onAction={retry}
       />
     )
   );

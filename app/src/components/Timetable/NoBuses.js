@@ -9,7 +9,6 @@ import SuggestionRow from './SuggestionRow';
 import { useOpenSearch } from './useOpeners';
 import { t } from '../../data/translate';
 import { formLink } from '../../links';
-import { Refusal } from '../../state/utilities/network/errors';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import LoadFailed from '../common/LoadFailed';
@@ -72,7 +71,7 @@ const NoBuses = ({ answer, reason: noneListed = t('results.empty.noDirect'), chi
     );
   }
   if (!isWhole && !error) return <Message icon="bus" title={t('results.empty.looking')} />;
-  if (error instanceof Refusal) {
+  if (answer.isRefused) {
     return (
       <Message icon="alertCircleOutline" title={t('results.empty.refused')} text={error.message} />
     );

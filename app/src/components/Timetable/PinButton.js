@@ -1,14 +1,11 @@
-import { useRecoilValue } from 'recoil';
-
 import { t } from '../../data/translate';
 import { pinSearch, unpinSearch } from '../../state/actions/pins';
-import { recentSearchesState } from '../../state/atoms';
 import useAction from '../../state/hooks/useAction';
-import { findPinned } from '../../state/utilities/recentList';
+import useIsPinned from '../../state/hooks/useIsPinned';
 import IconButton from '../common/IconButton';
 
 const PinButton = ({ search }) => {
-  const isPinned = Boolean(findPinned(useRecoilValue(recentSearchesState), search));
+  const isPinned = useIsPinned(search);
   const toggle = useAction(isPinned ? unpinSearch : pinSearch);
   return (
     <IconButton

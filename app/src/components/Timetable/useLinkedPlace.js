@@ -7,14 +7,8 @@ import {
 } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
-import { savedTimetableState, recentSearchesState } from '../../state/atoms';
+import { findStop } from '../../state/actions/places';
 import useAction from '../../state/hooks/useAction';
-import { findPlace } from '../../state/timetable/timetable';
-
-const findStop = ({ get }, id) =>
-  get(recentSearchesState)
-    .flatMap(({ from, to }) => [from, to])
-    .find((place) => place?.id === id) ?? findPlace(get(savedTimetableState), id);
 
 /** One side of a search, from a link's id or name. Undefined if the link leaves it out. */
 const useLinkedPlace = (text, state, kind) => {

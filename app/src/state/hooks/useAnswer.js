@@ -9,6 +9,7 @@ import { checksState, isOnlineState, nowState, timetableDiskState } from '../ato
 import { timetableState } from '../selectors';
 import readAnswer from '../timetable/readAnswer';
 import { readTwins } from '../timetable/twins';
+import { Refusal } from '../utilities/network/errors';
 
 const readWithTwins = (timetable, search) => {
   const answer = readAnswer(timetable, search);
@@ -32,6 +33,7 @@ const useReadAnswer = (search) => {
     search,
     refresh: () => refresh(search),
     error,
+    isRefused: error instanceof Refusal,
     isLoading: Boolean(running),
     isOffline: !isOnline || Boolean(error),
     /** Whether the whole answer would still be there after a restart with no network. */

@@ -1,20 +1,22 @@
 import { useState } from 'react';
+import { useRecoilValue } from 'recoil';
 
 import { t } from '../../../data/translate';
-import { currentInstallId } from '../../../state/utilities/storage/install';
+import { installIdState } from '../../../state/atoms';
 import Button from '../../common/Button';
 import Card from '../../common/Card';
 import Text from '../../common/Text';
 
 /** It works as a password, so it is on screen only on request. */
 const InstallId = () => {
+  const installId = useRecoilValue(installIdState);
   const [isShown, setIsShown] = useState(false);
   return (
     <Card padded>
       <Text variant="small">{t('about.idWarning')}</Text>
       {isShown && (
         <Text selectable variant="title" testID="install-id">
-          {currentInstallId()}
+          {installId}
         </Text>
       )}
       <Button onPress={() => setIsShown(!isShown)}>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { LastChecked, NotChecked } from './Freshness';
 import PinOffer from './PinOffer';
@@ -7,7 +7,6 @@ import SearchRow from './SearchRow';
 import { t } from '../../../data/translate';
 import { clearRecents } from '../../../state/actions/recents';
 import useAction from '../../../state/hooks/useAction';
-import { directionsOf, pinnedOf, recentsOf } from '../../../state/utilities/recentList';
 import ClockNotes from '../../Timetable/ClockNotes';
 import Button from '../../common/Button';
 import ConfirmDialog from '../../common/ConfirmDialog';
@@ -35,9 +34,7 @@ const ClearButton = () => {
 };
 
 /** The pinned searches and the recent ones, each with its next bus. */
-const Searches = ({ searches, showForm }) => {
-  const pinned = useMemo(() => pinnedOf(searches).map(directionsOf), [searches]);
-  const recents = recentsOf(searches);
+const Searches = ({ pinned, recents, showForm }) => {
   const [menuFor, setMenuFor] = useState(null);
   const card = (rows) =>
     rows.map((search, index) => (

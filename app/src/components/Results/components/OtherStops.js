@@ -1,25 +1,19 @@
-import { cityKey, cityTarget } from '@local-bus-timetable/rules';
-import { useRecoilValue } from 'recoil';
-
 import { t } from '../../../data/translate';
 import { cityName } from '../../../data/words';
-import { timetableState } from '../../../state/selectors';
-import readAnswer from '../../../state/timetable/readAnswer';
+import useOtherStops from '../../../state/hooks/useOtherStops';
 import { useOpenSearch } from '../../Timetable/useOpeners';
 import Card from '../../common/Card';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 
 /** When a single stop was chosen, offers the buses of the rest of its city. */
-const OtherStops = ({ answer: { from, to, legs, moreFromOtherStops }, filters }) => {
-  const timetable = useRecoilValue(timetableState);
+const OtherStops = ({ answer, filters }) => {
+  const { wider, more } = useOtherStops(answer) ?? {};
   const openSearch = useOpenSearch();
-  const stops = [from, to].filter((target) => target?.kind === 'stop');
-  if (!from || !to || stops.length === 0 || cityKey(from) === cityKey(to)) return null;
+  if (!wider) return null;
 
-  const wider = { from: cityTarget(from), to: cityTarget(to) };
-  const more = moreFromOtherStops ?? readAnswer(timetable, wider).legs.length - legs.length;
-  if (more <= 0) return null;
+  const { from, to } = answer;
+  const stops = [from, to].filter(({ kind }) => kind === 'stop');
 
   const cities = [...new Set(stops.map(cityName))].join(', ');
   return (

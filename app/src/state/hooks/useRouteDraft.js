@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useSetRecoilState } from 'recoil';
 
-import { routeDraftsState } from '../../state/atoms';
-import useAction from '../../state/hooks/useAction';
-import { findDraft, withDraft, withoutDraft } from '../../state/utilities/routeDrafts';
+import { routeDraftsState } from '../atoms';
+import useAction from './useAction';
+import { findDraft, withDraft, withoutDraft } from '../utilities/routeDrafts';
 
 const readDraft = ({ get }, form) => findDraft(get(routeDraftsState), form);
 

@@ -2,14 +2,14 @@ import { withTheirPlaces } from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent } from 'react';
 import { useRecoilValue } from 'recoil';
 
-import { refreshRoute } from '../../state/actions/routes';
-import { isOnlineState, outboxState, ownRoutesState } from '../../state/atoms';
-import useAction from '../../state/hooks/useAction';
-import useRefresh from '../../state/hooks/useRefresh';
-import { routeWrites } from '../../state/outbox/queue';
-import { unsentRouteOf } from '../../state/outbox/unsentRoutes';
-import { timetableState } from '../../state/selectors';
-import { readRoute } from '../../state/timetable/routes';
+import { refreshRoute } from '../actions/routes';
+import { isOnlineState, outboxState, ownRoutesState } from '../atoms';
+import useAction from './useAction';
+import useRefresh from './useRefresh';
+import { routeWrites } from '../outbox/queue';
+import { unsentRouteOf } from '../outbox/unsentRoutes';
+import { timetableState } from '../selectors';
+import { readRoute } from '../timetable/routes';
 
 /** A hidden route is never saved, so a moderator sees it straight from the reply. */
 const hiddenCopy = (reply) =>
