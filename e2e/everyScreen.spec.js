@@ -105,7 +105,7 @@ const JOURNEYS = {
     await server.seed({ routes });
     await page.goto('/city/Gumla');
     await check(say('board.byDestination'));
-    await tap(page, say('board.jump.title'));
+    await tap(page, say('board.jump.button'));
     await check(say('common.cancel'));
     await tap(page, 'V');
     await check(LONG_TOWN);
