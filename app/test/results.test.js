@@ -160,7 +160,7 @@ test('pulling down fetches a bus that was added meanwhile, and one tap reverses 
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('Deoghar 10:00 > Dumka 12:30'));
   await openResults();
   await server.seed(bus('Dumka 08:00 > Deoghar 10:30'));
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
   expect(spoken('departure-row')).toHaveLength(2);
 
   await tap('Reverse the trip');
