@@ -14,5 +14,4 @@ export const daysLater = (daysOfService, days) => {
 export const startsOn = (route, day) => (route.daysOfService & weekdayBit(weekdayOf(day))) !== 0;
 
 /** The days on which the bus calls at a stop, which are one later after midnight. */
-export const daysAt = ({ daysOfService }, { dayOffset }) =>
-  dayOffset ? ((daysOfService << 1) | (daysOfService >> 6)) & EVERY_DAY : daysOfService;
+export const daysAt = ({ daysOfService }, { dayOffset }) => daysLater(daysOfService, dayOffset);

@@ -24,8 +24,8 @@ const isTownName = (name) => !/[?,]/.test(name);
 
 const capitalized = (name) => name[0].toUpperCase() + name.slice(1);
 
-/** Twins in one state carry their districts, except the one that its district is named for. */
-const tellTwinsApart = (towns) => {
+/** Namesakes in one state carry their districts, except the one that its district is named for. */
+const tellNamesakesApart = (towns) => {
   const districts = new Map();
   for (const town of towns) {
     districts.set(cityKey(town), (districts.get(cityKey(town)) ?? new Set()).add(town.district));
@@ -53,7 +53,7 @@ const readTowns = () => {
         district: districts.get(`IN.${admin1}.${admin2}`)?.replace(/ ?(district|division) ?/i, ''),
       };
     });
-  return distinctBy(tellTwinsApart(towns), cityKey);
+  return distinctBy(tellNamesakesApart(towns), cityKey);
 };
 
 let gazetteer;

@@ -14,7 +14,7 @@ const BY_OTHER_NAME = 0.3;
 /** How much worse than the best a loose match can be and still be listed. */
 const SUGGEST_WITHIN = 2;
 
-// A twin town, "Gobindpur (Dhanbad)", is also known without its district.
+// A town such as "Gobindpur (Dhanbad)" is also known without its district.
 const namesOf = (suggestion) => {
   const { kind, name } = suggestion;
   const own = [...new Set([name, name.replace(/(.)\(.*\)$/, '$1')])];

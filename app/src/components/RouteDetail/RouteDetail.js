@@ -91,7 +91,7 @@ const Detail = ({ detail, params, onReport }) => {
 
 const DetailAndSheet = ({ params }) => {
   const detail = useRouteDetail(params.id.toLowerCase());
-  // Held apart from the detail, so that a half-written note outlasts the route's being hidden.
+  // Kept out here, so that a half-written note is not lost if the route is hidden meanwhile.
   const [reported, setReported] = useState(null);
   return (
     <WithReportSheet report={reported} onClose={() => setReported(null)}>

@@ -1,8 +1,8 @@
 import { scoreLabel, statusLabel } from '../../data/words';
 import Badge from '../common/Badge';
 
-const StatusBadge = ({ route, withScore, style }) => (
-  <Badge tone={route.status === 'verified' ? 'good' : 'caution'} style={style}>
+const StatusBadge = ({ route, withScore }) => (
+  <Badge tone={route.status === 'verified' ? 'good' : 'caution'}>
     {withScore && !route.isWaiting
       ? `${statusLabel(route)} ${scoreLabel(route.score)}`
       : statusLabel(route)}

@@ -15,12 +15,12 @@ const useStyles = themedStyles((colors) => ({
   },
   good: { color: colors.good, backgroundColor: colors.goodContainer },
   caution: { color: colors.caution, backgroundColor: colors.cautionContainer },
-  plain: { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
 }));
 
-const Badge = ({ tone = 'plain', style, ...props }) => {
+/** `tone` is 'good' or 'caution'. */
+const Badge = ({ tone, ...props }) => {
   const styles = useStyles();
-  return <PaperBadge numberOfLines={0} style={[styles.badge, styles[tone], style]} {...props} />;
+  return <PaperBadge numberOfLines={0} style={[styles.badge, styles[tone]]} {...props} />;
 };
 
 export default Badge;

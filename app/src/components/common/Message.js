@@ -9,7 +9,7 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
 });
 
-/** What stands in place of a list that is loading, empty or out of reach. Children are buttons. */
+/** What stands in place of a list that is loading, is empty or failed to load. Children are buttons. */
 const Message = ({ icon, title, text, children }) => (
   <Card style={styles.card} aria-live="polite">
     <Icon name={icon} size={40} color="onSurfaceVariant" />

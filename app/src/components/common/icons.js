@@ -29,7 +29,6 @@ export { default as mapMarker } from '@iconify-icons/mdi/map-marker';
 export { default as menu } from '@iconify-icons/mdi/menu';
 export { default as pencilOutline } from '@iconify-icons/mdi/pencil-outline';
 export { default as pin } from '@iconify-icons/mdi/pin';
-export { default as pinOff } from '@iconify-icons/mdi/pin-off';
 export { default as pinOffOutline } from '@iconify-icons/mdi/pin-off-outline';
 export { default as pinOutline } from '@iconify-icons/mdi/pin-outline';
 export { default as playlistEdit } from '@iconify-icons/mdi/playlist-edit';

@@ -1,9 +1,8 @@
 import { t } from '../../data/translate';
 import ConfirmDialog from '../common/ConfirmDialog';
 
-const DiscardDialog = ({ title = t('common.discardTitle'), ...props }) => (
+const DiscardDialog = (props) => (
   <ConfirmDialog
-    title={title}
     text={t('common.notSaved')}
     dismissLabel={t('common.keepEditing')}
     confirmLabel={t('common.discard')}

@@ -4,12 +4,12 @@ import { t } from '../../data/translate';
 import { pinOffersState, recentSearchesState } from '../atoms';
 import {
   findPinned,
-  isSameTrip,
   PINNED_SEARCHES,
   pinnedOf,
   withoutPin,
   withPinned,
 } from '../utilities/recentList';
+import { isSameTrip } from '../utilities/sameSearch';
 
 export const dropPinOffer = ({ set }, search) =>
   set(pinOffersState, (offers) => offers.filter((offer) => !isSameTrip(search, offer)));

@@ -12,7 +12,6 @@ import {
 } from '../atoms';
 import { listsFor } from '../timetable/lists';
 import {
-  couldBeSamePlace,
   findFadingHabit,
   pinnedOf,
   recentsOf,
@@ -22,6 +21,7 @@ import {
   withRestored,
   withSearch,
 } from '../utilities/recentList';
+import { couldBeSamePlace } from '../utilities/sameSearch';
 
 const isUnchanged = (place, said) =>
   !isTyped(place) && ['kind', 'name', 'city', 'state'].every((key) => place[key] === said[key]);

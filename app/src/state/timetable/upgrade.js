@@ -23,7 +23,7 @@ const withFirstRelease = (timetable, stored) => {
   const searches = readEach(stored, 'timetable/search/', (search, key) => {
     const { routeIds, etag, isOutdated, fetchedAt, ...fields } = search;
     const { from, to } = fields;
-    // A board's search held only its name. A search that had lost routes was no longer an answer.
+    // A board's search had only its name. A search that had lost routes was no longer an answer.
     if ((from && key.endsWith('>')) || !routeIds.every((id) => routes.has(id))) return null;
     const entries = routeIds.map((id) => routes.get(id));
     const reply = {

@@ -1,13 +1,9 @@
 // The rider's searches are one list: the pinned ones first, then the recent ones, newest first.
 
-import {
-  isNamedAsCity,
-  isTyped,
-  normalizeName,
-  targetKey,
-  targetSchema,
-} from '@local-bus-timetable/rules';
+import { isTyped, targetSchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
+
+import { couldBeSame, covers, isSameTrip, reversed } from './sameSearch';
 
 const RECENT_SEARCHES = 10;
 export const PINNED_SEARCHES = 5;
@@ -33,37 +29,13 @@ export const recentSearchSchema = z.object({
   goingTo: placeSchema.optional(),
 });
 
-const isStopNamedAsCity = (place) => place.kind === 'stop' && isNamedAsCity(place);
-
-export const couldBeSamePlace = (a, b) => {
-  if (!a || !b) return a === b;
-  if (!isTyped(a) && !isTyped(b)) return targetKey(a) === targetKey(b);
-  // Typed, that name means the city and not the stop.
-  if (isStopNamedAsCity(a) || isStopNamedAsCity(b)) return false;
-  return (
-    normalizeName(a.name) === normalizeName(b.name) && (!a.state || !b.state || a.state === b.state)
-  );
-};
-
-const couldBeSame = (a, b) => couldBeSamePlace(a.from, b.from) && couldBeSamePlace(a.to, b.to);
-
-/** Whether `search` says all that `other` says, so that nothing is lost by keeping it alone. */
-const covers = (search, other) =>
-  couldBeSame(search, other) &&
-  ['from', 'to'].every((side) => !search[side] || !isTyped(search[side]) || isTyped(other[side]));
-
 /** A typed name takes the meaning that it has in an earlier search, unless it has had several. */
 const withKnownMeanings = (search, recents) => {
-  const twins = recents.filter((recent) => couldBeSame(recent, search));
+  const alike = recents.filter((recent) => couldBeSame(recent, search));
   const meaning = (side) =>
-    twins.length === 1 && search[side] && isTyped(search[side]) ? twins[0][side] : search[side];
+    alike.length === 1 && search[side] && isTyped(search[side]) ? alike[0][side] : search[side];
   return { ...search, from: meaning('from'), to: meaning('to') };
 };
-
-const reversed = ({ from, to }) => (to ? { from: to, to: from } : { from, to });
-
-/** The same trip in either direction. */
-export const isSameTrip = (a, b) => couldBeSame(a, b) || couldBeSame(reversed(a), b);
 
 export const pinnedOf = (list) => list.filter(({ isPinned }) => isPinned);
 

@@ -9,8 +9,9 @@ import { useEffect, useMemo, useState } from 'react';
 
 import AllUnverified from './AllUnverified';
 import MayBeMore from './MayBeMore';
+import NotListed from './NotListed';
 import PlaceList from './PlaceList';
-import { NotListed, SearchOnward } from './TownNotFound';
+import SearchOnward from './SearchOnward';
 import { t } from '../../../data/translate';
 import { cityName, placeName } from '../../../data/words';
 import Card from '../../common/Card';

@@ -9,9 +9,9 @@ const useSteadyMinute = (now) => {
   const [last, setLast] = useState({ now, steady: now });
   if (last.now === now) return last.steady;
 
-  const holds =
+  const staysBehind =
     now === last.now + 1 && now - last.steady <= LATE_MINUTES && dayOf(now) === dayOf(last.steady);
-  const steady = holds ? last.steady : now;
+  const steady = staysBehind ? last.steady : now;
   setLast({ now, steady });
   return steady;
 };
