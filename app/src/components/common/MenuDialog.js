@@ -2,7 +2,7 @@ import Dialog from './Dialog';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
-/** A menu of [{ title,  icon?, isChosen?, onPress }]. Falsy entries are left out. */
+/** A menu of [{ title, icon?, isChosen?, onPress }]. Falsy entries are left out. */
 const MenuDialog = ({ options, ...props }) => (
   <Dialog {...props}>
     {options.filter(Boolean).map(({ title, icon, isChosen, onPress }) => (
