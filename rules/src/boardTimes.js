@@ -23,7 +23,7 @@ export const lastListedFrom = (legs, now) => {
   const departures = legs.map((leg) => nextDeparture(leg, now));
   const day = dayDue(soonestOf(departures), now);
   const runsOn = departures.some((each) => dayOf(each.sortsAt) > day && isUpcoming(each, now));
-  return runsOn ? null : firstAndLastOn(legs, day).last;
+  return runsOn ? null : firstAndLastOn(legs, day, now).last;
 };
 
 /** Cuts a sorted list where `keyOf` changes: [{ key, departures }]. */

@@ -3,6 +3,7 @@ import {
   byTrustThenTime,
   departureOn,
   departuresOn,
+  hasGone,
   isTimed,
   isUpcoming,
   nextDeparture,
@@ -48,16 +49,26 @@ export const lastBusMinute = (upcoming, day) => {
   return dayOf(latest) === day ? latest : null;
 };
 
+/** A bus is listed at a later stand only once it has left those before. */
+const listedOn = (leg, day, now) => {
+  const stands = departuresOn(leg, day);
+  const isStillBefore = (stand, later) =>
+    stand.serviceDay === later.serviceDay &&
+    stand.leavesAt < later.leavesAt &&
+    !hasGone(stand, now);
+  return stands.filter((later) => !stands.some((stand) => isStillBefore(stand, later)));
+};
+
 /**
- * When a day's first and last buses leave, from any of their stands. Each is null if there is no
+ * When a day's first and last buses leave, as they are listed `now`. Each is null if there is no
  * bus, or if an untimed one may come before the first or after the last.
  */
-export const firstAndLastOn = (legs, day) => {
+export const firstAndLastOn = (legs, day, now) => {
   const fromLastNight = legs
     .filter(({ boardings }) => boardings.some(({ untimed }) => untimed))
     .flatMap((leg) => departuresOn(leg, day - 1))
     .filter(({ goneAfter }) => dayOf(goneAfter) >= day);
-  const departures = [...fromLastNight, ...legs.flatMap((leg) => departuresOn(leg, day))];
+  const departures = [...fromLastNight, ...legs.flatMap((leg) => listedOn(leg, day, now))];
   return {
     first: timedEdge(departures, Math.min, 'sortsAt'),
     last: timedEdge(departures, Math.max, 'goneAfter'),

@@ -80,7 +80,7 @@ test('no bus is called the first or the last while an untimed one may come befor
   const timed = [bus('Dumka 07:00 > Deoghar 09:00'), bus('Dumka 17:00 > Deoghar 19:00')];
   const ends = (stops) => {
     const legs = timetable(...timed, bus(stops)).legs('Dumka', 'Deoghar');
-    const { first, last } = firstAndLastOn(legs, day);
+    const { first, last } = firstAndLastOn(legs, day, at('2027-01-06 05:00'));
     assert.equal(lastBusMinute(scheduleFor(legs, at('2027-01-06 05:00')).upcoming, day), last);
     return [first, last].map((minute) => minute && toTime(minute));
   };
@@ -88,6 +88,17 @@ test('no bus is called the first or the last while an untimed one may come befor
   assert.deepEqual(ends('Pakur 06:00 > Dumka ? > Deoghar 11:00'), [null, '17:00']);
   assert.deepEqual(ends('Pakur 15:00 > Dumka ? > Deoghar ?'), ['07:00', null]);
   assert.deepEqual(ends('Pakur 22:00 > Dumka ? > Deoghar 03:00+1'), [null, null]);
+});
+
+test("the day's last time is the one that its row gives, not that of a stand further on", () => {
+  const legs = timetable(
+    bus('Dumka 07:00 > Deoghar 09:00'),
+    bus('Bus Stand, Dumka 20:50 > Dudhani, Dumka 21:10 > Deoghar 23:00')
+  ).legs('Dumka', 'Deoghar');
+  const last = (time) => toTime(firstAndLastOn(legs, dayOf(at(time)), at(time)).last);
+  assert.equal(last('2027-01-06 18:00'), '20:50');
+  assert.equal(last('2027-01-06 21:00'), '21:10');
+  assert.equal(last('2027-01-06 21:15'), '21:10');
 });
 
 test('on any day and at any hour, each bus is in exactly one group, and the right one', () => {

@@ -23,7 +23,7 @@ const whyNoBus = ({ search, choicesFor, isWhole, isOffline, hasEveryBus }) => {
 
 /** "then 9:00, 9:50 · last 6:10 PM". No time is said twice. */
 const describeLater = ({ next, following }, { legs, search, hasEveryBus }, now, { spoken }) => {
-  const last = hasEveryBus ? firstAndLastOn(legs, dayDue(next, now)).last : null;
+  const last = hasEveryBus ? firstAndLastOn(legs, dayDue(next, now), now).last : null;
   const namesLast = search.isPinned && last > next.sortsAt;
   const later = following.filter((each) => isTimed(each) && (!namesLast || each.leavesAt < last));
   const times = later.map(({ leavesAt }, index) => {

@@ -15,7 +15,10 @@ const ResultsBar = ({ answer, time }) => {
   const openSearch = useOpenSearch('replace');
   const trip = { from: answer.from ?? search.from, to: answer.to ?? search.to };
   const titled = useNamesakes(trip);
-  const { first, last } = useMemo(() => firstAndLastOn(legs, time.day), [legs, time.day]);
+  const { first, last } = useMemo(
+    () => firstAndLastOn(legs, time.day, time.start),
+    [legs, time.day, time.start]
+  );
   const hasSpan = hasEveryBus && first !== null && last > first;
   const summary = dotted(
     t('bus.count', { count: legs.length }),

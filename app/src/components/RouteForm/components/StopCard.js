@@ -57,6 +57,7 @@ const StopCard = ({ onPickPlace, onPickStand, onUp, onDown, onRemove, ...props }
       />
       {place && isWholeTown(place) && (
         <Button
+          icon="plus"
           label={t('form.nameStandIn', { city: cityName(place) })}
           style={styles.stand}
           onPress={onPickStand}>
