@@ -219,7 +219,7 @@ test.describe('on a board of 300 buses', () => {
   }) => {
     await cutOffApi(server);
     await page.reload();
-    await expect(page.getByText(/Offline – cached data/)).toBeVisible();
+    await expect(page.getByRole('main').getByText(/Offline – cached data/)).toBeVisible();
     await expect(shown(page, 'main-town')).toHaveCount(4);
 
     const framesAskedFor = () =>
