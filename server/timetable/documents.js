@@ -6,6 +6,8 @@ import { setImmediate } from 'node:timers/promises';
 import { fitInto, PAGE_BYTES } from './pages.js';
 import { reusable } from '../database/reusable.js';
 
+const BOARD_PIECE_ROUTES = 400;
+
 const selectRoutes = (columns) => {
   const select = reusable(
     (itemsOf) => sql`
@@ -37,5 +39,23 @@ export async function* inPieces(db, trips) {
     yield await withDocuments(db, piece);
     rest = rest.slice(piece.length);
     if (rest.length > 0) await setImmediate();
+  }
+}
+
+const selectBoardPiece = reusable(sql`
+  select max("number") as "last",
+    string_agg("document", ',') filter (where "status" <> 'hidden') as "documents"
+  from (
+    select "routeNumber" from "cityCalls"
+    where "cityNumber" = ${'cityNumber'} and "routeNumber" > ${'after'} and "firstStop" < "stopCount" - 1
+    order by "routeNumber" limit ${sql.lit(BOARD_PIECE_ROUTES)}
+  ) calls cross join "routes" where "number" = "routeNumber"`);
+
+/** A whole board's documents, in pieces. It promises no order, so they are read as they lie. */
+export async function* boardInPieces(db, { cityNumber }) {
+  for (let after = 0; after !== null; await setImmediate()) {
+    const [{ last, documents }] = await selectBoardPiece(db, { cityNumber, after });
+    if (documents) yield documents;
+    after = last;
   }
 }

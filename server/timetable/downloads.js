@@ -1,7 +1,7 @@
 // The ways to download a list: whole, in pages, or as what has changed. A list is
-// { version, fields, findTrips(), findChanges(version)?, findMoreFields()? }. Its version is read
-// before its routes, so a reply is never older than it says. If it's newer, the next check sends
-// those changes again, which does no harm.
+// { version, fields, findTrips(), findChanges(version)?, findMoreFields()?, inPieces()? }. Its
+// version is read before its routes, so a reply is never older than it says. If it's newer, the
+// next check sends those changes again, which does no harm.
 
 import { parseTime } from '@local-bus-timetable/rules';
 
@@ -67,6 +67,7 @@ const findChangesSince = async (db, list, since) => {
 const findRoutes = async (db, list, { since, cursor, startAt }) => {
   const changes = since && !cursor && (await findChangesSince(db, list, since));
   if (changes) return changes;
+  if (!cursor && !startAt && list.inPieces) return { pieces: list.inPieces() };
   const trips = await list.findTrips();
   if (cursor) return findPage(db, trips, positionOf(cursor), PAGE_BYTES.later);
   if (isSmallList(trips)) {

@@ -4,6 +4,7 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import { boardInPieces } from './documents.js';
 import { isSmallList } from './pages.js';
 import { findChangedRoutes, findTripsAt, findTripsBetween } from './trips.js';
 import { earlierVersion, findChangeNumber } from './versions.js';
@@ -65,6 +66,7 @@ export const createListFinder = (db) => {
       findTrips: () => tripsOf(ends),
       findChanges: (since) => findChanges(db, ends, since),
       findMoreFields,
+      inPieces: to ? undefined : () => boardInPieces(db, from),
     };
   };
 
