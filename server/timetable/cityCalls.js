@@ -41,8 +41,7 @@ const renewCities = async (change, callsOfRoutes) => {
       if (lastStop > 0) reached.add(cityNumber);
     }
   }
-  await renewVersions(change, 'version', left);
-  await renewVersions(change, 'arrivalVersion', reached);
+  await renewVersions(change, left, reached);
 };
 
 /** Each edit is { before, after }: a route as it was, unless it is new, and as it is now. */

@@ -9,6 +9,7 @@ import { reusable } from '../database/reusable.js';
 
 /** A phone whose list is older than this many writes is sent all of it again. */
 const REMEMBERED_CHANGES = 1_000_000;
+const CHANGES_BETWEEN_CLEARINGS = 1000;
 
 const changeNumberIn = (version) => Number(version.match(/^(\d{1,15})\./)?.[1] ?? 0);
 
@@ -22,20 +23,33 @@ const versionOf = async (change) => {
     .insertInto('versions')
     .values({ changeNumber: number, version: change.version })
     .execute();
-  await db
-    .deleteFrom('versions')
-    .where('changeNumber', '<', number - REMEMBERED_CHANGES)
-    .execute();
+  if (number % CHANGES_BETWEEN_CLEARINGS === 0) {
+    await db
+      .deleteFrom('versions')
+      .where('changeNumber', '<', number - REMEMBERED_CHANGES)
+      .execute();
+  }
   return change.version;
 };
 
-/** Gives this write's version to cities, as their `version` or their `arrivalVersion`. */
-export const renewVersions = async (change, column, cityNumbers) => {
-  if (cityNumbers.size === 0) return;
+/** Gives this write's version to the cities that its routes leave, and to those that they reach. */
+export const renewVersions = async (change, left, reached) => {
+  const cityNumbers = [...new Set([...left, ...reached])];
+  if (cityNumbers.length === 0) return;
   const version = await versionOf(change);
-  await inChunks([...cityNumbers], (chunk) =>
-    change.db.updateTable('cities').set(column, version).where('number', 'in', chunk)
-  );
+  await inChunks(cityNumbers, (chunk) => {
+    const renewed = (column, cities) => {
+      const numbers = sql.join([0, ...chunk.filter((number) => cities.has(number))]);
+      return sql`case when "number" in (${numbers}) then ${version} else ${sql.ref(column)} end`;
+    };
+    return change.db
+      .updateTable('cities')
+      .set({
+        version: renewed('version', left),
+        arrivalVersion: renewed('arrivalVersion', reached),
+      })
+      .where('number', 'in', chunk);
+  });
 };
 
 /** Says that this write changes more than votes. */
