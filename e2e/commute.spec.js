@@ -9,7 +9,17 @@ const toHome = (time) => bus(`Dumka ${time} > Jama 20:00`);
 
 const lookUp = async (page, from, to) => {
   await page.goto(`/results?from=${from}&to=${to}`);
-  await expect(shown(page, 'next-bus').or(page.getByText('No buses found'))).toBeVisible();
+  await expect(
+    shown(page, 'next-bus').or(page.getByRole('heading', { name: 'No buses found' }))
+  ).toBeVisible();
+  // A search is noted only after its buses are drawn.
+  await page.waitForFunction(
+    (names) =>
+      JSON.parse(localStorage.recentSearches ?? '{}').data?.some(
+        (search) => `${search.from.name} ${search.to.name}` === names
+      ),
+    `${from} ${to}`
+  );
 };
 
 test("through a commuter's week, Home is right each morning and evening with no tap", async ({
