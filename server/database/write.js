@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 
 import { reusable } from './reusable.js';
+import { unavailable } from '../refusal.js';
 
-/**
- * Runs `work(change)` as one transaction, where `change` is { db, number, now, time }.
- * It starts by raising the change number, which locks out every other writer in every process:
- * what `work` reads stays true until it commits, and no two writes can deadlock.
- */
-export const write = ({ db, clock }, work) =>
+const LONGEST_WAIT_MS = 30_000;
+
+const lastTurns = new WeakMap();
+
+const transact = ({ db, clock }, work) =>
   db.transaction().execute(async (transaction) => {
     const { changeNumber } = await transaction
       .updateTable('lastChange')
@@ -17,6 +17,23 @@ export const write = ({ db, clock }, work) =>
     const now = clock();
     return work({ db: transaction, number: changeNumber, now, time: new Date(now).toISOString() });
   });
+
+/**
+ * Runs `work(change)` as one transaction, where `change` is { db, number, now, time }.
+ * It starts by raising the change number, which locks out every other writer in every process:
+ * what `work` reads stays true until it commits, and no two writes can deadlock.
+ * A process's writes queue here, since waiting for that lock would use up the reads' connections.
+ */
+export const write = (store, work) => {
+  const deadline = performance.now() + LONGEST_WAIT_MS;
+  const start = () => {
+    if (performance.now() > deadline) throw unavailable();
+    return transact(store, work);
+  };
+  const turn = Promise.resolve(lastTurns.get(store.db)).then(start);
+  lastTurns.set(store.db, Promise.allSettled([turn]));
+  return turn;
+};
 
 /** The first free `number` of a table. Only inside `write` does it stay free. */
 export const nextNumber = async (change, table) => {

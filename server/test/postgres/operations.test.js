@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { countRows, TABLES } from '../../database/copy.js';
+import { write } from '../../database/write.js';
 import { addDeliveries } from '../../push/deliveries.js';
 import { startApi } from '../support/api.js';
 import { bus, dumkaToDeoghar, times } from '../support/builders.js';
@@ -35,6 +37,19 @@ const startCable = async (t, databaseUrl) => {
     mend: () => once(server.listen(url.port, '127.0.0.1'), 'listening'),
   };
 };
+
+test('reads go on while more writes than there are connections wait for a long one', async (t) => {
+  const url = await postgresDatabase(t);
+  const [api, other] = [await startApi(t, { url }), await startApi(t, { url })];
+  const [route] = await api.seed(dumkaToDeoghar());
+  let votes;
+  const found = await write(other, async () => {
+    votes = Promise.all(times(25, () => api.install().vote(route, 1)));
+    await sleep(300);
+    return api.rider.search('Dumka', 'Deoghar');
+  });
+  assert.deepEqual([found.status, statusCounts(await votes)], [200, { 200: 25 }]);
+});
 
 test('while the database is away calls get a 503, and afterwards they work', async (t) => {
   const cable = await startCable(t, await postgresDatabase(t));
