@@ -5,6 +5,7 @@ import JourneyRow from './JourneyRow';
 import ResultChips from './ResultChips';
 import { t } from '../../../data/translate';
 import useJourneys from '../../../state/hooks/useJourneys';
+import ClockNotes from '../../Timetable/ClockNotes';
 import OfflineTag from '../../Timetable/OfflineTag';
 import { useOpenDeparture } from '../../Timetable/useOpeners';
 import Button from '../../common/Button';
@@ -69,6 +70,7 @@ const Journeys = ({ answer, time }) => {
       {isWhole && answer.hasEveryBus && later.length > 0 && (
         <Note icon="informationOutline">{t('journeys.noneLeft')}</Note>
       )}
+      {!hasDirect && <ClockNotes />}
       <JourneyList
         key={`${time.day} ${time.after}`}
         journeys={[...upcoming, ...later]}
