@@ -218,6 +218,13 @@ test('By time has a heading for each hour, and after the last bus names the next
   expect(screen.getByText(/^The next listed bus: tomorrow 7:00/)).toBeTruthy();
 });
 
+test("an hour that is both tomorrow's and earlier today's has a heading for each", async () => {
+  await server.seed(bus('Dumka 03:20 > Deoghar 05:00'), bus('Dumka 03:45 > Deoghar 05:30'));
+  phone.setClock('2027-01-06 23:30');
+  await openBoard('Dumka?view=time');
+  expect(headings()).toEqual(expect.arrayContaining(['Tomorrow · 3 AM', 'Earlier today · 3 AM']));
+});
+
 describe('filters', () => {
   const RANCHI = [
     bus('Khadgarha, Ranchi 06:40 > Booty More, Ranchi 07:00 > Ramgarh 08:00'),

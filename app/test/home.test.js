@@ -49,6 +49,15 @@ test('a pinned trip shows both directions, offline too, and Clear leaves it', as
   expect(spoken('recent-search')).toEqual([]);
 });
 
+test('a bus that has left its first stand says which stand its time is for', async () => {
+  await server.seed(bus('Khadgarha, Ranchi 07:00 > Booty More, Ranchi 07:15 > Ramgarh 08:00'));
+  await visit('Ranchi', 'Ramgarh');
+  await expectRows('recent-search', [expect.stringMatching(/7:00 AM, in 10 minutes, Last/)]);
+  phone.setClock('2027-01-06 07:05');
+  await phone.returnToApp();
+  await expectRows('recent-search', [expect.stringMatching(/7:15 AM, in 10 minutes, from Booty/)]);
+});
+
 test('unpinning has Undo, and a sixth pin is refused', async () => {
   const towns = ['Ara', 'Bero', 'Chas', 'Gola', 'Itki', 'Jama'];
   for (const town of towns) await visit('Dumka', town);

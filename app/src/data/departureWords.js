@@ -60,6 +60,15 @@ export const arrivalLabel = (departure, place) => {
 export const standLabel = (departure, placesById) =>
   t('departure.from', { stand: placeName(stopsOf(departure, placesById).boardAt) });
 
+/** "from Booty More", for a bus that is given there because it has left a stand before. */
+export const laterStandLabel = (departure, legs, placesById) => {
+  const { boardings } = legs.find(({ route }) => route === departure.route);
+  const hasLeftOne = boardings.some(
+    (each) => isTimed(each) && each.fromIndex < departure.fromIndex
+  );
+  return hasLeftOne && standLabel(departure, placesById);
+};
+
 /** "8:15 AM was due 7 min ago, and may be late", with its `destination` if one is given. */
 export const justDueLabel = ({ leavesAt }, now, { destination, ...options } = {}) =>
   t(destination ? 'departure.justDueTo' : 'departure.justDue', {

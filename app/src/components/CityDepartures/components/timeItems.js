@@ -37,18 +37,19 @@ const timeItems = (legs, { minute, start, byHour }) => {
     const day = dayOf(hour * 60);
     return dotted(day > dayOf(from) && dayName(day, dayOf(from)), hourName(hour * 60));
   };
+  const hours = runsOf(upcoming, hourDue);
+  // A past hour's heading becomes tomorrow's at midnight, unless that is on the list already.
+  const keyOfPast = (hour) =>
+    hours.some(({ key }) => key === hour + HOURS_PER_DAY)
+      ? `past ${hour}`
+      : `hour ${hour + HOURS_PER_DAY}`;
   return [
-    ...runsOf(upcoming, hourDue).flatMap(({ key: hour, departures }) =>
+    ...hours.flatMap(({ key: hour, departures }) =>
       section(`hour ${hour}`, titleOf(hour), departures)
     ),
     ...runsOf(earlier, ({ sortsAt }) => Math.floor(sortsAt / 60)).flatMap(
       ({ key: hour, departures }) =>
-        section(
-          `hour ${hour + HOURS_PER_DAY}`,
-          dotted(t('board.earlier'), hourName(hour * 60)),
-          departures,
-          LEFT
-        )
+        section(keyOfPast(hour), dotted(t('board.earlier'), hourName(hour * 60)), departures, LEFT)
     ),
     ...otherDayItems,
   ];

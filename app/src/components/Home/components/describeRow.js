@@ -8,7 +8,13 @@ import {
   stopsOf,
 } from '@local-bus-timetable/rules';
 
-import { dayAndWhen, justDueLabel, sharePartOfDay, timeLeft } from '../../../data/departureWords';
+import {
+  dayAndWhen,
+  justDueLabel,
+  laterStandLabel,
+  sharePartOfDay,
+  timeLeft,
+} from '../../../data/departureWords';
 import { journeyArrivalLabel } from '../../../data/journeyWords';
 import { bareTime, clockTime, dayAndTime, dayName } from '../../../data/timeWords';
 import { t } from '../../../data/translate';
@@ -110,6 +116,7 @@ const describeRow = (answer, nextBus, now, options = {}) => {
     unverified: unverifiedOf(next),
     facts: dotted(
       !isTimed(next) && dayAndWhen(next, placesById, now),
+      laterStandLabel(next, answer.legs, placesById),
       ...board,
       ...(search.to ? describeLater(nextBus, answer, now, options) : [])
     ),
