@@ -66,12 +66,11 @@ const DepartureRow = (props) => {
   const when = whenLabel(departure, placesById);
   const left = !isInJourney && timeLeft(departure, now, { within: COUNTDOWN_MINUTES });
 
-  const place = placeLabel(destination);
   const stand = namesStand && standLabel(departure, placesById);
   const arrivalPlace = namesArrival && placeName(stopsOf(departure, placesById).alightAt);
   const arrival = arrivalLabel(departure, arrivalPlace);
   const spoken = sentence(
-    t('departure.spokenTo', { time: when, place }),
+    t('departure.spokenTo', { time: when, place: placeLabel(destination) }),
     otherDay,
     isComing && timeLeft(departure, now, { spoken: true }),
     remark,
@@ -110,7 +109,11 @@ const DepartureRow = (props) => {
         </View>
         <View style={styles.details}>
           <Row spread>
-            <Text>{hidesDestination ? operatorLabel(route) : t('departure.to', { place })}</Text>
+            <Text>
+              {hidesDestination
+                ? operatorLabel(route)
+                : t('departure.to', { place: placeName(destination) })}
+            </Text>
             <StatusBadge withScore route={route} />
           </Row>
           <Text variant="small" tone="muted">

@@ -14,12 +14,19 @@ const HEADER = { key: 'header', type: 'header' };
 
 const SPARE = { key: 'spare', type: 'spare' };
 
-/** FlashList looks for a row that has moved far only if the count has changed, so it always does. */
+const haveSameKeys = (a, b) =>
+  a.length === b.length && a.every(({ key }, index) => key === b[index].key);
+
+/**
+ * FlashList looks for a row that has moved far only if the count has changed, so every move changes
+ * it. Nothing else may: FlashList crashes if React throws away a render that changed the count.
+ */
 const useItems = (data) => {
   const [last, setLast] = useState({ data, items: [HEADER, ...data] });
   if (last.data === data) return last.items;
   const items = [HEADER, ...data];
-  if (items.length === last.items.length) items.push(SPARE);
+  const isSameCount = items.length === last.items.length;
+  if (haveSameKeys(data, last.data) ? !isSameCount : isSameCount) items.push(SPARE);
   setLast({ data, items });
   return items;
 };
