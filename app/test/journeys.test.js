@@ -143,8 +143,7 @@ test("after the day's last direct bus, Home names a journey under tomorrow's", a
   await server.seed(bus('Deoghar 06:00 > Pakur 10:00'));
   await openJourneys();
   await phone.restart();
-  const row =
-    /^Deoghar to Pakur, Tomorrow, 6:00 AM.*With one change, at Dumka, 8:30 AM, Unverified/;
+  const row = /^Deoghar to Pakur, Tomorrow, 6:00 AM.*8:30 AM with one change, at Dumka, Unverified/;
   await waitFor(() => expect(spoken('recent-search')).toEqual([expect.stringMatching(row)]));
 });
 

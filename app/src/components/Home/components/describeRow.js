@@ -65,8 +65,7 @@ const describeTime = (departure, now, options) => {
 
 const unverifiedOf = (...departures) => departures.find((each) => !isVerified(each))?.route;
 
-const describeChange = ({ first }, placesById) =>
-  t('journeys.withChangeAt', { town: cityName(stopsOf(first, placesById).alightAt) });
+const townOfChange = ({ first }, placesById) => cityName(stopsOf(first, placesById).alightAt);
 
 /** Stands in for the next bus where no direct one is listed. */
 const describeJourney = ({ upcoming, later, placesById }, now, options) => {
@@ -76,7 +75,7 @@ const describeJourney = ({ upcoming, later, placesById }, now, options) => {
     ...describeTime(first, now, options),
     unverified: unverifiedOf(first, second),
     facts: dotted(
-      describeChange(journey, placesById),
+      t('journeys.withChangeAt', { town: townOfChange(journey, placesById) }),
       !isTimed(first) && dayAndWhen(first, placesById, now),
       journeyArrivalLabel(journey)
     ),
@@ -88,8 +87,10 @@ const describeSoonerJourney = ({ upcoming: [journey], placesById }, now) => {
   if (!journey) return undefined;
   const unverified = unverifiedOf(journey.first, journey.second);
   return dotted(
-    describeChange(journey, placesById),
-    dayAndWhen(journey.first, placesById, now),
+    t('journeys.sooner', {
+      when: dayAndWhen(journey.first, placesById, now),
+      town: townOfChange(journey, placesById),
+    }),
     unverified && statusLabel(unverified)
   );
 };
