@@ -26,7 +26,7 @@ test('a search made once works in airplane mode, and mends itself on reconnectin
 
   await context.setOffline(true);
   await tap(page, 'Search');
-  const tag = page.getByText(/Offline – cached data/);
+  const tag = page.getByText(/Offline – cached data/).filter({ visible: true });
   await expect(tag).toBeVisible();
   await expect(shown(page, 'next-bus')).toContainText('7:00 AM');
 

@@ -112,7 +112,7 @@ test('the app can be installed, and then opens with no network on any of its lin
 
   page = await reopen(DUMKA_TO_DEOGHAR, { offline: true });
   await expect(shown(page, 'next-bus')).toContainText('7:00');
-  await expect(page.getByText(/Offline – cached data/)).toBeVisible();
+  await expect(page.getByText(/Offline – cached data/).filter({ visible: true })).toBeVisible();
   await shown(page, 'departure-row').first().click();
   await page.waitForURL(/\/bus\//);
   await page.reload();

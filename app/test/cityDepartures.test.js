@@ -382,3 +382,10 @@ describe('the city picker', () => {
     await screen.findByText('1 bus · 2 towns');
   });
 });
+
+test('a main town names the stand when its next bus has left an earlier one', async () => {
+  await server.seed(bus('Khadgarha, Ranchi 06:45 > Booty More, Ranchi 07:00 > Ramgarh 08:00'));
+  await phone.launch('/city/Ranchi');
+  await screen.findByTestId('main-town');
+  expect(spoken('main-town')[0]).toMatch(/7:00 AM, in 10 minutes, from Booty More/);
+});

@@ -78,7 +78,7 @@ test('Acceptance 6: reports from three installs hide a route, and it joins the q
 test('Acceptance 8: a vote cast offline uploads on reconnecting, and counts once', async () => {
   const [id] = await server.seed(bus(TRIP, UNVERIFIED));
   await phone.launch(`/bus/${id}`);
-  await expectScore('+0');
+  await expectScore('0');
   await phone.goOffline();
   await tap(/^Vote down/);
   await screen.findByText('Waiting to upload');
@@ -101,7 +101,7 @@ test('a vote on a route that has since been edited is refused, and the new times
   const author = randomUUID();
   const { route } = await server.call('POST', '/routes', bus(TRIP).body, author);
   await phone.launch(`/bus/${route.id}`);
-  await expectScore('+0');
+  await expectScore('0');
   await server.call('PUT', `/routes/${route.id}`, bus('Dumka 07:45 > Deoghar 09:30').body, author);
   await tap(/^Vote up/);
   await screen.findByText('Not accepted');

@@ -228,7 +228,7 @@ test('an edit warns that votes are cleared, and the open results follow it and a
   await tap('Save route');
   await screen.findByText('Clear 1 vote?');
   await tap('Save and clear');
-  expect(await screen.findByTestId('score')).toHaveTextContent('+0');
+  expect(await screen.findByTestId('score')).toHaveTextContent('0');
 
   await tap('Back');
   expect(spoken('next-bus')).toEqual([expect.stringMatching(/7:15 AM/)]);

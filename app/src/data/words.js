@@ -42,6 +42,6 @@ export const searchTitle = ({ from, to }, isSpoken) => {
 
 export const operatorLabel = ({ operatorName }) => operatorName ?? t('bus.unnamedOperator');
 
-export const scoreLabel = (score) => (score < 0 ? `−${-score}` : `+${score}`);
+export const scoreLabel = (score) => (score > 0 ? `+${score}` : String(score).replace('-', '−'));
 
 export const statusLabel = (route) => t(`bus.status.${route.isWaiting ? 'waiting' : route.status}`);

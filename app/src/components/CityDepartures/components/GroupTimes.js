@@ -41,7 +41,7 @@ const GroupTimes = ({ departures, destination, board }) => {
             testID="group-time"
             label={sentence(
               t('departure.spokenTo', { time: time.when, place: placeName(destination) }),
-              namesStand && standLabel(departure, placesById),
+              namesStand && !time.laterStand && standLabel(departure, placesById),
               ...time.spokenDetails
             )}
             style={[styles.time, time.warning && styles.unverified]}

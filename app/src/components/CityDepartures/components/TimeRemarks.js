@@ -1,13 +1,13 @@
 import Text from '../../common/Text';
 
 /** The small words beside a time from `describeTime`. */
-const TimeRemarks = ({ otherDay, warning }) => (
+const TimeRemarks = ({ otherDay, laterStand, warning }) => (
   <>
-    {otherDay && (
-      <Text variant="badge" tone="muted">
-        {otherDay}
+    {[otherDay, laterStand].filter(Boolean).map((words) => (
+      <Text key={words} variant="badge" tone="muted">
+        {words}
       </Text>
-    )}
+    ))}
     {warning && (
       <Text variant="badge" tone="caution">
         {warning}
