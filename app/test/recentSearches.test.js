@@ -16,7 +16,11 @@ const visit = async (from, to) => {
   await screen.findAllByText(
     /^(No buses found|Nothing is saved.*|Upcoming|Earlier today|By destination)$/
   );
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
+  await waitFor(() => {
+    // Buses from other saved lists can show before its own check has started.
+    expect(screen.queryAllByText(/There may be more/).length).toBe(0);
+    expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
+  });
   await tap('Back');
 };
 
