@@ -16,4 +16,9 @@ const project = (platform) => ({
   ),
 });
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('android'), project('ios')],
+  testTimeout: 60_000,
+  // A worker keeps each file's modules, and with gigabytes of them is too slow to exit.
+  workerIdleMemoryLimit: '1GB',
+};
