@@ -8,8 +8,10 @@ import { server } from './support/server';
 import { launchStore, routeIds, typed } from './support/store';
 import storedByFirstRelease from './support/stored-1.0.0.json';
 import storedBySecondRelease from './support/stored-1.0.1.json';
+import storedByThirdRelease from './support/stored-1.1.0.json';
 import { refreshSearch } from '../src/state/actions/checks';
 import * as atoms from '../src/state/atoms';
+import { homeSearchesState } from '../src/state/selectors';
 import { readRoute } from '../src/state/timetable/routes';
 import { UPGRADES } from '../src/state/utilities/storage/formats';
 import { currentInstallId } from '../src/state/utilities/storage/install';
@@ -154,4 +156,37 @@ describe('what version 1.0.1 stored', () => {
       outbox.map(({ payload }) => payload)
     );
   });
+});
+
+test('what version 1.1.0 stored opens whole, and stays as it is', async () => {
+  await AsyncStorage.multiSet(Object.entries(storedByThirdRelease));
+  const store = await launchStore();
+  const [pinned, , , , , pakur] = store.get(homeSearchesState);
+  const searches = [
+    ...store.get(homeSearchesState),
+    store.answer(pinned).twins[0],
+    { ...pakur, kind: 'journeys' },
+    typed('Latehar', 'Balumath'),
+  ];
+  const answers = searches.map(store.answer);
+  expect(answers.map(({ from, isWhole, legs }) => [from?.name, isWhole, legs.length])).toEqual([
+    ['Dumka', true, 2],
+    ['Deoghar', true, 0],
+    ['Gumla', false, 229],
+    [undefined, true, 0],
+    ['Chatra', true, 0],
+    ['Pakur', true, 0],
+    // Two of the board's buses were found gone later, and one is waiting to be sent.
+    ['Dumka', true, 214],
+    ['Dumka', true, 1],
+    ['Pakur', true, 2],
+    ['Latehar', false, 1],
+  ]);
+  expect(answers.at(-1).legs[0].route).toMatchObject({
+    operatorName: 'माँ Travels',
+    stops: [{ time: '09:00' }, { isUntimed: true }, { time: '12:00' }],
+  });
+
+  await store.run(() => {});
+  expect(Object.fromEntries(await disk.entries())).toEqual(storedByThirdRelease);
 });
