@@ -86,6 +86,19 @@ describe('other spellings', () => {
     expect(spoken('other-spelling')).toEqual([]);
   });
 
+  test('keep their buses in a saved search that has not heard of the merge', async () => {
+    await phone.launch('/results?from=Dumka&to=देवघर');
+    await screen.findByTestId('next-bus');
+    await merge('देवघर', 'Deoghar');
+    await server.fail({ kind: 'dropRequest', path: encodeURIComponent('देवघर') });
+    await phone.restart('/results?from=Dumka&to=Deoghar');
+    await waitFor(() => expect(spoken('departure-row')).toHaveLength(3));
+
+    await phone.goOffline();
+    await phone.restart('/results?from=Dumka&to=देवघर');
+    await waitFor(() => expect(spoken('departure-row')).toHaveLength(2));
+  });
+
   test('are gone from a pinned search after a merge', async () => {
     await phone.launch('/results?from=Doomka&to=Godda');
     await screen.findByTestId('next-bus');

@@ -235,7 +235,7 @@ test('a refusal is never retried, leaves the searches, and can be discarded', as
   await add('First');
   await relaunch();
   expect(await writesSeen()).toEqual(['POST /routes 409']);
-  expect(app.get(timetableState).unsent.size).toBe(0);
+  expect(app.get(timetableState).routes.size).toBe(0);
 
   await discardWrite(app, app.outbox()[0]);
   expect(app.outbox()).toEqual([]);
@@ -250,7 +250,7 @@ test('the timetable stays the same object while only attempts are counted', asyn
   await moveClockTo('06:52');
   expect(app.outbox()).toMatchObject([{ attempts: 2 }]);
   expect(app.get(timetableState)).toBe(timetable);
-  expect(timetable.unsent.get(id).route.isWaiting).toBe(true);
+  expect(timetable.routes.get(id).route.isWaiting).toBe(true);
 });
 
 test('a list that was asked for before a write was delivered is asked for again', async () => {

@@ -36,10 +36,10 @@ test('a stop named as its city is listed once the city has another', () => {
 
 test('a bus that calls at two stops of a city counts once for the city', () => {
   assert.deepEqual(counts([route('Khadgarha', 'Jama', 'ITI'), route('Jama', 'ITI')]), [
-    'city Jama 2',
     'city Ranchi 2',
     'stop Khadgarha 1',
     'stop ITI 2',
+    'city Jama 2',
   ]);
 });
 

@@ -1,3 +1,4 @@
+import { placeLookup } from '../lookups.js';
 import { cityKey, isNamedAsCity } from '../names.js';
 
 /**
@@ -17,21 +18,21 @@ export const suggestionsOfCity = ({ city, state, buses }, stops) => {
 export const suggestionsFrom = (routes, places) => {
   const cities = new Map();
   const stopsById = new Map();
-  for (const place of places) {
+  const addStop = (place) => {
     const key = cityKey(place);
     if (!cities.has(key)) {
       cities.set(key, { city: place.city, state: place.state, buses: 0, stops: [], last: null });
     }
-    if (stopsById.has(place.id)) continue;
     const stop = { id: place.id, name: place.name, buses: 0, tally: cities.get(key) };
     stop.tally.stops.push(stop);
     stopsById.set(place.id, stop);
-  }
+    return stop;
+  };
 
   for (const route of routes) {
     if (route.status === 'hidden') continue;
     for (const { placeId } of route.stops) {
-      const stop = stopsById.get(placeId);
+      const stop = stopsById.get(placeId) ?? addStop(placeLookup(places).get(placeId));
       stop.buses += 1;
       // A bus that calls at two stops of a city is still one bus.
       if (stop.tally.last !== route) stop.tally.buses += 1;

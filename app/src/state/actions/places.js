@@ -1,8 +1,9 @@
 import { savedTimetableState, recentSearchesState } from '../atoms';
-import { findPlace } from '../timetable/timetable';
+import { placeGroups } from '../timetable/timetable';
 
 /** The stop with this id, from a recent search or else from the saved buses. */
-export const findStop = ({ get }, id) =>
-  get(recentSearchesState)
-    .flatMap(({ from, to }) => [from, to])
-    .find((place) => place?.id === id) ?? findPlace(get(savedTimetableState), id);
+export const findStop = ({ get }, id) => {
+  const among = (places) => places.find((place) => place?.id === id);
+  const recentPlaces = get(recentSearchesState).flatMap(({ from, to }) => [from, to]);
+  return among(recentPlaces) ?? among(placeGroups(get(savedTimetableState)).flat());
+};

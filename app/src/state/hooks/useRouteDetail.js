@@ -7,7 +7,7 @@ import { isOnlineState, outboxState, ownRoutesState } from '../atoms';
 import useAction from './useAction';
 import useRefresh from './useRefresh';
 import { routeWrites } from '../outbox/queue';
-import { unsentRouteOf } from '../outbox/unsentRoutes';
+import { UNSENT, unsentRouteOf } from '../outbox/unsentRoutes';
 import { timetableState } from '../selectors';
 import { readRoute } from '../timetable/routes';
 
@@ -34,15 +34,16 @@ const useRouteDetail = (id) => {
     id
   );
 
+  const entry = timetable.routes.get(id);
   // A route that has left a list may only have been edited.
-  const hasLeftAList = Boolean(timetable.routes.get(id)?.path);
+  const hasLeftAList = Boolean(entry?.path);
   const askAgain = useEffectEvent(() => isLoading || refresh());
   useEffect(() => {
     if (hasLeftAList) askAgain();
   }, [hasLeftAList]);
 
   const isGone = error?.status === 404 || error?.status === 400;
-  const isBeingDeleted = timetable.unsent.get(id) === null;
+  const isBeingDeleted = entry?.stamp === UNSENT && !entry.route;
   const saved =
     readRoute(timetable, id) ?? own ?? asEntered ?? (isGone ? undefined : hiddenCopy(reply));
   return {

@@ -12,6 +12,7 @@ import useAction from './useAction';
 import { placeIndexState } from '../atoms';
 import { timetableState } from '../selectors';
 import { savedCities } from '../timetable/savedSuggestions';
+import inSlices from '../utilities/inSlices';
 import { urgently } from '../utilities/network/priority';
 import fetchCities from '../utilities/request/fetchCities';
 import fetchPlaces from '../utilities/request/fetchPlaces';
@@ -60,7 +61,7 @@ const useSavedSuggestions = (text, source) => {
   const findLate = useEffectEvent(
     () => text && setLate({ text, all: source.findSaved(known, text) })
   );
-  useEffect(() => known.index.update(known.timetable, () => findLate()), [known]);
+  useEffect(() => inSlices(known.index.update(known.timetable), () => findLate()), [known]);
   return { saved, late: late.text === text ? late.all : [] };
 };
 

@@ -55,8 +55,14 @@ export const waitingRouteWrites = (outbox) => {
   return lastWaiting;
 };
 
+/** The stamp of a waiting write, which is later than anything that the server has said. */
+export const UNSENT = Infinity;
+
 export const withUnsent = (timetable, writes) => {
   if (writes.length === 0) return timetable;
-  const entry = (write) => [write.routeId, write.payload ? unsentRouteOf(write, timetable) : null];
-  return { ...timetable, unsent: new Map(writes.map(entry)) };
+  const entries = writes.map((write) => [
+    write.routeId,
+    { ...(write.payload && unsentRouteOf(write, timetable)), stamp: UNSENT },
+  ]);
+  return { ...timetable, routes: new Map([...timetable.routes, ...entries]) };
 };

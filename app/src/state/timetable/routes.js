@@ -11,8 +11,15 @@ const SAVED_ROUTES = 500;
 
 const pathOf = ({ stops }) => stops?.map(({ placeId }) => placeId).join();
 
-const mayBeRerouted = (entry, route) =>
-  Boolean(entry.path && route) && pathOf(route) !== entry.path;
+/** Whether a later entry rules out this copy of a route. A vote or a renamed stop does not. */
+const rulesOut = ({ route, path }, copy) =>
+  route
+    ? route.revision !== copy.revision || route.updatedAt !== copy.updatedAt
+    : !path || path === pathOf(copy);
+
+/** Whether a copy of a route that came in this list or entry can still be believed. */
+export const stillHolds = ({ routes }, copy, { stamp }) =>
+  !(routes.get(copy.id)?.stamp > stamp && rulesOut(routes.get(copy.id), copy));
 
 /** Takes in [id, entry] pairs. The least recently fetched go first, and so do the longest gone. */
 const withEntries = (timetable, entries) => {
@@ -20,7 +27,8 @@ const withEntries = (timetable, entries) => {
   const routes = new Map(timetable.routes);
   for (const [id, entry] of entries) {
     const known = routes.get(id);
-    if (known?.stamp > entry.stamp || mayBeRerouted(entry, known?.route)) continue;
+    const isRerouted = entry.path && known?.route && !rulesOut(entry, known.route);
+    if (known?.stamp > entry.stamp || isRerouted) continue;
     routes.delete(id);
     routes.set(id, entry);
   }
@@ -30,40 +38,26 @@ const withEntries = (timetable, entries) => {
 };
 
 /** A hidden route reaches its author and moderators, but must never turn up in a search. */
-export const withFetchedRoutes = (timetable, { routes, places }, moment) =>
-  withEntries(
-    timetable,
-    withTheirPlaces(routes, places).map((saved) => [
-      saved.route.id,
-      saved.route.status === 'hidden' ? moment : { ...saved, ...moment },
-    ])
-  );
+export const withFetchedRoutes = (timetable, { routes, places }, moment) => {
+  const entryOf = (saved) => (saved.route.status === 'hidden' ? moment : { ...saved, ...moment });
+  const entries = withTheirPlaces(routes, places).map((saved) => [saved.route.id, entryOf(saved)]);
+  return withEntries(timetable, entries);
+};
 
 /** Takes routes that have left a list, or { id } for those that are gone from all. */
-export const withGoneRoutes = (timetable, routes, { stamp }) =>
-  withEntries(
-    timetable,
-    routes.map((route) => [route.id, { stamp, path: pathOf(route) }])
-  );
-
-/** Whether nothing has been learnt of a route since it came in this list. */
-export const isLatestCopy = ({ routes, unsent }, route, list) => {
-  const entry = routes.get(route.id);
-  return (
-    !unsent.has(route.id) && (!entry || entry.stamp <= list.stamp || mayBeRerouted(entry, route))
-  );
+export const withGoneRoutes = (timetable, routes, { stamp }) => {
+  const entries = routes.map((route) => [route.id, { stamp, path: pathOf(route) }]);
+  return withEntries(timetable, entries);
 };
 
 /** { route, places, fetchedAt } with a place for each stop, or undefined if it is not saved. */
 export const readRoute = (timetable, id) => {
-  if (timetable.unsent.has(id)) return timetable.unsent.get(id) ?? undefined;
-  for (const list of newestFirst(timetable.lists)) {
+  for (const source of newestFirst(timetable.lists.concat(timetable.routes.get(id) ?? []))) {
+    if (source.route) return source;
     // Looking through the text first spares unpacking nearly every page.
-    const pages = list.pages.filter(({ text }) => text.includes(id));
-    const route = pages.flatMap(routesOf).find((each) => each.id === id);
-    if (route && isLatestCopy(timetable, route, list))
-      return { ...withTheirPlaces([route], list.places)[0], fetchedAt: list.fetchedAt };
+    const pages = source.pages?.filter(({ text }) => text.includes(id));
+    const route = pages?.flatMap(routesOf).find((each) => each.id === id);
+    if (route && stillHolds(timetable, route, source))
+      return { ...withTheirPlaces([route], source.places)[0], fetchedAt: source.fetchedAt };
   }
-  const entry = timetable.routes.get(id);
-  return entry?.route && entry;
 };

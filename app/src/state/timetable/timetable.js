@@ -2,11 +2,10 @@
 //
 //   lists   the server's answers to searches, most wanted first (lists.js)
 //   routes  route id → the latest entry for that route alone, oldest first (routes.js)
-//   unsent  route id → { route, places }, or null if deleted: the outbox's view, added on reading
 
 import { byId, oncePerObject } from '@local-bus-timetable/rules';
 
-export const emptyTimetable = { lists: [], routes: new Map(), unsent: new Map() };
+export const emptyTimetable = { lists: [], routes: new Map() };
 
 let lastStamp = 0;
 
@@ -19,18 +18,13 @@ export const thisMoment = () => ({ stamp: nextStamp(), fetchedAt: Date.now() });
 
 export const newestFirst = (items) => [...items].sort((a, b) => b.stamp - a.stamp);
 
-/** The places of a map of single routes, each once. */
-export const placesOf = oncePerObject((routes) => [
-  ...byId([...routes.values()].flatMap((saved) => saved?.places ?? [])).values(),
-]);
+/** By id, the places of these lists or entries. Of a place's copies, the last stands. */
+export const placesIn = (sources) => byId(sources.flatMap(({ places = [] }) => places));
+
+export const placesOf = oncePerObject((routes) => [...placesIn([...routes.values()]).values()]);
 
 /** Every saved place, as one array for each list, and one for the single routes. */
 export const placeGroups = ({ lists, routes }) => [
   ...newestFirst(lists).map(({ places }) => places),
   placesOf(routes),
 ];
-
-export const findPlace = (timetable, id) =>
-  placeGroups(timetable)
-    .map((places) => places.find((place) => place.id === id))
-    .find(Boolean);

@@ -13,9 +13,6 @@ import {
 import { isForJourneys, listKey, listsFor } from './lists';
 import readAnswer from './readAnswer';
 
-const listsAnswering = (timetable, search, { from = search.from, to = search.to } = {}) =>
-  listsFor(timetable, search).concat(listsFor(timetable, { from, to }));
-
 /** The twins that the server named when it last answered this search. */
 export const namedTwins = (timetable, search) => listsFor(timetable, search)[0]?.fields.twins ?? [];
 
@@ -49,8 +46,7 @@ const guessTwins = (timetable, { from, to }) => {
 export const readTwins = (timetable, search, answer) => {
   const read = (twin) => ({ ...readAnswer(timetable, twin), search: twin });
   if (answer.choices || isForJourneys(search)) return [];
-  const [own] = listsAnswering(timetable, search, answer);
-  if (own) return (own.fields.twins ?? []).map(read);
+  if (answer.twins) return answer.twins.map(read);
 
   const meant = { from: answer.from ?? search.from, to: answer.to ?? search.to };
   const found = guessTwins(timetable, meant)
