@@ -1,12 +1,13 @@
 // How the timetable lies on the disk. A list is a small header, which names the pieces that hold its
 // places and pages. A piece never changes, so a check rewrites only the header and what is new.
+// The single routes are one value, with no pieces.
 
 import { targetSchema, withTheirPlaces } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
 import { packPage, routesOf } from './packing';
-import { emptyTimetable, newestFirst, placesOf } from './timetable';
+import { newestFirst, placesOf } from './timetable';
 import { TIMETABLE_PREFIX } from '../utilities/storage/formats';
 
 const LIST_PREFIX = `${TIMETABLE_PREFIX}list/`;
@@ -19,22 +20,20 @@ const keyOfPiece = (piece) => {
   return pieceKeys.get(piece);
 };
 
-const keyOfList = ({ keys, isWhole }) =>
-  `${LIST_PREFIX}${isWhole ? 'whole' : 'arriving'}/${keys[0]}`;
+export const keyOf = ({ pages, isWhole, keys }) =>
+  pages ? `${LIST_PREFIX}${isWhole ? 'whole' : 'arriving'}/${keys[0]}` : ROUTES_KEY;
 
-/** The keys that a list, or the map of single routes, takes up: its own, and then its pieces'. */
-export const keysOf = (item) =>
-  item.pages ? [keyOfList(item), ...[item.places, ...item.pages].map(keyOfPiece)] : [ROUTES_KEY];
+export const piecesOf = ({ places, pages }) =>
+  pages ? [places, ...pages].map((piece) => [keyOfPiece(piece), piece]) : [];
 
-/** What belongs under each of those keys. */
-export const valuesOf = (item) => {
-  if (item.pages) {
-    const [, places, ...pages] = keysOf(item);
-    return [{ ...item, places, pages }, item.places, ...item.pages];
-  }
+export const keysOf = (item) => [keyOf(item), ...piecesOf(item).map(([key]) => key)];
+
+export const headerOf = (item) => {
+  if (item.pages)
+    return { ...item, places: keyOfPiece(item.places), pages: item.pages.map(keyOfPiece) };
   const page = packPage([...item.values()].flatMap(({ route }) => route ?? []));
   const entries = [...item].map(([id, { route, places, ...entry }]) => [id, entry]);
-  return [{ page, places: placesOf(item), entries }];
+  return { page, places: placesOf(item), entries };
 };
 
 const headerSchema = z.object({
@@ -67,15 +66,13 @@ export const readEach = (stored, prefix, read) =>
     }
   });
 
-export const readPiece = (stored, key) => {
-  pieceKeys.set(stored.get(key), key);
-  return stored.get(key);
-};
-
 export const readTimetable = (stored) => {
-  const lists = readEach(stored, LIST_PREFIX, (header) => {
-    const [places, ...pages] = [header.places, ...header.pages].map((k) => readPiece(stored, k));
-    const list = { ...header, places, pages };
+  const readPiece = (key) => {
+    pieceKeys.set(stored.get(key), key);
+    return stored.get(key);
+  };
+  const lists = readEach(stored, LIST_PREFIX, ({ places, pages, ...header }) => {
+    const list = { ...header, places: readPiece(places), pages: pages.map(readPiece) };
     return isSoundList(list) && list;
   });
   const routes = readEach(stored, ROUTES_KEY, ({ page, places, entries }) => {
@@ -86,5 +83,5 @@ export const readTimetable = (stored) => {
       entries.every(([, { stamp }]) => Number.isFinite(stamp));
     return isSound && entries.map(([id, entry]) => [id, { ...entry, ...copies.get(id) }]);
   });
-  return { ...emptyTimetable, lists: newestFirst(lists), routes: new Map(routes) };
+  return { lists: newestFirst(lists), routes: new Map(routes) };
 };

@@ -17,17 +17,9 @@ export const packPage = (routes) => {
     return calls;
   };
   const rows = routes.map((route) => {
-    const {
-      id,
-      operatorName,
-      daysOfService: days,
-      upVotes,
-      downVotes,
-      revision,
-      updatedAt,
-    } = route;
-    const [verified, calls] = [Number(route.status === 'verified'), packStops(route.stops)];
-    return [id, operatorName, days, verified, upVotes, downVotes, revision, updatedAt, calls];
+    const { id, operatorName, daysOfService, status, revision, updatedAt, stops } = route;
+    const votes = [Number(status === 'verified'), route.upVotes, route.downVotes];
+    return [id, operatorName, daysOfService, ...votes, revision, updatedAt, packStops(stops)];
   });
   return { text: JSON.stringify([[...indexes.keys()], rows]) };
 };

@@ -1,7 +1,8 @@
 // Keeps the disk in step with the timetable. What can't be written stays in memory until it can.
+// An item is a list, or the map of single routes.
 
 import { listBytes, withinBudget } from './budget';
-import { keysOf, readTimetable, valuesOf } from './layout';
+import { headerOf, keyOf, keysOf, piecesOf, readTimetable } from './layout';
 import { nextStamp } from './timetable';
 import withFirstRelease from './upgrade';
 import * as disk from '../utilities/storage/disk';
@@ -9,75 +10,57 @@ import * as disk from '../utilities/storage/disk';
 let timetable;
 let report = () => {};
 
-/** By its own key, each list that is on the disk, and the map of single routes: { item, keys }. */
+/** The items on the disk, by key. */
 let stored;
+/** The keys that were found at launch or written since. Any others are another tab's. */
+let ourKeys;
 
-const ownKey = (item) => keysOf(item)[0];
-const storedCopy = (item) => stored.get(ownKey(item))?.item;
+const storedCopy = (item) => stored.get(keyOf(item));
+const storedBytes = (list) => (storedCopy(list) ? listBytes(storedCopy(list)) : 0);
+const wantedItems = () => [timetable.routes, ...withinBudget(timetable.lists)];
 
 export const openTimetable = () => {
   const found = disk.storedAtLaunch().timetables;
   const read = readTimetable(found);
   timetable = withFirstRelease(read, found);
-  const items = [read.routes, ...read.lists];
-  stored = new Map(items.map((item) => [ownKey(item), { item, keys: keysOf(item) }]));
-  // An older version's keys, and those of a write that was cut off, are the first to go.
-  const used = new Set(timetable.lists.flatMap(keysOf));
-  stored.set('unused', { keys: [...found.keys()].filter((key) => !used.has(key)) });
+  stored = new Map([read.routes, ...read.lists].map((item) => [keyOf(item), item]));
+  ourKeys = new Set(found.keys());
   [...timetable.lists, ...timetable.routes.values()].forEach(({ stamp }) => nextStamp(stamp));
-};
-
-/** Notes what is now under a key, if anything. Two versions of a list share most of their pieces. */
-const replace = (key, entry) => {
-  const older = stored.get(key)?.keys ?? [];
-  if (entry) stored.set(key, entry);
-  else stored.delete(key);
-  const used = new Set([...stored.values()].flatMap(({ item, keys }) => (item ? keys : [])));
-  return disk.removeKeys(older.filter((each) => !used.has(each)));
 };
 
 /** The header goes last, so that a write that is cut off leaves the older list whole. */
 const write = async (item) => {
-  const [keys, values] = [keysOf(item), valuesOf(item)];
-  const [header, ...pieces] = keys.map((key, index) => [key, values[index]]);
+  keysOf(item).forEach((key) => ourKeys.add(key));
   // The disk is asked, since another tab may have removed pieces.
   const present = new Set(await disk.allKeys());
-  const missing = pieces.filter(([key]) => !present.has(key));
-  try {
-    await disk.writeEntries(missing);
-    await disk.writeEntries([header]);
-  } catch (error) {
-    await disk.removeKeys(missing.map(([key]) => key));
-    throw error;
-  }
-  await replace(keys[0], { item, keys });
+  await disk.writeEntries(piecesOf(item).filter(([key]) => !present.has(key)));
+  await disk.writeEntries([[keyOf(item), headerOf(item)]]);
+  stored.set(keyOf(item), item);
 };
 
-const wantedItems = () => [timetable.routes, ...withinBudget(timetable.lists)];
-
-const unwantedKeys = () => {
-  const wanted = wantedItems().map(ownKey);
-  return [...stored.keys()].filter((key) => !wanted.includes(key));
+/** Removes all else: other items, an older version's keys, and pieces that no header names. */
+const keepOnly = async (items) => {
+  stored = new Map(items.filter(storedCopy).map((item) => [keyOf(item), storedCopy(item)]));
+  const used = new Set([...stored.values()].flatMap(keysOf));
+  await disk.removeKeys([...ourKeys].filter((key) => !used.has(key)));
+  ourKeys = used;
 };
 
-/** While a write fails, gives up what is not wanted, and then the last of the `spare` items. */
-const makingRoom = async (attempt, spare) => {
-  const keys = [...spare.filter(storedCopy).map(ownKey), ...unwantedKeys().reverse()];
-  for (;;) {
+/** While a write fails, gives up what is not wanted, and then the `spare` items from the last. */
+const makingRoom = async (attempt, needed, spare) => {
+  const left = spare.filter(storedCopy);
+  for (let count = left.length; ; count -= 1) {
     try {
       return await attempt();
     } catch (error) {
-      if (keys.length === 0 || !(await disk.takesWrites())) throw error;
-      await replace(keys.pop());
+      if (count < 0 || !(await disk.takesWrites())) throw error;
+      await keepOnly([...needed, ...left.slice(0, count)]);
     }
   }
 };
 
-const storedBytes = (list) => (storedCopy(list) ? listBytes(storedCopy(list)) : 0);
-
 const writeChanges = async () => {
-  const { lists } = timetable;
-  const wanted = wantedItems();
+  const [{ lists }, wanted] = [timetable, wantedItems()];
   let isFull = false;
   for (const [index, item] of wanted.entries()) {
     if (storedCopy(item) === item) continue;
@@ -85,22 +68,22 @@ const writeChanges = async () => {
     const later = wanted.slice(index + 1);
     const growth = item.pages ? listBytes(item) - storedBytes(item) : 0;
     const couldHelp = later.reduce((sum, list) => sum + storedBytes(list), 0) >= growth;
-    await makingRoom(() => write(item), couldHelp ? later : []).catch(() => (isFull = true));
+    const [needed, spare] = couldHelp ? [wanted.slice(0, index + 1), later] : [wanted, []];
+    await makingRoom(() => write(item), needed, spare).catch(() => (isFull = true));
   }
   const unstored = lists.filter((list) => list.isWhole && storedCopy(list)?.pages !== list.pages);
   report({ isFull, unstoredKeys: unstored.map(({ keys }) => keys[0]) });
-  // If the timetable has changed meanwhile, its next turn on the disk follows.
-  if (!isFull && lists === timetable.lists) for (const key of unwantedKeys()) await replace(key);
+  if (!isFull || (await disk.takesWrites())) await keepOnly(wanted);
 };
 
-/** Only a removal can fail here, and the next launch finds its keys unused. */
+/** Only a removal can fail here, and the next one takes its keys too. */
 export const storeTimetable = () => disk.inTurn(writeChanges).catch(() => {});
 
 /** For the rider's own data, to which every timetable gives way. What then fits is put back. */
 export const writeMakingRoom = (attempt) => {
-  const count = stored.size;
-  return makingRoom(attempt, wantedItems()).finally(() => {
-    if (stored.size < count) storeTimetable();
+  const before = stored;
+  return makingRoom(attempt, [], wantedItems()).finally(() => {
+    if (stored !== before) storeTimetable();
   });
 };
 
