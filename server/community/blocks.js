@@ -26,6 +26,18 @@ const installsOf = (db, block) =>
 const routesBy = (db, block) =>
   db.selectFrom('routes').select('id').where('createdBy', 'in', installsOf(db, block));
 
+/** The routes where a moderator has resolved a hider's report, and so agreed with it. */
+const upheldRoutes = (db) =>
+  db
+    .selectFrom('hiders')
+    .innerJoin('routes', 'routes.number', 'routeNumber')
+    .innerJoin('reports', 'reports.routeId', 'routes.id')
+    .select('routeNumber')
+    .whereRef('reports.installId', '=', 'hiders.installId')
+    .whereRef('reports.revision', '=', 'routes.revision')
+    .where('reports.status', '=', 'resolved')
+    .where('mutedUntil', 'is', null);
+
 /** Works out a route's status afresh, from its author and from the votes and reports it has left. */
 const reconsider = async (change, route, votes, status) => {
   await forgetHiders(change, route);
@@ -70,6 +82,7 @@ const undoWork = async (change, block) => {
         .where('installId', 'in', installsOf(db, block))
         .where('mutedUntil', 'is', null)
         .where('hiddenBy', 'in', ['votes', 'reports'])
+        .where('routes.number', 'not in', upheldRoutes(db))
     )
   );
 

@@ -126,6 +126,20 @@ test('a block takes back a badge that it helped to earn, and leaves what others 
   assert.equal((await moderator.get('/moderation/queue')).reports.length, honest.length);
 });
 
+test('a route stays hidden when a hider is blocked, if a moderator resolved the reports that hid it', async (t) => {
+  const { api, moderator, installs, block, standing } = await start(t);
+  const routes = await api.seed(...times(2, dumkaToDeoghar));
+  const [upheld, other] = routes;
+  const resolve = ({ report }) => moderator.post(`/moderation/reports/${report.id}/resolve`);
+  await resolve(await api.install().report(other));
+  const hiders = installs(3);
+  await byEach(await byEach(hiders, (each) => each.report(upheld)), resolve);
+  await byEach(hiders, (each) => each.report(other));
+
+  await block(other, 'hiders');
+  assert.deepEqual(await byEach(routes, standing), ['hidden +0 -0', 'pending +0 -0']);
+});
+
 test('a route stays hidden when its hiders are blocked, if its author is blocked too', async (t) => {
   const { api, installs, block, lift, standing } = await start(t);
   const route = dumkaToDeoghar();
