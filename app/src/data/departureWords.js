@@ -42,6 +42,9 @@ export const dayAndWhen = (departure, placesById, now, options) => {
   return dotted(day > dayOf(now) && dayName(day, dayOf(now)), whenLabel(departure, placesById));
 };
 
+/** A row counts down to a bus that is nearer than this. */
+export const COUNTDOWN_MINUTES = 60;
+
 /** "in 15 min". Nothing for a bus that is untimed, has left, or is `within` minutes or more away. */
 export const timeLeft = ({ leavesAt }, now, { within = MINUTES_PER_DAY, ...options } = {}) =>
   leavesAt >= now && leavesAt - now < within ? countdown(leavesAt - now, options) : undefined;

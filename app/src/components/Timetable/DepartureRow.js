@@ -11,7 +11,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import StatusBadge from './StatusBadge';
-import { arrivalLabel, standLabel, timeLeft, viaLabel, whenLabel } from '../../data/departureWords';
+import {
+  arrivalLabel,
+  COUNTDOWN_MINUTES,
+  standLabel,
+  timeLeft,
+  viaLabel,
+  whenLabel,
+} from '../../data/departureWords';
 import { dayName } from '../../data/timeWords';
 import { t, timeWidth } from '../../data/translate';
 import {
@@ -28,8 +35,6 @@ import Card from '../common/Card';
 import Row from '../common/Row';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-
-const COUNTDOWN_MINUTES = 60;
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, padding: 8, paddingLeft: 24 },

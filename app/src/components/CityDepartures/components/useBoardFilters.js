@@ -1,10 +1,11 @@
-import { cityKey, searchParams } from '@local-bus-timetable/rules';
+import { cityKey } from '@local-bus-timetable/rules';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useRecoilState } from 'recoil';
 
 import { t } from '../../../data/translate';
 import { placeName } from '../../../data/words';
+import { goingToParams } from '../../../links';
 import { boardChoicesState } from '../../../state/atoms';
 import useChosenTime from '../../Timetable/useChosenTime';
 import useLinkedPlace from '../../Timetable/useLinkedPlace';
@@ -45,10 +46,7 @@ const useBoardFilters = ({ from: city, placesById }) => {
     remember({ stand: place && { id: place.id, name: place.name } });
     navigation.setParams({ stand: place?.id });
   };
-  const chooseTo = (place) => {
-    const link = place && searchParams({ from: city, to: place });
-    navigation.setParams({ to: link?.to, toState: link?.toState, toKind: link?.toKind });
-  };
+  const chooseTo = (place) => navigation.setParams(goingToParams(city, place));
 
   return {
     time,

@@ -1,4 +1,4 @@
-import { findNextBus, isUpcoming, searchParams } from '@local-bus-timetable/rules';
+import { findNextBus, isUpcoming } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,9 +6,10 @@ import { useRecoilValue } from 'recoil';
 
 import describeRow from './describeRow';
 import useRowLegs from './useRowLegs';
+import { COUNTDOWN_MINUTES } from '../../../data/departureWords';
 import { t } from '../../../data/translate';
 import { searchTitle, sentence, statusLabel } from '../../../data/words';
-import { screenFor } from '../../../links';
+import { goingToParams, screenFor } from '../../../links';
 import { nowState } from '../../../state/atoms';
 import { useSavedAnswer } from '../../../state/hooks/useAnswer';
 import useJourneys from '../../../state/hooks/useJourneys';
@@ -20,8 +21,6 @@ import Row from '../../common/Row';
 import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
 
-const SOON_MINUTES = 60;
-
 const NOT_READ_YET = { legs: [] };
 
 const styles = StyleSheet.create({
@@ -31,10 +30,8 @@ const styles = StyleSheet.create({
   when: { alignItems: 'flex-end', maxWidth: '100%' },
 });
 
-const linkTo = ({ from, to, goingTo }) => {
-  const { to: town, toState, toKind } = goingTo ? searchParams({ from, to: goingTo }) : {};
-  return screenFor({ from, to, filters: town && { to: town, toState, toKind } });
-};
+const linkTo = ({ from, to, goingTo }) =>
+  screenFor({ from, to, filters: goingTo && goingToParams(from, goingTo) });
 
 const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
   const navigation = useNavigation();
@@ -52,7 +49,7 @@ const SearchRow = ({ search, isFirst, isLast, onMenu }) => {
       : { remarks: [] };
   const { time, day, left, leavesAt, unverified, facts, remarks } = describe();
   const spoken = describe({ spoken: true });
-  const isSoon = left && leavesAt - now < SOON_MINUTES;
+  const isSoon = left && leavesAt - now < COUNTDOWN_MINUTES;
 
   // A typed name is shown as the timetable spells it, once that is known.
   const named = { from: answer?.from ?? search.from, to: answer?.to ?? search.to };
