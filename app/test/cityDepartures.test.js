@@ -288,6 +288,18 @@ describe('filters', () => {
     await screen.findByText('4 buses · 3 towns');
   });
 
+  test('a stand that was renamed is not simply said to have no buses', async () => {
+    await server.seed(...RANCHI);
+    await openBoard('Ranchi');
+    await chooseStand(/^ITI, 1 bus/);
+    const stop = (name) => ({ kind: 'stop', name, city: 'Ranchi', state: 'Jharkhand' });
+    await server.changeName({ from: stop('ITI'), to: stop('Piska More') });
+    await openBoard('Ranchi');
+    await screen.findByText(/may be listed under another name/);
+    await chooseStand(/^Piska More, 1 bus/);
+    await screen.findByText('1 of 5 buses · Piska More');
+  });
+
   test('a link with nonsense in it still opens the board', async () => {
     await server.seed(...RANCHI);
     await openBoard('Ranchi?view=x&after=25:99&day=soon&stand=nowhere&to=%3F');

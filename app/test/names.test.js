@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import { bus } from './support/buses';
 import { phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
@@ -9,12 +8,7 @@ withPhoneAndServer();
 
 const city = (name) => ({ kind: 'city', name, city: name, state: 'Jharkhand' });
 
-const merge = async (from, to) => {
-  const installId = randomUUID();
-  await server.control('moderator', { installId });
-  const change = { from: city(from), to: city(to), isMerge: true };
-  await server.call('POST', '/moderation/names', change, installId);
-};
+const merge = (from, to) => server.changeName({ from: city(from), to: city(to), isMerge: true });
 
 const expectPointer = (words) =>
   waitFor(() => expect(spoken('other-spelling')).toEqual([expect.stringMatching(words)]));

@@ -14,10 +14,10 @@ const request = async (config) =>
 
 const control = (name, data = {}) => request({ method: 'POST', url: `/stand-in/${name}`, data });
 
-const decide = async (path) => {
+const decide = async (path, body = {}) => {
   const installId = randomUUID();
   await control('moderator', { installId });
-  return server.call('POST', `/moderation/${path}`, {}, installId);
+  return server.call('POST', `/moderation/${path}`, body, installId);
 };
 
 /** The real server, behind the layer that makes calls go wrong. */
@@ -41,6 +41,7 @@ export const server = {
   call: (method, url, data, installId = randomUUID()) =>
     request({ method, url, data, headers: { 'X-Install-Id': installId } }),
   hide: (id) => decide(`routes/${id}/hide`),
+  changeName: (change) => decide('names', change),
   blockSender: async (report) => (await decide(`reports/${report.id}/block`)).block,
   liftBlock: ({ id }) => decide(`blocks/${id}/lift`),
 };

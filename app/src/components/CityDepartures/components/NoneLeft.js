@@ -34,6 +34,9 @@ const NoneLeft = ({ board, filters }) => {
         {titleOf(board)}
       </Text>
       {next && isWhole && <Text variant="small">{t('board.none.next', { time: when })}</Text>}
+      {isWhole && standId && filterBoard(allLegs, { standId }).length === 0 && (
+        <Text variant="small">{t('board.none.fromStand')}</Text>
+      )}
       {legs.length === 0 && (
         <ButtonRow>
           {!time.isNow && <Button onPress={filters.clearTime}>{t('board.none.fromNow')}</Button>}
