@@ -10,7 +10,7 @@ import {
   twinsOf,
 } from '@local-bus-timetable/rules';
 
-import { isForJourneys, listKey, listsFor } from './lists';
+import { asMeant, isForJourneys, listKey, listsFor } from './lists';
 import readAnswer from './readAnswer';
 
 /** The twins that the server named when it last answered this search. */
@@ -48,8 +48,7 @@ export const readTwins = (timetable, search, answer) => {
   if (answer.choices || isForJourneys(search)) return [];
   if (answer.twins) return answer.twins.map(read);
 
-  const meant = { from: answer.from ?? search.from, to: answer.to ?? search.to };
-  const found = guessTwins(timetable, meant)
+  const found = guessTwins(timetable, asMeant(search, answer))
     .map(read)
     .filter(({ legs, from, to }) => legs.length > 0 && (!to || targetKey(from) !== targetKey(to)));
   return distinctBy(found, listKey);
