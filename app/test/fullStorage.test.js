@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { bus, manyBuses } from './support/buses';
@@ -68,6 +69,33 @@ test('none gives way to a list that would not fit anyway, which is stored once t
   await store.run(storeAgain);
   expect(store.get(isStorageFullState)).toBe(false);
   expect(await wholeAfterRestart(typed('Jama'), OLDEST)).toEqual([true, true]);
+});
+
+describe('a list whose write fails', () => {
+  const JAMA = typed('Jama');
+  let entries;
+  beforeEach(async () => {
+    const before = new Map(await disk.entries());
+    await store.run(refreshSearch, JAMA);
+    entries = (await disk.entries()).filter(([key]) => !before.has(key));
+    await AsyncStorage.multiRemove(entries.map(([key]) => key));
+    store = await store.restart();
+  });
+
+  test("leaves another tab's copy of it alone", async () => {
+    await AsyncStorage.multiSet(entries);
+    disk.fill(300);
+    await store.run(refreshSearch, JAMA);
+    expect(await wholeAfterRestart(JAMA)).toEqual([true]);
+  });
+
+  test("leaves no pieces in the way of the rider's own data", async () => {
+    const pieces = entries.filter(([key]) => key.includes('/piece/'));
+    disk.fillCopying(JSON.stringify(Object.fromEntries(pieces)).length + 30);
+    await store.run(refreshSearch, JAMA);
+    await store.run(() => storeOwn('small', 'x'.repeat(200)));
+    expect(await phone.stored('small')).toHaveLength(200);
+  });
 });
 
 test('lists that gave way in vain are put back', async () => {

@@ -114,6 +114,11 @@ describe('what version 1.0.1 stored', () => {
     expectAllOfIt(await (await launchAndSettle()).restart());
   });
 
+  test('opens whole after it is stored anew on a disk that is nearly full', async () => {
+    disk.fill(500);
+    expectAllOfIt(await (await launchAndSettle()).restart());
+  });
+
   test('is replaced by what the server has now', async () => {
     const ids = await server.seed(
       ...manyBuses(3, 'Dumka', 'Jama'),

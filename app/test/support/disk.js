@@ -24,6 +24,11 @@ export const disk = {
     const capacity = sizeWith([]) + room;
     refuse((entry) => sizeWith([entry]) > capacity);
   },
+  /** As `fill`, where a value is replaced only after its new copy is written. */
+  fillCopying: (room) => {
+    const capacity = sizeWith([]) + room;
+    refuse(([key, text]) => sizeWith([[`${key}~`, text]]) > capacity);
+  },
   refuseEveryWrite: () => refuse(() => true),
   free: () => {
     AsyncStorage.multiSet.mockImplementation(realMultiSet);

@@ -66,13 +66,15 @@ export const readEach = (stored, prefix, read) =>
     }
   });
 
+export const readPiece = (stored, key) => {
+  pieceKeys.set(stored.get(key), key);
+  return stored.get(key);
+};
+
 export const readTimetable = (stored) => {
-  const readPiece = (key) => {
-    pieceKeys.set(stored.get(key), key);
-    return stored.get(key);
-  };
-  const lists = readEach(stored, LIST_PREFIX, ({ places, pages, ...header }) => {
-    const list = { ...header, places: readPiece(places), pages: pages.map(readPiece) };
+  const lists = readEach(stored, LIST_PREFIX, (header) => {
+    const [places, ...pages] = [header.places, ...header.pages].map((k) => readPiece(stored, k));
+    const list = { ...header, places, pages };
     return isSoundList(list) && list;
   });
   const routes = readEach(stored, ROUTES_KEY, ({ page, places, entries }) => {

@@ -30,11 +30,17 @@ export const openTimetable = () => {
 
 /** The header goes last, so that a write that is cut off leaves the older list whole. */
 const write = async (item) => {
-  keysOf(item).forEach((key) => ourKeys.add(key));
   // The disk is asked, since another tab may have removed pieces.
   const present = new Set(await disk.allKeys());
-  await disk.writeEntries(piecesOf(item).filter(([key]) => !present.has(key)));
-  await disk.writeEntries([[keyOf(item), headerOf(item)]]);
+  const missing = piecesOf(item).filter(([key]) => !present.has(key));
+  try {
+    await disk.writeEntries(missing);
+    await disk.writeEntries([[keyOf(item), headerOf(item)]]);
+  } catch (error) {
+    await disk.removeKeys(missing.map(([key]) => key));
+    throw error;
+  }
+  keysOf(item).forEach((key) => ourKeys.add(key));
   stored.set(keyOf(item), item);
 };
 
@@ -73,7 +79,7 @@ const writeChanges = async () => {
   }
   const unstored = lists.filter((list) => list.isWhole && storedCopy(list)?.pages !== list.pages);
   report({ isFull, unstoredKeys: unstored.map(({ keys }) => keys[0]) });
-  if (!isFull || (await disk.takesWrites())) await keepOnly(wanted);
+  if (!isFull) await keepOnly(wanted);
 };
 
 /** Only a removal can fail here, and the next one takes its keys too. */

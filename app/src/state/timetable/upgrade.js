@@ -2,16 +2,13 @@
 
 import { byId, placeSchema, routeSchema } from '@local-bus-timetable/rules';
 
-import { isSoundList, readEach } from './layout';
+import { isSoundList, readEach, readPiece } from './layout';
 import { listKey } from './lists';
-import { packPages, routesOf } from './packing';
+import { countRoutes, packPages, routesOf } from './packing';
 import { newestFirst, placesIn } from './timetable';
 
-const listOf = ({ routes, fetchedAt, ...head }) => {
-  // The first part of a board that was cut short repeats buses of the others.
-  const buses = [...byId(routes).values()];
-  const pages = packPages(buses);
-  const list = { ...head, pages, buses: buses.length, fetchedAt, stamp: fetchedAt };
+const listOf = (head) => {
+  const list = { ...head, buses: countRoutes(head.pages), stamp: head.fetchedAt };
   return isSoundList(list) && list;
 };
 
@@ -33,17 +30,27 @@ const withFirstRelease = (timetable, stored) => {
     const sideKey = (target, at) =>
       target ? listKey({ from: target }).slice(0, -1) : key.split('>')[at];
     const keys = [...new Set([[fields.from, fields.to].map(sideKey).join('>'), key])];
-    const [routes, places] = [saved.map(({ route }) => route), [...placesIn(saved).values()]];
-    return listOf({ keys, fields, routes, places, fetchedAt, isWhole: true });
+    const pages = packPages(saved.map(({ route }) => route));
+    return listOf({
+      keys,
+      fields,
+      pages,
+      places: [...placesIn(saved).values()],
+      fetchedAt,
+      isWhole: true,
+    });
   });
 
   const boards = readEach(stored, 'timetable/board/', (board, key) => {
     const { city: from, places, parts, wanted, buses: total, fetchedAt } = board;
     const isWhole = wanted.every((id) => parts.includes(id));
-    const pages = (isWhole ? wanted : parts).map((id) => stored.get(`timetable/part/${key}/${id}`));
-    const [keys, routes] = [[listKey({ from })], pages.flatMap(routesOf)];
-    if (isWhole && routes.length !== total) return null;
-    return listOf({ keys, fields: { from }, routes, places, fetchedAt, total, isWhole });
+    const readPart = (id) => readPiece(stored, `timetable/part/${key}/${id}`);
+    // The first part of a board that was cut short repeats buses of the others.
+    const withoutRepeats = (pages) => packPages([...byId(pages.flatMap(routesOf)).values()]);
+    const pages = isWhole ? wanted.map(readPart) : withoutRepeats(parts.map(readPart));
+    if (isWhole && countRoutes(pages) !== total) return null;
+    const keys = [listKey({ from })];
+    return listOf({ keys, fields: { from }, pages, places, fetchedAt, total, isWhole });
   });
 
   const all = [...timetable.lists, ...newestFirst([...searches, ...boards])];
