@@ -17,7 +17,9 @@ const oneWayImports = [
   { target: './app/src/state/utilities', from: './app/src/state/actions' },
   {
     target: './app/src/components',
-    from: ['outbox', 'timetable', 'utilities'].map((folder) => `./app/src/state/${folder}`),
+    from: ['outbox', 'searches', 'timetable', 'utilities'].map(
+      (folder) => `./app/src/state/${folder}`
+    ),
     message: 'Screens reach state through hooks, atoms, selectors and actions.',
   },
   { target: './server/!(http|commands|test)/**', from: './server/http' },
@@ -53,7 +55,14 @@ export default defineConfig([
   { files: ['app/**'], extends: [native] },
   { ignores: ['app/**'], extends: [node] },
   {
-    settings: { 'import/resolver': { node: { extensions: ['.js', '.web.js', '.json'] } } },
+    settings: {
+      'import/resolver': {
+        alias: {
+          map: [['@', `${import.meta.dirname}/app/src`]],
+          extensions: ['.js', '.web.js', '.json'],
+        },
+      },
+    },
     rules: {
       'no-undef': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -63,7 +72,7 @@ export default defineConfig([
         { zones: [...oneWayImports, ...privateParts], basePath: import.meta.dirname },
       ],
       // The resolver can't read a package's `exports`, so it checks our own files.
-      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/no-unresolved': ['error', { ignore: ['^(?!\\.|@/)'] }],
       'import/no-named-as-default-member': 'off',
       // Prettier runs by itself, which is several times faster.
       'prettier/prettier': 'off',
@@ -75,6 +84,15 @@ export default defineConfig([
       globals: { AbortController: 'readonly', TextEncoder: 'readonly', performance: 'readonly' },
     },
     rules: { 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['app/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['../*'], message: 'Start from "@/", which is app/src.' }] },
+      ],
+    },
   },
   {
     files: PHONE_CODE,

@@ -8,12 +8,12 @@ import PickCity from './components/Picker/PickCity';
 import PickPlace from './components/Picker/PickPlace';
 import Results from './components/Results/Results';
 import RouteDetail from './components/RouteDetail/RouteDetail';
-import BackgroundWork from './components/Shell/BackgroundWork';
 import ErrorBoundary from './components/Shell/ErrorBoundary';
 import Toast from './components/Shell/Toast';
 import UpdateGate from './components/Update/UpdateGate';
 import { t } from './data/translate';
 import { linking } from './links';
+import BackgroundWork from './state/BackgroundWork';
 import useLanguage from './state/hooks/useLanguage';
 
 const Stack = createNativeStackNavigator();

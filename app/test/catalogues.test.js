@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { arrivalTime, clockTime, dayAndTime, daysLabel } from '../src/data/timeWords';
-import { LANGUAGES, refusalText, setLanguage } from '../src/data/translate';
+import { arrivalTime, clockTime, dayAndTime, daysLabel } from '@/data/timeWords';
+import { LANGUAGES, refusalText, setLanguage } from '@/data/translate';
 
 const SOURCE = path.join(__dirname, '../src');
 

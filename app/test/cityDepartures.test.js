@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { bus, manyBuses, MONDAYS, UNVERIFIED } from './support/buses';
-import { phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
+import { firstWords, phone, spoken, tap, times, type, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 
 withPhoneAndServer();
@@ -26,24 +26,8 @@ const setClock = async (time) => {
   await phone.returnToApp();
 };
 
-const firstWords = (testId) => spoken(testId).map((label) => label.split(',')[0]);
-const times = (testId = 'departure-row') =>
-  spoken(testId).map((label) => label.match(/^\S+ .M/)[0]);
 const headings = () =>
   screen.getAllByRole('heading').map(({ props }) => props.children.replaceAll('\u00a0', ' '));
-
-test.each(['00:00', '07:30', '23:59'])(
-  'Acceptance 10: From alone lists both routes of a city by destination, at %s',
-  async (time) => {
-    await server.seed(TO_RANCHI, TO_DEOGHAR);
-    phone.setClock(`2027-01-06 ${time}`);
-    await phone.launch();
-    await search('Dumka');
-    await screen.findByText('2 buses · 4 towns');
-    expect(firstWords('destination-group')).toEqual(['To Deoghar', 'To Ranchi']);
-    expect(times()).toEqual(['7:00 AM', '8:00 AM']);
-  }
-);
 
 describe('a board with no buses leads to adding one', () => {
   test('and says so if buses only arrive there', async () => {

@@ -3,99 +3,21 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 
-import { choose, myContributions, myInstallId, writesSeen } from './support/contribute';
-import { openQueue } from './support/moderate';
-import { phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
+import {
+  choose,
+  expectScore,
+  myContributions,
+  myInstallId,
+  voteButton,
+  writesSeen,
+} from './support/contribute';
+import { phone, search, tap, type, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { bus, UNVERIFIED } from '../../rules/test/support/bus';
 
 withPhoneAndServer();
 
 const TRIP = 'Dumka 07:00 > Deoghar 09:30';
-
-const voteButton = (side) => screen.getByRole('button', { name: new RegExp(`^Vote ${side}`) });
-const expectScore = (score) =>
-  waitFor(() => expect(screen.getByTestId('score')).toHaveTextContent(score));
-
-const becomeAnotherPhone = async (link) => {
-  await phone.quit();
-  await AsyncStorage.clear();
-  await phone.launch(link);
-};
-
-test('Acceptance 4: the votes of three other installs verify a route, and its badge follows', async () => {
-  const [id] = await server.seed(bus(TRIP, UNVERIFIED));
-  for (const score of ['+1', '+2', '+3']) {
-    await becomeAnotherPhone(`/bus/${id}`);
-    await screen.findByText('Unverified');
-    await tap(/^Vote up/);
-    await expectScore(score);
-  }
-  expect(screen.getByText('Verified')).toBeOnTheScreen();
-});
-
-test("Acceptance 5: the vote buttons are disabled on one's own route, offline too", async () => {
-  await phone.launch();
-  const { route } = await server.call('POST', '/routes', bus(TRIP).body, await myInstallId());
-  const expectDisabled = async () => {
-    await screen.findByText("You can't vote on a route that you added");
-    expect(voteButton('up')).toBeDisabled();
-    expect(voteButton('down')).toBeDisabled();
-  };
-  await phone.restart(`/bus/${route.id}`);
-  await expectDisabled();
-
-  await phone.goOffline();
-  await phone.restart(`/bus/${route.id}`);
-  await expectDisabled();
-});
-
-test('Acceptance 6: reports from three installs hide a route, and it joins the queue', async () => {
-  const [id] = await server.seed(bus(TRIP));
-  for (const reason of ['Wrong time', 'Bus discontinued', 'Duplicate']) {
-    await becomeAnotherPhone(`/bus/${id}`);
-    await tap('Report wrong info');
-    await choose('radio', reason);
-    await tap('Send report');
-    await screen.findByText('Report sent. Thank you!');
-  }
-  await screen.findByText('This bus is no longer listed');
-
-  await openQueue();
-  await screen.findByText('Hidden by riders');
-  expect(spoken('route-row')).toEqual([expect.stringMatching(/^7:00 AM Dumka to Deoghar.*Hidden/)]);
-  expect(screen.getAllByTestId('report')).toHaveLength(3);
-
-  await tap('Restore');
-  await tap('Restore route');
-  await screen.findByText('Nothing needs a moderator');
-  await tap('Back');
-  await search('Dumka', 'Deoghar');
-  await screen.findByTestId('next-bus');
-  expect(spoken('departure-row')).toEqual([expect.stringMatching(/Unverified, score 0/)]);
-});
-
-test('Acceptance 8: a vote cast offline uploads on reconnecting, and counts once', async () => {
-  const [id] = await server.seed(bus(TRIP, UNVERIFIED));
-  await phone.launch(`/bus/${id}`);
-  await expectScore('0');
-  await phone.goOffline();
-  await tap(/^Vote down/);
-  await screen.findByText('Waiting to upload');
-  await tap(/^Vote up/);
-  await waitFor(() => expect(voteButton('up')).toBeSelected());
-
-  await phone.goOnline();
-  await expectScore('+1');
-  await waitFor(() => expect(screen.queryByText('Waiting to upload')).not.toBeOnTheScreen());
-  expect(await writesSeen()).toEqual(['PUT /routes/:id/vote 200']);
-
-  await phone.goOffline();
-  await phone.restart(`/bus/${id}`);
-  await expectScore('+1');
-  expect(voteButton('up')).toBeSelected();
-  expect(voteButton('down')).not.toBeSelected();
-});
 
 test('a vote on a route that has since been edited is refused, and the new times are shown', async () => {
   const author = randomUUID();

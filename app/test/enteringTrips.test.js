@@ -1,6 +1,4 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   choose,
@@ -48,22 +46,6 @@ test('a blank time is an error until its stop is marked as untimed, and an edit 
   await tap('Edit');
   await turnSwitch('Time not known, at stop 2');
   expect(screen.getByLabelText('Time at stop 2')).toHaveDisplayValue('');
-});
-
-test("a time is typed as people write it, or chosen on the phone's clock", async () => {
-  await phone.launch('/add');
-  await type('Time at stop 1', 'शाम 5.30');
-  await screen.findByText('5:30 PM');
-
-  const date = new Date('2026-01-14T19:05:00');
-  await tap('Time at stop 2: choose on a clock');
-  if (Platform.OS === 'android') {
-    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
-  } else {
-    fireEvent(screen.getByTestId('time-wheels'), 'valueChange', {}, date);
-    await tap('Set');
-  }
-  await screen.findByText('7:05 PM');
 });
 
 test('a likely afternoon is offered, and a gap of over twelve hours is questioned', async () => {

@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { refreshSearch } from '@/state/actions/checks';
+import { clearRecents, rememberSearch } from '@/state/actions/recents';
+import { isStorageFullState } from '@/state/selectors';
+import { storeAgain, storeOwn } from '@/state/utilities/storage/ownData';
+
 import { bus, manyBuses } from './support/buses';
 import { disk } from './support/disk';
 import { phone, tap, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { launchStore, typed } from './support/store';
-import { refreshSearch } from '../src/state/actions/checks';
-import { clearRecents, rememberSearch } from '../src/state/actions/recents';
-import { isStorageFullState } from '../src/state/selectors';
-import { storeOwn, storeAgain } from '../src/state/utilities/storage/ownData';
 
 withPhoneAndServer();
 afterEach(disk.free);

@@ -8,13 +8,14 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 
+import { refreshSearch } from '@/state/actions/checks';
+
 import { bus, UNVERIFIED, WEEKDAYS_ONLY } from './support/buses';
 import { phone, spoken, tap, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { launchStore, typed } from './support/store';
 import { everyJourney, journeyText, randomMeetingBus } from '../../rules/test/support/everyJourney';
 import { randomMinute } from '../../rules/test/support/timetable';
-import { refreshSearch } from '../src/state/actions/checks';
 
 withPhoneAndServer();
 

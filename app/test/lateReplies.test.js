@@ -2,18 +2,19 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { refreshSearch } from '@/state/actions/checks';
+import { castVote, removeRoute, saveRoute } from '@/state/actions/contributions';
+import { refreshRoute } from '@/state/actions/routes';
+import { timetableState } from '@/state/selectors';
+import readAnswer from '@/state/timetable/readAnswer';
+import { readRoute } from '@/state/timetable/routes';
+import * as listRequests from '@/state/utilities/request/fetchList';
+
 import { bus, manyBuses } from './support/buses';
 import { withPhoneAndServer } from './support/phone';
 import { launchSender, routeBody } from './support/sender';
 import { server } from './support/server';
 import { routeIds, typed } from './support/store';
-import { refreshSearch } from '../src/state/actions/checks';
-import { castVote, removeRoute, saveRoute } from '../src/state/actions/contributions';
-import { refreshRoute } from '../src/state/actions/routes';
-import { timetableState } from '../src/state/selectors';
-import readAnswer from '../src/state/timetable/readAnswer';
-import { readRoute } from '../src/state/timetable/routes';
-import * as listRequests from '../src/state/utilities/request/fetchList';
 
 withPhoneAndServer();
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { render, screen } from '@testing-library/react-native';
 
-import LongList from '../src/components/common/LongList';
+import LongList from '@/components/common/LongList';
 
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.fn(() => null) }));
 jest.mock('@react-navigation/native', () => ({

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { myContributions, myInstallId, writesSeen } from './support/contribute';
-import { phone, withPhoneAndServer } from './support/phone';
-import { launchSender, routeBody, until } from './support/sender';
-import { server } from './support/server';
-import { bus } from '../../rules/test/support/bus';
-import contributionItems from '../src/components/Contributions/components/contributionItems';
+import contributionItems from '@/components/Contributions/components/contributionItems';
 import {
   castVote,
   discardWrite,
@@ -13,10 +8,16 @@ import {
   removeRoute,
   saveRoute,
   sendReport,
-} from '../src/state/actions/contributions';
-import { retryWrite } from '../src/state/actions/outbox';
-import { isOnlineState, savedTimetableState, ownRoutesState, toastState } from '../src/state/atoms';
-import { contributionsState, timetableState } from '../src/state/selectors';
+} from '@/state/actions/contributions';
+import { retryWrite } from '@/state/actions/outbox';
+import { isOnlineState, ownRoutesState, savedTimetableState, toastState } from '@/state/atoms';
+import { contributionsState, timetableState } from '@/state/selectors';
+
+import { myContributions, myInstallId, writesSeen } from './support/contribute';
+import { phone, withPhoneAndServer } from './support/phone';
+import { launchSender, routeBody, until } from './support/sender';
+import { server } from './support/server';
+import { bus } from '../../rules/test/support/bus';
 
 withPhoneAndServer();
 

@@ -5,19 +5,19 @@ import { withTheirPlaces } from '@local-bus-timetable/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { Platform } from 'react-native';
+
+import contributionItems from '@/components/Contributions/components/contributionItems';
+import { castVote, removeRoute, saveRoute, sendReport } from '@/state/actions/contributions';
+import { retryWrite } from '@/state/actions/outbox';
+import listContributions from '@/state/outbox/listContributions';
+import { isStuck } from '@/state/outbox/queue';
+import { emptyTimetable } from '@/state/timetable/timetable';
 
 import { myContributions, myInstallId } from './support/contribute';
 import { phone, withPhoneAndServer } from './support/phone';
 import { launchSender, routeBody, until } from './support/sender';
 import { server } from './support/server';
 import { bus } from '../../rules/test/support/bus';
-import contributionItems from '../src/components/Contributions/components/contributionItems';
-import { castVote, removeRoute, saveRoute, sendReport } from '../src/state/actions/contributions';
-import { retryWrite } from '../src/state/actions/outbox';
-import listContributions from '../src/state/outbox/listContributions';
-import { isStuck } from '../src/state/outbox/queue';
-import { emptyTimetable } from '../src/state/timetable/timetable';
 
 withPhoneAndServer();
 
@@ -36,16 +36,17 @@ const FAULTS = {
 
 const evenly = (...values) => fc.noBias(fc.constantFrom(...values));
 
-const steps = fc.sample(
-  fc.record({
-    write: evenly('add', 'add', 'edit', 'edit', 'delete', 'vote', 'vote', 'report'),
-    pick: fc.noBias(fc.nat()),
-    trouble: evenly(...Object.keys(FAULTS), 'offline', 'killedAtOnce', ...Array(7).fill(null)),
-    times: evenly(1, 1, 2, 6),
-    isLastOfVisit: evenly(true, ...Array(9).fill(false)),
-  }),
-  { seed: Platform.OS === 'android' ? 1 : 2, numRuns: WRITES }
-);
+const stepsFrom = (seed) =>
+  fc.sample(
+    fc.record({
+      write: evenly('add', 'add', 'edit', 'edit', 'delete', 'vote', 'vote', 'report'),
+      pick: fc.noBias(fc.nat()),
+      trouble: evenly(...Object.keys(FAULTS), 'offline', 'killedAtOnce', ...Array(7).fill(null)),
+      times: evenly(1, 1, 2, 6),
+      isLastOfVisit: evenly(true, ...Array(9).fill(false)),
+    }),
+    { seed, numRuns: WRITES }
+  );
 
 let app;
 let install;
@@ -127,92 +128,96 @@ const idsShownAsStuck = () =>
 
 const requestCount = async () => (await server.log()).length;
 
-test('each of 1,000 writes is stored exactly once, or shown to its author with the reason', async () => {
-  const seeds = Array(7).fill(bus('Pakur 07:00 > Godda 09:00', { upVotes: FIRST_SCORE }));
-  await server.seed(...seeds);
-  const listed = () => server.call('GET', '/routes?from=Pakur&to=Godda');
-  const { routes, places } = await listed();
-  const votable = withTheirPlaces(routes, places);
-  const installs = Array.from({ length: INSTALLS }, () => ({
-    disk: [],
-    routes: new Map(),
-    reports: new Map(),
-    votes: new Map(),
-  }));
-  let serverTime = Date.now();
-  const nextDay = () => server.control('clock', { now: (serverTime += DAY_MS) });
+test.each([1, 2])(
+  'each of 1,000 writes is stored exactly once, or shown to its author with the reason (seed %i)',
+  async (seed) => {
+    const seeds = Array(7).fill(bus('Pakur 07:00 > Godda 09:00', { upVotes: FIRST_SCORE }));
+    await server.seed(...seeds);
+    const listed = () => server.call('GET', '/routes?from=Pakur&to=Godda');
+    const { routes, places } = await listed();
+    const votable = withTheirPlaces(routes, places);
+    const installs = Array.from({ length: INSTALLS }, () => ({
+      disk: [],
+      routes: new Map(),
+      reports: new Map(),
+      votes: new Map(),
+    }));
+    let serverTime = Date.now();
+    const nextDay = () => server.control('clock', { now: (serverTime += DAY_MS) });
 
-  let block;
-  await switchTo(installs[0]);
-  for (const [index, step] of steps.entries()) {
-    const { trouble, times, pick, isLastOfVisit } = step;
-    const isKilledWhileSending = trouble === 'killedWhileSending';
-    if (trouble === 'offline') await phone.goOffline();
-    else if (FAULTS[trouble]) {
-      await phone.goOnline();
+    let block;
+    await switchTo(installs[0]);
+    for (const [index, step] of stepsFrom(seed).entries()) {
+      const { trouble, times, pick, isLastOfVisit } = step;
+      const isKilledWhileSending = trouble === 'killedWhileSending';
+      if (trouble === 'offline') await phone.goOffline();
+      else if (FAULTS[trouble]) {
+        await phone.goOnline();
+        await app.settle();
+        await server.fail({
+          ...FAULTS[trouble],
+          path: '^/(routes|reports)',
+          times: isKilledWhileSending ? 1 : times,
+        });
+      }
+      const requestsBefore = isKilledWhileSending && (await requestCount());
+      await write(step, `Write ${index}`, votable);
+
+      if (isKilledWhileSending) {
+        await until(async () => (await requestCount()) > requestsBefore);
+        await app.kill();
+        await server.release();
+      }
+      if (isKilledWhileSending || trouble === 'killedAtOnce') await switchTo(install);
       await app.settle();
-      await server.fail({
-        ...FAULTS[trouble],
-        path: '^/(routes|reports)',
-        times: isKilledWhileSending ? 1 : times,
-      });
+      if (isLastOfVisit) await switchTo(installs[pick % INSTALLS]);
+      if (index % 150 === 149) {
+        await nextDay();
+        block = await blockInstall();
+      }
+      if (block && index % 150 === 19) {
+        await phone.goOnline();
+        await server.liftBlock(block);
+      }
     }
-    const requestsBefore = isKilledWhileSending && (await requestCount());
-    await write(step, `Write ${index}`, votable);
 
-    if (isKilledWhileSending) {
-      await until(async () => (await requestCount()) > requestsBefore);
-      await app.kill();
-      await server.release();
-    }
-    if (isKilledWhileSending || trouble === 'killedAtOnce') await switchTo(install);
-    await app.settle();
-    if (isLastOfVisit) await switchTo(installs[pick % INSTALLS]);
-    if (index % 150 === 149) {
-      await nextDay();
-      block = await blockInstall();
-    }
-    if (block && index % 150 === 19) {
-      await phone.goOnline();
-      await server.liftBlock(block);
-    }
-  }
-
-  await phone.goOnline();
-  let shownAsStuck = 0;
-  for (const each of installs) {
-    await switchTo(each);
-    await app.settle();
-    expect(idsShownAsStuck()).toEqual(expect.arrayContaining(await differences()));
-    shownAsStuck += idsShownAsStuck().length;
-
-    // Its author sends what is left again, as many a day as the limits allow.
-    while (app.outbox().length > 0) {
-      await nextDay();
-      for (const { id } of app.outbox()) await retryWrite(app, id);
+    await phone.goOnline();
+    let shownAsStuck = 0;
+    for (const each of installs) {
+      await switchTo(each);
       await app.settle();
+      expect(idsShownAsStuck()).toEqual(expect.arrayContaining(await differences()));
+      shownAsStuck += idsShownAsStuck().length;
+
+      // Its author sends what is left again, as many a day as the limits allow.
+      while (app.outbox().length > 0) {
+        await nextDay();
+        for (const { id } of app.outbox()) await retryWrite(app, id);
+        await app.settle();
+      }
+      expect(await differences()).toEqual([]);
     }
-    expect(await differences()).toEqual([]);
-  }
-  await app.kill();
+    await app.kill();
 
-  for (const { id, score } of (await listed()).routes)
-    expect(score).toBe(
-      installs.reduce((sum, { votes }) => sum + (votes.get(id) ?? 0), FIRST_SCORE)
-    );
+    for (const { id, score } of (await listed()).routes)
+      expect(score).toBe(
+        installs.reduce((sum, { votes }) => sum + (votes.get(id) ?? 0), FIRST_SCORE)
+      );
 
-  const writes = (await server.log()).filter(({ method }) => method !== 'GET');
-  const fired = (fault, status) =>
-    writes.filter((each) => each.fault === fault && (!status || each.status === status)).length;
-  const counts = [
-    fired('dropRequest'),
-    fired('dropReply'),
-    fired('hold'),
-    fired('status', 500),
-    fired('status', 429),
-    fired(null, 429),
-    fired(null, 403),
-    shownAsStuck,
-  ];
-  expect(Math.min(...counts)).toBeGreaterThanOrEqual(20);
-}, 240_000);
+    const writes = (await server.log()).filter(({ method }) => method !== 'GET');
+    const fired = (fault, status) =>
+      writes.filter((each) => each.fault === fault && (!status || each.status === status)).length;
+    const counts = [
+      fired('dropRequest'),
+      fired('dropReply'),
+      fired('hold'),
+      fired('status', 500),
+      fired('status', 429),
+      fired(null, 429),
+      fired(null, 403),
+      shownAsStuck,
+    ];
+    expect(Math.min(...counts)).toBeGreaterThanOrEqual(20);
+  },
+  240_000
+);

@@ -2,11 +2,12 @@ import { cityTarget, typedPlace } from '@local-bus-timetable/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
+import { pinSearch, unpinSearch } from '@/state/actions/pins';
+import { clearRecents, rememberSearch, removeRecent } from '@/state/actions/recents';
+import { recentSearchesState, toastState } from '@/state/atoms';
+import openStorage from '@/state/utilities/storage/openStorage';
+
 import { launchStore, typed } from './support/store';
-import { pinSearch, unpinSearch } from '../src/state/actions/pins';
-import { clearRecents, rememberSearch, removeRecent } from '../src/state/actions/recents';
-import { recentSearchesState, toastState } from '../src/state/atoms';
-import openStorage from '../src/state/utilities/storage/openStorage';
 
 const TOWNS = ['Ara', 'Bero', 'Chas', 'Dumka'];
 

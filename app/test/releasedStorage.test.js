@@ -1,6 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { refreshSearch } from '@/state/actions/checks';
+import * as atoms from '@/state/atoms';
+import { homeSearchesState } from '@/state/selectors';
+import { readRoute } from '@/state/timetable/routes';
+import { UPGRADES } from '@/state/utilities/storage/formats';
+import { currentInstallId } from '@/state/utilities/storage/install';
+import { storeOwn } from '@/state/utilities/storage/ownData';
+
 import { manyBuses } from './support/buses';
 import { disk } from './support/disk';
 import { phone, spoken, tap, withPhoneAndServer } from './support/phone';
@@ -9,13 +17,6 @@ import { launchStore, routeIds, typed } from './support/store';
 import storedByFirstRelease from './support/stored-1.0.0.json';
 import storedBySecondRelease from './support/stored-1.0.1.json';
 import storedByThirdRelease from './support/stored-1.1.0.json';
-import { refreshSearch } from '../src/state/actions/checks';
-import * as atoms from '../src/state/atoms';
-import { homeSearchesState } from '../src/state/selectors';
-import { readRoute } from '../src/state/timetable/routes';
-import { UPGRADES } from '../src/state/utilities/storage/formats';
-import { currentInstallId } from '../src/state/utilities/storage/install';
-import { storeOwn } from '../src/state/utilities/storage/ownData';
 
 withPhoneAndServer();
 

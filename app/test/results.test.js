@@ -1,15 +1,24 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { DEADLINE_MS } from '@/state/utilities/network/callServer';
+
 import { bus, UNVERIFIED, WEEKDAYS_ONLY } from './support/buses';
-import { enter, phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
+import {
+  enter,
+  OFFLINE_TAG,
+  phone,
+  search,
+  spoken,
+  tap,
+  type,
+  withPhoneAndServer,
+} from './support/phone';
 import { server } from './support/server';
-import { DEADLINE_MS } from '../src/state/utilities/network/callServer';
 
 withPhoneAndServer();
 
 const DUMKA_TO_DEOGHAR = '/results?from=Dumka&to=Deoghar';
-const OFFLINE_TAG = /Offline – cached data/;
 
 const openResults = async (link = DUMKA_TO_DEOGHAR) => {
   await phone.restart(link);
@@ -40,26 +49,6 @@ test('Search asks for From, and swap changes the two round', async () => {
   await screen.findByText('Choose where you start');
   await tap('Swap From and To');
   expect(await screen.findByRole('button', { name: 'From: Dumka' })).toBeTruthy();
-});
-
-test('Acceptance 7: a search made once works in airplane mode, tagged as cached', async () => {
-  await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('Dumka 07:00 > Deoghar 09:00'));
-  await phone.launch();
-  await search('Dumka', 'Deoghar');
-  await screen.findByTestId('next-bus');
-  const online = spoken('departure-row');
-  expect(online).toEqual([
-    expect.stringContaining('arrives 9:00 AM'),
-    expect.stringContaining('arrives 9:30 AM'),
-  ]);
-  expect(screen.queryByText(OFFLINE_TAG)).not.toBeOnTheScreen();
-
-  await phone.goOffline();
-  await phone.restart();
-  await search(' dumka', 'DEOGHAR');
-
-  await screen.findByText(OFFLINE_TAG);
-  expect(spoken('departure-row')).toEqual(online);
 });
 
 test('the next bus is read out in full words, and opens its stops with both ends marked', async () => {

@@ -3,14 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   choose,
   fillRoute,
-  fromMenu,
   myContributions,
   myInstallId,
   pressBackInDialog,
   saveRoute,
   setTime,
   setTown,
-  turnSwitch,
+  storedStops,
   writesSeen,
 } from './support/contribute';
 import { disk } from './support/disk';
@@ -23,72 +22,8 @@ afterEach(disk.free);
 
 const TRIP = 'Dumka 07:00 > Deoghar 09:30';
 
-const storedStops = async () => {
-  const { routes, places } = await myContributions();
-  return routes[0].stops.map(({ placeId, time, dayOffset }) => {
-    const { name, city, state } = places.find(({ id }) => id === placeId);
-    return [name, city, state, time, dayOffset].join(' | ');
-  });
-};
-
 const addMine = async (stops = TRIP) =>
   (await server.call('POST', '/routes', bus(stops).body, await myInstallId())).route.id;
-
-test('Acceptance 1: an empty search offers to add the route, with From and To filled in', async () => {
-  await phone.launch();
-  await search('Dumka', 'Deoghar');
-  await screen.findByText('No buses found');
-  await tap('Add this route');
-
-  await screen.findByLabelText('Stop 1: Dumka');
-  expect(screen.getByLabelText('Stop 2: Deoghar')).toBeOnTheScreen();
-
-  await tap('Save route');
-  await screen.findByText('Not saved yet. Check stop 1, stop 2.');
-  await tap('Stop 1: Dumka');
-  await tap(/^Dumka, Jharkhand, no buses yet/);
-  await screen.findByLabelText('Stop 1: Dumka, Jharkhand');
-  expect(await writesSeen()).toEqual([]);
-});
-
-test('Acceptance 2: a new route is unverified in My Contributions and in results', async () => {
-  await phone.launch();
-  await fromMenu('Add a route');
-  await fillRoute('Dumka 07:00 > Basukinath 08:10 > Deoghar 09:30', 'Maa Tara');
-  await choose('checkbox', 'Sunday');
-  await saveRoute();
-  await screen.findByText('Route added. Thank you!');
-
-  await tap('Back');
-  await fromMenu('My contributions');
-  await screen.findByTestId('route-row');
-  expect(spoken('route-row')).toEqual([
-    '7:00 AM Dumka to Deoghar, Maa Tara, Mon–Sat, 3 stops, Unverified, score 0.',
-  ]);
-
-  await tap('Back');
-  await search('Basukinath', 'Deoghar');
-  await screen.findByTestId('next-bus');
-  expect(spoken('departure-row')).toEqual([expect.stringMatching(/^8:10 AM.*Unverified/)]);
-});
-
-test('Acceptance 3: a stop earlier than the one before blocks the save, until it is after midnight', async () => {
-  await phone.launch('/add');
-  await fillRoute('Dumka 23:30 > Jama 00:10 > Deoghar 01:30');
-  await tap('Save route');
-  await screen.findByText(/^This is earlier than the stop before/);
-  expect(await writesSeen()).toEqual([]);
-  expect(await phone.stored('outbox')).toBeUndefined();
-
-  await turnSwitch('After midnight, at stop 2');
-  await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
-  await saveRoute();
-  expect(await storedStops()).toEqual([
-    'Dumka | Dumka | Jharkhand | 23:30 | 0',
-    'Jama | Jama | Jharkhand | 00:10 | 1',
-    'Deoghar | Deoghar | Jharkhand | 01:30 | 1',
-  ]);
-});
 
 test('stops can be moved and removed, and a place or the days cannot be wrong', async () => {
   await phone.launch('/add');

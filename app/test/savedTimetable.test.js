@@ -3,6 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
+import { checkKeptSearches, hurryCheck, refreshSearch } from '@/state/actions/checks';
+import { rememberSearch } from '@/state/actions/recents';
+import { refreshRoute } from '@/state/actions/routes';
+import { recentSearchesState, savedTimetableState } from '@/state/atoms';
+import { inOrderOf, listKey, withList } from '@/state/timetable/lists';
+import { readRoute } from '@/state/timetable/routes';
+import { emptyTimetable } from '@/state/timetable/timetable';
+import * as listRequests from '@/state/utilities/request/fetchList';
+
 import { bus, manyBuses } from './support/buses';
 import { disk } from './support/disk';
 import { phone, withPhoneAndServer } from './support/phone';
@@ -10,14 +19,6 @@ import { until } from './support/sender';
 import { server } from './support/server';
 import { launchStore, routeIds, typed } from './support/store';
 import { at, randomName, randomPartlyTimedBus } from '../../rules/test/support/timetable';
-import { checkKeptSearches, hurryCheck, refreshSearch } from '../src/state/actions/checks';
-import { rememberSearch } from '../src/state/actions/recents';
-import { refreshRoute } from '../src/state/actions/routes';
-import { recentSearchesState, savedTimetableState } from '../src/state/atoms';
-import { inOrderOf, listKey, withList } from '../src/state/timetable/lists';
-import { readRoute } from '../src/state/timetable/routes';
-import { emptyTimetable } from '../src/state/timetable/timetable';
-import * as listRequests from '../src/state/utilities/request/fetchList';
 
 withPhoneAndServer();
 

@@ -4,16 +4,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
+import { checkKeptSearches, refreshSearch } from '@/state/actions/checks';
+import { rememberSearch } from '@/state/actions/recents';
+import { refreshRoute } from '@/state/actions/routes';
+import { recentSearchesState } from '@/state/atoms';
+import { storeAgain } from '@/state/utilities/storage/ownData';
+
 import { bus as sampleBus, manyBuses } from './support/buses';
 import { disk } from './support/disk';
 import { withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { launchStore, typed } from './support/store';
-import { checkKeptSearches, refreshSearch } from '../src/state/actions/checks';
-import { rememberSearch } from '../src/state/actions/recents';
-import { refreshRoute } from '../src/state/actions/routes';
-import { recentSearchesState } from '../src/state/atoms';
-import { storeAgain } from '../src/state/utilities/storage/ownData';
 
 withPhoneAndServer();
 afterEach(disk.free);

@@ -4,6 +4,9 @@ import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
+import { refreshSearch } from '@/state/actions/checks';
+import { saveRoute } from '@/state/actions/contributions';
+
 import { phone, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { launchStore, typed } from './support/store';
@@ -14,8 +17,6 @@ import {
   randomPartlyTimedBus,
   timetable,
 } from '../../rules/test/support/timetable';
-import { refreshSearch } from '../src/state/actions/checks';
-import { saveRoute } from '../src/state/actions/contributions';
 
 withPhoneAndServer();
 

@@ -1,11 +1,13 @@
+import { oncePerObject } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 
 import { reusable } from './reusable.js';
 import { unavailable } from '../refusal.js';
 
 const LONGEST_WAIT_MS = 30_000;
 
-const lastTurns = new WeakMap();
+const queueOf = oncePerObject(() => pLimit(1));
 
 const transact = ({ db, clock }, work) =>
   db.transaction().execute(async (transaction) => {
@@ -26,13 +28,10 @@ const transact = ({ db, clock }, work) =>
  */
 export const write = (store, work) => {
   const deadline = performance.now() + LONGEST_WAIT_MS;
-  const start = () => {
+  return queueOf(store.db)(() => {
     if (performance.now() > deadline) throw unavailable();
     return transact(store, work);
-  };
-  const turn = Promise.resolve(lastTurns.get(store.db)).then(start);
-  lastTurns.set(store.db, Promise.allSettled([turn]));
-  return turn;
+  });
 };
 
 /** The first free `number` of a table. Only inside `write` does it stay free. */

@@ -5,14 +5,14 @@ import {
   cityKey,
   cityTarget,
   createMatcher,
-  targetKey,
   suggestionsOfCity,
+  targetKey,
 } from '@local-bus-timetable/rules';
 import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 
 import { findChangedCities, readCities } from './changes.js';
 import { readGazetteer } from './gazetteer.js';
-import { oneAtATime } from './oneAtATime.js';
 import { lastChangeNumber } from '../database/write.js';
 
 const CITIES_PER_QUERY = 5000;
@@ -58,21 +58,23 @@ export const createDirectory = (db) => {
     offeredByCity.set(cityNumber, suggestions);
   };
 
-  const catchUp = oneAtATime(async () => {
-    const latest = await lastChangeNumber(db);
-    if (!towns) await offerTowns();
-    if (latest === seen) return;
-    const numbers = await findChangedCities(db, seen);
-    for (let at = 0; at < numbers.length; at += CITIES_PER_QUERY) {
-      const some = numbers.slice(at, at + CITIES_PER_QUERY);
-      const cities = await readCities(db, some);
-      await inTurns(some, (number) => {
-        withdraw(number);
-        if (cities.has(number)) offer(number, cities.get(number));
-      });
-    }
-    seen = latest;
-  });
+  const inTurn = pLimit(1);
+  const catchUp = () =>
+    inTurn(async () => {
+      const latest = await lastChangeNumber(db);
+      if (!towns) await offerTowns();
+      if (latest === seen) return;
+      const numbers = await findChangedCities(db, seen);
+      for (let at = 0; at < numbers.length; at += CITIES_PER_QUERY) {
+        const some = numbers.slice(at, at + CITIES_PER_QUERY);
+        const cities = await readCities(db, some);
+        await inTurns(some, (number) => {
+          withdraw(number);
+          if (cities.has(number)) offer(number, cities.get(number));
+        });
+      }
+      seen = latest;
+    });
 
   const suggest = (view) => async (text, limit) => {
     await catchUp();

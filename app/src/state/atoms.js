@@ -2,7 +2,12 @@ import { announcementSchema, configReplySchema } from '@local-bus-timetable/rule
 import { atom } from 'recoil';
 import * as z from 'zod';
 
+import { LANGUAGES } from '@/data/translate';
+
 import { withWritesOf, writeSchema } from './outbox/queue';
+import { recentSearchSchema } from './searches/searchList';
+import { followsDisk, storedOnDisk } from './timetable/persist';
+import { createPlaceIndex } from './timetable/savedSuggestions';
 import { followsClockGap, followsMinute } from './utilities/clock';
 import { followsConnection } from './utilities/network/connection';
 import {
@@ -11,10 +16,6 @@ import {
   ownRouteSchema,
   ownVoteSchema,
 } from './utilities/ownRecords';
-import { recentSearchSchema } from './utilities/recentList';
-import { LANGUAGES } from '../data/translate';
-import { followsDisk, storedOnDisk } from './timetable/persist';
-import { createPlaceIndex } from './timetable/savedSuggestions';
 import { routeDraftSchema } from './utilities/routeDrafts';
 import { currentInstallId } from './utilities/storage/install';
 import { followsUnstored, listOf, readFrom, storedAs } from './utilities/storage/ownData';

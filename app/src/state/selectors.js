@@ -12,10 +12,10 @@ import {
 } from './atoms';
 import listContributions from './outbox/listContributions';
 import { waitingRouteWrites, withUnsent } from './outbox/unsentRoutes';
+import { directionsOf, pinnedOf, recentsOf } from './searches/searchList';
 import { journeysToKeep } from './timetable/journeys';
 import { savedCities } from './timetable/savedSuggestions';
 import { namedTwins } from './timetable/twins';
-import { directionsOf, pinnedOf, recentsOf } from './utilities/recentList';
 
 // By default a selector keeps every value that it ever had.
 const derived = (key, get) =>

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { phone, tap, type } from './phone';
@@ -63,3 +64,23 @@ export const writesSeen = async () =>
   (await server.log())
     .filter(({ method }) => method !== 'GET')
     .map(({ method, url, status }) => `${method} ${url.replace(/[\da-f-]{36}/, ':id')} ${status}`);
+
+export const storedStops = async () => {
+  const { routes, places } = await myContributions();
+  return routes[0].stops.map(({ placeId, time, dayOffset }) => {
+    const { name, city, state } = places.find(({ id }) => id === placeId);
+    return [name, city, state, time, dayOffset].join(' | ');
+  });
+};
+
+export const voteButton = (side) =>
+  screen.getByRole('button', { name: new RegExp(`^Vote ${side}`) });
+
+export const expectScore = (score) =>
+  waitFor(() => expect(screen.getByTestId('score')).toHaveTextContent(score));
+
+export const becomeAnotherPhone = async (link) => {
+  await phone.quit();
+  await AsyncStorage.clear();
+  await phone.launch(link);
+};

@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// In development React records a stack with each element, and jest would make each 100 frames deep.
+Error.stackTraceLimit = 12;
+
 // Replies from the real server arrive when they like, outside any `act`.
 const isAboutAct = (message) => /not wrapped in act|not configured to support act/.test(message);
 

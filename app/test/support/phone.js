@@ -3,9 +3,10 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Linking } from 'react-native';
 
+import { inTurn } from '@/state/utilities/storage/disk';
+
 import { server } from './server';
 import App from '../../App';
-import { inTurn } from '../../src/state/utilities/storage/disk';
 
 const realNow = Date.now;
 const listeners = { network: new Set(), appState: new Set(), back: new Set() };
@@ -112,3 +113,13 @@ export const spoken = (testId) =>
     .queryAllByTestId(testId)
     .sort((a, b) => indexInList(a) - indexInList(b))
     .map((node) => node.props.accessibilityLabel.replaceAll('\u00a0', ' '));
+
+export const OFFLINE_TAG = /Offline – cached data/;
+
+export const titles = () =>
+  spoken('recent-search').map((label) => label.match(/^(?:All buses from |\w+ to )\w+/)[0]);
+
+export const firstWords = (testId) => spoken(testId).map((label) => label.split(',')[0]);
+
+export const times = (testId = 'departure-row') =>
+  spoken(testId).map((label) => label.match(/^\S+ .M/)[0]);

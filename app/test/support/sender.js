@@ -3,21 +3,22 @@ import { renderHook } from '@testing-library/react-native';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { RecoilRoot, useRecoilValue } from 'recoil';
 
+import { changeOutbox } from '@/state/actions/outbox';
+import { isOnlineState, outboxState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
+import { nextWrite } from '@/state/outbox/queue';
+import useSender from '@/state/outbox/useSender';
+import { timetableState } from '@/state/selectors';
+import { inTurn } from '@/state/utilities/storage/disk';
+import openStorage from '@/state/utilities/storage/openStorage';
+
 import { bus } from '../../../rules/test/support/bus';
-import { changeOutbox } from '../../src/state/actions/outbox';
-import { isOnlineState, outboxState } from '../../src/state/atoms';
-import useAction from '../../src/state/hooks/useAction';
-import useOutboxSender from '../../src/state/hooks/useOutboxSender';
-import { nextWrite } from '../../src/state/outbox/queue';
-import { timetableState } from '../../src/state/selectors';
-import { inTurn } from '../../src/state/utilities/storage/disk';
-import openStorage from '../../src/state/utilities/storage/openStorage';
 
 const itself = (store) => store;
 
 const useSendingStore = () => {
   useRecoilValue(timetableState);
-  useOutboxSender();
+  useSender();
   return useAction(itself);
 };
 

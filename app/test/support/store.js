@@ -2,12 +2,12 @@ import { typedPlace } from '@local-bus-timetable/rules';
 import { act, renderHook } from '@testing-library/react-native';
 import { RecoilRoot, useRecoilValue } from 'recoil';
 
-import { recentSearchesState } from '../../src/state/atoms';
-import useAction from '../../src/state/hooks/useAction';
-import { isStorageFullState, timetableState } from '../../src/state/selectors';
-import readAnswer from '../../src/state/timetable/readAnswer';
-import { inTurn } from '../../src/state/utilities/storage/disk';
-import openStorage from '../../src/state/utilities/storage/openStorage';
+import { recentSearchesState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
+import { isStorageFullState, timetableState } from '@/state/selectors';
+import readAnswer from '@/state/timetable/readAnswer';
+import { inTurn } from '@/state/utilities/storage/disk';
+import openStorage from '@/state/utilities/storage/openStorage';
 
 const itself = (store) => store;
 

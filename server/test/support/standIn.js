@@ -14,7 +14,7 @@ import { seedRoutes } from '../../timetable/seed.js';
 
 /** All that a reset replaces. */
 const createWorld = async () => {
-  const world = { faults: createFaults(), log: [], clockOffset: 0, isOver: false };
+  const world = { faults: createFaults(), log: [], calls: [], clockOffset: 0, isOver: false };
   world.db = await openDatabase(':memory:');
   world.clock = () => Date.now() + world.clockOffset;
   world.app = await buildApp({ db: world.db, clock: world.clock });
@@ -24,6 +24,8 @@ const createWorld = async () => {
 const endWorld = async (world) => {
   world.isOver = true;
   world.faults.release();
+  // Closing waits only for calls that came through a socket.
+  await Promise.allSettled(world.calls);
   await world.app.close();
   await world.db.destroy();
 };
@@ -38,7 +40,8 @@ const forward = async (world, request, payload) => {
 
   const call = async () => {
     if (world.isOver) return null;
-    const answer = await world.app.inject({ method, url, headers, payload });
+    world.calls.push(world.app.inject({ method, url, headers, payload }));
+    const answer = await world.calls.at(-1);
     entry.status = answer.statusCode;
     return answer;
   };

@@ -1,16 +1,17 @@
 import { StyleSheet } from 'react-native';
 
+import useVersions from '@/components/Update/useVersions';
+import Card from '@/components/common/Card';
+import Screen from '@/components/common/Screen';
+import SectionTitle from '@/components/common/SectionTitle';
+import Text from '@/components/common/Text';
+import TopBar from '@/components/common/TopBar';
+import FormScroller from '@/components/form/FormScroller';
+import { t } from '@/data/translate';
+
 import FeedbackForm from './components/FeedbackForm';
 import InstallId from './components/InstallId';
 import PageLinks from './components/PageLinks';
-import { t } from '../../data/translate';
-import useVersions from '../Update/useVersions';
-import Card from '../common/Card';
-import Screen from '../common/Screen';
-import SectionTitle from '../common/SectionTitle';
-import Text from '../common/Text';
-import TopBar from '../common/TopBar';
-import FormScroller from '../form/FormScroller';
 
 const styles = StyleSheet.create({ paragraphs: { gap: 10 } });
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { t } from '../../data/translate';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import { t } from '@/data/translate';
 
 /** The quick ways to enter the rest of a stand's board, starting from a listed route. */
 const AddTrips = ({ route }) => {

@@ -1,15 +1,16 @@
 import { createSearch, searchKey } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
+import useLinkedPlace from '@/components/Timetable/useLinkedPlace';
+import Redirect from '@/components/common/Redirect';
+import Screen from '@/components/common/Screen';
+import TopBar from '@/components/common/TopBar';
+import { t } from '@/data/translate';
+import { placeLabel } from '@/data/words';
+import { useAnswer } from '@/state/hooks/useAnswer';
+
 import Board from './components/Board';
 import NoDepartures from './components/NoDepartures';
-import { t } from '../../data/translate';
-import { placeLabel } from '../../data/words';
-import { useAnswer } from '../../state/hooks/useAnswer';
-import useLinkedPlace from '../Timetable/useLinkedPlace';
-import Redirect from '../common/Redirect';
-import Screen from '../common/Screen';
-import TopBar from '../common/TopBar';
 
 const Answer = ({ search }) => {
   const answer = useAnswer(search);

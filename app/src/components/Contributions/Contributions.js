@@ -2,27 +2,28 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import WithReportSheet from '@/components/Report/WithReportSheet';
+import OfflineTag from '@/components/Timetable/OfflineTag';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import IconButton from '@/components/common/IconButton';
+import LongList from '@/components/common/LongList';
+import Message from '@/components/common/Message';
+import Screen from '@/components/common/Screen';
+import SectionTitle from '@/components/common/SectionTitle';
+import TopBar from '@/components/common/TopBar';
+import { t } from '@/data/translate';
+import { refreshContributions } from '@/state/actions/contributions';
+import useAction from '@/state/hooks/useAction';
+import useRefresh from '@/state/hooks/useRefresh';
+import { contributionsState } from '@/state/selectors';
+
 import ReportRow from './ReportRow';
 import RouteActions from './RouteActions';
 import RouteRow from './RouteRow';
 import WhyHidden from './WhyHidden';
 import WriteStatus from './WriteStatus';
 import contributionItems from './components/contributionItems';
-import { t } from '../../data/translate';
-import { refreshContributions } from '../../state/actions/contributions';
-import useAction from '../../state/hooks/useAction';
-import useRefresh from '../../state/hooks/useRefresh';
-import { contributionsState } from '../../state/selectors';
-import WithReportSheet from '../Report/WithReportSheet';
-import OfflineTag from '../Timetable/OfflineTag';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import IconButton from '../common/IconButton';
-import LongList from '../common/LongList';
-import Message from '../common/Message';
-import Screen from '../common/Screen';
-import SectionTitle from '../common/SectionTitle';
-import TopBar from '../common/TopBar';
 
 const styles = StyleSheet.create({ list: { paddingBottom: 72 } });
 

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { subjectText } from '../../data/contributionWords';
-import { calendarDate } from '../../data/timeWords';
-import { dotted, sentence } from '../../data/words';
-import { GUTTER } from '../../styles/theme';
-import Icon from '../common/Icon';
-import Row from '../common/Row';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
+import Icon from '@/components/common/Icon';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { subjectText } from '@/data/contributionWords';
+import { calendarDate } from '@/data/timeWords';
+import { dotted, sentence } from '@/data/words';
+import { GUTTER } from '@/styles/theme';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GUTTER, padding: GUTTER },

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { describeRoute, routeTitle } from '../../data/contributionWords';
-import { t } from '../../data/translate';
-import { removeRoute } from '../../state/actions/contributions';
-import useAction from '../../state/hooks/useAction';
-import useWriteProgress from '../../state/hooks/useWriteProgress';
-import Button from '../common/Button';
-import ButtonRow from '../common/ButtonRow';
-import ConfirmDialog from '../common/ConfirmDialog';
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import { describeRoute, routeTitle } from '@/data/contributionWords';
+import { t } from '@/data/translate';
+import { removeRoute } from '@/state/actions/contributions';
+import useAction from '@/state/hooks/useAction';
+import useWriteProgress from '@/state/hooks/useWriteProgress';
 
 /** Edit and Delete, for as long as one's own route is pending. */
 const RouteActions = ({ route, places, write, onDeleted }) => {

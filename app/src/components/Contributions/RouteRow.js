@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { routeTitle } from '../../data/contributionWords';
-import { daysLabel } from '../../data/timeWords';
-import { t } from '../../data/translate';
-import { dotted, operatorLabel, scoreLabel, sentence, statusLabel } from '../../data/words';
-import PlaceAvatar from '../Timetable/PlaceAvatar';
-import StatusBadge from '../Timetable/StatusBadge';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
-import Row from '../common/Row';
-import Text from '../common/Text';
+import PlaceAvatar from '@/components/Timetable/PlaceAvatar';
+import StatusBadge from '@/components/Timetable/StatusBadge';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import { routeTitle } from '@/data/contributionWords';
+import { daysLabel } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, operatorLabel, scoreLabel, sentence, statusLabel } from '@/data/words';
 
 /** A whole route in one row, which opens it. */
 const RouteRow = ({ route, places, remark }) => {

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { whyHidden } from '../../data/contributionWords';
-import { GUTTER } from '../../styles/theme';
-import Text from '../common/Text';
+import Text from '@/components/common/Text';
+import { whyHidden } from '@/data/contributionWords';
+import { GUTTER } from '@/styles/theme';
 
 const styles = StyleSheet.create({ text: { paddingHorizontal: GUTTER, paddingVertical: 10 } });
 

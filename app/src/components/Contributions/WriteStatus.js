@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { subjectText, writeText } from '../../data/contributionWords';
-import { refusalText, t } from '../../data/translate';
-import { discardWrite } from '../../state/actions/contributions';
-import { sendNow } from '../../state/actions/outbox';
-import useAction from '../../state/hooks/useAction';
-import useWriteProgress from '../../state/hooks/useWriteProgress';
-import themedStyles from '../../styles/themedStyles';
-import Button from '../common/Button';
-import ButtonRow from '../common/ButtonRow';
-import ConfirmDialog from '../common/ConfirmDialog';
-import Icon from '../common/Icon';
-import Text from '../common/Text';
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import Icon from '@/components/common/Icon';
+import Text from '@/components/common/Text';
+import { subjectText, writeText } from '@/data/contributionWords';
+import { refusalText, t } from '@/data/translate';
+import { discardWrite } from '@/state/actions/contributions';
+import { sendNow } from '@/state/actions/outbox';
+import useAction from '@/state/hooks/useAction';
+import useWriteProgress from '@/state/hooks/useWriteProgress';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   strip: { backgroundColor: colors.cautionContainer },

@@ -3,21 +3,22 @@ import { useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import BusiestCities from '@/components/Timetable/BusiestCities';
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import UpdateBanner from '@/components/Update/UpdateBanner';
+import Note from '@/components/common/Note';
+import PausedWhileCovered from '@/components/common/PausedWhileCovered';
+import Screen from '@/components/common/Screen';
+import Text from '@/components/common/Text';
+import usePull from '@/components/common/usePull';
+import { t } from '@/data/translate';
+import { checkHomeSearches } from '@/state/actions/checks';
+import useAction from '@/state/hooks/useAction';
+import { homeSectionsState } from '@/state/selectors';
+
 import HomeBar from './components/HomeBar';
 import SearchForm from './components/SearchForm';
 import Searches from './components/Searches';
-import { t } from '../../data/translate';
-import { checkHomeSearches } from '../../state/actions/checks';
-import useAction from '../../state/hooks/useAction';
-import { homeSectionsState } from '../../state/selectors';
-import BusiestCities from '../Timetable/BusiestCities';
-import { useOpenSearch } from '../Timetable/useOpeners';
-import UpdateBanner from '../Update/UpdateBanner';
-import Note from '../common/Note';
-import PausedWhileCovered from '../common/PausedWhileCovered';
-import Screen from '../common/Screen';
-import Text from '../common/Text';
-import usePull from '../common/usePull';
 
 const BUSIEST_CITIES = 4;
 

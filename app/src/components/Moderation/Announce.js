@@ -4,19 +4,19 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { t } from '../../data/translate';
-import { announce } from '../../state/actions/moderation';
-import { showToast } from '../../state/actions/toast';
-import useAction from '../../state/hooks/useAction';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import Note from '../common/Note';
-import Screen from '../common/Screen';
-import TopBar from '../common/TopBar';
-import FieldError from '../form/FieldError';
-import FormScroller from '../form/FormScroller';
-import LeaveGuard from '../form/LeaveGuard';
-import TextField from '../form/TextField';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Note from '@/components/common/Note';
+import Screen from '@/components/common/Screen';
+import TopBar from '@/components/common/TopBar';
+import FieldError from '@/components/form/FieldError';
+import FormScroller from '@/components/form/FormScroller';
+import LeaveGuard from '@/components/form/LeaveGuard';
+import TextField from '@/components/form/TextField';
+import { t } from '@/data/translate';
+import { announce } from '@/state/actions/moderation';
+import { showToast } from '@/state/actions/toast';
+import useAction from '@/state/hooks/useAction';
 
 const isSameNotice = (a, b) => a.title === b?.title && a.body === b?.body;
 

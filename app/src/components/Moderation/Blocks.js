@@ -1,17 +1,18 @@
 import { withTheirPlaces } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
+import ReportRow from '@/components/Contributions/ReportRow';
+import ButtonRow from '@/components/common/ButtonRow';
+import Card from '@/components/common/Card';
+import Message from '@/components/common/Message';
+import { subjectOf } from '@/data/contributionWords';
+import { t } from '@/data/translate';
+import { liftBlock } from '@/state/actions/moderation';
+import { useBlocks } from '@/state/hooks/useModeratorList';
+
 import AskingButton from './components/AskingButton';
 import ModeratorList from './components/ModeratorList';
 import useDecision from './components/useDecision';
-import { subjectOf } from '../../data/contributionWords';
-import { t } from '../../data/translate';
-import { liftBlock } from '../../state/actions/moderation';
-import { useBlocks } from '../../state/hooks/useModeratorList';
-import ReportRow from '../Contributions/ReportRow';
-import ButtonRow from '../common/ButtonRow';
-import Card from '../common/Card';
-import Message from '../common/Message';
 
 const blockItems = ({ blocks, routes, places }) => {
   const subjects = new Map(

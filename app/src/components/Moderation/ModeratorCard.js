@@ -1,8 +1,9 @@
+import Card from '@/components/common/Card';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+
 import RouteDecisions from './components/RouteDecisions';
 import useDecision from './components/useDecision';
-import { t } from '../../data/translate';
-import Card from '../common/Card';
-import SectionTitle from '../common/SectionTitle';
 
 /** A moderator's buttons on a route's own screen. */
 const ModeratorCard = ({ route, places, isMine, onChange }) => (

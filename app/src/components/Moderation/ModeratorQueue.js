@@ -1,15 +1,16 @@
 import { useState } from 'react';
 
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import Message from '@/components/common/Message';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+import { useQueue } from '@/state/hooks/useModeratorList';
+
 import CaseCard from './components/CaseCard';
 import ModeratorList from './components/ModeratorList';
 import queueItems from './components/queueItems';
-import { t } from '../../data/translate';
-import { useQueue } from '../../state/hooks/useModeratorList';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
-import Message from '../common/Message';
-import SectionTitle from '../common/SectionTitle';
 
 const ModeratorQueue = ({ navigation }) => {
   const { reply, refresh, ...status } = useQueue();

@@ -1,16 +1,17 @@
 import { targetKey } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 
+import Card from '@/components/common/Card';
+import Note from '@/components/common/Note';
+import Screen from '@/components/common/Screen';
+import TopBar from '@/components/common/TopBar';
+import FormScroller from '@/components/form/FormScroller';
+import PickerField from '@/components/form/PickerField';
+import { t } from '@/data/translate';
+
 import KnownPlacePicker from './components/KnownPlacePicker';
 import NameForm from './components/NameForm';
 import fullName from './components/fullName';
-import { t } from '../../data/translate';
-import Card from '../common/Card';
-import Note from '../common/Note';
-import Screen from '../common/Screen';
-import TopBar from '../common/TopBar';
-import FormScroller from '../form/FormScroller';
-import PickerField from '../form/PickerField';
 
 /** Where a moderator renames a place or a city, or merges it into another. */
 const Names = () => {

@@ -3,23 +3,24 @@ import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import OfflineTag from '@/components/Timetable/OfflineTag';
+import UpdateBanner from '@/components/Update/UpdateBanner';
+import UpdateRequired from '@/components/Update/UpdateRequired';
+import useVersions from '@/components/Update/useVersions';
+import Card from '@/components/common/Card';
+import LoadFailed from '@/components/common/LoadFailed';
+import Message from '@/components/common/Message';
+import Screen from '@/components/common/Screen';
+import Text from '@/components/common/Text';
+import TopBar from '@/components/common/TopBar';
+import { calendarDate } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { markNoticesRead, refreshNotices } from '@/state/actions/notices';
+import { noticesState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
+import useRefresh from '@/state/hooks/useRefresh';
+
 import AlertsCard from './components/AlertsCard';
-import { calendarDate } from '../../data/timeWords';
-import { t } from '../../data/translate';
-import { markNoticesRead, refreshNotices } from '../../state/actions/notices';
-import { noticesState } from '../../state/atoms';
-import useAction from '../../state/hooks/useAction';
-import useRefresh from '../../state/hooks/useRefresh';
-import OfflineTag from '../Timetable/OfflineTag';
-import UpdateBanner from '../Update/UpdateBanner';
-import UpdateRequired from '../Update/UpdateRequired';
-import useVersions from '../Update/useVersions';
-import Card from '../common/Card';
-import LoadFailed from '../common/LoadFailed';
-import Message from '../common/Message';
-import Screen from '../common/Screen';
-import Text from '../common/Text';
-import TopBar from '../common/TopBar';
 
 const NoNotices = ({ isLoading, error, refresh }) => {
   if (isLoading) return <Message icon="bellOutline" title={t('notices.loading')} />;

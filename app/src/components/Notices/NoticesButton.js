@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecoilValue } from 'recoil';
 
-import { t } from '../../data/translate';
-import { noticesReadAtState, noticesState } from '../../state/atoms';
-import IconButton from '../common/IconButton';
+import IconButton from '@/components/common/IconButton';
+import { t } from '@/data/translate';
+import { noticesReadAtState, noticesState } from '@/state/atoms';
 
 /** The bell, which is marked while the newest notice has not been seen. */
 const NoticesButton = () => {

@@ -1,21 +1,22 @@
 import {
   cityKey,
+  createSearch,
   DISTRICT_SEATS,
   tidyName,
-  createSearch,
   typedPlace,
 } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import Note from '@/components/common/Note';
+import Screen from '@/components/common/Screen';
+import SearchBar from '@/components/common/SearchBar';
+import { t } from '@/data/translate';
+import useSuggestions, { CITIES } from '@/state/hooks/useSuggestions';
+import { savedCitiesState } from '@/state/selectors';
+
 import SuggestionList from './components/SuggestionList';
-import { t } from '../../data/translate';
-import useSuggestions, { CITIES } from '../../state/hooks/useSuggestions';
-import { savedCitiesState } from '../../state/selectors';
-import { useOpenSearch } from '../Timetable/useOpeners';
-import Note from '../common/Note';
-import Screen from '../common/Screen';
-import SearchBar from '../common/SearchBar';
 
 const PickCity = () => {
   const [text, setText] = useState('');

@@ -1,12 +1,13 @@
 import { isTyped } from '@local-bus-timetable/rules';
 import { useRecoilState } from 'recoil';
 
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import { t } from '@/data/translate';
+import { searchFormState } from '@/state/atoms';
+
 import PlacePicker from './PlacePicker';
-import { t } from '../../data/translate';
-import { searchFormState } from '../../state/atoms';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
 
 /** Fills Home's From or To. */
 const PickPlace = ({ route, navigation }) => {

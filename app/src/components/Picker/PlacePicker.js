@@ -1,17 +1,18 @@
-import { tidyName, asTarget, typedPlace } from '@local-bus-timetable/rules';
+import { asTarget, tidyName, typedPlace } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
+import BusiestCities from '@/components/Timetable/BusiestCities';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import Screen from '@/components/common/Screen';
+import SearchBar from '@/components/common/SearchBar';
+import { t } from '@/data/translate';
+import useSuggestions, { PLACES } from '@/state/hooks/useSuggestions';
+import { recentPlacesState } from '@/state/selectors';
+
 import SuggestionList from './components/SuggestionList';
-import { t } from '../../data/translate';
-import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
-import { recentPlacesState } from '../../state/selectors';
-import BusiestCities from '../Timetable/BusiestCities';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
-import Screen from '../common/Screen';
-import SearchBar from '../common/SearchBar';
 
 const offerAsTyped = (name) => t('picker.asTyped', { name });
 

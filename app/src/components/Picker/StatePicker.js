@@ -1,12 +1,12 @@
 import { DEFAULT_STATE, STATES } from '@local-bus-timetable/rules';
 import { ScrollView } from 'react-native';
 
-import { t } from '../../data/translate';
-import { stateName } from '../../data/words';
-import Card from '../common/Card';
-import RadioGroup from '../common/RadioGroup';
-import Screen from '../common/Screen';
-import TopBar from '../common/TopBar';
+import Card from '@/components/common/Card';
+import RadioGroup from '@/components/common/RadioGroup';
+import Screen from '@/components/common/Screen';
+import TopBar from '@/components/common/TopBar';
+import { t } from '@/data/translate';
+import { stateName } from '@/data/words';
 
 const StatePicker = ({ state, likelyState = DEFAULT_STATE, onPick, onBack }) => {
   const title = t('picker.state');

@@ -2,12 +2,12 @@ import { POSTING_RULES } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { t } from '../../data/translate';
-import useLanguage from '../../state/hooks/useLanguage';
-import { GUTTER } from '../../styles/theme';
-import Dialog from '../common/Dialog';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
+import Dialog from '@/components/common/Dialog';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { t } from '@/data/translate';
+import useLanguage from '@/state/hooks/useLanguage';
+import { GUTTER } from '@/styles/theme';
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'center' },

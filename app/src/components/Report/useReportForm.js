@@ -4,9 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { sendReport } from '../../state/actions/contributions';
-import { dropWrite } from '../../state/actions/outbox';
-import useAction from '../../state/hooks/useAction';
+import { sendReport } from '@/state/actions/contributions';
+import { dropWrite } from '@/state/actions/outbox';
+import useAction from '@/state/hooks/useAction';
 
 const typedSince = (sent, note) => (note.startsWith(sent) ? note.slice(sent.length) : note);
 

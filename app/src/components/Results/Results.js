@@ -1,18 +1,19 @@
 import { createSearch, searchKey } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
-import ResultChips from './components/ResultChips';
-import ResultsBar from './components/ResultsBar';
-import useChosenTime from '../Timetable/useChosenTime';
+import NoBuses from '@/components/Timetable/NoBuses';
+import useChosenTime from '@/components/Timetable/useChosenTime';
+import useLinkedPlace from '@/components/Timetable/useLinkedPlace';
+import Redirect from '@/components/common/Redirect';
+import Screen from '@/components/common/Screen';
+import { screenFor } from '@/links';
+import { useAnswer } from '@/state/hooks/useAnswer';
+
 import Journeys from './components/Journeys';
 import OtherStops from './components/OtherStops';
+import ResultChips from './components/ResultChips';
 import ResultList from './components/ResultList';
-import { screenFor } from '../../links';
-import { useAnswer } from '../../state/hooks/useAnswer';
-import NoBuses from '../Timetable/NoBuses';
-import useLinkedPlace from '../Timetable/useLinkedPlace';
-import Redirect from '../common/Redirect';
-import Screen from '../common/Screen';
+import ResultsBar from './components/ResultsBar';
 
 const Answer = ({ search }) => {
   const answer = useAnswer(search);

@@ -1,6 +1,6 @@
-import { t } from '../../data/translate';
-import LoadFailed from '../common/LoadFailed';
-import Message from '../common/Message';
+import LoadFailed from '@/components/common/LoadFailed';
+import Message from '@/components/common/Message';
+import { t } from '@/data/translate';
 
 /** Why there is no route to show. */
 const Missing = ({ isLoading, isGone, error, refresh }) => {

@@ -7,7 +7,7 @@ import {
   signboardOf,
 } from '@local-bus-timetable/rules';
 
-import useChosenTime from '../Timetable/useChosenTime';
+import useChosenTime from '@/components/Timetable/useChosenTime';
 
 /** The part of the route that the link says she rides or, if it says none, the whole of it. */
 const useRide = ({ route, places }, params) => {

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
+import Missing from '@/components/RouteDetail/Missing';
+import Message from '@/components/common/Message';
+import Screen from '@/components/common/Screen';
+import TopBar from '@/components/common/TopBar';
+import { t } from '@/data/translate';
+import useRouteDetail from '@/state/hooks/useRouteDetail';
+import useRouteDraft from '@/state/hooks/useRouteDraft';
+import { recentPlacesState } from '@/state/selectors';
+
 import Form from './components/Form';
 import { valuesOfLink, valuesOfRoute, valuesOfTrip } from './formValues';
-import { t } from '../../data/translate';
-import useRouteDetail from '../../state/hooks/useRouteDetail';
-import useRouteDraft from '../../state/hooks/useRouteDraft';
-import { recentPlacesState } from '../../state/selectors';
-import Missing from '../RouteDetail/Missing';
-import Message from '../common/Message';
-import Screen from '../common/Screen';
-import TopBar from '../common/TopBar';
 
 const PURPOSES = ['edit', 'copy', 'like', 'back'];
 

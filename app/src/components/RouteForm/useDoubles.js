@@ -2,7 +2,7 @@ import { cityKey, cityTarget, findDoubles, typedPlace } from '@local-bus-timetab
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useSavedAnswer } from '../../state/hooks/useAnswer';
+import { useSavedAnswer } from '@/state/hooks/useAnswer';
 
 /** How long Save waits for the server's buses, before it goes by what is saved. */
 const PATIENCE_MS = 2000;

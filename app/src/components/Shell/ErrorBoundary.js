@@ -1,7 +1,8 @@
 import { Component } from 'react';
 
+import { t } from '@/data/translate';
+
 import ErrorScreen from './ErrorScreen';
-import { t } from '../../data/translate';
 
 /** Keeps a fault in one screen from taking the app, and its state, with it. */
 class ErrorBoundary extends Component {

@@ -1,9 +1,9 @@
 import { ScrollView } from 'react-native';
 
-import { PAGE_WIDTH } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
-import Button from '../common/Button';
-import Message from '../common/Message';
+import Button from '@/components/common/Button';
+import Message from '@/components/common/Message';
+import { PAGE_WIDTH } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   page: { backgroundColor: colors.background },

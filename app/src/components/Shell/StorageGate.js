@@ -1,6 +1,7 @@
+import { t } from '@/data/translate';
+import useStorage from '@/state/hooks/useStorage';
+
 import ErrorScreen from './ErrorScreen';
-import { t } from '../../data/translate';
-import useStorage from '../../state/hooks/useStorage';
 
 /** Shows the app only once what the phone has stored has been read. */
 const StorageGate = ({ children }) => {

@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { darkTheme, lightTheme } from '../../styles/theme';
-import Icon from '../common/Icon';
+import Icon from '@/components/common/Icon';
+import { darkTheme, lightTheme } from '@/styles/theme';
 
 const settings = { icon: (props) => <Icon {...props} /> };
 

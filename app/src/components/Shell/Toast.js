@@ -2,9 +2,9 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useRecoilState } from 'recoil';
 
-import { toastState } from '../../state/atoms';
-import { PAGE_WIDTH, TOUCH_SIZE } from '../../styles/theme';
-import useGuardedPress from '../common/useGuardedPress';
+import useGuardedPress from '@/components/common/useGuardedPress';
+import { toastState } from '@/state/atoms';
+import { PAGE_WIDTH, TOUCH_SIZE } from '@/styles/theme';
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },

@@ -1,10 +1,11 @@
 import { useRecoilValue } from 'recoil';
 
+import Note from '@/components/common/Note';
+import { t } from '@/data/translate';
+import { isStorageFullState } from '@/state/selectors';
+
 import ClockNotes from './ClockNotes';
 import OfflineTag from './OfflineTag';
-import { t } from '../../data/translate';
-import { isStorageFullState } from '../../state/selectors';
-import Note from '../common/Note';
 
 /** How far to trust the buses on show. `partial` words an answer that may be missing some. */
 const AnswerNotes = ({ answer, partial = t('saved.mayBeMore') }) => {

@@ -1,9 +1,10 @@
 import { asTarget, targetKey } from '@local-bus-timetable/rules';
 
+import Card from '@/components/common/Card';
+import SectionTitle from '@/components/common/SectionTitle';
+import useSuggestions, { CITIES } from '@/state/hooks/useSuggestions';
+
 import SuggestionRow from './SuggestionRow';
-import useSuggestions, { CITIES } from '../../state/hooks/useSuggestions';
-import Card from '../common/Card';
-import SectionTitle from '../common/SectionTitle';
 
 /** Somewhere to start, for a rider who has searched for nothing yet. */
 const BusiestCities = ({ title, count, onPick }) => {

@@ -1,15 +1,15 @@
 import { dayOf } from '@local-bus-timetable/rules';
 import { useRecoilValue } from 'recoil';
 
-import { calendarDay, clockTime, duration } from '../../data/timeWords';
-import { t } from '../../data/translate';
-import { sentence } from '../../data/words';
-import { switchClock } from '../../state/actions/clock';
-import { clockGapState, nowState } from '../../state/atoms';
-import useAction from '../../state/hooks/useAction';
-import Note from '../common/Note';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
+import Note from '@/components/common/Note';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { calendarDay, clockTime, duration } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { sentence } from '@/data/words';
+import { switchClock } from '@/state/actions/clock';
+import { clockGapState, nowState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
 
 const describeBoth = (phoneNow, serverNow) => {
   const describe = (minute) =>

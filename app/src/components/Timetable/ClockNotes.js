@@ -1,10 +1,11 @@
 import { useRecoilValue } from 'recoil';
 
+import Note from '@/components/common/Note';
+import { clockTime, isPhoneOnIndiaTime } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { nowState } from '@/state/atoms';
+
 import ClockGap from './ClockGap';
-import { clockTime, isPhoneOnIndiaTime } from '../../data/timeWords';
-import { t } from '../../data/translate';
-import { nowState } from '../../state/atoms';
-import Note from '../common/Note';
 
 /** Says why the times on show may not match the phone's own clock. */
 const ClockNotes = () => {

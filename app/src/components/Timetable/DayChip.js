@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { dayName } from '../../data/timeWords';
-import { t } from '../../data/translate';
-import { Chip } from '../common/Chips';
-import MenuDialog from '../common/MenuDialog';
+import { Chip } from '@/components/common/Chips';
+import MenuDialog from '@/components/common/MenuDialog';
+import { dayName } from '@/data/timeWords';
+import { t } from '@/data/translate';
 
 /** Chooses a day of this week. Those before `firstDay` have chips of their own. */
 const DayChip = ({ time: { today, week, day, chooseDay }, firstDay = today }) => {

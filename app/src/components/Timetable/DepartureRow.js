@@ -10,7 +10,10 @@ import {
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import StatusBadge from './StatusBadge';
+import Card from '@/components/common/Card';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
 import {
   arrivalLabel,
   COUNTDOWN_MINUTES,
@@ -18,23 +21,14 @@ import {
   timeLeft,
   viaLabel,
   whenLabel,
-} from '../../data/departureWords';
-import { dayName } from '../../data/timeWords';
-import { t, timeWidth } from '../../data/translate';
-import {
-  dotted,
-  operatorLabel,
-  placeLabel,
-  placeName,
-  sentence,
-  statusLabel,
-} from '../../data/words';
-import { colorOfCity } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
-import Card from '../common/Card';
-import Row from '../common/Row';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
+} from '@/data/departureWords';
+import { dayName } from '@/data/timeWords';
+import { t, timeWidth } from '@/data/translate';
+import { dotted, operatorLabel, placeLabel, placeName, sentence, statusLabel } from '@/data/words';
+import { colorOfCity } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
+import StatusBadge from './StatusBadge';
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, padding: 8, paddingLeft: 24 },

@@ -1,24 +1,25 @@
 import {
   asTarget,
   cityTarget,
-  isNamedAsCity,
   createSearch,
+  isNamedAsCity,
   normalizeName,
   searchKey,
   targetKey,
 } from '@local-bus-timetable/rules';
 import { useRecoilValue } from 'recoil';
 
+import Card from '@/components/common/Card';
+import ListRow from '@/components/common/ListRow';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+import { twinBuses } from '@/data/twinWords';
+import { dotted, searchTitle, sentence, stateName } from '@/data/words';
+import { nowState } from '@/state/atoms';
+import useSuggestions, { PLACES } from '@/state/hooks/useSuggestions';
+
 import PlaceAvatar from './PlaceAvatar';
 import { useOpenSearch } from './useOpeners';
-import { t } from '../../data/translate';
-import { twinBuses } from '../../data/twinWords';
-import { dotted, searchTitle, sentence, stateName } from '../../data/words';
-import { nowState } from '../../state/atoms';
-import useSuggestions, { PLACES } from '../../state/hooks/useSuggestions';
-import Card from '../common/Card';
-import ListRow from '../common/ListRow';
-import SectionTitle from '../common/SectionTitle';
 
 const OFFERS = 3;
 

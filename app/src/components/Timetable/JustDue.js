@@ -1,7 +1,7 @@
 import { signboardOf } from '@local-bus-timetable/rules';
 
-import { justDueLabel } from '../../data/departureWords';
-import Note from '../common/Note';
+import Note from '@/components/common/Note';
+import { justDueLabel } from '@/data/departureWords';
 
 /** A bus whose time has only just passed. With `placesById`, it is named by where it ends. */
 const JustDue = ({ departure, placesById, now }) => {

@@ -1,21 +1,22 @@
-import { targetKey, asTarget, createSearch, isTyped, searchKey } from '@local-bus-timetable/rules';
+import { asTarget, createSearch, isTyped, searchKey, targetKey } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import LoadFailed from '@/components/common/LoadFailed';
+import Message from '@/components/common/Message';
+import Row from '@/components/common/Row';
+import SectionTitle from '@/components/common/SectionTitle';
+import Text from '@/components/common/Text';
+import { t } from '@/data/translate';
+import { formLink } from '@/links';
 
 import DidYouMean from './DidYouMean';
 import OfflineTag from './OfflineTag';
 import OtherSpellings from './OtherSpellings';
 import SuggestionRow from './SuggestionRow';
 import { useOpenSearch } from './useOpeners';
-import { t } from '../../data/translate';
-import { formLink } from '../../links';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import LoadFailed from '../common/LoadFailed';
-import Message from '../common/Message';
-import Row from '../common/Row';
-import SectionTitle from '../common/SectionTitle';
-import Text from '../common/Text';
 
 const styles = StyleSheet.create({ row: { rowGap: 8 }, words: { flexGrow: 1, flexBasis: 120 } });
 

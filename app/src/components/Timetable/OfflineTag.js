@@ -1,10 +1,10 @@
 import { useRecoilValue } from 'recoil';
 
-import { age } from '../../data/timeWords';
-import { t } from '../../data/translate';
-import { dotted } from '../../data/words';
-import { nowState } from '../../state/atoms';
-import Note from '../common/Note';
+import Note from '@/components/common/Note';
+import { age } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted } from '@/data/words';
+import { nowState } from '@/state/atoms';
 
 const OfflineTag = ({ fetchedAt }) => {
   // The age grows with each minute.

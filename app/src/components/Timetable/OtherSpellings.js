@@ -1,12 +1,13 @@
 import { searchKey } from '@local-bus-timetable/rules';
 
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import { twinBuses, twinTitle } from '@/data/twinWords';
+import { sentence } from '@/data/words';
+
 import useChosenTime from './useChosenTime';
 import { useOpenSearch } from './useOpeners';
-import { twinBuses, twinTitle } from '../../data/twinWords';
-import { sentence } from '../../data/words';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
 
 const Pointer = ({ twin }) => {
   const { now, params } = useChosenTime();

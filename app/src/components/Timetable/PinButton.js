@@ -1,8 +1,8 @@
-import { t } from '../../data/translate';
-import { pinSearch, unpinSearch } from '../../state/actions/pins';
-import useAction from '../../state/hooks/useAction';
-import useIsPinned from '../../state/hooks/useIsPinned';
-import IconButton from '../common/IconButton';
+import IconButton from '@/components/common/IconButton';
+import { t } from '@/data/translate';
+import { pinSearch, unpinSearch } from '@/state/actions/pins';
+import useAction from '@/state/hooks/useAction';
+import useIsPinned from '@/state/hooks/useIsPinned';
 
 const PinButton = ({ search }) => {
   const isPinned = useIsPinned(search);

@@ -1,7 +1,7 @@
 import { Avatar, useTheme } from 'react-native-paper';
 
-import { placeName } from '../../data/words';
-import { colorOfCity } from '../../styles/theme';
+import { placeName } from '@/data/words';
+import { colorOfCity } from '@/styles/theme';
 
 const SIZE = 36;
 const LETTERS = { fontSize: 14, fontWeight: '700', lineHeight: null };

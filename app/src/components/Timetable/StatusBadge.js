@@ -1,5 +1,5 @@
-import { scoreLabel, statusLabel } from '../../data/words';
-import Badge from '../common/Badge';
+import Badge from '@/components/common/Badge';
+import { scoreLabel, statusLabel } from '@/data/words';
 
 const StatusBadge = ({ route, withScore }) => (
   <Badge tone={route.status === 'verified' ? 'good' : 'caution'}>

@@ -1,7 +1,8 @@
+import ListRow from '@/components/common/ListRow';
+import { t } from '@/data/translate';
+import { cityName, dotted, placeName, stateName } from '@/data/words';
+
 import PlaceAvatar from './PlaceAvatar';
-import { t } from '../../data/translate';
-import { cityName, dotted, placeName, stateName } from '../../data/words';
-import ListRow from '../common/ListRow';
 
 const describeBuses = (count) => (count === 0 ? t('picker.noBusesYet') : t('bus.count', { count }));
 

@@ -1,11 +1,11 @@
 import { minuteOfDay } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 
-import { hourName, partOfDay } from '../../data/timeWords';
-import { t } from '../../data/translate';
-import { Chip } from '../common/Chips';
-import { Choice, ChoiceGrid } from '../common/ChoiceGrid';
-import Dialog from '../common/Dialog';
+import { Chip } from '@/components/common/Chips';
+import { Choice, ChoiceGrid } from '@/components/common/ChoiceGrid';
+import Dialog from '@/components/common/Dialog';
+import { hourName, partOfDay } from '@/data/timeWords';
+import { t } from '@/data/translate';
 
 /** From 4 AM, when the first buses start. */
 const HOURS = Array.from({ length: 24 }, (_, index) => minuteOfDay((index + 4) * 60));

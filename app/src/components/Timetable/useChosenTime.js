@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 
-import { nowState } from '../../state/atoms';
+import { nowState } from '@/state/atoms';
 
 /**
  * The day and the hour on show, which the screen's link holds. `after` is a minute of that day, and

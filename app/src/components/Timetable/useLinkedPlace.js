@@ -7,8 +7,8 @@ import {
 } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
-import { findStop } from '../../state/actions/places';
-import useAction from '../../state/hooks/useAction';
+import { findStop } from '@/state/actions/places';
+import useAction from '@/state/hooks/useAction';
 
 /** One side of a search, from a link's id or name. Undefined if the link leaves it out. */
 const useLinkedPlace = (text, state, kind) => {

@@ -1,7 +1,7 @@
 import { normalizeName } from '@local-bus-timetable/rules';
 import { useRecoilValue } from 'recoil';
 
-import { recentPlacesState } from '../../state/selectors';
+import { recentPlacesState } from '@/state/selectors';
 
 /** The search, with `namesState` on each place whose name she has also looked up in another state. */
 const useNamesakes = ({ from, to }) => {

@@ -2,9 +2,9 @@ import { dayOf } from '@local-bus-timetable/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { screenFor } from '../../links';
-import { rememberSearch } from '../../state/actions/recents';
-import useAction from '../../state/hooks/useAction';
+import { screenFor } from '@/links';
+import { rememberSearch } from '@/state/actions/recents';
+import useAction from '@/state/hooks/useAction';
 
 /** `how` is 'push', or 'replace' to leave no step for Back. */
 export const useOpenSearch = (how = 'push') => {

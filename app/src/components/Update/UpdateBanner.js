@@ -1,14 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useRecoilState } from 'recoil';
 
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import { t } from '@/data/translate';
+import { dismissedVersionState } from '@/state/atoms';
+
 import UpdateButton from './UpdateButton';
 import useVersions from './useVersions';
-import { t } from '../../data/translate';
-import { dismissedVersionState } from '../../state/atoms';
-import Button from '../common/Button';
-import ButtonRow from '../common/ButtonRow';
-import Card from '../common/Card';
-import Text from '../common/Text';
 
 const styles = StyleSheet.create({ words: { paddingHorizontal: 14, paddingTop: 12 } });
 

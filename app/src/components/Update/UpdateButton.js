@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Button from '@/components/common/Button';
+import FieldError from '@/components/form/FieldError';
+import { t } from '@/data/translate';
+
 import { failureText, fetchUpdate } from './store';
-import { t } from '../../data/translate';
-import Button from '../common/Button';
-import FieldError from '../form/FieldError';
 
 const styles = StyleSheet.create({
   failure: { width: '100%', paddingHorizontal: 10, paddingBottom: 12 },

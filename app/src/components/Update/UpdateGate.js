@@ -1,10 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import Screen from '@/components/common/Screen';
+import { isConfigLiveState, isOnlineState, unsavedFormsState } from '@/state/atoms';
+
 import UpdateRequired from './UpdateRequired';
 import useVersions from './useVersions';
-import { isConfigLiveState, isOnlineState, unsavedFormsState } from '../../state/atoms';
-import Screen from '../common/Screen';
 
 const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center' } });
 

@@ -1,7 +1,8 @@
+import Message from '@/components/common/Message';
+import { t } from '@/data/translate';
+
 import UpdateButton from './UpdateButton';
 import useVersions from './useVersions';
-import { t } from '../../data/translate';
-import Message from '../common/Message';
 
 const UpdateRequired = () => {
   const { installed, latest } = useVersions();

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { t } from '../../data/translate';
+import { t } from '@/data/translate';
 
 const storeUrl = () => Constants.expoConfig.extra?.storeUrls?.[Platform.OS];
 

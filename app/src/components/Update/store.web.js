@@ -1,4 +1,4 @@
-import { t } from '../../data/translate';
+import { t } from '@/data/translate';
 
 const takesOver = (worker) =>
   new Promise((resolve, reject) =>

@@ -2,7 +2,7 @@ import { isVersionBelow } from '@local-bus-timetable/rules';
 import Constants from 'expo-constants';
 import { useRecoilValue } from 'recoil';
 
-import { configState } from '../../state/atoms';
+import { configState } from '@/state/atoms';
 
 /** The installed version against what the server last said. */
 const useVersions = () => {

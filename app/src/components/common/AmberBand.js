@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import themedStyles from '../../styles/themedStyles';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   band: { backgroundColor: colors.amber, paddingHorizontal: 14, paddingVertical: 10 },

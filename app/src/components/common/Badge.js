@@ -1,6 +1,6 @@
 import { Badge as PaperBadge } from 'react-native-paper';
 
-import themedStyles from '../../styles/themedStyles';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   // Paper's fixed height would clip large text.

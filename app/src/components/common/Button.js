@@ -1,8 +1,9 @@
+import { GUTTER, TOUCH_SIZE } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
-import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   button: {

@@ -1,7 +1,7 @@
 import { Surface } from 'react-native-paper';
 
-import { GUTTER, RADIUS } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
+import { GUTTER, RADIUS } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   card: { marginHorizontal: GUTTER, backgroundColor: colors.surface, overflow: 'hidden' },

@@ -1,9 +1,10 @@
 import { ScrollView } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
+import { GUTTER, TOUCH_SIZE } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import useGuardedPress from './useGuardedPress';
-import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginBottom: 6 },

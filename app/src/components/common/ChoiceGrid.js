@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import { TOUCH_SIZE } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import Text from './Text';
 import Touchable from './Touchable';
-import { TOUCH_SIZE } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginHorizontal: 6, marginBottom: 10 },

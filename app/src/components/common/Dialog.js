@@ -1,14 +1,15 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
+import { t } from '@/data/translate';
+import { GUTTER, PAGE_WIDTH, RADIUS } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import Button from './Button';
 import ButtonRow from './ButtonRow';
 import FullScreenModal from './FullScreenModal';
 import Text from './Text';
 import useGuardedPress from './useGuardedPress';
-import { t } from '../../data/translate';
-import { GUTTER, PAGE_WIDTH, RADIUS } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   atFoot: { justifyContent: 'flex-end', alignItems: 'center', padding: GUTTER },

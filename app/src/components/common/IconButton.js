@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton, useTheme } from 'react-native-paper';
 
+import { TOUCH_SIZE } from '@/styles/theme';
+
 import useGuardedPress from './useGuardedPress';
-import { TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
   round: { width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0, borderRadius: TOUCH_SIZE / 2 },

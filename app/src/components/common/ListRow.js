@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { List } from 'react-native-paper';
 
+import { sentence } from '@/data/words';
+import { GUTTER, TOUCH_SIZE } from '@/styles/theme';
+
 import Text from './Text';
 import useGuardedPress from './useGuardedPress';
-import { sentence } from '../../data/words';
-import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
   row: {

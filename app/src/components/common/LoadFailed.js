@@ -1,6 +1,7 @@
+import { t } from '@/data/translate';
+
 import Button from './Button';
 import Message from './Message';
-import { t } from '../../data/translate';
 
 /** What could not be fetched, and is not saved. Children are further ways on. */
 const LoadFailed = ({ title, text, onRetry, children }) => (

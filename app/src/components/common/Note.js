@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import { GUTTER, RADIUS } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import Icon from './Icon';
 import Text from './Text';
-import { GUTTER, RADIUS } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   note: {

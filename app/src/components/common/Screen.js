@@ -3,11 +3,12 @@ import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecoilValue } from 'recoil';
 
+import { t } from '@/data/translate';
+import { configState } from '@/state/atoms';
+import { PAGE_WIDTH } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import Text from './Text';
-import { t } from '../../data/translate';
-import { configState } from '../../state/atoms';
-import { PAGE_WIDTH } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },

@@ -3,12 +3,13 @@ import { useEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { t } from '@/data/translate';
+import { TOUCH_SIZE } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import { useCanFocus } from './FullScreenModal';
 import IconButton from './IconButton';
 import TopBar from './TopBar';
-import { t } from '../../data/translate';
-import { TOUCH_SIZE } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   input: {

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { GUTTER } from '@/styles/theme';
+
 import Row from './Row';
 import Text from './Text';
-import { GUTTER } from '../../styles/theme';
 
 const styles = StyleSheet.create({
   line: { marginLeft: GUTTER + 8, marginRight: GUTTER },

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import { GUTTER, TOUCH_SIZE } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import Text from './Text';
 import Touchable from './Touchable';
-import { GUTTER, TOUCH_SIZE } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   tabs: {

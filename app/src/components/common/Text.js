@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
-import themedStyles from '../../styles/themedStyles';
+import themedStyles from '@/styles/themedStyles';
 
 const { shrink } = StyleSheet.create({ shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
 

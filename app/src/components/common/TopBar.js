@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { t } from '@/data/translate';
+import { GUTTER } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import IconButton from './IconButton';
 import Text from './Text';
-import { t } from '../../data/translate';
-import { GUTTER } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   pill: {

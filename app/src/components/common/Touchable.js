@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { TOUCH_SIZE } from '@/styles/theme';
+
 import useGuardedPress from './useGuardedPress';
-import { TOUCH_SIZE } from '../../styles/theme';
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },

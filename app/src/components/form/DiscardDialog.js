@@ -1,5 +1,5 @@
-import { t } from '../../data/translate';
-import ConfirmDialog from '../common/ConfirmDialog';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import { t } from '@/data/translate';
 
 const DiscardDialog = (props) => (
   <ConfirmDialog

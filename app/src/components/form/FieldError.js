@@ -1,5 +1,5 @@
-import { problemText } from '../../data/translate';
-import AnnouncedText from '../common/AnnouncedText';
+import AnnouncedText from '@/components/common/AnnouncedText';
+import { problemText } from '@/data/translate';
 
 const FieldError = ({ message }) =>
   message ? (

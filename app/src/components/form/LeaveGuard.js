@@ -2,9 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSetRecoilState } from 'recoil';
 
+import { unsavedFormsState } from '@/state/atoms';
+
 import DiscardDialog from './DiscardDialog';
 import warnBeforeUnload from './warnBeforeUnload';
-import { unsavedFormsState } from '../../state/atoms';
 
 /** While a form holds unsaved input, asks before its screen is left. */
 const LeaveGuard = ({ title, isUnsaved, onDiscard }) => {

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+
 import FieldError from './FieldError';
 import useFieldStyles from './useFieldStyles';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
 
 /** A form's field whose value is chosen elsewhere. An `error` takes the place of the `hint`. */
 const PickerField = ({ label, heading, value, placeholder, hint, error, onPress }) => {

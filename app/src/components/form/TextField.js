@@ -2,10 +2,11 @@ import { useController } from 'react-hook-form';
 import { TextInput as BareInput, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+
 import FieldError from './FieldError';
 import useFieldStyles from './useFieldStyles';
-import Row from '../common/Row';
-import Text from '../common/Text';
 
 /** A form's labelled text. What runs past `limit` is counted and refused, never cut off. */
 const TextField = ({ control, name, label, limit, multiline, Input = BareInput, ...props }) => {

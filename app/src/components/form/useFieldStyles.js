@@ -1,5 +1,5 @@
-import { TOUCH_SIZE } from '../../styles/theme';
-import themedStyles from '../../styles/themedStyles';
+import { TOUCH_SIZE } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
 
 /** The look that all of a form's fields share. */
 const useFieldStyles = themedStyles((colors) => ({

@@ -1,7 +1,7 @@
-import { alertsState, isOnlineState } from '../atoms';
-import { Unreachable } from '../utilities/network/errors';
-import { askPermission, canPush, fetchToken, hasPermission } from '../utilities/push/push';
-import postPushToken from '../utilities/request/postPushToken';
+import { alertsState, isOnlineState } from '@/state/atoms';
+import { Unreachable } from '@/state/utilities/network/errors';
+import { askPermission, canPush, fetchToken, hasPermission } from '@/state/utilities/push/push';
+import postPushToken from '@/state/utilities/request/postPushToken';
 
 const register = async ({ get }, isAllowed) => {
   if (!canPush()) return 'unavailable';

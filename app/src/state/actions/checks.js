@@ -2,14 +2,15 @@
 
 import { AppState } from 'react-native';
 
+import { checksState, isOnlineState, savedTimetableState } from '@/state/atoms';
+import { homeSearchesState, keptSearchesState } from '@/state/selectors';
+import downloadList from '@/state/timetable/download';
+import { inOrderOf, listKey, listsFor } from '@/state/timetable/lists';
+import { newestFirst, thisMoment } from '@/state/timetable/timetable';
+import { Refusal } from '@/state/utilities/network/errors';
+import { inItsTurn, startWaitingRequests } from '@/state/utilities/network/priority';
+
 import { settleRecent } from './recents';
-import { checksState, isOnlineState, savedTimetableState } from '../atoms';
-import { homeSearchesState, keptSearchesState } from '../selectors';
-import downloadList from '../timetable/download';
-import { inOrderOf, listKey, listsFor } from '../timetable/lists';
-import { newestFirst, thisMoment } from '../timetable/timetable';
-import { Refusal } from '../utilities/network/errors';
-import { inItsTurn, startWaitingRequests } from '../utilities/network/priority';
 
 /** Lists are looked over each minute, so none goes five minutes unchecked. */
 const DUE_AFTER_MS = 3.5 * 60_000;

@@ -1,6 +1,6 @@
-import { configState, isConfigLiveState, savedTimetableState, ownRoutesState } from '../atoms';
-import { emptyTimetable } from '../timetable/timetable';
-import fetchConfig from '../utilities/request/fetchConfig';
+import { configState, isConfigLiveState, ownRoutesState, savedTimetableState } from '@/state/atoms';
+import { emptyTimetable } from '@/state/timetable/timetable';
+import fetchConfig from '@/state/utilities/request/fetchConfig';
 
 /** Offline, the saved configuration stands. */
 export const refreshConfig = async ({ get, set }) => {

@@ -1,12 +1,13 @@
 import { byId, withTheirPlaces } from '@local-bus-timetable/rules';
 
+import { describeRoute, subjectOf } from '@/data/contributionWords';
+import { ownReportsState, ownRoutesState, savedTimetableState } from '@/state/atoms';
+import { withGoneRoutes } from '@/state/timetable/routes';
+import { thisMoment } from '@/state/timetable/timetable';
+import { urgently } from '@/state/utilities/network/priority';
+import fetchContributions from '@/state/utilities/request/fetchContributions';
+
 import { dropWrite, queueWrite } from './outbox';
-import { describeRoute, subjectOf } from '../../data/contributionWords';
-import { savedTimetableState, ownReportsState, ownRoutesState } from '../atoms';
-import { withGoneRoutes } from '../timetable/routes';
-import { thisMoment } from '../timetable/timetable';
-import { urgently } from '../utilities/network/priority';
-import fetchContributions from '../utilities/request/fetchContributions';
 
 /** `action` is 'add' or 'edit'. */
 export const saveRoute = (store, action, routeId, payload) => {

@@ -1,7 +1,7 @@
 import { DAILY_LIMITS, dayOf } from '@local-bus-timetable/rules';
 
-import { nowState, routesLeftState } from '../atoms';
-import fetchLimits from '../utilities/request/fetchLimits';
+import { nowState, routesLeftState } from '@/state/atoms';
+import fetchLimits from '@/state/utilities/request/fetchLimits';
 
 /** A count from an earlier day has run out. */
 export const routesLeftAt = ({ day, count }, now) =>

@@ -2,16 +2,17 @@
 
 import { randomUUID } from 'expo-crypto';
 
+import { t } from '@/data/translate';
+import { noticesState } from '@/state/atoms';
+import { Refusal } from '@/state/utilities/network/errors';
+import fetchBlocks from '@/state/utilities/request/fetchBlocks';
+import fetchQueue from '@/state/utilities/request/fetchQueue';
+import fetchRoute from '@/state/utilities/request/fetchRoute';
+import postAnnouncement from '@/state/utilities/request/postAnnouncement';
+import postDecision from '@/state/utilities/request/postDecision';
+
 import { receiveNotice, refreshNotices } from './notices';
 import { showToast } from './toast';
-import { t } from '../../data/translate';
-import { noticesState } from '../atoms';
-import { Refusal } from '../utilities/network/errors';
-import fetchBlocks from '../utilities/request/fetchBlocks';
-import fetchQueue from '../utilities/request/fetchQueue';
-import fetchRoute from '../utilities/request/fetchRoute';
-import postAnnouncement from '../utilities/request/postAnnouncement';
-import postDecision from '../utilities/request/postDecision';
 
 /**
  * Resolves to { outcome } or { problem }. A request with no answer may have landed all the same, so

@@ -1,9 +1,10 @@
 // Like a moderator's other decisions, these skip the outbox. Each resolves to { plan } or { problem }.
 
+import { t } from '@/data/translate';
+import { Refusal } from '@/state/utilities/network/errors';
+import postNameChange from '@/state/utilities/request/postNameChange';
+
 import { showToast } from './toast';
-import { t } from '../../data/translate';
-import { Refusal } from '../utilities/network/errors';
-import postNameChange from '../utilities/request/postNameChange';
 
 export const previewNameChange = (store, change) =>
   postNameChange(change, { isPreview: true }).then(

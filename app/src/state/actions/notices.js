@@ -1,7 +1,7 @@
 import { announcementSchema } from '@local-bus-timetable/rules';
 
-import { noticesReadAtState, noticesState, noticesTagState } from '../atoms';
-import fetchAnnouncements from '../utilities/request/fetchAnnouncements';
+import { noticesReadAtState, noticesState, noticesTagState } from '@/state/atoms';
+import fetchAnnouncements from '@/state/utilities/request/fetchAnnouncements';
 
 /** A pushed notice is on the server's list too, so that list takes the place of all. */
 export const refreshNotices = async ({ get, set }) => {

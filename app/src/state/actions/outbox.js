@@ -1,22 +1,24 @@
 // Every write is stored first, and then sent by the one sender.
 
 import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
+
+import { t } from '@/data/translate';
+import { OUTBOX_KEY, outboxState } from '@/state/atoms';
+import { followWrite } from '@/state/outbox/outcomes';
+import { hasRested, withDue, without, withRetry, withWrite } from '@/state/outbox/queue';
+import { storeOwn } from '@/state/utilities/storage/ownData';
 
 import { showToast } from './toast';
-import { t } from '../../data/translate';
-import { OUTBOX_KEY, outboxState } from '../atoms';
-import { followWrite } from './writeOutcomes';
-import { hasRested, withDue, withRetry, withWrite, without } from '../outbox/queue';
-import { storeOwn } from '../utilities/storage/ownData';
 
-let lastChange = Promise.resolve();
+const inTurn = pLimit(1);
 
 /**
  * Changes the outbox on the disk, and then in memory. The sender goes on even if its notes can't be
  * stored, since sending is then the only way to keep a write safe.
  */
-export const changeOutbox = ({ get, set }, change, { mustBeStored = false } = {}) => {
-  const turn = lastChange.then(async () => {
+export const changeOutbox = ({ get, set }, change, { mustBeStored = false } = {}) =>
+  inTurn(async () => {
     const outbox = change(get(outboxState));
     if (outbox === get(outboxState)) return;
     await storeOwn(OUTBOX_KEY, outbox).catch((error) => {
@@ -24,9 +26,6 @@ export const changeOutbox = ({ get, set }, change, { mustBeStored = false } = {}
     });
     set(outboxState, outbox);
   });
-  lastChange = turn.catch(() => {});
-  return turn;
-};
 
 /**
  * Stores a write, and tells the rider what became of it. Resolves to { isStored, problem }: with a

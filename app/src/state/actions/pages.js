@@ -1,8 +1,9 @@
 import { Linking } from 'react-native';
 
+import { t } from '@/data/translate';
+import serverAddress from '@/state/utilities/network/serverAddress';
+
 import { showToast } from './toast';
-import { t } from '../../data/translate';
-import serverAddress from '../utilities/network/serverAddress';
 
 /** Opens one of the server's pages. Expo's own openURL would leave the web app, and what was typed. */
 export const openServerPage = (store, path) =>

@@ -1,15 +1,16 @@
-import { entryFor } from './recents';
-import { showToast } from './toast';
-import { t } from '../../data/translate';
-import { pinOffersState, recentSearchesState } from '../atoms';
+import { t } from '@/data/translate';
+import { pinOffersState, recentSearchesState } from '@/state/atoms';
+import { isSameTrip } from '@/state/searches/sameSearch';
 import {
   findPinned,
   PINNED_SEARCHES,
   pinnedOf,
   withoutPin,
   withPinned,
-} from '../utilities/recentList';
-import { isSameTrip } from '../utilities/sameSearch';
+} from '@/state/searches/searchList';
+
+import { entryFor } from './recents';
+import { showToast } from './toast';
 
 export const dropPinOffer = ({ set }, search) =>
   set(pinOffersState, (offers) => offers.filter((offer) => !isSameTrip(search, offer)));

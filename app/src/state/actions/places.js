@@ -1,5 +1,5 @@
-import { savedTimetableState, recentSearchesState } from '../atoms';
-import { placeGroups } from '../timetable/timetable';
+import { recentSearchesState, savedTimetableState } from '@/state/atoms';
+import { placeGroups } from '@/state/timetable/timetable';
 
 /** The stop with this id, from a recent search or else from the saved buses. */
 export const findStop = ({ get }, id) => {

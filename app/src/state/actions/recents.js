@@ -1,16 +1,15 @@
 import { dayOf, isTyped } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
-import { showToast } from './toast';
-import { t } from '../../data/translate';
+import { t } from '@/data/translate';
 import {
   nowState,
   pinOffersState,
   recentSearchesState,
   savedTimetableState,
   searchFormState,
-} from '../atoms';
-import { listsFor } from '../timetable/lists';
+} from '@/state/atoms';
+import { couldBeSamePlace } from '@/state/searches/sameSearch';
 import {
   findFadingHabit,
   pinnedOf,
@@ -20,8 +19,10 @@ import {
   withOffered,
   withRestored,
   withSearch,
-} from '../utilities/recentList';
-import { couldBeSamePlace } from '../utilities/sameSearch';
+} from '@/state/searches/searchList';
+import { listsFor } from '@/state/timetable/lists';
+
+import { showToast } from './toast';
 
 const isUnchanged = (place, said) =>
   !isTyped(place) && ['kind', 'name', 'city', 'state'].every((key) => place[key] === said[key]);

@@ -1,11 +1,11 @@
 import { withTheirPlaces } from '@local-bus-timetable/rules';
 
-import { ownRoutesState, ownVotesState, savedTimetableState } from '../atoms';
-import { withFetchedRoutes, withGoneRoutes } from '../timetable/routes';
-import { thisMoment } from '../timetable/timetable';
-import { urgently } from '../utilities/network/priority';
-import { withOwnRoute, withOwnVote } from '../utilities/ownRecords';
-import fetchRoute from '../utilities/request/fetchRoute';
+import { ownRoutesState, ownVotesState, savedTimetableState } from '@/state/atoms';
+import { withFetchedRoutes, withGoneRoutes } from '@/state/timetable/routes';
+import { thisMoment } from '@/state/timetable/timetable';
+import { urgently } from '@/state/utilities/network/priority';
+import { withOwnRoute, withOwnVote } from '@/state/utilities/ownRecords';
+import fetchRoute from '@/state/utilities/request/fetchRoute';
 
 /** Takes in the server's latest copy of one route, from a read or a write. */
 export const receiveDetail = ({ set }, detail, moment = thisMoment()) => {

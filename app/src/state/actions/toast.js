@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { toastState } from '../atoms';
+import { toastState } from '@/state/atoms';
 
 export const showToast = ({ set }, message, action) =>
   set(toastState, { id: randomUUID(), message, action });

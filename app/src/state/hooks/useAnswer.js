@@ -2,14 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useRecoilValue } from 'recoil';
 
+import { checkIfDue, hurryCheck, lastCheckOf, refreshSearch } from '@/state/actions/checks';
+import { rememberSearch } from '@/state/actions/recents';
+import { checksState, isOnlineState, nowState, timetableDiskState } from '@/state/atoms';
+import { timetableState } from '@/state/selectors';
+import readAnswer from '@/state/timetable/readAnswer';
+import { readTwins } from '@/state/timetable/twins';
+import { Refusal } from '@/state/utilities/network/errors';
+
 import useAction from './useAction';
-import { checkIfDue, hurryCheck, lastCheckOf, refreshSearch } from '../actions/checks';
-import { rememberSearch } from '../actions/recents';
-import { checksState, isOnlineState, nowState, timetableDiskState } from '../atoms';
-import { timetableState } from '../selectors';
-import readAnswer from '../timetable/readAnswer';
-import { readTwins } from '../timetable/twins';
-import { Refusal } from '../utilities/network/errors';
 
 const readWithTwins = (timetable, search) => {
   const answer = readAnswer(timetable, search);

@@ -1,10 +1,10 @@
 import { useRecoilValue } from 'recoil';
 
-import { lastCheckOf } from '../actions/checks';
-import { checksState, isOnlineState, savedTimetableState } from '../atoms';
-import { homeSearchesState } from '../selectors';
-import { listsFor } from '../timetable/lists';
-import { Refusal } from '../utilities/network/errors';
+import { lastCheckOf } from '@/state/actions/checks';
+import { checksState, isOnlineState, savedTimetableState } from '@/state/atoms';
+import { homeSearchesState } from '@/state/selectors';
+import { listsFor } from '@/state/timetable/lists';
+import { Refusal } from '@/state/utilities/network/errors';
 
 /** An older whole list answers while a new one arrives. */
 const shownList = (timetable, search) => {

@@ -1,7 +1,7 @@
 import { useRecoilValue } from 'recoil';
 
-import { recentSearchesState } from '../atoms';
-import { findPinned } from '../utilities/recentList';
+import { recentSearchesState } from '@/state/atoms';
+import { findPinned } from '@/state/searches/searchList';
 
 const useIsPinned = (search) => Boolean(findPinned(useRecoilValue(recentSearchesState), search));
 

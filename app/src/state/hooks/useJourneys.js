@@ -1,8 +1,9 @@
 import { findConnections, journeyEnds, journeysFrom } from '@local-bus-timetable/rules';
 import { useDeferredValue, useMemo } from 'react';
 
+import { journeysSearch } from '@/state/timetable/journeys';
+
 import { useSavedAnswer } from './useAnswer';
-import { journeysSearch } from '../timetable/journeys';
 
 /**
  * The journeys with one change for a search's answer, from the minute `start` on: the rules'

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import fetchBlocks from '@/state/utilities/request/fetchBlocks';
+import fetchQueue from '@/state/utilities/request/fetchQueue';
+
 import useRefresh from './useRefresh';
 import { useOnWakeUp } from './useWakeUps';
-import fetchBlocks from '../utilities/request/fetchBlocks';
-import fetchQueue from '../utilities/request/fetchQueue';
 
 /** These lists hold riders' notes, so they are never saved, and are fetched on each return to them. */
 const useModeratorList = (request) => {

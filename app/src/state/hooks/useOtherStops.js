@@ -1,8 +1,8 @@
 import { cityKey, cityTarget } from '@local-bus-timetable/rules';
 import { useRecoilValue } from 'recoil';
 
-import { timetableState } from '../selectors';
-import readAnswer from '../timetable/readAnswer';
+import { timetableState } from '@/state/selectors';
+import readAnswer from '@/state/timetable/readAnswer';
 
 /** For a search with a single stop at an end: the `wider` one, city to city, if it has `more` buses. */
 const useOtherStops = ({ from, to, legs, moreFromOtherStops }) => {

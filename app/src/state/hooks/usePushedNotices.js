@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 
+import { receiveNotice } from '@/state/actions/notices';
+import { alertsState } from '@/state/atoms';
+import { canPush, listen } from '@/state/utilities/push/push';
+
 import useAction from './useAction';
-import { receiveNotice } from '../actions/notices';
-import { alertsState } from '../atoms';
-import { canPush, listen } from '../utilities/push/push';
 
 /** While alerts are on, keeps each pushed notice, and opens Notices when one is tapped. */
 const usePushedNotices = () => {

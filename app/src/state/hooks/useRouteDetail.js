@@ -2,14 +2,15 @@ import { withTheirPlaces } from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent } from 'react';
 import { useRecoilValue } from 'recoil';
 
-import { refreshRoute } from '../actions/routes';
-import { isOnlineState, outboxState, ownRoutesState } from '../atoms';
+import { refreshRoute } from '@/state/actions/routes';
+import { isOnlineState, outboxState, ownRoutesState } from '@/state/atoms';
+import { routeWrites } from '@/state/outbox/queue';
+import { UNSENT, unsentRouteOf } from '@/state/outbox/unsentRoutes';
+import { timetableState } from '@/state/selectors';
+import { readRoute } from '@/state/timetable/routes';
+
 import useAction from './useAction';
 import useRefresh from './useRefresh';
-import { routeWrites } from '../outbox/queue';
-import { UNSENT, unsentRouteOf } from '../outbox/unsentRoutes';
-import { timetableState } from '../selectors';
-import { readRoute } from '../timetable/routes';
 
 /** A hidden route is never saved, so a moderator sees it straight from the reply. */
 const hiddenCopy = (reply) =>

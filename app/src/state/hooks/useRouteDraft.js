@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useSetRecoilState } from 'recoil';
 
-import { routeDraftsState } from '../atoms';
+import { routeDraftsState } from '@/state/atoms';
+import { findDraft, withDraft, withoutDraft } from '@/state/utilities/routeDrafts';
+
 import useAction from './useAction';
-import { findDraft, withDraft, withoutDraft } from '../utilities/routeDrafts';
 
 const readDraft = ({ get }, form) => findDraft(get(routeDraftsState), form);
 

@@ -1,9 +1,10 @@
 import { useRecoilValue } from 'recoil';
 
+import { refreshRoutesLeft, routesLeftAt } from '@/state/actions/limits';
+import { nowState, outboxState, routesLeftState } from '@/state/atoms';
+
 import useAction from './useAction';
 import useRefresh from './useRefresh';
-import { refreshRoutesLeft, routesLeftAt } from '../actions/limits';
-import { nowState, outboxState, routesLeftState } from '../atoms';
 
 /** How many more routes the server will take today, after those that wait to be sent. */
 const useRoutesLeft = () => {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import openStorage from '../utilities/storage/openStorage';
+import openStorage from '@/state/utilities/storage/openStorage';
 
 /** Reads what the phone has stored. `status` is 'opening', 'open' or 'failed'. */
 const useStorage = () => {

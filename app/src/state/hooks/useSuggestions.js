@@ -8,14 +8,15 @@ import {
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
+import { placeIndexState } from '@/state/atoms';
+import { timetableState } from '@/state/selectors';
+import { savedCities } from '@/state/timetable/savedSuggestions';
+import inSlices from '@/state/utilities/inSlices';
+import { urgently } from '@/state/utilities/network/priority';
+import fetchCities from '@/state/utilities/request/fetchCities';
+import fetchPlaces from '@/state/utilities/request/fetchPlaces';
+
 import useAction from './useAction';
-import { placeIndexState } from '../atoms';
-import { timetableState } from '../selectors';
-import { savedCities } from '../timetable/savedSuggestions';
-import inSlices from '../utilities/inSlices';
-import { urgently } from '../utilities/network/priority';
-import fetchCities from '../utilities/request/fetchCities';
-import fetchPlaces from '../utilities/request/fetchPlaces';
 
 const SAVED_ROWS = 5;
 const TYPING_PAUSE_MS = 120;

@@ -1,14 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { useRecoilValue } from 'recoil';
 
+import { t } from '@/data/translate';
+import { checkKeptSearches } from '@/state/actions/checks';
+import { showToast } from '@/state/actions/toast';
+import { isOnlineState, nowState } from '@/state/atoms';
+import { isStorageFullState, keptSearchesState } from '@/state/selectors';
+import { storeAgain } from '@/state/utilities/storage/ownData';
+
 import useAction from './useAction';
 import { useOnWakeUp } from './useWakeUps';
-import { t } from '../../data/translate';
-import { checkKeptSearches } from '../actions/checks';
-import { showToast } from '../actions/toast';
-import { isOnlineState, nowState } from '../atoms';
-import { isStorageFullState, keptSearchesState } from '../selectors';
-import { storeAgain } from '../utilities/storage/ownData';
 
 const keepUp = (store) => {
   checkKeptSearches(store);

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { isOnlineState } from '../atoms';
-import { onAnswerAfterSilence } from '../utilities/network/connection';
+import { isOnlineState } from '@/state/atoms';
+import { onAnswerAfterSilence } from '@/state/utilities/network/connection';
 
 /** Calls back when the connection returns. */
 export const useOnReconnect = (callback) => {

@@ -1,7 +1,7 @@
 import { useRecoilValue } from 'recoil';
 
-import { isOnlineState } from '../atoms';
-import { canSendAgain, hasFailed, isStuck, MAX_ATTEMPTS } from '../outbox/queue';
+import { isOnlineState } from '@/state/atoms';
+import { canSendAgain, hasFailed, isStuck, MAX_ATTEMPTS } from '@/state/outbox/queue';
 
 /** How far a write of the outbox has got, and whether its author can usefully send it now. */
 const useWriteProgress = (write) => {

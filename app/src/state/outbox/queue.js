@@ -3,7 +3,7 @@
 import { problemCodeOf } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
-import { subjectSchema } from '../utilities/ownRecords';
+import { subjectSchema } from '@/state/utilities/ownRecords';
 
 export const MAX_ATTEMPTS = 5;
 const PAUSE_MINUTES = [1, 5, 30];

@@ -2,8 +2,9 @@
 
 import { oncePerObject, placeKey } from '@local-bus-timetable/rules';
 
+import { placeGroups } from '@/state/timetable/timetable';
+
 import { routeWrites } from './queue';
-import { placeGroups } from '../timetable/timetable';
 
 const placesByKey = oncePerObject(
   (places) => new Map(places.map((place) => [placeKey(place), place]))

@@ -1,5 +1,10 @@
 import { toTime } from '@local-bus-timetable/rules';
 
+import { nowState, savedTimetableState } from '@/state/atoms';
+import { keptSearchesState } from '@/state/selectors';
+import { Unreachable } from '@/state/utilities/network/errors';
+import fetchList from '@/state/utilities/request/fetchList';
+
 import { willFit } from './budget';
 import {
   asMeant,
@@ -14,10 +19,6 @@ import { routesOf } from './packing';
 import readAnswer from './readAnswer';
 import { withFetchedRoutes, withGoneRoutes } from './routes';
 import { thisMoment } from './timetable';
-import { nowState, savedTimetableState } from '../atoms';
-import { keptSearchesState } from '../selectors';
-import { Unreachable } from '../utilities/network/errors';
-import fetchList from '../utilities/request/fetchList';
 
 /** A server that can never say what changed would otherwise be asked for ever. */
 const MOST_STARTS = 3;

@@ -6,9 +6,10 @@ import { targetSchema, withTheirPlaces } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
+import { TIMETABLE_PREFIX } from '@/state/utilities/storage/formats';
+
 import { packPage, routesOf } from './packing';
 import { newestFirst, placesOf } from './timetable';
-import { TIMETABLE_PREFIX } from '../utilities/storage/formats';
 
 const LIST_PREFIX = `${TIMETABLE_PREFIX}list/`;
 const ROUTES_KEY = `${TIMETABLE_PREFIX}routes`;

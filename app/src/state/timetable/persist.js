@@ -1,11 +1,12 @@
 // Keeps the disk in step with the timetable. What can't be written stays in memory until it can.
 // An item is a list, or the map of single routes.
 
+import * as disk from '@/state/utilities/storage/disk';
+
 import { listBytes, withinBudget } from './budget';
 import { headerOf, keyOf, keysOf, piecesOf, readTimetable } from './layout';
 import { nextStamp } from './timetable';
 import withFirstRelease from './upgrade';
-import * as disk from '../utilities/storage/disk';
 
 let timetable;
 let report = () => {};

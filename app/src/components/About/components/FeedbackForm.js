@@ -1,13 +1,13 @@
 import { LIMITS } from '@local-bus-timetable/rules';
 
-import { t } from '../../../data/translate';
-import PostingRulesLine from '../../PostingRules/PostingRulesLine';
-import useReportForm from '../../Report/useReportForm';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import FieldError from '../../form/FieldError';
-import LeaveGuard from '../../form/LeaveGuard';
-import TextField from '../../form/TextField';
+import PostingRulesLine from '@/components/PostingRules/PostingRulesLine';
+import useReportForm from '@/components/Report/useReportForm';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import FieldError from '@/components/form/FieldError';
+import LeaveGuard from '@/components/form/LeaveGuard';
+import TextField from '@/components/form/TextField';
+import { t } from '@/data/translate';
 
 const FeedbackForm = () => {
   const { control, submit, discard, isUnsaved, isSending, problem } = useReportForm({

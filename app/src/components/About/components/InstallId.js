@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
-import { t } from '../../../data/translate';
-import { installIdState } from '../../../state/atoms';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import Text from '../../common/Text';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import { t } from '@/data/translate';
+import { installIdState } from '@/state/atoms';
 
 /** It works as a password, so it is on screen only on request. */
 const InstallId = () => {

@@ -1,10 +1,10 @@
-import { t } from '../../../data/translate';
-import { openServerPage } from '../../../state/actions/pages';
-import useAction from '../../../state/hooks/useAction';
-import useLanguage from '../../../state/hooks/useLanguage';
-import Card from '../../common/Card';
-import Icon from '../../common/Icon';
-import ListRow from '../../common/ListRow';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import { t } from '@/data/translate';
+import { openServerPage } from '@/state/actions/pages';
+import useAction from '@/state/hooks/useAction';
+import useLanguage from '@/state/hooks/useLanguage';
 
 /** The server's pages, which carry the contact of whoever runs it. */
 const PageLinks = () => {

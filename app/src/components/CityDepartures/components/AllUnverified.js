@@ -1,5 +1,5 @@
-import { t } from '../../../data/translate';
-import Note from '../../common/Note';
+import Note from '@/components/common/Note';
+import { t } from '@/data/translate';
 
 /** Says once what would otherwise be marked on every time of a long board. */
 const AllUnverified = ({ board }) =>

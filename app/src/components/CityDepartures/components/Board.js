@@ -1,5 +1,10 @@
 import { useState } from 'react';
 
+import Screen from '@/components/common/Screen';
+import Tabs from '@/components/common/Tabs';
+import useCloseOnBack from '@/components/common/useCloseOnBack';
+import { t } from '@/data/translate';
+
 import BoardBar from './BoardBar';
 import BoardChips from './BoardChips';
 import BoardNotes from './BoardNotes';
@@ -14,10 +19,6 @@ import TownNotFound from './TownNotFound';
 import useBoard from './useBoard';
 import useBoardFilters from './useBoardFilters';
 import useRememberTown from './useRememberTown';
-import { t } from '../../../data/translate';
-import Screen from '../../common/Screen';
-import Tabs from '../../common/Tabs';
-import useCloseOnBack from '../../common/useCloseOnBack';
 
 const Board = ({ answer }) => {
   const { legs, total, isLoading, refresh } = answer;

@@ -1,11 +1,11 @@
 import { createSearch } from '@local-bus-timetable/rules';
 
-import { t } from '../../../data/translate';
-import { dotted, placeTitle, stateName } from '../../../data/words';
-import PinButton from '../../Timetable/PinButton';
-import useNamesakes from '../../Timetable/useNamesakes';
-import AnnouncedText from '../../common/AnnouncedText';
-import TopBar from '../../common/TopBar';
+import PinButton from '@/components/Timetable/PinButton';
+import useNamesakes from '@/components/Timetable/useNamesakes';
+import AnnouncedText from '@/components/common/AnnouncedText';
+import TopBar from '@/components/common/TopBar';
+import { t } from '@/data/translate';
+import { dotted, placeTitle, stateName } from '@/data/words';
 
 const describeSize = ({ legs, allLegs, allReached: { towns }, city, isWhole }) => {
   if (!isWhole) return stateName(city.state);

@@ -1,10 +1,10 @@
 import { standsOf } from '@local-bus-timetable/rules';
 
-import { t } from '../../../data/translate';
-import { placeLabel } from '../../../data/words';
-import DayChip from '../../Timetable/DayChip';
-import TimeChip from '../../Timetable/TimeChip';
-import { Chip, ChipRow } from '../../common/Chips';
+import DayChip from '@/components/Timetable/DayChip';
+import TimeChip from '@/components/Timetable/TimeChip';
+import { Chip, ChipRow } from '@/components/common/Chips';
+import { t } from '@/data/translate';
+import { placeLabel } from '@/data/words';
 
 const BoardChips = ({ board, filters: { time, to, standName }, onTown, onStand }) => {
   const townName = to && placeLabel(board.town?.target ?? to);

@@ -1,6 +1,6 @@
-import { t } from '../../../data/translate';
-import AnswerNotes from '../../Timetable/AnswerNotes';
-import OtherSpellings from '../../Timetable/OtherSpellings';
+import AnswerNotes from '@/components/Timetable/AnswerNotes';
+import OtherSpellings from '@/components/Timetable/OtherSpellings';
+import { t } from '@/data/translate';
 
 const describePartial = ({ total, legs, isLoading }) => {
   if (!(legs.length < total)) return undefined;

@@ -1,8 +1,8 @@
 import { hasGone, isJustDue } from '@local-bus-timetable/rules';
 
-import { duration } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import DepartureRow from '../../Timetable/DepartureRow';
+import DepartureRow from '@/components/Timetable/DepartureRow';
+import { duration } from '@/data/timeWords';
+import { t } from '@/data/translate';
 
 const describeGone = (departure, now) =>
   isJustDue(departure, now)

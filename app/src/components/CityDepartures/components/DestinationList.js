@@ -1,5 +1,11 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 
+import Button from '@/components/common/Button';
+import LongList from '@/components/common/LongList';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+import { cityName } from '@/data/words';
+
 import AllUnverified from './AllUnverified';
 import BoardRow from './BoardRow';
 import DueBefore from './DueBefore';
@@ -11,11 +17,6 @@ import MayBeMore, { MAY_BE_MORE } from './MayBeMore';
 import groupItems from './groupItems';
 import { SMALL_BOARD } from './useBoard';
 import useSteadyMinute from './useSteadyMinute';
-import { t } from '../../../data/translate';
-import { cityName } from '../../../data/words';
-import Button from '../../common/Button';
-import LongList from '../../common/LongList';
-import SectionTitle from '../../common/SectionTitle';
 
 /** With no more destinations than this, a swipe is quicker than a letter. */
 const LONG_BOARD = 10;

@@ -1,6 +1,6 @@
 import { findJustDue, isJustDue } from '@local-bus-timetable/rules';
 
-import JustDue from '../../Timetable/JustDue';
+import JustDue from '@/components/Timetable/JustDue';
 
 /** The bus that was just due as the list was put in order. One due since then still has its row. */
 const DueBefore = ({ minute, board: { legs, placesById, time } }) => {

@@ -7,19 +7,20 @@ import {
 } from '@local-bus-timetable/rules';
 import { useEffect, useMemo, useState } from 'react';
 
+import Card from '@/components/common/Card';
+import FullScreenModal from '@/components/common/FullScreenModal';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import Screen from '@/components/common/Screen';
+import SearchBar from '@/components/common/SearchBar';
+import { t } from '@/data/translate';
+import { cityName, placeName } from '@/data/words';
+
 import AllUnverified from './AllUnverified';
 import MayBeMore from './MayBeMore';
 import NotListed from './NotListed';
 import PlaceList from './PlaceList';
 import SearchOnward from './SearchOnward';
-import { t } from '../../../data/translate';
-import { cityName, placeName } from '../../../data/words';
-import Card from '../../common/Card';
-import FullScreenModal from '../../common/FullScreenModal';
-import Icon from '../../common/Icon';
-import ListRow from '../../common/ListRow';
-import Screen from '../../common/Screen';
-import SearchBar from '../../common/SearchBar';
 
 /** Fewer letters are near too many names. */
 const LETTERS_TO_GUESS = 4;

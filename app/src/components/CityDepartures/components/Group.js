@@ -2,18 +2,19 @@ import { findJustDue, lastListedFrom, leavingSoon } from '@local-bus-timetable/r
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import PlaceAvatar from '@/components/Timetable/PlaceAvatar';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { justDueLabel, standLabel } from '@/data/departureWords';
+import { clockTime, duration } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, sentence } from '@/data/words';
+
 import GroupTimes from './GroupTimes';
 import nameOnBoard from './nameOnBoard';
-import { justDueLabel, standLabel } from '../../../data/departureWords';
-import { clockTime, duration } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted, sentence } from '../../../data/words';
-import PlaceAvatar from '../../Timetable/PlaceAvatar';
-import Card from '../../common/Card';
-import Icon from '../../common/Icon';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
 
 const TIMES_SHOWN = 3;
 

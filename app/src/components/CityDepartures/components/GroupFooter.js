@@ -1,9 +1,9 @@
-import { t } from '../../../data/translate';
-import { placeName } from '../../../data/words';
-import { useOpenSearch } from '../../Timetable/useOpeners';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import Row from '../../common/Row';
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Row from '@/components/common/Row';
+import { t } from '@/data/translate';
+import { placeName } from '@/data/words';
 
 /** Leads from an open group to the buses that pass through its town, and closes a long one. */
 const GroupFooter = ({ item: { group, passing, canClose }, board, onClose }) => {

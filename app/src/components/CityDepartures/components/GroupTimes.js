@@ -1,14 +1,15 @@
 import { signboardOf } from '@local-bus-timetable/rules';
 import { View } from 'react-native';
 
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { standLabel } from '@/data/departureWords';
+import { t } from '@/data/translate';
+import { placeName, sentence } from '@/data/words';
+import themedStyles from '@/styles/themedStyles';
+
 import TimeRemarks from './TimeRemarks';
 import describeTime from './describeTime';
-import { standLabel } from '../../../data/departureWords';
-import { t } from '../../../data/translate';
-import { placeName, sentence } from '../../../data/words';
-import themedStyles from '../../../styles/themedStyles';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
 
 const useStyles = themedStyles((colors) => ({
   times: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: 7, marginBottom: 5 },

@@ -1,11 +1,12 @@
 import { findFirstToCome, leavingSoon, signboardOf, standsOf } from '@local-bus-timetable/rules';
 
+import Button from '@/components/common/Button';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+import { placeName, sentence } from '@/data/words';
+
 import { Tile, Tiles } from './Tiles';
 import describeTime from './describeTime';
-import { t } from '../../../data/translate';
-import { placeName, sentence } from '../../../data/words';
-import Button from '../../common/Button';
-import SectionTitle from '../../common/SectionTitle';
 
 const TILES = 4;
 

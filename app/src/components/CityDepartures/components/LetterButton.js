@@ -1,9 +1,9 @@
 import { FAB } from 'react-native-paper';
 
-import { t } from '../../../data/translate';
-import { GUTTER, TOUCH_SIZE } from '../../../styles/theme';
-import themedStyles from '../../../styles/themedStyles';
-import useGuardedPress from '../../common/useGuardedPress';
+import useGuardedPress from '@/components/common/useGuardedPress';
+import { t } from '@/data/translate';
+import { GUTTER, TOUCH_SIZE } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
 
 /** Lets the list's last row scroll out from under the button. */
 export const CLEAR_OF_BUTTON = { paddingBottom: TOUCH_SIZE + GUTTER };

@@ -1,6 +1,6 @@
-import { t } from '../../../data/translate';
-import { Choice, ChoiceGrid } from '../../common/ChoiceGrid';
-import Dialog from '../../common/Dialog';
+import { Choice, ChoiceGrid } from '@/components/common/ChoiceGrid';
+import Dialog from '@/components/common/Dialog';
+import { t } from '@/data/translate';
 
 /** The first group under each letter. */
 const lettersOf = (groups) =>

@@ -1,9 +1,9 @@
 import { cityKey, isTyped } from '@local-bus-timetable/rules';
 
-import { t } from '../../../data/translate';
-import { cityName } from '../../../data/words';
-import useSuggestions, { PLACES } from '../../../state/hooks/useSuggestions';
-import NoBuses from '../../Timetable/NoBuses';
+import NoBuses from '@/components/Timetable/NoBuses';
+import { t } from '@/data/translate';
+import { cityName } from '@/data/words';
+import useSuggestions, { PLACES } from '@/state/hooks/useSuggestions';
 
 /** An empty board. It tells a town where buses only end from one that no bus calls at. */
 const NoDepartures = ({ answer }) => {

@@ -7,12 +7,12 @@ import {
   nextDeparture,
 } from '@local-bus-timetable/rules';
 
-import { dayAndWhen } from '../../../data/departureWords';
-import { t } from '../../../data/translate';
-import Button from '../../common/Button';
-import ButtonRow from '../../common/ButtonRow';
-import Card from '../../common/Card';
-import Text from '../../common/Text';
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import { dayAndWhen } from '@/data/departureWords';
+import { t } from '@/data/translate';
 
 const titleOf = ({ legs, hasEveryBus }) => {
   if (!hasEveryBus) return t('board.none.ofThese');

@@ -1,7 +1,7 @@
-import { t } from '../../../data/translate';
-import { placeLabel } from '../../../data/words';
-import Card from '../../common/Card';
-import Text from '../../common/Text';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import { t } from '@/data/translate';
+import { placeLabel } from '@/data/words';
 
 const NotListed = ({ to, board, mayBeMisspelt }) => {
   const claim = board.isWhole ? (mayBeMisspelt ? 'spelling' : 'none') : 'noneSaved';

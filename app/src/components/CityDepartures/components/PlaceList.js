@@ -1,6 +1,7 @@
+import LongList from '@/components/common/LongList';
+import SectionTitle from '@/components/common/SectionTitle';
+
 import PlaceRow from './PlaceRow';
-import LongList from '../../common/LongList';
-import SectionTitle from '../../common/SectionTitle';
 
 /** Reached places under titles, from [{ title?, places }], and then a `footer`. */
 const PlaceList = ({ sections, board, footer, onChoose, ...props }) => {

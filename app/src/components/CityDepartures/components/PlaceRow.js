@@ -1,15 +1,16 @@
 import { cityKey, findFirstToCome } from '@local-bus-timetable/rules';
 import { StyleSheet, View } from 'react-native';
 
+import PlaceAvatar from '@/components/Timetable/PlaceAvatar';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { t } from '@/data/translate';
+import { sentence } from '@/data/words';
+
 import TimeRemarks from './TimeRemarks';
 import describeTime from './describeTime';
 import nameOnBoard from './nameOnBoard';
-import { t } from '../../../data/translate';
-import { sentence } from '../../../data/words';
-import PlaceAvatar from '../../Timetable/PlaceAvatar';
-import Card from '../../common/Card';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
 
 const styles = StyleSheet.create({
   row: {

@@ -1,9 +1,9 @@
-import { t } from '../../../data/translate';
-import { searchTitle } from '../../../data/words';
-import { useOpenSearch } from '../../Timetable/useOpeners';
-import Card from '../../common/Card';
-import Icon from '../../common/Icon';
-import ListRow from '../../common/ListRow';
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import { t } from '@/data/translate';
+import { searchTitle } from '@/data/words';
 
 /** Leads to the search for a town that no bus of the board reaches, which may be had with a change. */
 const SearchOnward = ({ to, board, onLeave }) => {

@@ -1,17 +1,17 @@
 import { createMatcher, standsOf, stopTarget, tidyName } from '@local-bus-timetable/rules';
 import { useMemo, useState } from 'react';
 
-import { t } from '../../../data/translate';
-import { placeName } from '../../../data/words';
-import PlaceAvatar from '../../Timetable/PlaceAvatar';
-import Card from '../../common/Card';
-import FullScreenModal from '../../common/FullScreenModal';
-import Icon from '../../common/Icon';
-import ListRow from '../../common/ListRow';
-import LongList from '../../common/LongList';
-import Message from '../../common/Message';
-import Screen from '../../common/Screen';
-import SearchBar from '../../common/SearchBar';
+import PlaceAvatar from '@/components/Timetable/PlaceAvatar';
+import Card from '@/components/common/Card';
+import FullScreenModal from '@/components/common/FullScreenModal';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import LongList from '@/components/common/LongList';
+import Message from '@/components/common/Message';
+import Screen from '@/components/common/Screen';
+import SearchBar from '@/components/common/SearchBar';
+import { t } from '@/data/translate';
+import { placeName } from '@/data/words';
 
 const MATCHES = 20;
 

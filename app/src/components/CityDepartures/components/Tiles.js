@@ -1,14 +1,15 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import Icon from '@/components/common/Icon';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { withCommas } from '@/data/translate';
+import { placeName } from '@/data/words';
+import { colorOfCity, GUTTER } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
+
 import TimeRemarks from './TimeRemarks';
-import { withCommas } from '../../../data/translate';
-import { placeName } from '../../../data/words';
-import { colorOfCity, GUTTER } from '../../../styles/theme';
-import themedStyles from '../../../styles/themedStyles';
-import Icon from '../../common/Icon';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
 
 const useStyles = themedStyles((colors) => ({
   tiles: {

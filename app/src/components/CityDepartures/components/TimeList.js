@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
+import LongList from '@/components/common/LongList';
+import SectionTitle from '@/components/common/SectionTitle';
+
 import BoardRow from './BoardRow';
 import DueBefore from './DueBefore';
 import MayBeMore, { MAY_BE_MORE } from './MayBeMore';
 import timeItems from './timeItems';
 import useSteadyMinute from './useSteadyMinute';
-import LongList from '../../common/LongList';
-import SectionTitle from '../../common/SectionTitle';
 
 /** The buses in clock order: the whole board's by the hour, or a town's with the arrival there. */
 const TimeList = ({ board, header, onRefresh }) => {

@@ -1,4 +1,4 @@
-import Text from '../../common/Text';
+import Text from '@/components/common/Text';
 
 /** The small words beside a time from `describeTime`. */
 const TimeRemarks = ({ otherDay, laterStand, warning }) => (

@@ -1,16 +1,17 @@
 import { lastListedFrom } from '@local-bus-timetable/rules';
 import { StyleSheet, View } from 'react-native';
 
+import PlaceAvatar from '@/components/Timetable/PlaceAvatar';
+import Card from '@/components/common/Card';
+import IconButton from '@/components/common/IconButton';
+import SectionTitle from '@/components/common/SectionTitle';
+import Text from '@/components/common/Text';
+import { clockTime } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted } from '@/data/words';
+
 import PlaceRow from './PlaceRow';
 import nameOnBoard from './nameOnBoard';
-import { clockTime } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted } from '../../../data/words';
-import PlaceAvatar from '../../Timetable/PlaceAvatar';
-import Card from '../../common/Card';
-import IconButton from '../../common/IconButton';
-import SectionTitle from '../../common/SectionTitle';
-import Text from '../../common/Text';
 
 const styles = StyleSheet.create({
   card: {

@@ -1,10 +1,11 @@
 import { isPlaceId, reachedMatcher, reachedTwins } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
+import { t } from '@/data/translate';
+
 import NotListed from './NotListed';
 import PlaceList from './PlaceList';
 import SearchOnward from './SearchOnward';
-import { t } from '../../../data/translate';
 
 /** In place of a town's buses, when no bus reaches a town of that very name. */
 const TownNotFound = ({ to, board, header, onChoose }) => {

@@ -1,8 +1,8 @@
 import { dayDue, hasGone, isTimed, isVerified } from '@local-bus-timetable/rules';
 
-import { laterStandLabel, timeLeft, whenLabel } from '../../../data/departureWords';
-import { dayName } from '../../../data/timeWords';
-import { statusLabel } from '../../../data/words';
+import { laterStandLabel, timeLeft, whenLabel } from '@/data/departureWords';
+import { dayName } from '@/data/timeWords';
+import { statusLabel } from '@/data/words';
 
 /** A departure where there is no room for its row: the time, and what must be known beside it. */
 const describeTime = (departure, { allLegs, placesById, time, namesStand, marksUnverified }) => {

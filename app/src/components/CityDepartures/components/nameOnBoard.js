@@ -1,6 +1,6 @@
 import { cityKey } from '@local-bus-timetable/rules';
 
-import { placeLabel, placeName, stateName } from '../../../data/words';
+import { placeLabel, placeName, stateName } from '@/data/words';
 
 /** A place's name, with its city or state only where that is not the board's own. */
 const nameOnBoard = (place, city) => {

@@ -1,9 +1,10 @@
 import { dayOf, inClockOrder, runsOf } from '@local-bus-timetable/rules';
 
+import { dayName, hourName } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted } from '@/data/words';
+
 import rowItems from './rowItems';
-import { dayName, hourName } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted } from '../../../data/words';
 
 const HOURS_PER_DAY = 24;
 const LEFT = { haveLeft: true, isUnderEarlier: true };

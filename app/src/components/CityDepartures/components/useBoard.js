@@ -13,8 +13,8 @@ import {
 } from '@local-bus-timetable/rules';
 import { useCallback, useMemo } from 'react';
 
-import { placeName } from '../../../data/words';
-import { useOpenDeparture } from '../../Timetable/useOpeners';
+import { useOpenDeparture } from '@/components/Timetable/useOpeners';
+import { placeName } from '@/data/words';
 
 /** Up to this many buses, a board shows them all in full. */
 export const SMALL_BOARD = 20;

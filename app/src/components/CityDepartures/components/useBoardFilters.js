@@ -3,12 +3,12 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useRecoilState } from 'recoil';
 
-import { t } from '../../../data/translate';
-import { placeName } from '../../../data/words';
-import { goingToParams } from '../../../links';
-import { boardChoicesState } from '../../../state/atoms';
-import useChosenTime from '../../Timetable/useChosenTime';
-import useLinkedPlace from '../../Timetable/useLinkedPlace';
+import useChosenTime from '@/components/Timetable/useChosenTime';
+import useLinkedPlace from '@/components/Timetable/useLinkedPlace';
+import { t } from '@/data/translate';
+import { placeName } from '@/data/words';
+import { goingToParams } from '@/links';
+import { boardChoicesState } from '@/state/atoms';
 
 const REMEMBERED_CITIES = 30;
 

@@ -3,9 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 
-import { rememberGoingTo } from '../../../state/actions/recents';
-import { recentSearchesState } from '../../../state/atoms';
-import useAction from '../../../state/hooks/useAction';
+import { rememberGoingTo } from '@/state/actions/recents';
+import { recentSearchesState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
 
 /** Notes her "Going to" on the board's recent search, which is only made once the board is drawn. */
 const useRememberTown = ({ city, town }) => {

@@ -1,5 +1,5 @@
-import { reportTitle } from '../../../data/contributionWords';
-import { t } from '../../../data/translate';
+import { reportTitle } from '@/data/contributionWords';
+import { t } from '@/data/translate';
 
 const routeItem = (own) =>
   own.route ? { type: 'route' } : { type: 'words', title: t('contributions.deleting') };

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { age } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { checkHomeSearches } from '../../../state/actions/checks';
-import { nowState } from '../../../state/atoms';
-import useAction from '../../../state/hooks/useAction';
-import useFreshness from '../../../state/hooks/useFreshness';
-import OfflineTag from '../../Timetable/OfflineTag';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
+import OfflineTag from '@/components/Timetable/OfflineTag';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { age } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { checkHomeSearches } from '@/state/actions/checks';
+import { nowState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
+import useFreshness from '@/state/hooks/useFreshness';
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },

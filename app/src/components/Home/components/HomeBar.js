@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import NoticesButton from '@/components/Notices/NoticesButton';
+import Icon from '@/components/common/Icon';
+import IconButton from '@/components/common/IconButton';
+import MenuDialog from '@/components/common/MenuDialog';
+import TopBar from '@/components/common/TopBar';
+import { t } from '@/data/translate';
+import { configState } from '@/state/atoms';
+
 import LanguageButton from './LanguageButton';
-import { t } from '../../../data/translate';
-import { configState } from '../../../state/atoms';
-import NoticesButton from '../../Notices/NoticesButton';
-import Icon from '../../common/Icon';
-import IconButton from '../../common/IconButton';
-import MenuDialog from '../../common/MenuDialog';
-import TopBar from '../../common/TopBar';
 
 const styles = StyleSheet.create({ logo: { paddingLeft: 12, paddingRight: 2 } });
 

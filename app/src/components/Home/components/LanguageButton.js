@@ -1,9 +1,9 @@
 import { useSetRecoilState } from 'recoil';
 
-import { LANGUAGES, t } from '../../../data/translate';
-import { languageState } from '../../../state/atoms';
-import useLanguage from '../../../state/hooks/useLanguage';
-import IconButton from '../../common/IconButton';
+import IconButton from '@/components/common/IconButton';
+import { LANGUAGES, t } from '@/data/translate';
+import { languageState } from '@/state/atoms';
+import useLanguage from '@/state/hooks/useLanguage';
 
 const CODES = Object.keys(LANGUAGES);
 

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { t } from '../../../data/translate';
-import { searchTitle } from '../../../data/words';
-import { dropPinOffer, pinSearch } from '../../../state/actions/pins';
-import { pinOffersState } from '../../../state/atoms';
-import useAction from '../../../state/hooks/useAction';
-import Button from '../../common/Button';
-import ButtonRow from '../../common/ButtonRow';
-import Card from '../../common/Card';
-import Text from '../../common/Text';
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import { t } from '@/data/translate';
+import { searchTitle } from '@/data/words';
+import { dropPinOffer, pinSearch } from '@/state/actions/pins';
+import { pinOffersState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
 
 const styles = StyleSheet.create({ question: { marginHorizontal: 14, marginTop: 12 } });
 

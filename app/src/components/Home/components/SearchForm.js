@@ -4,20 +4,20 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useRecoilState } from 'recoil';
 
-import { t } from '../../../data/translate';
-import { placeLabel } from '../../../data/words';
-import { searchFormState } from '../../../state/atoms';
-import { GUTTER } from '../../../styles/theme';
-import themedStyles from '../../../styles/themedStyles';
-import { useOpenSearch } from '../../Timetable/useOpeners';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import Icon from '../../common/Icon';
-import IconButton from '../../common/IconButton';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
-import FieldError from '../../form/FieldError';
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import IconButton from '@/components/common/IconButton';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import FieldError from '@/components/form/FieldError';
+import { t } from '@/data/translate';
+import { placeLabel } from '@/data/words';
+import { searchFormState } from '@/state/atoms';
+import { GUTTER } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER, gap: 8 },

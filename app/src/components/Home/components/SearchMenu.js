@@ -1,13 +1,13 @@
 import { useSetRecoilState } from 'recoil';
 
-import { t } from '../../../data/translate';
-import { searchTitle } from '../../../data/words';
-import { pinSearch, unpinSearch } from '../../../state/actions/pins';
-import { removeRecent } from '../../../state/actions/recents';
-import { searchFormState } from '../../../state/atoms';
-import useAction from '../../../state/hooks/useAction';
-import { useOpenSearch } from '../../Timetable/useOpeners';
-import MenuDialog from '../../common/MenuDialog';
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import MenuDialog from '@/components/common/MenuDialog';
+import { t } from '@/data/translate';
+import { searchTitle } from '@/data/words';
+import { pinSearch, unpinSearch } from '@/state/actions/pins';
+import { removeRecent } from '@/state/actions/recents';
+import { searchFormState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
 
 const SearchMenu = ({ search, showForm, onDismiss }) => {
   const { id, from, to, isPinned } = search;

@@ -4,22 +4,23 @@ import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
+import StatusBadge from '@/components/Timetable/StatusBadge';
+import useNamesakes from '@/components/Timetable/useNamesakes';
+import Card from '@/components/common/Card';
+import IconButton from '@/components/common/IconButton';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { COUNTDOWN_MINUTES } from '@/data/departureWords';
+import { t } from '@/data/translate';
+import { searchTitle, sentence, statusLabel } from '@/data/words';
+import { goingToParams, screenFor } from '@/links';
+import { nowState } from '@/state/atoms';
+import { useSavedAnswer } from '@/state/hooks/useAnswer';
+import useJourneys from '@/state/hooks/useJourneys';
+
 import describeRow from './describeRow';
 import useRowLegs from './useRowLegs';
-import { COUNTDOWN_MINUTES } from '../../../data/departureWords';
-import { t } from '../../../data/translate';
-import { searchTitle, sentence, statusLabel } from '../../../data/words';
-import { goingToParams, screenFor } from '../../../links';
-import { nowState } from '../../../state/atoms';
-import { useSavedAnswer } from '../../../state/hooks/useAnswer';
-import useJourneys from '../../../state/hooks/useJourneys';
-import StatusBadge from '../../Timetable/StatusBadge';
-import useNamesakes from '../../Timetable/useNamesakes';
-import Card from '../../common/Card';
-import IconButton from '../../common/IconButton';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
 
 const NOT_READ_YET = { legs: [] };
 

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 
+import ClockNotes from '@/components/Timetable/ClockNotes';
+import Button from '@/components/common/Button';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+import { clearRecents } from '@/state/actions/recents';
+import useAction from '@/state/hooks/useAction';
+
 import { LastChecked, NotChecked } from './Freshness';
 import PinOffer from './PinOffer';
 import SearchMenu from './SearchMenu';
 import SearchRow from './SearchRow';
-import { t } from '../../../data/translate';
-import { clearRecents } from '../../../state/actions/recents';
-import useAction from '../../../state/hooks/useAction';
-import ClockNotes from '../../Timetable/ClockNotes';
-import Button from '../../common/Button';
-import ConfirmDialog from '../../common/ConfirmDialog';
-import SectionTitle from '../../common/SectionTitle';
 
 const ClearButton = () => {
   const clear = useAction(clearRecents);

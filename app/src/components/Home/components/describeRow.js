@@ -14,12 +14,12 @@ import {
   laterStandLabel,
   sharePartOfDay,
   timeLeft,
-} from '../../../data/departureWords';
-import { journeyArrivalLabel } from '../../../data/journeyWords';
-import { bareTime, clockTime, dayAndTime, dayName } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { twinBuses, twinTitle } from '../../../data/twinWords';
-import { cityName, dotted, placeLabel, statusLabel } from '../../../data/words';
+} from '@/data/departureWords';
+import { journeyArrivalLabel } from '@/data/journeyWords';
+import { bareTime, clockTime, dayAndTime, dayName } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { twinBuses, twinTitle } from '@/data/twinWords';
+import { cityName, dotted, placeLabel, statusLabel } from '@/data/words';
 
 const whyNoBus = ({ search, choicesFor, isWhole, isOffline, hasEveryBus }) => {
   if (choicesFor) return t('home.row.choose', { name: search[choicesFor].name });

@@ -9,7 +9,7 @@ import {
 import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 
-import { boardChoicesState } from '../../../state/atoms';
+import { boardChoicesState } from '@/state/atoms';
 
 /** A stand or a town with no bus may only have been renamed, so it narrows nothing. */
 const narrow = ({ from, legs, placesById }, stand, goingTo) => {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { t } from '../../../data/translate';
-import Button from '../../common/Button';
-import ConfirmDialog from '../../common/ConfirmDialog';
+import Button from '@/components/common/Button';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import { t } from '@/data/translate';
 
 /** A button for a decision that is hard to take back. `name` picks its words. */
 const AskingButton = ({ name, route, disabled, onConfirm }) => {

@@ -1,20 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
+import ReportRow from '@/components/Contributions/ReportRow';
+import RouteRow from '@/components/Contributions/RouteRow';
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import { reportTitle } from '@/data/contributionWords';
+import { t } from '@/data/translate';
+import { block, closeReport } from '@/state/actions/moderation';
+import { refreshRoute } from '@/state/actions/routes';
+import useAction from '@/state/hooks/useAction';
+import { GUTTER } from '@/styles/theme';
+
 import AskingButton from './AskingButton';
 import RouteDecisions from './RouteDecisions';
 import useDecision from './useDecision';
-import { reportTitle } from '../../../data/contributionWords';
-import { t } from '../../../data/translate';
-import { block, closeReport } from '../../../state/actions/moderation';
-import { refreshRoute } from '../../../state/actions/routes';
-import useAction from '../../../state/hooks/useAction';
-import { GUTTER } from '../../../styles/theme';
-import ReportRow from '../../Contributions/ReportRow';
-import RouteRow from '../../Contributions/RouteRow';
-import Button from '../../common/Button';
-import ButtonRow from '../../common/ButtonRow';
-import Card from '../../common/Card';
-import Text from '../../common/Text';
 
 const styles = StyleSheet.create({ behind: { paddingHorizontal: GUTTER } });
 

@@ -1,13 +1,13 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { t } from '../../../data/translate';
-import IconButton from '../../common/IconButton';
-import LoadFailed from '../../common/LoadFailed';
-import LongList from '../../common/LongList';
-import Message from '../../common/Message';
-import Note from '../../common/Note';
-import Screen from '../../common/Screen';
-import TopBar from '../../common/TopBar';
+import IconButton from '@/components/common/IconButton';
+import LoadFailed from '@/components/common/LoadFailed';
+import LongList from '@/components/common/LongList';
+import Message from '@/components/common/Message';
+import Note from '@/components/common/Note';
+import Screen from '@/components/common/Screen';
+import TopBar from '@/components/common/TopBar';
+import { t } from '@/data/translate';
 
 const styles = StyleSheet.create({ list: { paddingBottom: 72 } });
 

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import { routeTitle } from '@/data/contributionWords';
+import { t } from '@/data/translate';
+import { block, hideRoute, restoreRoute } from '@/state/actions/moderation';
+
 import AskingButton from './AskingButton';
-import { routeTitle } from '../../../data/contributionWords';
-import { t } from '../../../data/translate';
-import { block, hideRoute, restoreRoute } from '../../../state/actions/moderation';
-import Button from '../../common/Button';
-import ButtonRow from '../../common/ButtonRow';
 
 /** What a moderator can do with a route. Only the queue's routes say who is behind them. */
 const RouteDecisions = ({ route, places, isBusy, decide }) => {

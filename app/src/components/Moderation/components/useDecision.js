@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import useAction from '../../../state/hooks/useAction';
+import useAction from '@/state/hooks/useAction';
 
 const runAction = (store, action, ...args) => action(store, ...args);
 

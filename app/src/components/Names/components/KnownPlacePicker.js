@@ -1,5 +1,5 @@
-import PlacePicker from '../../Picker/PlacePicker';
-import FullScreenModal from '../../common/FullScreenModal';
+import PlacePicker from '@/components/Picker/PlacePicker';
+import FullScreenModal from '@/components/common/FullScreenModal';
 
 const KnownPlacePicker = ({ label, onPick, onClose }) => (
   <FullScreenModal label={label} onBack={onClose}>

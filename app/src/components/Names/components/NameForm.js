@@ -4,21 +4,22 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
+import StatePicker from '@/components/Picker/StatePicker';
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import Card from '@/components/common/Card';
+import FullScreenModal from '@/components/common/FullScreenModal';
+import RadioGroup from '@/components/common/RadioGroup';
+import FieldError from '@/components/form/FieldError';
+import PickerField from '@/components/form/PickerField';
+import TextField from '@/components/form/TextField';
+import { t } from '@/data/translate';
+import { stateName } from '@/data/words';
+import { changeName, previewNameChange } from '@/state/actions/names';
+import useAction from '@/state/hooks/useAction';
+
 import KnownPlacePicker from './KnownPlacePicker';
 import PlanDialog from './PlanDialog';
-import { t } from '../../../data/translate';
-import { stateName } from '../../../data/words';
-import { changeName, previewNameChange } from '../../../state/actions/names';
-import useAction from '../../../state/hooks/useAction';
-import StatePicker from '../../Picker/StatePicker';
-import Button from '../../common/Button';
-import ButtonRow from '../../common/ButtonRow';
-import Card from '../../common/Card';
-import FullScreenModal from '../../common/FullScreenModal';
-import RadioGroup from '../../common/RadioGroup';
-import FieldError from '../../form/FieldError';
-import PickerField from '../../form/PickerField';
-import TextField from '../../form/TextField';
 
 // The form has one field for a city's name.
 const schema = z.preprocess(

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import Dialog from '@/components/common/Dialog';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import { t } from '@/data/translate';
+
 import fullName from './fullName';
-import { t } from '../../../data/translate';
-import ConfirmDialog from '../../common/ConfirmDialog';
-import Dialog from '../../common/Dialog';
-import Icon from '../../common/Icon';
-import ListRow from '../../common/ListRow';
 
 /** Asks before a change is made, or shows the routes that stand in its way. */
 const PlanDialog = ({ plan, onConfirm, onDismiss }) => {

@@ -1,4 +1,4 @@
-import { stateName } from '../../../data/words';
+import { stateName } from '@/data/words';
 
 /** Spelled as it is stored, in every language, since the spelling is what is being changed. */
 const fullName = ({ kind, name, city, state }) =>

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { t } from '../../../data/translate';
-import { enableAlerts } from '../../../state/actions/alerts';
-import { alertsState } from '../../../state/atoms';
-import useAction from '../../../state/hooks/useAction';
-import AnnouncedText from '../../common/AnnouncedText';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
+import AnnouncedText from '@/components/common/AnnouncedText';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import { t } from '@/data/translate';
+import { enableAlerts } from '@/state/actions/alerts';
+import { alertsState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
 
 const styles = StyleSheet.create({ card: { gap: 10 } });
 

@@ -1,12 +1,12 @@
 import { targetKey } from '@local-bus-timetable/rules';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { t } from '../../../data/translate';
-import SuggestionRow from '../../Timetable/SuggestionRow';
-import Card from '../../common/Card';
-import Note from '../../common/Note';
-import SectionTitle from '../../common/SectionTitle';
-import Text from '../../common/Text';
+import SuggestionRow from '@/components/Timetable/SuggestionRow';
+import Card from '@/components/common/Card';
+import Note from '@/components/common/Note';
+import SectionTitle from '@/components/common/SectionTitle';
+import Text from '@/components/common/Text';
+import { t } from '@/data/translate';
 
 const styles = StyleSheet.create({
   list: { marginBottom: 6 },

@@ -3,20 +3,21 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import PostingRulesLine from '@/components/PostingRules/PostingRulesLine';
+import useReportForm from '@/components/Report/useReportForm';
+import Button from '@/components/common/Button';
+import ButtonRow from '@/components/common/ButtonRow';
+import RadioGroup from '@/components/common/RadioGroup';
+import Text from '@/components/common/Text';
+import DiscardDialog from '@/components/form/DiscardDialog';
+import FieldError from '@/components/form/FieldError';
+import LeaveGuard from '@/components/form/LeaveGuard';
+import TextField from '@/components/form/TextField';
+import { reasonLabels, subjectText } from '@/data/contributionWords';
+import { t } from '@/data/translate';
+
 import Sheet from './Sheet';
 import SheetInput from './SheetInput';
-import { reasonLabels, subjectText } from '../../../data/contributionWords';
-import { t } from '../../../data/translate';
-import PostingRulesLine from '../../PostingRules/PostingRulesLine';
-import Button from '../../common/Button';
-import ButtonRow from '../../common/ButtonRow';
-import RadioGroup from '../../common/RadioGroup';
-import Text from '../../common/Text';
-import DiscardDialog from '../../form/DiscardDialog';
-import FieldError from '../../form/FieldError';
-import LeaveGuard from '../../form/LeaveGuard';
-import TextField from '../../form/TextField';
-import useReportForm from '../useReportForm';
 
 const styles = StyleSheet.create({ underToast: { height: 80 }, hint: { marginBottom: 10 } });
 

@@ -5,11 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useResetRecoilState } from 'recoil';
 
-import { toastState } from '../../../state/atoms';
-import { PAGE_WIDTH, RADIUS } from '../../../styles/theme';
-import themedStyles from '../../../styles/themedStyles';
-import useCloseOnBack from '../../common/useCloseOnBack';
-import useGuardedPress from '../../common/useGuardedPress';
+import useCloseOnBack from '@/components/common/useCloseOnBack';
+import useGuardedPress from '@/components/common/useGuardedPress';
+import { toastState } from '@/state/atoms';
+import { PAGE_WIDTH, RADIUS } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },

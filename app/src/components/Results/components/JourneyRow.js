@@ -2,19 +2,19 @@ import { dayDue, dayOf, isVerified, signboardOf } from '@local-bus-timetable/rul
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { timeLeft, whenLabel } from '../../../data/departureWords';
-import { changeLabel, journeyArrival, journeyArrivalLabel } from '../../../data/journeyWords';
-import { dayName } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted, placeLabel, sentence, statusLabel } from '../../../data/words';
-import DepartureRow from '../../Timetable/DepartureRow';
-import StatusBadge from '../../Timetable/StatusBadge';
-import AmberBand from '../../common/AmberBand';
-import Card from '../../common/Card';
-import Icon from '../../common/Icon';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
+import DepartureRow from '@/components/Timetable/DepartureRow';
+import StatusBadge from '@/components/Timetable/StatusBadge';
+import AmberBand from '@/components/common/AmberBand';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { timeLeft, whenLabel } from '@/data/departureWords';
+import { changeLabel, journeyArrival, journeyArrivalLabel } from '@/data/journeyWords';
+import { dayName } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, placeLabel, sentence, statusLabel } from '@/data/words';
 
 const SPOKEN = { spoken: true };
 

@@ -1,16 +1,17 @@
 import { journeyKey } from '@local-bus-timetable/rules';
 import { useCallback, useState } from 'react';
 
+import ClockNotes from '@/components/Timetable/ClockNotes';
+import OfflineTag from '@/components/Timetable/OfflineTag';
+import { useOpenDeparture } from '@/components/Timetable/useOpeners';
+import Button from '@/components/common/Button';
+import Note from '@/components/common/Note';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+import useJourneys from '@/state/hooks/useJourneys';
+
 import JourneyRow from './JourneyRow';
 import ResultChips from './ResultChips';
-import { t } from '../../../data/translate';
-import useJourneys from '../../../state/hooks/useJourneys';
-import ClockNotes from '../../Timetable/ClockNotes';
-import OfflineTag from '../../Timetable/OfflineTag';
-import { useOpenDeparture } from '../../Timetable/useOpeners';
-import Button from '../../common/Button';
-import Note from '../../common/Note';
-import SectionTitle from '../../common/SectionTitle';
 
 const SHOWN_AT_A_TIME = 5;
 

@@ -9,23 +9,16 @@ import {
 } from '@local-bus-timetable/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { dayAndWhen, timeLeft, viaLabel, whenLabel } from '../../../data/departureWords';
-import { arrivalTime, clockTime, dayName, duration } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import {
-  dotted,
-  operatorLabel,
-  placeLabel,
-  placeName,
-  sentence,
-  statusLabel,
-} from '../../../data/words';
-import StatusBadge from '../../Timetable/StatusBadge';
-import AmberBand from '../../common/AmberBand';
-import Card from '../../common/Card';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import Touchable from '../../common/Touchable';
+import StatusBadge from '@/components/Timetable/StatusBadge';
+import AmberBand from '@/components/common/AmberBand';
+import Card from '@/components/common/Card';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { dayAndWhen, timeLeft, viaLabel, whenLabel } from '@/data/departureWords';
+import { arrivalTime, clockTime, dayName, duration } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, operatorLabel, placeLabel, placeName, sentence, statusLabel } from '@/data/words';
 
 const ARRIVE_EARLY_MINUTES = 10;
 const SPOKEN = { spoken: true };

@@ -1,10 +1,10 @@
-import { t } from '../../../data/translate';
-import { cityName } from '../../../data/words';
-import useOtherStops from '../../../state/hooks/useOtherStops';
-import { useOpenSearch } from '../../Timetable/useOpeners';
-import Card from '../../common/Card';
-import Icon from '../../common/Icon';
-import ListRow from '../../common/ListRow';
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+import { t } from '@/data/translate';
+import { cityName } from '@/data/words';
+import useOtherStops from '@/state/hooks/useOtherStops';
 
 /** When a single stop was chosen, offers the buses of the rest of its city. */
 const OtherStops = ({ answer, filters }) => {

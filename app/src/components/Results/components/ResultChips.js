@@ -1,7 +1,7 @@
-import { dayName } from '../../../data/timeWords';
-import DayChip from '../../Timetable/DayChip';
-import TimeChip from '../../Timetable/TimeChip';
-import { Chip, ChipRow } from '../../common/Chips';
+import DayChip from '@/components/Timetable/DayChip';
+import TimeChip from '@/components/Timetable/TimeChip';
+import { Chip, ChipRow } from '@/components/common/Chips';
+import { dayName } from '@/data/timeWords';
 
 const ResultChips = ({ time }) => {
   const { today, day, chooseDay } = time;

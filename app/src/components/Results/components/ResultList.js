@@ -7,6 +7,17 @@ import {
 } from '@local-bus-timetable/rules';
 import { useMemo, useRef } from 'react';
 
+import AnswerNotes from '@/components/Timetable/AnswerNotes';
+import DepartureRow from '@/components/Timetable/DepartureRow';
+import JustDue from '@/components/Timetable/JustDue';
+import OtherSpellings from '@/components/Timetable/OtherSpellings';
+import { useOpenDeparture } from '@/components/Timetable/useOpeners';
+import LongList from '@/components/common/LongList';
+import Note from '@/components/common/Note';
+import SectionTitle from '@/components/common/SectionTitle';
+import { dayName, hourName } from '@/data/timeWords';
+import { t } from '@/data/translate';
+
 import Journeys from './Journeys';
 import NextBusCard from './NextBusCard';
 import OtherStops from './OtherStops';
@@ -14,16 +25,6 @@ import SharedPlaces from './SharedPlaces';
 import SoonerUnverified from './SoonerUnverified';
 import resultSections from './resultSections';
 import sectionItems from './sectionItems';
-import { dayName, hourName } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import AnswerNotes from '../../Timetable/AnswerNotes';
-import DepartureRow from '../../Timetable/DepartureRow';
-import JustDue from '../../Timetable/JustDue';
-import OtherSpellings from '../../Timetable/OtherSpellings';
-import { useOpenDeparture } from '../../Timetable/useOpeners';
-import LongList from '../../common/LongList';
-import Note from '../../common/Note';
-import SectionTitle from '../../common/SectionTitle';
 
 const describeNone = ({ day, today, after }) =>
   after === undefined

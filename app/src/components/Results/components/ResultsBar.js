@@ -1,14 +1,14 @@
 import { firstAndLastOn } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
-import { clockTime } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted, searchTitle } from '../../../data/words';
-import PinButton from '../../Timetable/PinButton';
-import useNamesakes from '../../Timetable/useNamesakes';
-import { useOpenSearch } from '../../Timetable/useOpeners';
-import IconButton from '../../common/IconButton';
-import TopBar from '../../common/TopBar';
+import PinButton from '@/components/Timetable/PinButton';
+import useNamesakes from '@/components/Timetable/useNamesakes';
+import { useOpenSearch } from '@/components/Timetable/useOpeners';
+import IconButton from '@/components/common/IconButton';
+import TopBar from '@/components/common/TopBar';
+import { clockTime } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, searchTitle } from '@/data/words';
 
 const ResultsBar = ({ answer, time }) => {
   const { search, legs, isWhole, hasEveryBus } = answer;

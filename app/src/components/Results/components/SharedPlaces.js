@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { viaLabel } from '../../../data/departureWords';
-import { t } from '../../../data/translate';
-import { dotted, placeName } from '../../../data/words';
-import { GUTTER } from '../../../styles/theme';
-import Text from '../../common/Text';
+import Text from '@/components/common/Text';
+import { viaLabel } from '@/data/departureWords';
+import { t } from '@/data/translate';
+import { dotted, placeName } from '@/data/words';
+import { GUTTER } from '@/styles/theme';
 
 const styles = StyleSheet.create({ line: { marginHorizontal: GUTTER + 8, marginBottom: 6 } });
 

@@ -1,6 +1,6 @@
-import { whenLabel } from '../../../data/departureWords';
-import { t } from '../../../data/translate';
-import Button from '../../common/Button';
+import Button from '@/components/common/Button';
+import { whenLabel } from '@/data/departureWords';
+import { t } from '@/data/translate';
 
 const TIMES_NAMED = 2;
 

@@ -1,7 +1,7 @@
 import { isVerified } from '@local-bus-timetable/rules';
 
-import { dayName, hourName } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
+import { dayName, hourName } from '@/data/timeWords';
+import { t } from '@/data/translate';
 
 const titlesFor = ({ isNow, after, day, today }) => {
   if (isNow) return [t('results.upcoming'), t('results.earlier')];

@@ -1,15 +1,15 @@
 import { daysAt, EVERY_DAY, isTimed, stopsOf } from '@local-bus-timetable/rules';
 import { StyleSheet } from 'react-native';
 
-import { whenLabel } from '../../../data/departureWords';
-import { clockTime, countdown, daysLabel } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted, operatorLabel, placeLabel } from '../../../data/words';
-import StatusBadge from '../../Timetable/StatusBadge';
-import AmberBand from '../../common/AmberBand';
-import Card from '../../common/Card';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
+import StatusBadge from '@/components/Timetable/StatusBadge';
+import AmberBand from '@/components/common/AmberBand';
+import Card from '@/components/common/Card';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import { whenLabel } from '@/data/departureWords';
+import { clockTime, countdown, daysLabel } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, operatorLabel, placeLabel } from '@/data/words';
 
 const styles = StyleSheet.create({
   card: { flexShrink: 0 },

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import RouteActions from '../../Contributions/RouteActions';
-import WhyHidden from '../../Contributions/WhyHidden';
-import WriteStatus from '../../Contributions/WriteStatus';
-import Card from '../../common/Card';
+import RouteActions from '@/components/Contributions/RouteActions';
+import WhyHidden from '@/components/Contributions/WhyHidden';
+import WriteStatus from '@/components/Contributions/WriteStatus';
+import Card from '@/components/common/Card';
 
 /** What its author can do with a route. */
 const OwnRouteCard = ({ route, places, write }) => {

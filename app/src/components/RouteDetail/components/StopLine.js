@@ -2,13 +2,13 @@ import { dayDue, dayOf, isUpcoming, knownMinute } from '@local-bus-timetable/rul
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { justDueLabel, timeLeft } from '../../../data/departureWords';
-import { clockTime, dayName } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted, placeLabel, sentence } from '../../../data/words';
-import { colorOfCity } from '../../../styles/theme';
-import themedStyles from '../../../styles/themedStyles';
-import Text from '../../common/Text';
+import Text from '@/components/common/Text';
+import { justDueLabel, timeLeft } from '@/data/departureWords';
+import { clockTime, dayName } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, placeLabel, sentence } from '@/data/words';
+import { colorOfCity } from '@/styles/theme';
+import themedStyles from '@/styles/themedStyles';
 
 const DOT = 16;
 const PADDING = 8;

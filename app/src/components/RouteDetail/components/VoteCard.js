@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { t } from '../../../data/translate';
-import { scoreLabel } from '../../../data/words';
-import { castVote } from '../../../state/actions/contributions';
-import { outboxState, ownVotesState } from '../../../state/atoms';
-import useAction from '../../../state/hooks/useAction';
-import themedStyles from '../../../styles/themedStyles';
-import WriteStatus from '../../Contributions/WriteStatus';
-import Card from '../../common/Card';
-import IconButton from '../../common/IconButton';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
+import WriteStatus from '@/components/Contributions/WriteStatus';
+import Card from '@/components/common/Card';
+import IconButton from '@/components/common/IconButton';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import { t } from '@/data/translate';
+import { scoreLabel } from '@/data/words';
+import { castVote } from '@/state/actions/contributions';
+import { outboxState, ownVotesState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
+import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
   line: { paddingHorizontal: 14, paddingVertical: 10 },

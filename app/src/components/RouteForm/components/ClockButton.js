@@ -1,9 +1,10 @@
 import { parseTime, toTime } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 
+import IconButton from '@/components/common/IconButton';
+import { t } from '@/data/translate';
+
 import TimePicker from './TimePicker';
-import { t } from '../../../data/translate';
-import IconButton from '../../common/IconButton';
 
 // The picker deals in dates. Only the face of the clock matters, on a day when no zone changes it.
 const toDate = (time) => new Date(2026, 0, 14, 0, parseTime(time));

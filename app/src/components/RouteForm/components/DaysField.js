@@ -1,12 +1,12 @@
 import { weekdayBit } from '@local-bus-timetable/rules';
 import { useController } from 'react-hook-form';
 
-import { daysLabel, weekdayName } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import Button from '../../common/Button';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import FieldError from '../../form/FieldError';
+import Button from '@/components/common/Button';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import FieldError from '@/components/form/FieldError';
+import { daysLabel, weekdayName } from '@/data/timeWords';
+import { t } from '@/data/translate';
 
 const DaysField = ({ control }) => {
   const { field, fieldState } = useController({ control, name: 'daysOfService' });

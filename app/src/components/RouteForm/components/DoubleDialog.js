@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
-import { clockTime, daysLabel } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted, operatorLabel, searchTitle } from '../../../data/words';
-import { castVote } from '../../../state/actions/contributions';
-import { ownRoutesState } from '../../../state/atoms';
-import useAction from '../../../state/hooks/useAction';
-import { GUTTER } from '../../../styles/theme';
-import StatusBadge from '../../Timetable/StatusBadge';
-import Button from '../../common/Button';
-import Dialog from '../../common/Dialog';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
+import StatusBadge from '@/components/Timetable/StatusBadge';
+import Button from '@/components/common/Button';
+import Dialog from '@/components/common/Dialog';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import { clockTime, daysLabel } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, operatorLabel, searchTitle } from '@/data/words';
+import { castVote } from '@/state/actions/contributions';
+import { ownRoutesState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
+import { GUTTER } from '@/styles/theme';
 
 const styles = StyleSheet.create({ body: { paddingHorizontal: GUTTER, gap: 6 } });
 

@@ -6,28 +6,29 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import PostingRulesLine from '@/components/PostingRules/PostingRulesLine';
+import ClockNotes from '@/components/Timetable/ClockNotes';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Note from '@/components/common/Note';
+import Row from '@/components/common/Row';
+import Screen from '@/components/common/Screen';
+import Text from '@/components/common/Text';
+import TopBar from '@/components/common/TopBar';
+import FieldError from '@/components/form/FieldError';
+import FormScroller from '@/components/form/FormScroller';
+import LeaveGuard from '@/components/form/LeaveGuard';
+import TextField from '@/components/form/TextField';
+import { t } from '@/data/translate';
+import { saveRoute } from '@/state/actions/contributions';
+import useAction from '@/state/hooks/useAction';
+import { GUTTER } from '@/styles/theme';
+
 import DaysField from './DaysField';
 import NewDeparture from './NewDeparture';
 import Questions from './Questions';
 import RoutesLeft from './RoutesLeft';
 import StopList from './StopList';
-import { t } from '../../../data/translate';
-import { saveRoute } from '../../../state/actions/contributions';
-import useAction from '../../../state/hooks/useAction';
-import { GUTTER } from '../../../styles/theme';
-import PostingRulesLine from '../../PostingRules/PostingRulesLine';
-import ClockNotes from '../../Timetable/ClockNotes';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import Note from '../../common/Note';
-import Row from '../../common/Row';
-import Screen from '../../common/Screen';
-import Text from '../../common/Text';
-import TopBar from '../../common/TopBar';
-import FieldError from '../../form/FieldError';
-import FormScroller from '../../form/FormScroller';
-import LeaveGuard from '../../form/LeaveGuard';
-import TextField from '../../form/TextField';
 
 const styles = StyleSheet.create({ foot: { marginHorizontal: GUTTER, marginTop: 6, gap: 8 } });
 

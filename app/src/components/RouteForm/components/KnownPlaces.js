@@ -1,9 +1,9 @@
 import { targetKey } from '@local-bus-timetable/rules';
 
-import useSuggestions, { PLACES } from '../../../state/hooks/useSuggestions';
-import SuggestionRow from '../../Timetable/SuggestionRow';
-import Card from '../../common/Card';
-import SectionTitle from '../../common/SectionTitle';
+import SuggestionRow from '@/components/Timetable/SuggestionRow';
+import Card from '@/components/common/Card';
+import SectionTitle from '@/components/common/SectionTitle';
+import useSuggestions, { PLACES } from '@/state/hooks/useSuggestions';
 
 /** The suggestions for `text` that pass `fits`, so that one place is not entered a second time. */
 const KnownPlaces = ({ title, text, fits, onPick }) => {

@@ -2,15 +2,16 @@ import { parseTime } from '@local-bus-timetable/rules';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { hasTime } from '@/components/RouteForm/formValues';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Text from '@/components/common/Text';
+import FieldError from '@/components/form/FieldError';
+import { clockTime, daysLabel } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, operatorLabel, placeLabel, searchTitle } from '@/data/words';
+
 import TimeField from './TimeField';
-import { clockTime, daysLabel } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { dotted, operatorLabel, placeLabel, searchTitle } from '../../../data/words';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import Text from '../../common/Text';
-import FieldError from '../../form/FieldError';
-import { hasTime } from '../formValues';
 
 const styles = StyleSheet.create({ facts: { marginBottom: 8 } });
 

@@ -10,20 +10,21 @@ import {
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
+import PlacePicker from '@/components/Picker/PlacePicker';
+import StatePicker from '@/components/Picker/StatePicker';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import RadioGroup from '@/components/common/RadioGroup';
+import Screen from '@/components/common/Screen';
+import TopBar from '@/components/common/TopBar';
+import FieldError from '@/components/form/FieldError';
+import FormScroller from '@/components/form/FormScroller';
+import PickerField from '@/components/form/PickerField';
+import TextField from '@/components/form/TextField';
+import { t } from '@/data/translate';
+import { cityName, stateName } from '@/data/words';
+
 import KnownPlaces from './KnownPlaces';
-import { t } from '../../../data/translate';
-import { cityName, stateName } from '../../../data/words';
-import PlacePicker from '../../Picker/PlacePicker';
-import StatePicker from '../../Picker/StatePicker';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import RadioGroup from '../../common/RadioGroup';
-import Screen from '../../common/Screen';
-import TopBar from '../../common/TopBar';
-import FieldError from '../../form/FieldError';
-import FormScroller from '../../form/FormScroller';
-import PickerField from '../../form/PickerField';
-import TextField from '../../form/TextField';
 
 const schema = z.preprocess(
   (place) => (place.kind === 'town' ? { ...place, city: place.name } : place),

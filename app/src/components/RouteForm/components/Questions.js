@@ -1,14 +1,15 @@
 import { doubtAbout } from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { timedBefore } from '@/components/RouteForm/formValues';
+import useDoubles from '@/components/RouteForm/useDoubles';
+import Button from '@/components/common/Button';
+import Dialog from '@/components/common/Dialog';
+import { duration } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { placeLabel } from '@/data/words';
+
 import DoubleDialog from './DoubleDialog';
-import { duration } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import { placeLabel } from '../../../data/words';
-import Button from '../../common/Button';
-import Dialog from '../../common/Dialog';
-import { timedBefore } from '../formValues';
-import useDoubles from '../useDoubles';
 
 /** The first stretch of over twelve hours, in words. */
 const describeLongGap = (stops) => {

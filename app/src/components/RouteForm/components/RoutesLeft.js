@@ -1,6 +1,6 @@
-import { t } from '../../../data/translate';
-import useRoutesLeft from '../../../state/hooks/useRoutesLeft';
-import Note from '../../common/Note';
+import Note from '@/components/common/Note';
+import { t } from '@/data/translate';
+import useRoutesLeft from '@/state/hooks/useRoutesLeft';
 
 const RoutesLeft = () => {
   const count = useRoutesLeft();

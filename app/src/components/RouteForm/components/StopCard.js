@@ -1,16 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isWholeTown } from '@/components/RouteForm/formValues';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import IconButton from '@/components/common/IconButton';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import PickerField from '@/components/form/PickerField';
+import { t } from '@/data/translate';
+import { cityName, placeLabel, stateName } from '@/data/words';
+
 import StopTime from './StopTime';
-import { t } from '../../../data/translate';
-import { cityName, placeLabel, stateName } from '../../../data/words';
-import Button from '../../common/Button';
-import Card from '../../common/Card';
-import IconButton from '../../common/IconButton';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import PickerField from '../../form/PickerField';
-import { isWholeTown } from '../formValues';
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: 8 },

@@ -2,13 +2,14 @@ import { LIMITS } from '@local-bus-timetable/rules';
 import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 
+import { emptyStop, timedBefore } from '@/components/RouteForm/formValues';
+import Button from '@/components/common/Button';
+import Note from '@/components/common/Note';
+import SectionTitle from '@/components/common/SectionTitle';
+import { t } from '@/data/translate';
+
 import StopCard from './StopCard';
 import StopPicker from './StopPicker';
-import { t } from '../../../data/translate';
-import Button from '../../common/Button';
-import Note from '../../common/Note';
-import SectionTitle from '../../common/SectionTitle';
-import { emptyStop, timedBefore } from '../formValues';
 
 const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'stops' });

@@ -1,11 +1,12 @@
 import { isTyped, normalizeName } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 
+import PlacePicker from '@/components/Picker/PlacePicker';
+import { isWholeTown, placeFields } from '@/components/RouteForm/formValues';
+import FullScreenModal from '@/components/common/FullScreenModal';
+import { t } from '@/data/translate';
+
 import NewPlace from './NewPlace';
-import { t } from '../../../data/translate';
-import PlacePicker from '../../Picker/PlacePicker';
-import FullScreenModal from '../../common/FullScreenModal';
-import { isWholeTown, placeFields } from '../formValues';
 
 /** A new spelling of the stop's own place is still that place, in the same city and state. */
 const asEntered = (name, place) => {

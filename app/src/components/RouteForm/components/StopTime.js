@@ -1,13 +1,14 @@
 import { doubtAbout, parseTime } from '@local-bus-timetable/rules';
 
+import { hasTime } from '@/components/RouteForm/formValues';
+import Button from '@/components/common/Button';
+import SwitchRow from '@/components/common/SwitchRow';
+import Text from '@/components/common/Text';
+import FieldError from '@/components/form/FieldError';
+import { clockTime, duration } from '@/data/timeWords';
+import { t } from '@/data/translate';
+
 import TimeField from './TimeField';
-import { clockTime, duration } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import Button from '../../common/Button';
-import SwitchRow from '../../common/SwitchRow';
-import Text from '../../common/Text';
-import FieldError from '../../form/FieldError';
-import { hasTime } from '../formValues';
 
 const describeLikely = ({ time, dayOffset }) =>
   t(dayOffset > 0 ? 'form.likelyNextDay' : 'form.likely', { time: clockTime(parseTime(time)) });

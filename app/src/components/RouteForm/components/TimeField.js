@@ -2,13 +2,14 @@ import { parseTime, readTypedTime } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
+import { hasTime } from '@/components/RouteForm/formValues';
+import Row from '@/components/common/Row';
+import Text from '@/components/common/Text';
+import useFieldStyles from '@/components/form/useFieldStyles';
+import { clockTime } from '@/data/timeWords';
+import { t } from '@/data/translate';
+
 import ClockButton from './ClockButton';
-import { clockTime } from '../../../data/timeWords';
-import { t } from '../../../data/translate';
-import Row from '../../common/Row';
-import Text from '../../common/Text';
-import useFieldStyles from '../../form/useFieldStyles';
-import { hasTime } from '../formValues';
 
 const WIDTH = 136;
 

@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 
-import { t } from '../../../data/translate';
-import ConfirmDialog from '../../common/ConfirmDialog';
+import ConfirmDialog from '@/components/common/ConfirmDialog';
+import { t } from '@/data/translate';
 
 /** iOS has only the wheels, so they get a dialog. The British locale gives them 24 hours. */
 const TimePicker = ({ title, initial, onPick, onClose }) => {

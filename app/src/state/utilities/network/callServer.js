@@ -1,11 +1,12 @@
 import { errorReplySchema } from '@local-bus-timetable/rules';
 import axios from 'axios';
 
+import { expectServerDate } from '@/state/utilities/clock';
+import { currentInstallId } from '@/state/utilities/storage/install';
+
 import { expectAnswer } from './connection';
 import { Refusal, Unreachable } from './errors';
 import serverAddress from './serverAddress';
-import { expectServerDate } from '../clock';
-import { currentInstallId } from '../storage/install';
 
 export const DEADLINE_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import { refusalText, t } from '../../../data/translate';
+import { refusalText, t } from '@/data/translate';
 
 /** No usable answer came: no network, too slow, a fault of the server's, or not our server. */
 export class Unreachable extends Error {

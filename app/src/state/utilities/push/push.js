@@ -4,9 +4,9 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { t } from '../../../data/translate';
-import { DEADLINE_MS } from '../network/callServer';
-import { Unreachable } from '../network/errors';
+import { t } from '@/data/translate';
+import { DEADLINE_MS } from '@/state/utilities/network/callServer';
+import { Unreachable } from '@/state/utilities/network/errors';
 
 const CHANNEL = 'updates';
 

@@ -1,6 +1,6 @@
 import { announcementsReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchAnnouncements = (etag) =>
   callServer(announcementsReplySchema, { url: '/announcements', etag });

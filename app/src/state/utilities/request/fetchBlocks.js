@@ -1,6 +1,6 @@
 import { blocksReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchBlocks = () => callServer(blocksReplySchema, { url: '/moderation/blocks' });
 

@@ -1,6 +1,6 @@
 import { suggestionsReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchCities = (q, signal) =>
   callServer(suggestionsReplySchema, { url: '/cities', params: { q }, signal });

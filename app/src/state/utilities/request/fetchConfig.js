@@ -1,6 +1,6 @@
 import { configReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchConfig = () => callServer(configReplySchema, { url: '/config' });
 

@@ -1,6 +1,6 @@
 import { contributionsReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchContributions = () => callServer(contributionsReplySchema, { url: '/me/contributions' });
 

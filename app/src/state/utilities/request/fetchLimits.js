@@ -1,6 +1,6 @@
 import { limitsReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchLimits = () => callServer(limitsReplySchema, { url: '/me/limits' });
 

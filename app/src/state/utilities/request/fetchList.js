@@ -5,7 +5,7 @@ import {
   searchReplySchema,
 } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 // A name of dots alone would be read as a step up the path. The server ignores the hyphen.
 const boardUrl = ({ name }) =>

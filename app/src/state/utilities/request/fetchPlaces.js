@@ -1,6 +1,6 @@
 import { suggestionsReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchPlaces = (q, signal) =>
   callServer(suggestionsReplySchema, { url: '/places', params: { q }, signal });

@@ -1,6 +1,6 @@
 import { queueReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const fetchQueue = () => callServer(queueReplySchema, { url: '/moderation/queue' });
 

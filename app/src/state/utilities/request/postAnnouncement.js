@@ -1,6 +1,6 @@
 import { announcementReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const postAnnouncement = (id, body) =>
   callServer(announcementReplySchema, {

@@ -1,6 +1,6 @@
 import { decisionReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 /** A moderator's decision, at a `path` such as "routes/:id/hide". */
 const postDecision = (path, data = {}) =>

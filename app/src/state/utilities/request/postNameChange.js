@@ -1,6 +1,6 @@
 import { nameChangeReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 /** With `isPreview`, it only asks what the change would do. */
 const postNameChange = ({ from, to, isMerge }, { isPreview } = {}) =>

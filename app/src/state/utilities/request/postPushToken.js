@@ -1,6 +1,6 @@
 import { okReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const postPushToken = (token) =>
   callServer(okReplySchema, { method: 'POST', url: '/push-token', data: { token } });

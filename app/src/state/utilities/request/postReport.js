@@ -1,6 +1,6 @@
 import { reportReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const postReport = (id, body) =>
   callServer(reportReplySchema, { method: 'POST', url: '/reports', data: { ...body, id } });

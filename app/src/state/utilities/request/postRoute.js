@@ -1,6 +1,6 @@
 import { detailReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const postRoute = (id, body) =>
   callServer(detailReplySchema, { method: 'POST', url: '/routes', data: { ...body, id } });

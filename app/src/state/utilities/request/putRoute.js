@@ -1,6 +1,6 @@
 import { detailReplySchema } from '@local-bus-timetable/rules';
 
-import callServer from '../network/callServer';
+import callServer from '@/state/utilities/network/callServer';
 
 const putRoute = (id, data) =>
   callServer(detailReplySchema, { method: 'PUT', url: `/routes/${id}`, data });

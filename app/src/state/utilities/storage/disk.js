@@ -1,13 +1,13 @@
 // The only module that touches AsyncStorage.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 
 import { decode, encode, TIMETABLE_PREFIX } from './formats';
 
 export const INSTALL_KEY = 'install';
 
 let atLaunch;
-let lastTurn = Promise.resolve();
 
 const decodeAll = (entries) => new Map(entries.map(([key, text]) => [key, decode(key, text)]));
 
@@ -18,11 +18,7 @@ const readTimetables = (keys) =>
   );
 
 /** Runs tasks on the disk one at a time, so that a later write is never overtaken. */
-export const inTurn = (task) => {
-  const turn = lastTurn.then(task);
-  lastTurn = turn.catch(() => {});
-  return turn;
-};
+export const inTurn = pLimit(1);
 
 /** Rejects if the rider's own data can't be read, since carrying on would overwrite it. */
 export const readDisk = () =>

@@ -1,6 +1,7 @@
+import { openTimetable } from '@/state/timetable/persist';
+
 import { readDisk } from './disk';
 import { openInstall } from './install';
-import { openTimetable } from '../../timetable/persist';
 
 /** Reads everything before the first screen, so that no atom has to wait or to merge. */
 const openStorage = async () => {

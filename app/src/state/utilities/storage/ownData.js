@@ -2,10 +2,11 @@
 
 import * as z from 'zod';
 
+import { storeTimetable, writeMakingRoom } from '@/state/timetable/persist';
+
 import { inTurn, removeKeys, storedAtLaunch, writeEntries } from './disk';
 import { encode } from './formats';
 import watchOtherTabs from './otherTabs';
-import { storeTimetable, writeMakingRoom } from '../../timetable/persist';
 
 const lastStored = new Map();
 

@@ -4,12 +4,13 @@ import { openSettings, openURL } from 'expo-linking';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
-import { fillRoute, fromMenu, myInstallId, writesSeen } from './support/contribute';
-import { phone, search, tap, withPhoneAndServer } from './support/phone';
-import { server } from './support/server';
-import { bus } from '../../rules/test/support/bus';
-import { Unreachable } from '../src/state/utilities/network/errors';
-import { fetchToken } from '../src/state/utilities/push/push';
+import { Unreachable } from '@/state/utilities/network/errors';
+import { fetchToken } from '@/state/utilities/push/push';
+
+import { bus } from '../../../rules/test/support/bus';
+import { fillRoute, fromMenu, myInstallId, writesSeen } from '../support/contribute';
+import { phone, search, tap, withPhoneAndServer } from '../support/phone';
+import { server } from '../support/server';
 
 let mockSystem;
 

@@ -1,18 +1,24 @@
-import { countRouteSent } from './limits';
-import { changeOutbox } from './outbox';
-import { forgetRoute, receiveDetail, refreshRoute } from './routes';
-import { showToast } from './toast';
-import { writeText } from '../../data/contributionWords';
-import { isOnlineState, outboxState, ownReportsState } from '../atoms';
-import { describeSent, noteAttempt, votesClearedBy } from './writeOutcomes';
-import { hasFailed, nextWrite, withFailure, without, withRefusal, withSent } from '../outbox/queue';
-import { Refusal } from '../utilities/network/errors';
-import { urgently } from '../utilities/network/priority';
-import deleteRoute from '../utilities/request/deleteRoute';
-import postReport from '../utilities/request/postReport';
-import postRoute from '../utilities/request/postRoute';
-import putRoute from '../utilities/request/putRoute';
-import putVote from '../utilities/request/putVote';
+import { useEffect, useRef, useState } from 'react';
+import { useRecoilValue } from 'recoil';
+
+import { writeText } from '@/data/contributionWords';
+import { countRouteSent } from '@/state/actions/limits';
+import { changeOutbox, hurryWrites } from '@/state/actions/outbox';
+import { forgetRoute, receiveDetail, refreshRoute } from '@/state/actions/routes';
+import { showToast } from '@/state/actions/toast';
+import { isOnlineState, nowState, outboxState, ownReportsState } from '@/state/atoms';
+import useAction from '@/state/hooks/useAction';
+import { useOnWakeUp } from '@/state/hooks/useWakeUps';
+import { Refusal } from '@/state/utilities/network/errors';
+import { urgently } from '@/state/utilities/network/priority';
+import deleteRoute from '@/state/utilities/request/deleteRoute';
+import postReport from '@/state/utilities/request/postReport';
+import postRoute from '@/state/utilities/request/postRoute';
+import putRoute from '@/state/utilities/request/putRoute';
+import putVote from '@/state/utilities/request/putVote';
+
+import { describeSent, noteAttempt, votesClearedBy } from './outcomes';
+import { hasFailed, nextWrite, withFailure, without, withRefusal, withSent } from './queue';
 
 const requests = {
   add: ({ routeId, payload }) => postRoute(routeId, payload),
@@ -61,7 +67,7 @@ const refreshAffected = async (store, { kind, action, routeId, payload }, error)
 };
 
 /** Makes one attempt at the write that is due, if any. After `signal` aborts, nothing is noted. */
-export const deliverNext = async (store, signal) => {
+const deliverNext = async (store, signal) => {
   let write;
   await changeOutbox(store, (outbox) => {
     const next = nextWrite(outbox);
@@ -77,3 +83,30 @@ export const deliverNext = async (store, signal) => {
   noteAttempt(write, { reply, error });
   if (!error || error instanceof Refusal) refreshAffected(store, write, error);
 };
+
+/** The one sender: while there is a connection, it sends each write in turn as it falls due. */
+const useSender = () => {
+  const dueAt = nextWrite(useRecoilValue(outboxState))?.dueAt;
+  const isOnline = useRecoilValue(isOnlineState);
+  // Timers stand still while the phone sleeps, so the wait is measured again as the clock moves.
+  const now = useRecoilValue(nowState);
+  const deliver = useAction(deliverNext);
+  useOnWakeUp(useAction(hurryWrites));
+
+  const sending = useRef(null);
+  const [turns, setTurns] = useState(0);
+  useEffect(() => () => sending.current?.abort(), []);
+  useEffect(() => {
+    if (!isOnline || dueAt === undefined || sending.current) return undefined;
+    const send = async () => {
+      sending.current = new AbortController();
+      await deliver(sending.current.signal);
+      sending.current = null;
+      setTurns(turns + 1);
+    };
+    const timer = setTimeout(send, Math.max(0, Math.min(dueAt - Date.now(), 60_000)));
+    return () => clearTimeout(timer);
+  }, [isOnline, dueAt, now, turns, deliver]);
+};
+
+export default useSender;

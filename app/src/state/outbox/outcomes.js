@@ -2,11 +2,11 @@
 
 import { DAILY_LIMITS } from '@local-bus-timetable/rules';
 
-import { showToast } from './toast';
-import { writeText } from '../../data/contributionWords';
-import { t } from '../../data/translate';
-import { isOnlineState, outboxState } from '../atoms';
-import { Refusal } from '../utilities/network/errors';
+import { writeText } from '@/data/contributionWords';
+import { t } from '@/data/translate';
+import { showToast } from '@/state/actions/toast';
+import { isOnlineState, outboxState } from '@/state/atoms';
+import { Refusal } from '@/state/utilities/network/errors';
 
 /** How long a screen waits for the server before it leaves its write to the outbox. */
 const PATIENCE_MS = 3000;

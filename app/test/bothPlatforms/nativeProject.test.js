@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
 
-import { APP_FOLDER, runExpo } from './support/expoCli';
+import { APP_FOLDER, runExpo } from '../support/expoCli';
 
 const MAIN = 'app/src/main';
 
