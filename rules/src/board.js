@@ -1,67 +1,79 @@
-import { byTime, nextDeparture } from './departures.js';
-import { cityKey, normalizeName, placeKey } from './names.js';
+// Where a board's buses go. A reached place is { key, target, placeIds, legs, ending }: a town or a
+// stop, the ids of its stops, the board's legs that get there, and how many of those end there.
+
+import { isDistrictSeat } from './districtSeats.js';
+import { findLeg } from './legs.js';
+import { oncePerObject } from './lookups.js';
+import { formerNames } from './meanings.js';
+import { cityKey, placeKey } from './names.js';
 import { cityTarget, stopTarget } from './targets.js';
 
-const SAMPLED_BUSES = 300;
+// The places on one road all have the same buses, and the town among them is a district seat.
+const busiestFirst = (a, b) =>
+  b.ending - a.ending ||
+  b.legs.length - a.legs.length ||
+  isDistrictSeat(b.target) - isDistrictSeat(a.target) ||
+  (a.key < b.key ? -1 : 1);
 
-const letterOf = ([first]) => (/\d/.test(first) ? '#' : first.toUpperCase());
-
-/** The last stop's city or, for a trip that ends in the board's own city, the last stop. */
-export const destinationOf = (lastPlace, city) =>
-  cityKey(lastPlace) === cityKey(city) ? stopTarget(lastPlace) : cityTarget(lastPlace);
-
-/**
- * A board's legs by destination: [{ key, destination, isInCity, letter, legs }], in the alphabetical
- * order of `nameOf` each. Trips within the city come last.
- */
-export const groupByDestination = (legs, placesById, city, nameOf = ({ name }) => name) => {
-  const groups = new Map();
-  const groupEndingAt = (place) => {
-    const destination = destinationOf(place, city);
-    const isInCity = destination.kind === 'stop';
-    const key = isInCity ? placeKey(place) : cityKey(place);
-    if (!groups.has(key)) {
-      const name = normalizeName(nameOf(destination));
-      // A space sorts before any letter, which puts Ram before Ramgarh.
-      const order = `${Number(isInCity)}${name} ${key}`;
-      groups.set(key, { key, destination, isInCity, letter: letterOf(name), order, legs: [] });
+const placesReached = (legs, placesById, city) => {
+  const byKey = new Map();
+  const entryFor = (key, toTarget, place) => {
+    if (!byKey.has(key)) {
+      const target = toTarget(place);
+      byKey.set(key, {
+        key,
+        target,
+        otherNames: formerNames(target, place),
+        placeIds: new Set(),
+        legs: [],
+        ending: 0,
+      });
     }
-    return groups.get(key);
+    byKey.get(key).placeIds.add(place.id);
+    return byKey.get(key);
+  };
+  const entriesFor = (place) => {
+    const stop = () => entryFor(placeKey(place), stopTarget, place);
+    if (cityKey(place) === cityKey(city)) return [stop()];
+    const town = entryFor(cityKey(place), cityTarget, place);
+    return place.name === place.city ? [town] : [town, stop()];
   };
 
-  const groupsByLastStop = new Map();
+  const entriesAt = new Map();
   for (const leg of legs) {
-    const { placeId } = leg.route.stops.at(-1);
-    if (!groupsByLastStop.has(placeId)) {
-      groupsByLastStop.set(placeId, groupEndingAt(placesById.get(placeId)));
+    const { stops } = leg.route;
+    let entries;
+    for (let index = leg.boardings[0].fromIndex + 1; index < stops.length; index += 1) {
+      const { placeId } = stops[index];
+      entries = entriesAt.get(placeId);
+      if (!entries) entriesAt.set(placeId, (entries = entriesFor(placesById.get(placeId))));
+      // A bus that calls at two stops of a town is still one bus.
+      for (const entry of entries) if (entry.legs.at(-1) !== leg) entry.legs.push(leg);
     }
-    groupsByLastStop.get(placeId).legs.push(leg);
+    entries[0].ending += 1;
   }
-  return [...groups.values()].sort((a, b) => (a.order < b.order ? -1 : 1));
+  return [...byKey.values()].sort(busiestFirst);
 };
 
-/** The next few departures to anywhere. After today's last, they are tomorrow's first. */
-export const leavingSoon = (legs, now, count) => {
-  const soonest = [];
-  // Only what beats the last one kept is sorted in, as a board has thousands and shows a few.
-  for (const leg of legs) {
-    const departure = nextDeparture(leg, now);
-    if (soonest.length === count && byTime(departure, soonest.at(-1)) > 0) continue;
-    soonest.push(departure);
-    soonest.sort(byTime).splice(count);
-  }
-  return soonest;
+const sectionOf = ({ target, ending }) => {
+  if (target.kind === 'city') return ending > 0 ? 'destinations' : 'onTheWay';
+  return ending > 0 ? 'withinCity' : 'stops';
 };
 
-/** How many of a board's buses call at a place's city, judged from a sample: it only ranks towns. */
-export const busesByCity = (legs, placesById) => {
-  const calls = new Map();
-  const step = Math.ceil(legs.length / SAMPLED_BUSES);
-  for (let index = 0; index < legs.length; index += step) {
-    for (const { placeId } of legs[index].route.stops) {
-      const key = cityKey(placesById.get(placeId));
-      calls.set(key, (calls.get(key) ?? 0) + step);
-    }
-  }
-  return (place) => calls.get(cityKey(place)) ?? 0;
+/**
+ * A board's reached places: the `destinations` where buses end, the other towns `onTheWay`, the last
+ * stops `withinCity`, and all other `stops`, which are shown only to one who types their names.
+ */
+export const boardOf = (legs, placesById, city) => {
+  const board = { destinations: [], onTheWay: [], withinCity: [], stops: [] };
+  for (const place of placesReached(legs, placesById, city)) board[sectionOf(place)].push(place);
+  return board;
 };
+
+/** A reached place's legs, cut short so that the rider gets off there. */
+export const legsTo = oncePerObject(({ legs, placeIds }) =>
+  legs.map(({ route, boardings }) => {
+    const standIds = new Set(boardings.map(({ fromIndex }) => route.stops[fromIndex].placeId));
+    return findLeg(route, standIds, placeIds);
+  })
+);

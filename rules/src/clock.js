@@ -9,6 +9,12 @@ export const indiaMinute = (epochMs) => Math.floor(epochMs / 60_000) + INDIA_OFF
 
 export const dayOf = (minute) => Math.floor(minute / MINUTES_PER_DAY);
 
+/** India's day at an ISO 8601 time, or on such a date. */
+export const dayOfMoment = (text) => dayOf(indiaMinute(Date.parse(text)));
+
+/** A day as "2027-01-06". */
+export const toDate = (day) => new Date(day * MINUTES_PER_DAY * 60_000).toISOString().slice(0, 10);
+
 export const minuteOfDay = (minute) => minute - dayOf(minute) * MINUTES_PER_DAY;
 
 /** 0 is Monday and 6 is Sunday. */

@@ -37,10 +37,10 @@ const departure = (
 export const isTimed = ({ untimed }) => !untimed;
 
 /** The day on which a departure that has not gone is waited for. */
-export const dayDue = ({ sortsAt }, now) => dayOf(Math.max(sortsAt, now));
+const dayDue = ({ sortsAt }, now) => dayOf(Math.max(sortsAt, now));
 
 /**
- * The leg's first departure that has not gone by `now`, on a trip of `firstServiceDay` or later.
+ * The leg's first departure that has not gone by `now`, on a run of `firstServiceDay` or later.
  * Every route runs within a week, so there is one. A bus that has a time at one of its stands that
  * day is given there.
  */
@@ -60,29 +60,16 @@ export const nextDeparture = ({ route, boardings }, now, firstServiceDay = -Infi
   return isSameCall || timed.sortsAt <= untimed.sortsAt ? timed : untimed;
 };
 
-/**
- * The leg's departures on a calendar day, one for each stand, which may belong to the previous
- * day's trip. Its untimed stands count only if it has no timed one.
- */
-export const departuresOn = ({ route, boardings }, day) => {
-  const departures = [];
-  for (const boarding of boardings) {
-    const serviceDay = day - dayOf(boarding.earliest);
-    if (startsOn(route, serviceDay)) departures.push(departure(route, boarding, serviceDay));
-  }
-  return departures.some(isTimed) ? departures.filter(isTimed) : departures;
+/** The leg's departure on a calendar day, if it has one, from its first stand that has a time. */
+export const departureOn = ({ route, boardings }, day) => {
+  const serviceDayOf = ({ earliest }) => day - dayOf(earliest);
+  const stands = boardings.filter((boarding) => startsOn(route, serviceDayOf(boarding)));
+  const stand = stands.find(isTimed) ?? stands[0];
+  return stand && departure(route, stand, serviceDayOf(stand));
 };
-
-export const departureOn = (leg, day) => departuresOn(leg, day)[0];
 
 export const isUpcoming = ({ sortsAt }, now) =>
   dayOf(sortsAt) <= dayOf(now) || sortsAt - now <= LATE_NIGHT_MINUTES;
-
-export const hasGone = ({ goneAfter }, now) => goneAfter < now;
-
-/** How long the ride takes. Undefined unless both of its ends are timed. */
-export const rideMinutes = ({ leavesAt, arrivesAt }) =>
-  leavesAt === undefined || arrivesAt === undefined ? undefined : arrivesAt - leavesAt;
 
 export const isVerified = ({ route }) => route.status === 'verified';
 
@@ -94,9 +81,3 @@ const byArrivalThenId = (a, b) =>
 
 export const byTime = (a, b) =>
   a.sortsAt - b.sortsAt || timedFirst(a, b) || verifiedFirst(a, b) || byArrivalThenId(a, b);
-
-export const byTrustThenTime = (a, b) => verifiedFirst(a, b) || byTime(a, b);
-
-/** The first by time, without the cost of sorting. */
-export const soonestOf = (departures) =>
-  departures.reduce((best, each) => (best && byTime(best, each) < 0 ? best : each), undefined);

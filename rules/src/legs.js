@@ -1,7 +1,7 @@
 import { stopMinute } from './clock.js';
 
 /** How long a bus is waited for at an untimed stop when no later stop has a time. */
-const OPEN_WAIT_MINUTES = 3 * 60;
+export const OPEN_WAIT_MINUTES = 3 * 60;
 
 /** A stop's own `stopMinute`. An untimed stop has none: its `time` only stands in for one. */
 export const knownMinute = (stop) => (stop.isUntimed ? undefined : stopMinute(stop));

@@ -1,4 +1,11 @@
-import { oncePerObject } from './once.js';
+/** Remembers a function's result for as long as the object that it was given lives. */
+export const oncePerObject = (compute) => {
+  const results = new WeakMap();
+  return (object) => {
+    if (!results.has(object)) results.set(object, compute(object));
+    return results.get(object);
+  };
+};
 
 export const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
@@ -16,3 +23,14 @@ export const withTheirPlaces = (routes, places) =>
     route,
     places: route.stops.map(({ placeId }) => placeLookup(places).get(placeId)),
   }));
+
+/** As `Map.groupBy`, which Hermes and Node 20 lack. */
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};

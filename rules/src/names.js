@@ -1,4 +1,4 @@
-import { oncePerObject } from './once.js';
+import { oncePerObject } from './lookups.js';
 
 // Format characters, some of which reverse a line, and the blanks that pass for letters or marks.
 const INVISIBLE =
@@ -27,16 +27,39 @@ export const normalizeName = (text) =>
         .toLowerCase()
         .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 
-// Keys are remembered, as a board asks about the same places thousands of times.
+export const isInHindi = (text) => /[\u0900-\u097f]/.test(text);
 
-/** The same for every place of one city. */
-export const cityKey = oncePerObject(({ city, state }) => `${normalizeName(city)}|${state}`);
-
-/** The same for every spelling of one stop. */
-export const placeKey = oncePerObject((place) => `${normalizeName(place.name)}|${cityKey(place)}`);
+/** "Gobindpur (Dhanbad)" is also known as "Gobindpur". */
+export const withoutDistrict = (name) => name.replace(/(\S) ?\(.*\)$/, '$1');
 
 /** The place that is a town itself, rather than one of its stands. */
-export const isNamedAsCity = ({ name, city }) => normalizeName(name) === normalizeName(city);
+export const isNamedAsCity = ({ name, city }) =>
+  name === city || normalizeName(name) === normalizeName(city);
+
+/** A place as it is named when its city becomes another. */
+export const inCity = (place, { city, state }) => ({
+  name: isNamedAsCity(place) ? city : place.name,
+  city,
+  state,
+});
+
+/** A place under the spelling by which its town is shown, which is the first of its `spellings`. */
+export const asShown = (place) =>
+  place.spellings
+    ? { ...place, ...inCity(place, { city: place.spellings[0], state: place.state }) }
+    : place;
+
+// Keys are remembered, as a board asks about the same places thousands of times.
+
+/** The same for every place of one town. */
+export const cityKey = oncePerObject(
+  ({ city, state, spellings }) => `${normalizeName(spellings?.[0] ?? city)}|${state}`
+);
+
+/** The same for every spelling of one stop. */
+export const placeKey = oncePerObject(
+  (place) => `${normalizeName(asShown(place).name)}|${cityKey(place)}`
+);
 
 /** No name is mistaken for a place's id, which lets one parameter take either. */
 export const isPlaceId = (text) => /^p_[\w-]{12}$/.test(text);

@@ -72,6 +72,8 @@ export const PROBLEMS = {
   },
   names: {
     unknown: 'No route uses this place. Choose it again.',
+    unchanged: 'That is its name already.',
+    sameTown: "That is the town's own name in Hindi, so the two can't be parted.",
     isMerge: 'Another place has this name, so this would merge the two. Check it again.',
     repeatedStop: 'A route calls at both places, so merging them would put a stop on it twice.',
   },

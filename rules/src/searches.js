@@ -1,10 +1,13 @@
 // A search is { from, to }, where `to` is null for a city's board. Each side is a target, or
 // { kind: 'typed', name, state? } for text whose meaning is not known yet.
 
+import { seatInHindi } from './districtSeats.js';
 import { isPlaceId, normalizeName, tidyName } from './names.js';
 import { cityTarget, stopTarget } from './targets.js';
 
-export const typedPlace = (text, state) => ({ kind: 'typed', name: tidyName(text), state });
+/** The app's own Hindi name for a town needs no looking up. */
+export const typedPlace = (text, state) =>
+  seatInHindi(text, state) ?? { kind: 'typed', name: tidyName(text), state };
 
 export const isTyped = (place) => place.kind === 'typed';
 

@@ -10,6 +10,7 @@ import {
   STATES,
   tidyName,
   tidyPlaceName,
+  withoutShouting,
 } from '../src/index.js';
 
 test('case, spacing, punctuation and Latin accents make no difference to a name', () => {
@@ -62,4 +63,27 @@ test('a name that fits several cities has several meanings, which a state can na
 
 test('the start of a name, or no name, means nothing', () => {
   assert.deepEqual([...meanings('Dum'), ...meanings('?!')], []);
+});
+
+test('capitals become title case, but for initials, and any other case is kept', () => {
+  const names = [
+    "ST.MARY'S SCHOOL JN",
+    'M G ROAD',
+    'ISBT DELHI',
+    'NH BY-PASS',
+    '4TH MILE',
+    '152D',
+    'McLeod GANJ',
+    'देवघर',
+  ];
+  assert.deepEqual(names.map(withoutShouting), [
+    "St.Mary's School Jn",
+    'M G Road',
+    'ISBT Delhi',
+    'NH By-Pass',
+    '4th Mile',
+    '152D',
+    'McLeod GANJ',
+    'देवघर',
+  ]);
 });

@@ -3,7 +3,13 @@ import { test } from 'node:test';
 
 import { bus, MONDAYS, SUNDAYS } from './support/bus.js';
 import { timetable } from './support/timetable.js';
-import { doubtAbout, findDoubles, returnTrip, routeBodySchema, shiftTrip } from '../src/index.js';
+import {
+  doubtAbout,
+  findDoubles,
+  reverseStops,
+  routeBodySchema,
+  shiftStops,
+} from '../src/index.js';
 
 const bodyOf = (stops, options) => routeBodySchema.parse(bus(stops, options).body);
 const checked = (stops) => routeBodySchema.parse({ daysOfService: 127, stops }).stops;
@@ -11,14 +17,14 @@ const checked = (stops) => routeBodySchema.parse({ daysOfService: 127, stops }).
 test('another trip keeps the minutes between stops, across midnight either way', () => {
   const day = bodyOf('Dumka 07:00 > Jama ? > Deoghar 09:30').stops;
   const night = bodyOf('Dumka 23:00 > Jama ? > Deoghar 01:30+1').stops;
-  assert.deepEqual(checked(shiftTrip(day, '23:00')), night);
-  assert.deepEqual(checked(shiftTrip(night, '07:00')), day);
+  assert.deepEqual(checked(shiftStops(day, '23:00')), night);
+  assert.deepEqual(checked(shiftStops(night, '07:00')), day);
 });
 
 test('the return trip reverses the stops, and invents no time', () => {
   const { stops } = bodyOf('Dumka 07:00 > Jama 07:30 > Deoghar ?');
   assert.deepEqual(
-    checked(returnTrip(stops, '15:00')),
+    checked(reverseStops(stops, '15:00')),
     bodyOf('Deoghar 15:00 > Jama ? > Dumka ?').stops
   );
 });

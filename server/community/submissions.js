@@ -14,7 +14,7 @@ import {
   requireUnblocked,
 } from './access.js';
 import { countTowardsLimit } from './dailyLimits.js';
-import { closeOpenReports, REPORT_COLUMNS } from './reports.js';
+import { REPORT_COLUMNS } from './reports.js';
 import { clearVotes } from './votes.js';
 import { withWhyHidden } from './whyHidden.js';
 import { respellOwnPlaces } from '../names/respell.js';
@@ -24,7 +24,7 @@ import { addRoutes } from '../timetable/addRoutes.js';
 import { noteNewPlaces, storeNewPlaces } from '../timetable/newPlaces.js';
 import { checkStops, resolveStops } from '../timetable/places.js';
 import { joinDocuments } from '../timetable/replyTexts.js';
-import { findRoute, publicStops, updateRoute } from '../timetable/routeStore.js';
+import { findRoute, publicStops, removeRoute, updateRoute } from '../timetable/routeStore.js';
 
 const MAX_CONTRIBUTIONS = 1000;
 
@@ -116,12 +116,7 @@ export const deleteRoute = async (change, installId, id) => {
   const route = await requireOwnRoute(change.db, id, installId);
   await requireUnblocked(change.db, installId);
   requirePending(route);
-  await closeOpenReports(change, route, { status: 'resolved' });
-  await updateRoute(change, route, {
-    ...(await clearVotes(change, route)),
-    status: 'hidden',
-    deletedAt: change.time,
-  });
+  await removeRoute(change, route);
   await removeUnusedPlaces(change, route.stops);
 };
 

@@ -2,9 +2,9 @@
 
 const CHUNK = 500;
 
-export const chunksOf = (items) =>
-  Array.from({ length: Math.ceil(items.length / CHUNK) }, (_, index) =>
-    items.slice(index * CHUNK, (index + 1) * CHUNK)
+export const chunksOf = (items, size = CHUNK) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size)
   );
 
 /** Runs `query(chunk)` for each chunk of the items, and joins the rows. */

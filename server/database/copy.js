@@ -7,6 +7,7 @@ export const TABLES = {
   lastChange: [],
   cities: ['number'],
   removedCities: ['number'],
+  partedCities: ['first', 'second'],
   places: ['number'],
   routes: ['number'],
   routeStops: ['cityNumber', 'routeNumber', 'sequence'],

@@ -1,10 +1,14 @@
 import { sql } from 'kysely';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { lastChangeNumber } from './write.js';
 import { describeError } from '../log.js';
 
 /** Anyone may ask for a check, and each trial write costs a flush of the disk. */
 const TRIAL_WRITE_EVERY_MS = 5000;
+
+/** A trial write that is queued behind a long one tells nothing yet, and the last one stands. */
+const PATIENCE_MS = 50;
 
 /** A trial write is small, and can fit where a rider's did not. */
 const COUNTS_AS_FULL_MS = 60_000;
@@ -25,14 +29,23 @@ const tryWriting = (db) =>
 export const watchHealth = (db, log) => {
   let failure = { until: 0 };
   let nextWriteAt = 0;
+  let trial;
+  let trialError;
   let loggedCause;
+
+  const runTrial = async () => {
+    trialError = await tryWriting(db).catch((error) => error);
+    nextWriteAt = trialError ? 0 : performance.now() + TRIAL_WRITE_EVERY_MS;
+    trial = undefined;
+  };
 
   const check = async () => {
     if (performance.now() < failure.until) throw failure.error;
     await lastChangeNumber(db);
     if (performance.now() < nextWriteAt) return;
-    await tryWriting(db);
-    nextWriteAt = performance.now() + TRIAL_WRITE_EVERY_MS;
+    trial ??= Promise.race([runTrial(), sleep(PATIENCE_MS)]);
+    await trial;
+    if (trialError) throw trialError;
   };
 
   return {

@@ -5,6 +5,8 @@ import addCityCalls from './migrations/002-add-city-calls.js';
 import mendNames from './migrations/003-mend-names.js';
 import addBlocks from './migrations/004-add-blocks.js';
 import addEditVersion from './migrations/005-add-edit-version.js';
+import joinSpellings from './migrations/006-join-spellings.js';
+import addDoubts from './migrations/007-add-doubts.js';
 
 const MIGRATIONS = {
   '001-create-tables': createTables,
@@ -12,6 +14,8 @@ const MIGRATIONS = {
   '003-mend-names': mendNames,
   '004-add-blocks': addBlocks,
   '005-add-edit-version': addEditVersion,
+  '006-join-spellings': joinSpellings,
+  '007-add-doubts': addDoubts,
 };
 
 export const migrate = async (db, isPostgres) => {

@@ -10,7 +10,7 @@ import lists from './handlers/lists.js';
 import moderation from './handlers/moderation.js';
 import names from './handlers/names.js';
 import notices from './handlers/notices.js';
-import pages from './handlers/pages.js';
+import policies from './handlers/policies.js';
 import routes from './handlers/routes.js';
 import service from './handlers/service.js';
 import { protect } from './protection.js';
@@ -88,7 +88,7 @@ export const buildApp = async ({
     moderation,
     names,
     notices,
-    pages,
+    policies,
     suggestions,
   ];
   for (const subject of subjects) app.register(subject, context);

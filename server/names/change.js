@@ -6,9 +6,10 @@ import { planChange } from './plan.js';
 import { respellCity, respellPlace } from './respell.js';
 import { inChunks } from '../database/chunks.js';
 import { conflict } from '../refusal.js';
+import { markPlaces } from '../timetable/cityCalls.js';
 import { noteNewPlaces, storeNewPlaces } from '../timetable/newPlaces.js';
 import { findCities, findPlaces } from '../timetable/places.js';
-import { replacePlaces } from '../timetable/routeStore.js';
+import { replacePlaces } from '../timetable/replacePlaces.js';
 import { renewEditVersion } from '../timetable/versions.js';
 
 const IN_USE = { movedTo: null, isMended: 1 };
@@ -21,17 +22,31 @@ const redirect = ({ db }, table, from, to) =>
     .where((eb) => eb.or({ number: from.number, movedTo: from.number }))
     .execute();
 
+const redirectPlace = async (change, from, to) => {
+  await redirect(change, 'places', from, to);
+  await change.db
+    .updateTable('cities')
+    .set({ movedToPlace: to.number })
+    .where('movedToPlace', '=', from.number)
+    .execute();
+};
+
+const makeStop = ({ db }, city, place) =>
+  db
+    .updateTable('cities')
+    .set({ movedTo: null, movedToPlace: place.number })
+    .where((eb) => eb.or({ number: city.number, movedTo: city.number }))
+    .execute();
+
 /** Stores the plan's places, or takes back their old rows, and gives them by id. */
-const storePlaces = async (change, { city, to, places }) => {
+const storePlaces = async (change, { to, places }) => {
   const { db } = change;
-  if (city) {
-    await db
-      .updateTable('cities')
-      .set({ movedTo: null })
-      .where('normalizedName', '=', normalizeName(to.city))
-      .where('state', '=', to.state)
-      .execute();
-  }
+  await db
+    .updateTable('cities')
+    .set({ movedTo: null, movedToPlace: null })
+    .where('normalizedName', '=', normalizeName(to.city))
+    .where('state', '=', to.state)
+    .execute();
   const stops = places.map((place) => ({ placeId: place.id, place }));
   const placesById = await findPlaces(db, stops);
   noteNewPlaces(stops, placesById);
@@ -45,7 +60,7 @@ const storePlaces = async (change, { city, to, places }) => {
 const finishCity = async (change, { city, to }) => {
   const stored = (await findCities(change.db, [to])).get(cityKey(to));
   await change.db.updateTable('cities').set(IN_USE).where('number', '=', stored.number).execute();
-  if (stored.city !== to.city) await respellCity(change, stored.number, to.city);
+  if (stored.city !== to.city) await respellCity(change, stored.number, to);
   if (stored.number !== city.number) await redirect(change, 'cities', city, stored);
 };
 
@@ -64,8 +79,11 @@ export const changeName = async (change, request) => {
     if (to.id !== from.id) moves.push({ from, to });
   }
   await replacePlaces(change, moves);
-  for (const { from, to } of moves) await redirect(change, 'places', from, to);
+  for (const { from, to } of moves) await redirectPlace(change, from, to);
   if (plan.city) await finishCity(change, plan);
+  if (plan.townMadeStop) await makeStop(change, plan.townMadeStop, moves[0].to);
+  // Each place of the city says what it was moved from.
+  await markPlaces(change, 'cityNumber', [...new Set(moves.map(({ to }) => to.cityNumber))]);
   await renewEditVersion(change);
   return plan;
 };

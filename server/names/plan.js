@@ -1,10 +1,9 @@
 // What a moderator's change of name would do. `from` and `to` are { kind, name, city, state }.
 
-import { cityKey, cityTarget, PROBLEMS, stopTarget } from '@local-bus-timetable/rules';
+import { cityKey, cityTarget, inCity, PROBLEMS, stopTarget } from '@local-bus-timetable/rules';
 
-import { inChunks } from '../database/chunks.js';
 import { notFound } from '../refusal.js';
-import { findCities, inCity, placeIdOf, PLACE_COLUMNS, resolveStops } from '../timetable/places.js';
+import { findCities, PLACE_COLUMNS, placeIdOf, resolveStops } from '../timetable/places.js';
 
 /** Enough to show the moderator what is in the way. */
 const MAX_REPEATS = 5;
@@ -64,6 +63,7 @@ const planForStop = async (db, from, to) => {
     isMerge: Boolean(place.number),
     from: ofCity.length > 0 ? cityTarget(city) : stopTarget(sources[0]),
     to: stopTarget(place),
+    townMadeStop: ofCity.length > 0 && cityKey(place) !== cityKey(city) ? city : undefined,
     sources,
     places: sources.map(() => place),
   };
@@ -73,14 +73,15 @@ const selectCalls = (db, placeNumbers) =>
   db
     .selectFrom('routeStops')
     .innerJoin('routes', 'routes.number', 'routeNumber')
-    .where('placeNumber', 'in', placeNumbers);
+    .where('placeNumber', 'in', placeNumbers)
+    .where('status', '<>', 'hidden');
 
-const countBuses = async (db, { sources }) => {
-  const numbers = sources.map(({ number }) => number);
-  const calls = await inChunks(numbers, (chunk) =>
-    selectCalls(db, chunk).where('status', '<>', 'hidden').select('routeNumber').distinct()
-  );
-  return new Set(calls.map(({ routeNumber }) => routeNumber)).size;
+const countBuses = async (db, { from, sources: [source] }) => {
+  const [table, number] =
+    from.kind === 'city' ? ['cities', source.cityNumber] : ['places', source.number];
+  return (
+    await db.selectFrom(table).select('routeCount').where('number', '=', number).executeTakeFirst()
+  ).routeCount;
 };
 
 /** The numbers of the stored places that would become one, in groups. */
@@ -90,7 +91,6 @@ const joinedPlaces = ({ sources, places }) => {
   return [...groups.values()].filter((group) => group.length > 1);
 };
 
-/** Hidden routes can be restored, so a stop twice on one of them counts too. */
 const findRepeats = async (db, groups) => {
   const ids = new Set();
   for (const group of groups) {
@@ -108,7 +108,8 @@ const findRepeats = async (db, groups) => {
 
 /**
  * { isMerge, from, to, buses, repeatedOn }, as the moderator is told, with the stored `sources`,
- * the `places` that they become, in the same order, and the `city` if all of one moves.
+ * the `places` that they become, in the same order, and the `city` if all of one moves, or the
+ * `townMadeStop`.
  */
 export const planChange = async (db, { from, to }) => {
   const isOfCities = from.kind === 'city' && to.kind === 'city';

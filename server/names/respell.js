@@ -1,30 +1,23 @@
-import { placeKey, soundKey } from '@local-bus-timetable/rules';
+import { placeKey } from '@local-bus-timetable/rules';
 
+import { logRespelling } from '../timetable/cityCalls.js';
+import { nameColumns } from '../timetable/newPlaces.js';
 import { findPlaces } from '../timetable/places.js';
-import { markRoutesAt } from '../timetable/routeStore.js';
-
-const setName = (change, table, number, name) =>
-  change.db
-    .updateTable(table)
-    .set({ name, sound: soundKey(name), changeNumber: change.number })
-    .where('number', '=', number)
-    .execute();
 
 export const respellPlace = async (change, number, name) => {
-  await setName(change, 'places', number, name);
-  await markRoutesAt(change, [number]);
+  await change.db.updateTable('places').set({ name }).where('number', '=', number).execute();
+  await logRespelling(change, 'placeNumber', [number]);
 };
 
-export const respellCity = async (change, number, name) => {
-  await setName(change, 'cities', number, name);
-  const places = await change.db
-    .updateTable('places')
-    .set({ city: name, changeNumber: change.number })
-    .where('cityNumber', '=', number)
-    .returning('number')
+export const respellCity = async (change, number, { city, state }) => {
+  const { db } = change;
+  await db
+    .updateTable('cities')
+    .set({ ...nameColumns({ city, state }), changeNumber: change.number })
+    .where('number', '=', number)
     .execute();
-  const placeNumbers = places.map((place) => place.number);
-  await markRoutesAt(change, placeNumbers);
+  await db.updateTable('places').set({ city }).where('cityNumber', '=', number).execute();
+  await logRespelling(change, 'cityNumber', [number]);
 };
 
 const USED_THROUGH = { places: 'placeNumber', cities: 'cityNumber' };
@@ -65,7 +58,7 @@ export const respellOwnPlaces = async (change, installId, stops) => {
     if (city === stored.city || cityNumbers.has(cityNumber)) continue;
     cityNumbers.add(cityNumber);
     if (await isHers('cities', cityNumber)) {
-      await respellCity(change, cityNumber, city);
+      await respellCity(change, cityNumber, stop.place);
       isRespelled = true;
     }
   }

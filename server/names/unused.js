@@ -1,3 +1,4 @@
+import { joinSpellings } from './spellings.js';
 import { insertRows } from '../database/chunks.js';
 
 const hasNo =
@@ -30,6 +31,8 @@ export const removeUnusedPlaces = async (change, stops) => {
   const cityNumbers = places.map(({ cityNumber }) => cityNumber);
   const stamp = { changeNumber: change.number };
   await db.updateTable('cities').set(stamp).where('number', 'in', cityNumbers).execute();
+  // Its other spellings must hear of it while its row is there.
+  await joinSpellings(change);
   const cities = await db
     .deleteFrom('cities')
     .where('number', 'in', cityNumbers)

@@ -1,32 +1,24 @@
 // Every place that can be suggested: the gazetteer's towns, and the stored cities and stops that
 // have buses. It lives in memory, and catches up with the database before each answer.
 
-import {
-  cityKey,
-  cityTarget,
-  createMatcher,
-  suggestionsOfCity,
-  targetKey,
-} from '@local-bus-timetable/rules';
-import { setImmediate } from 'node:timers/promises';
+import { cityKey, cityTarget, createMatcher, targetKey } from '@local-bus-timetable/rules';
 import pLimit from 'p-limit';
 
-import { findChangedCities, readCities } from './changes.js';
 import { readGazetteer } from './gazetteer.js';
+import { findBusiestTowns, findChangedCities, readTowns } from './towns.js';
+import { chunksOf } from '../database/chunks.js';
 import { lastChangeNumber } from '../database/write.js';
+import { giveWay, runGivingWay } from '../giveWay.js';
 
-const CITIES_PER_QUERY = 5000;
-const ITEMS_PER_TURN = 500;
+const CITIES_PER_QUERY = 300;
 
-/** SQLite answers at once, so other requests get a turn only if they are given one. */
-const inTurns = async (items, work) => {
-  for (const [index, item] of items.entries()) {
-    if (index % ITEMS_PER_TURN === 0) await setImmediate();
-    work(item);
-  }
-};
+function* eachOf(items, work) {
+  for (const item of items) yield work(item);
+}
 
 const asBoard = (place) => (place.departures ? { ...place, buses: place.departures } : null);
+
+const asSent = ({ departures, otherNames, ...suggestion }) => suggestion;
 
 export const createDirectory = (db) => {
   const matcher = createMatcher();
@@ -36,7 +28,7 @@ export const createDirectory = (db) => {
 
   const offerTowns = async () => {
     const suggestions = readGazetteer().map((town) => ({ ...cityTarget(town), buses: 0 }));
-    await inTurns(suggestions, matcher.put);
+    await runGivingWay(eachOf(suggestions, matcher.put));
     towns = new Map(suggestions.map((town) => [cityKey(town), town]));
   };
 
@@ -50,36 +42,36 @@ export const createDirectory = (db) => {
     offeredByCity.delete(cityNumber);
   };
 
-  const offer = (cityNumber, city) => {
-    const suggestions = suggestionsOfCity(city, city.stops);
-    if (suggestions.length === 0) return;
-    suggestions[0].departures = city.departures;
-    suggestions.forEach(matcher.put);
-    offeredByCity.set(cityNumber, suggestions);
-  };
-
   const inTurn = pLimit(1);
   const catchUp = () =>
     inTurn(async () => {
       const latest = await lastChangeNumber(db);
       if (!towns) await offerTowns();
       if (latest === seen) return;
-      const numbers = await findChangedCities(db, seen);
-      for (let at = 0; at < numbers.length; at += CITIES_PER_QUERY) {
-        const some = numbers.slice(at, at + CITIES_PER_QUERY);
-        const cities = await readCities(db, some);
-        await inTurns(some, (number) => {
-          withdraw(number);
-          if (cities.has(number)) offer(number, cities.get(number));
-        });
+      for (const numbers of chunksOf(await findChangedCities(db, seen), CITIES_PER_QUERY)) {
+        const changed = await readTowns(db, numbers);
+        numbers.forEach(withdraw);
+        changed.forEach((suggestions, number) => offeredByCity.set(number, suggestions));
+        await runGivingWay(eachOf([...changed.values()].flat(), matcher.put));
+        await giveWay();
       }
       seen = latest;
     });
 
   const suggest = (view) => async (text, limit) => {
     await catchUp();
-    return matcher.suggest(text, limit, view).map(({ departures, ...suggestion }) => suggestion);
+    return matcher.suggest(text, limit, view).map(asSent);
   };
 
-  return { catchUp, suggestPlaces: suggest(), suggestBoards: suggest(asBoard) };
+  const busiestBoards = async (limit) => {
+    await catchUp();
+    // More than are wanted, since a town's spellings add up.
+    return (await findBusiestTowns(db, 4 * limit))
+      .flatMap((number) => offeredByCity.get(number)?.[0] ?? [])
+      .sort((a, b) => b.departures - a.departures || (cityKey(a) < cityKey(b) ? -1 : 1))
+      .slice(0, limit)
+      .map((town) => asSent({ ...town, buses: town.departures }));
+  };
+
+  return { catchUp, suggestPlaces: suggest(), suggestBoards: suggest(asBoard), busiestBoards };
 };

@@ -9,7 +9,7 @@ import { bus, dumkaToDeoghar, idsOf, times } from './support/builders.js';
 import { sharedDatabase } from './support/database.js';
 import { copyData } from '../database/copy.js';
 import { write } from '../database/write.js';
-import { markRoutesAt } from '../timetable/routeStore.js';
+import { respellPlace } from '../names/respell.js';
 
 const longBusAt = (minute) =>
   bus(`Dumka ${toTime(minute)}`, ...times(29, (index) => `Village ${index} 23:59`));
@@ -172,15 +172,12 @@ test("a place's new name reaches the lists that pass it, in every process", asyn
   const [one, other] = [await startApi(t, { url }), await startApi(t, { url })];
   await one.seed(dumkaToDeoghar());
   const { version } = await other.rider.search('Dumka', 'Deoghar');
-  await write(one, async (change) => {
-    const { number } = await change.db
-      .updateTable('places')
-      .set({ name: 'Basukinath Dham', changeNumber: change.number })
-      .where('name', '=', 'Basukinath')
-      .returning('number')
-      .executeTakeFirst();
-    await markRoutesAt(change, [number]);
-  });
+  const { number } = await one.db
+    .selectFrom('places')
+    .select('number')
+    .where('name', '=', 'Basukinath')
+    .executeTakeFirst();
+  await write(one, (change) => respellPlace(change, number, 'Basukinath Dham'));
   const { since, places } = await other.rider.search('Dumka', 'Deoghar', { since: version });
   assert.deepEqual([since, places[1].name], [version, 'Basukinath Dham']);
 });

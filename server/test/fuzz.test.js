@@ -83,11 +83,21 @@ test('no body, query or header makes any call fail with a 500', async (t) => {
     const { report } = await api.install().report({ id });
     let body = { ...route, value: 1, revision: 1, routeId: id, reason: 'other', note: 'Late' };
     Object.assign(body, { title: 'Strike', body: 'No buses', token: tokenOf('a'), who: 'author' });
+    if (path.includes('spellings'))
+      body = { town: route.stops[0].place, spelling: route.stops[1].place };
     if (path.includes('names')) {
       const [from, to] = route.stops.map(({ place }) => ({ ...place, kind: 'city' }));
       body = { from, to: { ...to, city: 'Santhal Nagar' }, isMerge: true };
     }
-    const good = { from: 'Dumka', to: 'Deoghar', q: 'Du', startAt: '07:00', cursor: '0-0-0' };
+    const good = {
+      from: 'Dumka',
+      to: 'Deoghar',
+      q: 'Du',
+      startAt: '07:00',
+      cursor: '0-0-0',
+      spellings: 'true',
+      maxBytes: '1',
+    };
     const query = parameters
       .filter((parameter) => parameter.in === 'query')
       .map(({ name, required }) => {

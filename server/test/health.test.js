@@ -13,6 +13,8 @@ import { openDatabase } from '../database/open.js';
 import { lastChangeNumber } from '../database/write.js';
 import { seedRoutes } from '../timetable/seed.js';
 
+const onWriter = (db, query) => db.transaction().execute((writer) => query.execute(writer));
+
 const statusOf = async (reply) => (await reply).status;
 
 test("while another process holds SQLite's write lock, reads go on and writes wait", async (t) => {
@@ -46,7 +48,7 @@ test('a read-only database fails its check and its writes, and still answers sea
   await (await startApi(t, { url })).seed(dumkaToDeoghar());
   const options = POSTGRES_URL ? '?options=-c%20default_transaction_read_only%3Don' : '';
   const { db, rider, logged } = await startApi(t, { url: url + options });
-  if (!POSTGRES_URL) await sql`pragma query_only = on`.execute(db);
+  if (!POSTGRES_URL) await onWriter(db, sql`pragma query_only = on`);
 
   const calls = [
     rider.get('/health'),
@@ -59,7 +61,7 @@ test('a read-only database fails its check and its writes, and still answers sea
 
 test('a database too full for a route fails its check, though a small write fits', async (t) => {
   const { db, rider } = await startApi(t, { url: sqliteFile(t) });
-  await sql`pragma max_page_count = 1`.execute(db);
+  await onWriter(db, sql`pragma max_page_count = 1`);
   const longBus = bus(...times(100, (n) => `Village ${n} 08:00`));
   assert.equal(await statusOf(rider.add(longBus)), 503);
   assert.equal(await statusOf(rider.get('/health')), 503);

@@ -1,7 +1,7 @@
 import {
   findConnections,
   journeyEnds,
-  journeysFrom,
+  journeysFor,
   meaningsOf,
   toTime,
 } from '@local-bus-timetable/rules';
@@ -41,12 +41,12 @@ test('the routes that the server lists give every journey that all its routes wo
       const { routes, places } = await journeysOf(api.rider, ...pair);
       const connections = findConnections(routes, journeyEnds(from, to, places));
       for (const start of fc.sample(randomMinute, { seed: found, numRuns: 3, unbiased: true })) {
-        const { upcoming, later } = journeysFrom(connections, start);
+        const { journeys } = journeysFor(connections, { now: start }, { needsChange: true });
         assert.deepEqual(
-          { upcoming: upcoming.map(journeyText).sort(), later: later.map(journeyText).sort() },
+          journeys.map(journeyText).sort(),
           everyJourney(allRoutes, placesById, from, to, start)
         );
-        found += upcoming.length;
+        found += journeys.length;
       }
     }
   }

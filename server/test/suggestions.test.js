@@ -117,9 +117,12 @@ test('रामपुर and रामपुरा are two places, and " DUMKA "
 });
 
 test("a town that was entered under another of its names comes before the gazetteer's", async (t) => {
-  const { places } = await start(t, bus('Kodarma', 'देवघर'));
+  const { places } = await start(t, bus('Kodarma', 'Baba Dham'));
   assert.deepEqual((await places('koderma')).slice(0, 2).map(label), ['Kodarma: 1', 'Koderma: 0']);
-  assert.deepEqual((await places('deoghar')).slice(0, 2).map(label), ['देवघर: 1', 'Deoghar: 0']);
+  assert.deepEqual((await places('deoghar')).slice(0, 2).map(label), [
+    'Baba Dham: 1',
+    'Deoghar: 0',
+  ]);
 });
 
 test('suggestions follow a route as it is added, edited, hidden, restored and deleted', async (t) => {

@@ -33,7 +33,7 @@ const callsOf = ({ status, stops }, placesById) => {
   return calls;
 };
 
-const renewCities = async (change, callsOfRoutes) => {
+const renewCities = async (change, callsOfRoutes, columns) => {
   const [left, reached] = [new Set(), new Set()];
   for (const calls of callsOfRoutes) {
     for (const [cityNumber, { firstStop, lastStop, stopCount }] of calls) {
@@ -41,7 +41,7 @@ const renewCities = async (change, callsOfRoutes) => {
       if (lastStop > 0) reached.add(cityNumber);
     }
   }
-  await renewVersions(change, left, reached);
+  await renewVersions(change, left, reached, columns);
 };
 
 /** Each edit is { before, after }: a route as it was, unless it is new, and as it is now. */
@@ -71,7 +71,7 @@ export const logEdits = async (change, edits, placesById) => {
           )
       )
   );
-  await renewCities(change, callsOfRoutes);
+  await renewCities(change, callsOfRoutes, { editNumber: change.number });
   await renewEditVersion(change);
 };
 
@@ -86,4 +86,38 @@ export const logVotes = async (change, route, placesById) => {
       .where('routeNumber', '=', route.number)
   );
   await renewCities(change, [calls]);
+};
+
+/** Tells every process to read the places with these numbers in a column again. */
+export const markPlaces = ({ db, number: changeNumber }, column, numbers) =>
+  inChunks(numbers, (chunk) =>
+    db.updateTable('places').set({ changeNumber }).where(column, 'in', chunk)
+  );
+
+/**
+ * After names change: sends the routes that call there, and so their places, to every saved list.
+ * `column` is "cityNumber" or "placeNumber".
+ */
+export const logRespelling = async (change, column, numbers) => {
+  if (numbers.length === 0) return;
+  const { db, number } = change;
+  const routesAt = (chunk) =>
+    db.selectFrom('routeStops').select('routeNumber').where(column, 'in', chunk);
+  await inChunks(numbers, (chunk) =>
+    db
+      .updateTable('cityCalls')
+      .set({ changeNumber: number, editNumber: number })
+      .where('routeNumber', 'in', routesAt(chunk))
+  );
+  const calls = await inChunks(numbers, (chunk) =>
+    db
+      .selectFrom('cityCalls')
+      .select('cityNumber')
+      .distinct()
+      .where('routeNumber', 'in', routesAt(chunk))
+  );
+  const cities = new Set(calls.map(({ cityNumber }) => cityNumber));
+  await renewVersions(change, cities, cities, { editNumber: number });
+  await markPlaces(change, column === 'placeNumber' ? 'number' : column, numbers);
+  await renewEditVersion(change);
 };

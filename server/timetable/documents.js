@@ -1,19 +1,21 @@
-// Reads the routes that trips stand for.
+// Reads the routes that entries stand for.
 
 import { sql } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
 
 import { fitInto, PAGE_BYTES } from './pages.js';
 import { reusable } from '../database/reusable.js';
+import { giveWay } from '../giveWay.js';
 
-const BOARD_PIECE_ROUTES = 400;
+const USUAL_DOCUMENT_BYTES = 1000;
+const LONG_DOCUMENT_BYTES = 5000;
 
 const selectRoutes = (columns) => {
   const select = reusable(
     (itemsOf) => sql`
       select "number", ${columns} from "routes" where "number" in (${itemsOf('numbers', 'integer')})`
   );
-  return (db, trips) => select(db, { numbers: JSON.stringify(trips.map(({ number }) => number)) });
+  return (db, entries) =>
+    select(db, { numbers: JSON.stringify(entries.map(({ number }) => number)) });
 };
 
 const selectDocuments = selectRoutes(sql`"status", "document"`);
@@ -22,23 +24,23 @@ export const findVotes = selectRoutes(sql`"id", "status", "upVotes", "downVotes"
 
 export const isListed = ({ status }) => status !== 'hidden';
 
-/** The trips with their documents, but for any that has been hidden since it was found. */
-export const withDocuments = async (db, trips) => {
-  if (trips.every(({ document }) => document)) return trips;
-  const rows = (await selectDocuments(db, trips)).filter(isListed);
+/** The entries with their documents, but for any that has been hidden since it was found. */
+export const withDocuments = async (db, entries) => {
+  if (entries.every(({ document }) => document)) return entries;
+  const rows = (await selectDocuments(db, entries)).filter(isListed);
   const documents = new Map(rows.map(({ number, document }) => [number, document]));
-  return trips
+  return entries
     .filter(({ number }) => documents.has(number))
-    .map((trip) => ({ ...trip, document: documents.get(trip.number) }));
+    .map((entry) => ({ ...entry, document: documents.get(entry.number) }));
 };
 
 /** The same, a page's worth at a time. Other requests get a turn in between. */
-export async function* inPieces(db, trips) {
-  for (let rest = trips; rest.length > 0;) {
+export async function* inPieces(db, entries) {
+  for (let rest = entries; rest.length > 0;) {
     const piece = fitInto(rest, PAGE_BYTES.later);
     yield await withDocuments(db, piece);
     rest = rest.slice(piece.length);
-    if (rest.length > 0) await setImmediate();
+    if (rest.length > 0) await giveWay();
   }
 }
 
@@ -48,14 +50,21 @@ const selectBoardPiece = reusable(sql`
   from (
     select "routeNumber" from "cityCalls"
     where "cityNumber" = ${'cityNumber'} and "routeNumber" > ${'after'} and "firstStop" < "stopCount" - 1
-    order by "routeNumber" limit ${sql.lit(BOARD_PIECE_ROUTES)}
+    order by "routeNumber" limit ${'limit'}
   ) calls cross join "routes" where "number" = "routeNumber"`);
 
-/** A whole board's documents, in pieces. It promises no order, so they are read as they lie. */
-export async function* boardInPieces(db, { cityNumber }) {
-  for (let after = 0; after !== null; await setImmediate()) {
-    const [{ last, documents }] = await selectBoardPiece(db, { cityNumber, after });
+/**
+ * A whole board's documents, in pieces of about so many `bytes`. It promises no order, so they are
+ * read as they lie.
+ */
+export async function* boardInPieces(db, { cityNumber }, bytes) {
+  const [fewest, most] = [LONG_DOCUMENT_BYTES, USUAL_DOCUMENT_BYTES].map((each) =>
+    Math.ceil(bytes / each)
+  );
+  for (let after = 0, limit = fewest; after !== null; await giveWay()) {
+    const [{ last, documents }] = await selectBoardPiece(db, { cityNumber, after, limit });
     if (documents) yield documents;
     after = last;
+    limit = Math.min(Math.ceil((limit * bytes) / (documents?.length ?? bytes)), most);
   }
 }

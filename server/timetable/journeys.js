@@ -1,99 +1,129 @@
 // The list from which the phone works out journeys with one change: just the routes of those that
 // are worth taking on some day, found by the phone's own rules.
 
-import {
-  findConnections,
-  firstRidesOf,
-  journeyEnds,
-  secondRidesOf,
-} from '@local-bus-timetable/rules';
+import { connectionSteps } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 
-import { inPieces } from './documents.js';
-import { emptyList } from './lists.js';
-import { joinDocuments, placeCodesIn } from './replyTexts.js';
+import { inPieces, withDocuments } from './documents.js';
+import { findEntriesAt, findEntriesVia } from './entries.js';
+import { joinDocuments } from './replyTexts.js';
 import { findEnds } from './search.js';
-import { findTripsAt, findTripsVia } from './trips.js';
 import { createCache } from '../cache.js';
 import { reusable } from '../database/reusable.js';
+import { runGivingWay } from '../giveWay.js';
 import { shortHash } from '../hash.js';
 
 const CACHED_BYTES = 8 * 1024 * 1024;
 
+/** The buses of each end are read as far as so many stops, which is several thousand real buses. */
+const MOST_STOPS = 150_000;
+
 const selectPlaces = reusable(
   (itemsOf) => sql`
-    select "id", "name", "city", "state", "cityNumber" from "places"
+    select "id", "places"."number", "cityNumber", "townNumber"
+    from "places" join "cities" on "cities"."number" = "cityNumber"
     where "id" in (${itemsOf('ids', 'text')})`
 );
 
-/** The trips' routes, a piece at a time. Adds their places to `placesById`. */
-async function* readRoutes(db, trips, placesById) {
-  for await (const piece of inPieces(db, trips)) {
-    const routes = piece.map((trip) => Object.assign(JSON.parse(trip.document), { trip }));
-    const ids = new Set(routes.flatMap(({ stops }) => stops.map(({ placeId }) => placeId)));
+/** The entries' routes. Adds their places to `placesById`. */
+const readRoutes = async (db, entries, placesById) => {
+  let stops = 0;
+  const affordable = entries.filter(({ stopCount }) => (stops += stopCount) <= MOST_STOPS);
+  const routes = [];
+  for await (const piece of inPieces(db, affordable)) {
+    const read = piece.map(({ document, ...entry }) =>
+      Object.assign(JSON.parse(document), { entry })
+    );
+    const ids = new Set(read.flatMap((route) => route.stops.map(({ placeId }) => placeId)));
     const unknown = JSON.stringify([...ids].filter((id) => !placesById.has(id)));
     for (const place of await selectPlaces(db, { ids: unknown })) placesById.set(place.id, place);
-    yield routes;
+    routes.push(...read);
   }
-}
+  return routes;
+};
 
-const routesOf = (connections) => [
-  ...new Set(connections.flatMap(({ first, second }) => [first.route, second.route])),
-];
+/** As the rules' `journeyEnds`, by the numbers in `column`, and for places as they come to be read. */
+const endsFor = (from, to, placesById, column) => {
+  const townOf = (id) => placesById.get(id)?.[column];
+  const idsOf = ({ placeNumbers, cities: [city] }) => ({
+    has: (id) =>
+      placeNumbers
+        ? placeNumbers.includes(placesById.get(id)?.number)
+        : townOf(id) === city[column],
+  });
+  return {
+    fromIds: idsOf(from),
+    toIds: idsOf(to),
+    towns: [from, to].map(({ cities }) => cities[0][column]),
+    townOf,
+  };
+};
 
 /** Reads all the buses of the quieter end, and of the other only those that can meet them. */
-const findRoutes = async (db, from, to, placesById) => {
-  const ends = () => journeyEnds(from.target, to.target, [...placesById.values()]);
+const findEntries = async (db, from, to, { spellings }) => {
+  const placesById = new Map();
+  const ends = endsFor(from, to, placesById, spellings ? 'townNumber' : 'cityNumber');
+  if (ends.towns[0] === ends.towns[1]) return [];
   const [quiet, busy] = from.routeCount <= to.routeCount ? ['from', 'to'] : ['to', 'from'];
-  const [ridesOf, changeStop] =
-    quiet === 'from' ? [firstRidesOf, 'toIndex'] : [secondRidesOf, 'fromIndex'];
-
-  const quietRoutes = new Map();
-  const changeCities = new Set();
-  for await (const routes of readRoutes(
+  const quietRoutes = await readRoutes(
     db,
-    await findTripsAt(db, quiet, { from, to }),
+    await findEntriesAt(db, quiet, { from, to }),
     placesById
-  )) {
-    const known = ends();
-    for (const ride of routes.flatMap((route) => ridesOf(route, known))) {
-      quietRoutes.set(ride.route.trip.number, ride.route);
-      changeCities.add(placesById.get(ride.route.stops[ride[changeStop]].placeId).cityNumber);
-    }
-  }
+  );
 
-  const trips = await findTripsVia(db, busy, { from, to }, [...changeCities]);
-  const unread = trips.filter(({ number }) => !quietRoutes.has(number));
-  let best = null;
-  const bestWith = (routes) => {
-    const all = new Set([...quietRoutes.values(), ...(best ?? []), ...routes]);
-    return routesOf(findConnections([...all], ends()));
-  };
-  for await (const routes of readRoutes(db, unread, placesById)) best = bestWith(routes);
-  return best ?? bestWith([]);
+  const between = [...placesById.values()].filter(
+    ({ id }) => !ends.towns.includes(ends.townOf(id))
+  );
+  const towns = new Set(between.map(({ townNumber }) => townNumber));
+  const read = new Set(quietRoutes.map(({ entry }) => entry.number));
+  const meeting = await findEntriesVia(db, busy, { from, to }, [...towns]);
+  const busyRoutes = await readRoutes(
+    db,
+    meeting.filter(({ number }) => !read.has(number)),
+    placesById
+  );
+
+  const connections = await runGivingWay(connectionSteps([...quietRoutes, ...busyRoutes], ends));
+  const entries = new Set(
+    connections.flatMap(({ first, second }) => [first.route.entry, second.route.entry])
+  );
+  return [...entries].sort((a, b) => a.number - b.number);
 };
 
 /** Its version is a hash of its content, since most writes at either end leave that as it was. */
-const buildList = async (db, from, to, fields) => {
-  const placesById = new Map();
-  const routes = await findRoutes(db, from, to, placesById);
-  const trips = routes.map(({ trip }) => trip).sort((a, b) => a.number - b.number);
-  const documents = joinDocuments(trips);
-  const places = [...placeCodesIn(documents)].map((code) => placesById.get(`p_${code}`));
+const buildList = async (db, replyTexts, fields, found) => {
+  const entries = await withDocuments(db, found);
+  const text = await replyTexts.list({ ...fields, documents: joinDocuments(entries) });
   return {
-    version: shortHash(JSON.stringify([fields, places]) + documents, 16),
+    version: shortHash(text, 16),
     fields,
-    findTrips: async () => trips,
-    bytes: documents.length + 1024,
+    findEntries: async () => entries,
+    bytes: text.length,
   };
 };
 
-export const createJourneyFinder = (db) => {
-  const cached = createCache(CACHED_BYTES, ({ bytes }) => bytes);
+export const createJourneyFinder = (db, replyTexts) => {
+  const cached = createCache(CACHED_BYTES, (value) => 1024 + (value.bytes ?? value.length * 64));
+  // Each search holds its ends' routes in memory.
+  const inTurn = pLimit(3);
+
   return async (query) => {
     const { from, to, fields } = await findEnds(db, query);
-    if (!from || !to || from.cityNumber === to.cityNumber) return emptyList(fields);
-    const key = JSON.stringify([fields, from.version, to.arrivalVersion]);
-    return cached(key, () => buildList(db, from, to, fields));
+    if (!from || !to) return buildList(db, replyTexts, fields, []);
+    const keyBy = (fromColumn, toColumn) =>
+      JSON.stringify([
+        fields,
+        query.spellings,
+        from.cities.map((city) => city[fromColumn]),
+        to.cities.map((city) => city[toColumn]),
+      ]);
+    // A vote changes the routes' documents, but not which routes they are.
+    return cached(keyBy('version', 'arrivalVersion'), async () => {
+      const entries = await cached(keyBy('editNumber', 'editNumber'), () =>
+        inTurn(findEntries, db, from, to, query)
+      );
+      return buildList(db, replyTexts, fields, entries);
+    });
   };
 };

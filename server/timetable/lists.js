@@ -5,22 +5,15 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import { boardInPieces } from './documents.js';
+import { findChangedRoutes, findEntriesAt, findEntriesBetween } from './entries.js';
 import { isSmallList } from './pages.js';
-import { findChangedRoutes, findTripsAt, findTripsBetween } from './trips.js';
-import { earlierVersion, findChangeNumber } from './versions.js';
+import { earlierVersion, findChangeNumber, laterVersion } from './versions.js';
 import { reusable } from '../database/reusable.js';
 import { shortHash } from '../hash.js';
 
 const REMEMBERED_BYTES = 8 * 1024 * 1024;
-const BYTES_PER_ENTRY = 1500;
-const REMEMBERED_TRIPS = 60_000;
-
-/** For a name that has no one meaning. Its fields are all that there is to change. */
-export const emptyList = (fields) => ({
-  version: shortHash(JSON.stringify(fields)),
-  fields,
-  findTrips: async () => [],
-});
+const BYTES_PER_NAMES = 2500;
+const REMEMBERED_ENTRIES = 60_000;
 
 const findChanges = async (db, { from, to = from, meaning }, since) => {
   if (!since.endsWith(meaning)) return null;
@@ -30,57 +23,78 @@ const findChanges = async (db, { from, to = from, meaning }, since) => {
   return routes.map(({ number, editNumber }) => ({ number, isEdited: editNumber > after }));
 };
 
-const findTrips = (db, { from, to }) =>
-  to
-    ? findTripsBetween(db, from, to)
-    : findTripsAt(db, 'from', { from: { cityNumber: from.cityNumber } });
+const findEntries = (db, { from, to }) =>
+  to ? findEntriesBetween(db, from, to) : findEntriesAt(db, 'from', { from });
 
-const selectVersions = reusable(sql`
-  select "editVersion",
-    (select "version" from "cities" where "number" = ${'from'}) as "version",
-    (select "arrivalVersion" from "cities" where "number" = ${'to'}) as "arrivalVersion"
-  from "lastChange"`);
+const selectLastChange = reusable(sql`select "changeNumber", "editVersion" from "lastChange"`);
+
+const selectVersions = reusable(
+  (itemsOf) => sql`
+    select "version", "arrivalVersion" from "cities" where "number" in (${itemsOf('numbers', 'integer')})`
+);
+
+const latest = (cities, column) => cities.map((city) => city[column]).reduce(laterVersion);
+
+/** A write to one of its buses gives both ends a new version, so a list is as of the earlier. */
+const versionOf = (from, to) =>
+  to
+    ? earlierVersion(latest(from, 'version'), latest(to, 'arrivalVersion'))
+    : latest(from, 'version');
+
+const findVersion = async (db, { from, to }) => {
+  const find = ({ cities }) =>
+    selectVersions(db, { numbers: JSON.stringify(cities.map(({ cityNumber }) => cityNumber)) });
+  return versionOf(await find(from), to && (await find(to)));
+};
 
 /**
  * Gives `findList(names, findEnds)`. Most requests only ask whether a list has changed, and take one
  * query: what their `names` mean is remembered until a route is added, edited or hidden anywhere.
- * So are a large list's trips, which each of its pages needs.
+ * So are a large list's entries, which each of its pages needs.
  */
 export const createListFinder = (db) => {
   const remembered = new LRUCache({ maxSize: REMEMBERED_BYTES });
-  const largeLists = new LRUCache({ maxSize: REMEMBERED_TRIPS });
+  const largeLists = new LRUCache({ maxSize: REMEMBERED_ENTRIES });
 
-  const tripsOf = async (ends) => {
-    const trips = largeLists.get(ends) ?? (await findTrips(db, ends));
-    if (!isSmallList(trips)) largeLists.set(ends, trips, { size: trips.length });
-    return trips;
+  const entriesOf = async (ends) => {
+    const entries = largeLists.get(ends) ?? (await findEntries(db, ends));
+    if (!isSmallList(entries)) largeLists.set(ends, entries, { size: entries.length });
+    return entries;
   };
 
-  /** A write to one of its buses gives both ends a new version, so a list is as of the earlier. */
-  const listOf = (ends, version, arrivalVersion) => {
-    const { from, to, fields, meaning, findMoreFields } = ends;
-    if (!from) return emptyList(fields);
+  const listOf = (ends) => {
+    const { from, to, fields, version, meaning, findMoreFields } = ends;
+    if (!from) return { version: meaning.slice(1), fields, findEntries: async () => [] };
+    const isOneCity = !to && !from.placeNumbers && from.cities.length === 1;
     return {
-      version: (to ? earlierVersion(version, arrivalVersion) : version) + meaning,
+      version: version + meaning,
       fields,
-      findTrips: () => tripsOf(ends),
+      findEntries: () => entriesOf(ends),
       findChanges: (since) => findChanges(db, ends, since),
       findMoreFields,
-      inPieces: to ? undefined : () => boardInPieces(db, from),
+      inPieces: isOneCity ? (bytes) => boardInPieces(db, from.cities[0], bytes) : undefined,
     };
   };
 
   return async (names, findEnds) => {
     const known = remembered.get(names);
-    const cities = { from: known?.from?.cityNumber ?? 0, to: known?.to?.cityNumber ?? 0 };
-    const [{ editVersion, version, arrivalVersion }] = await selectVersions(db, cities);
-    if (known?.editVersion === editVersion) return listOf(known, version, arrivalVersion);
+    const [{ changeNumber, editVersion }] = await selectLastChange(db);
+    if (known?.editVersion === editVersion) {
+      if (known.from && known.changeNumber !== changeNumber) {
+        Object.assign(known, { version: await findVersion(db, known), changeNumber });
+      }
+      return listOf(known);
+    }
 
     const found = await findEnds();
     const { from, to, fields } = found;
-    const text = JSON.stringify([fields, from?.cityNumber, to?.cityNumber]);
-    const ends = { ...found, editVersion, meaning: `.${shortHash(text)}` };
-    remembered.set(names, ends, { size: BYTES_PER_ENTRY + names.length + text.length });
-    return listOf(ends, from?.version, to?.arrivalVersion);
+    const text = JSON.stringify([
+      fields,
+      ...[from, to].map((end) => end?.cities.map(({ cityNumber }) => cityNumber)),
+    ]);
+    const version = from && versionOf(from.cities, to?.cities);
+    const ends = { ...found, changeNumber, editVersion, version, meaning: `.${shortHash(text)}` };
+    remembered.set(names, ends, { size: BYTES_PER_NAMES + names.length + text.length });
+    return listOf(ends);
   };
 };

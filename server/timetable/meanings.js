@@ -1,8 +1,16 @@
+// What a request's names mean. An end of a list is { target, cities, placeNumbers?, routeCount }: a
+// town or a stop, the rows of the cities that it is in, and for a stop its number in each of them.
+
 import {
   cityTarget,
   distinctBy,
+  groupBy,
+  inCity,
+  isNameOf,
   isPlaceId,
   normalizeName,
+  seatInHindi,
+  soundKey,
   stopTarget,
   targetKey,
 } from '@local-bus-timetable/rules';
@@ -14,75 +22,126 @@ import { reusable } from '../database/reusable.js';
 /** A name such as "Bus Stand" fits thousands of stops. The busiest are offered. */
 const MAX_CHOICES = 50;
 
-// `citiesAlike` and `stopsAlike` save looking for the twins of the many names that have none.
+/** More than one town's spellings, which is enough to tell that a sound has no one meaning. */
+const MAX_ALIKE = 20;
+
 const CITY_COLUMNS = sql`
-  cities."number" as "cityNumber", cities."name" as "city", cities."state",
-  cities."routeCount" as "cityRouteCount", cities."departureCount",
-  cities."version", cities."arrivalVersion",
-  (select count(*) - 1 from "cities" alike where alike."sound" = cities."sound") as "citiesAlike"`;
+  cities."number" as "cityNumber", cities."name" as "city", cities."state", cities."townNumber",
+  cities."spellings" as "spellingsText", cities."routeCount" as "cityRouteCount", cities."departureCount",
+  cities."version", cities."arrivalVersion", cities."editNumber"`;
 
-const STOP_COLUMNS = sql`
-  ${CITY_COLUMNS}, places."id", places."name", places."routeCount", places."number" as "placeNumber",
-  (select count(*) - 1 from "places" alike
-    where alike."cityNumber" = places."cityNumber" and alike."sound" = places."sound") as "stopsAlike"`;
+const IN_STATE = sql`${'state'} in ('', named."state")`;
 
-/** `named` is the row that has the name or id, and may have been moved to another. */
-const citiesBy = (column) =>
+/** `named` is the row that has the name, `own` the one that it was moved to, if any. */
+const citiesBy = (column, limit) =>
   reusable(sql`
-    select ${CITY_COLUMNS}, cities."routeCount", named."state" as "namedState"
-    from "cities" named cross join "cities"
-    where named.${sql.ref(column)} = ${'text'}
-      and cities."number" = coalesce(named."movedTo", named."number") and cities."routeCount" > 0`);
+    select ${CITY_COLUMNS}, cities."routeCount", own."number" as "ownNumber"
+    from "cities" named cross join "cities" own cross join "cities"
+    where named.${sql.ref(column)} = ${'text'} and ${IN_STATE}
+      and own."number" = coalesce(named."movedTo", named."number")
+      and cities."townNumber" = own."townNumber" and cities."routeCount" > 0
+    limit ${sql.lit(limit)}`);
 
-const stopsBy = (column) =>
+const stopsBy = (table, column, leadsTo) =>
   reusable(sql`
-    select ${STOP_COLUMNS}, named."state" as "namedState"
-    from "places" named cross join "places" cross join "cities"
-    where named.${sql.ref(column)} = ${'text'}
-      and places."number" = coalesce(named."movedTo", named."number") and places."routeCount" > 0
-      and cities."number" = places."cityNumber"`);
+    select ${CITY_COLUMNS}, places."id", places."name", places."routeCount", places."number" as "placeNumber"
+    from ${sql.table(table)} named cross join "places" cross join "cities"
+    where named.${sql.ref(column)} = ${'text'} and ${IN_STATE}
+      and places."number" = ${leadsTo} and places."routeCount" > 0
+      and cities."number" = places."cityNumber"
+    order by places."routeCount" desc, places."number" limit ${sql.lit(MAX_CHOICES)}`);
 
-const citiesNamed = citiesBy('normalizedName');
-const stopsNamed = stopsBy('normalizedName');
-const stopWithId = stopsBy('id');
-const citiesSounding = citiesBy('sound');
+const MOVED_OR_OWN = sql`coalesce(named."movedTo", named."number")`;
 
-const stopsSounding = reusable(sql`
-  select ${STOP_COLUMNS} from "cities" cross join "places"
-  where cities."sound" = ${'city'} and places."cityNumber" = cities."number"
-    and places."sound" = ${'stop'} and places."routeCount" > 0`);
+const citiesNamed = citiesBy('normalizedName', 10 * MAX_CHOICES);
+const citiesWithoutDistrict = citiesBy('shortName', 10 * MAX_CHOICES);
+const citiesSounding = citiesBy('sound', MAX_ALIKE);
+const townsMadeStops = stopsBy('cities', 'normalizedName', sql`named."movedToPlace"`);
+const stopsNamed = stopsBy('places', 'normalizedName', MOVED_OR_OWN);
+const stopWithId = stopsBy('places', 'id', MOVED_OR_OWN);
 
-/** Several old names can lead to one row. */
-const asMeanings = (rows, state) => {
-  const inState = state ? rows.filter(({ namedState }) => namedState === state) : rows;
-  return distinctBy(inState, (row) => row.id ?? row.cityNumber).map((row) =>
-    Object.assign(row, { target: row.id ? stopTarget(row) : cityTarget(row) })
-  );
+const targetOf = (row, withSpellings) => {
+  const spellings = withSpellings && row.spellingsText ? JSON.parse(row.spellingsText) : undefined;
+  return (row.id ? stopTarget : cityTarget)({
+    id: row.id,
+    name: row.name,
+    city: row.city,
+    state: row.state,
+    spellings,
+  });
 };
+
+export const sumOf = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
+
+const endOf = (rows) => {
+  // Several old names can lead to one row.
+  const cities = distinctBy(rows, ({ cityNumber }) => cityNumber).sort(
+    (a, b) => a.cityNumber - b.cityNumber
+  );
+  const { target } =
+    cities.find(({ cityNumber, townNumber }) => cityNumber === townNumber) ?? cities[0];
+  const placeNumbers = target.id && cities.map(({ placeNumber }) => placeNumber);
+  return { target, cities, placeNumbers, routeCount: sumOf(cities, 'routeCount') };
+};
+
+export const asEnds = (rows, withSpellings) => {
+  const meant = rows.filter((row) => withSpellings || row.id || row.ownNumber === row.cityNumber);
+  for (const row of meant) row.target = targetOf(row, withSpellings);
+  return [...groupBy(meant, ({ target }) => targetKey(target)).values()].map(endOf);
+};
+
+/** A stop with the stops of its name in the other spellings of its town. */
+const inEverySpelling = async (db, end) => {
+  const rows = [...end.cities];
+  for (const city of end.target.spellings) {
+    const text = placeIdOf(inCity(end.target, { city, state: end.target.state }));
+    rows.push(...(await stopWithId(db, { text, state: '' })));
+  }
+  return asEnds(rows, true).filter(({ target }) => targetKey(target) === targetKey(end.target));
+};
+
+/** The ways to read a text, as [query, text], of which the first that finds anything counts. */
+function* readingsOf(text, state, kind) {
+  if (isPlaceId(text)) return yield [stopWithId, text, ''];
+  const name = normalizeName(text);
+  yield [citiesNamed, name];
+  const seat = seatInHindi(text, state);
+  if (seat) yield [citiesNamed, normalizeName(seat.city), seat.state];
+  yield [townsMadeStops, name];
+  if (kind === 'city') return undefined;
+  yield [citiesWithoutDistrict, name];
+  return yield [stopsNamed, name];
+}
 
 /**
- * As the rules' `meaningsOf`, with old names and ids too. With the `kind` "city", the text never
- * means a stop of that name elsewhere. Each meaning is its row, with counts, the city's versions,
- * `cityNumber` and a stop's `placeNumber`, and its `target`.
+ * As the rules' `meaningsOf`, as ends. With the `kind` "city", the text is a picked town's name, and
+ * never means another place. Without `spellings`, it means only the exact name.
  */
-export const findMeanings = async (db, text, state, kind) => {
-  if (isPlaceId(text)) return asMeanings(await stopWithId(db, { text }));
-  const name = { text: normalizeName(text) };
-  const cities = asMeanings(await citiesNamed(db, name), state);
-  if (cities.length > 0) return cities;
-  if (kind !== 'city') return asMeanings(await stopsNamed(db, name), state);
-  // A moderator may have made the town a stop in a city.
-  return state ? findMeanings(db, placeIdOf({ name: text, city: text, state })) : [];
+export const findMeanings = async (db, text, { state, kind, spellings }) => {
+  for (const [select, name, inState = state ?? ''] of readingsOf(text, state, kind)) {
+    const ends = asEnds(await select(db, { text: name, state: inState }), spellings);
+    if (ends.length === 1 && ends[0].target.id && ends[0].target.spellings)
+      return inEverySpelling(db, ends[0]);
+    if (ends.length > 0) return ends;
+  }
+  if (!spellings || isPlaceId(text)) return [];
+  const alike = asEnds(
+    await citiesSounding(db, { text: soundKey(text), state: state ?? '' }),
+    true
+  );
+  return alike.length === 1 && (kind !== 'city' || isNameOf(text, alike[0].target)) ? alike : [];
 };
 
-export const findCitiesBySound = async (db, text) => asMeanings(await citiesSounding(db, { text }));
+/** The whole town of an end. */
+export const findTownOf = async (db, end, { spellings }) => {
+  if (!end.placeNumbers) return end;
+  const [{ city, state }] = end.cities;
+  return (await findMeanings(db, city, { state, kind: 'city', spellings }))[0];
+};
 
-export const findStopsBySound = async (db, city, stop) =>
-  asMeanings(await stopsSounding(db, { city, stop }));
-
-/** Meanings as suggestions, busiest first. `countName` says which count is their `buses`. */
-export const choicesOf = (meanings, countName) =>
-  meanings
-    .map((meaning) => ({ ...meaning.target, buses: meaning[countName] }))
+/** Ends as suggestions, busiest first. `countName` says which count is their `buses`. */
+export const choicesOf = (ends, countName) =>
+  ends
+    .map(({ target, cities }) => ({ ...target, buses: sumOf(cities, countName) }))
     .sort((a, b) => b.buses - a.buses || (targetKey(a) < targetKey(b) ? -1 : 1))
     .slice(0, MAX_CHOICES);

@@ -1,6 +1,6 @@
 // Stores the places, and the cities, that a write is the first to name.
 
-import { cityKey, normalizeName, soundKey } from '@local-bus-timetable/rules';
+import { cityKey, normalizeName, townSound, withoutDistrict } from '@local-bus-timetable/rules';
 
 import { findCities } from './places.js';
 import { insertRows } from '../database/chunks.js';
@@ -13,6 +13,14 @@ export const noteNewPlaces = (stops, placesById) => {
   }
 };
 
+/** A city's columns that follow from its name. */
+export const nameColumns = ({ city, state }) => ({
+  name: city,
+  normalizedName: normalizeName(city),
+  shortName: withoutDistrict(city) === city ? null : normalizeName(withoutDistrict(city)),
+  sound: townSound({ city, state }),
+});
+
 const findOrAddCities = async (change, places) => {
   const cities = await findCities(change.db, places);
   const firstNumber = Math.max(
@@ -22,18 +30,18 @@ const findOrAddCities = async (change, places) => {
   const added = [];
   for (const place of places) {
     if (cities.has(cityKey(place))) continue;
+    const number = firstNumber + added.length;
     added.push({
-      number: firstNumber + added.length,
-      name: place.city,
+      number,
+      townNumber: number,
+      ...nameColumns(place),
       state: place.state,
-      normalizedName: normalizeName(place.city),
-      sound: soundKey(place.city),
       routeCount: 0,
       departureCount: 0,
       changeNumber: change.number,
       version: '',
     });
-    cities.set(cityKey(place), { number: added.at(-1).number, city: place.city });
+    cities.set(cityKey(place), { number, city: place.city });
   }
   await insertRows(change.db, 'cities', added);
   return cities;
@@ -54,7 +62,6 @@ export const storeNewPlaces = async (change, placesById, installId) => {
       city: city.city,
       state: place.state,
       normalizedName: normalizeName(place.name),
-      sound: soundKey(place.name),
       cityNumber: city.number,
       routeCount: 0,
       changeNumber: change.number,

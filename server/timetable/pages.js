@@ -1,5 +1,5 @@
 // How a large list is cut up for a slow connection. A position is { start, wait, number }: the
-// minute of the day that the download started from, and the last trip that it has been sent.
+// minute of the day that the download started from, and the last entry that it has been sent.
 
 import { minuteOfDay } from '@local-bus-timetable/rules';
 
@@ -12,14 +12,14 @@ export const PAGE_BYTES = { first: 12_000, later: 40_000, changes: 200_000 };
 /** What each adds to a gzipped reply, as measured on real and generated timetables. */
 export const BYTES = { route: 40, stop: 6, place: 34, vote: 25 };
 
-const routeBytes = ({ stopCount }) => BYTES.route + stopCount * BYTES.stop;
+export const routeBytes = ({ stopCount }) => BYTES.route + stopCount * BYTES.stop;
 
-export const isSmallList = (trips) =>
-  trips.length <= SMALL_LIST.buses &&
-  trips.reduce((sum, { stopCount }) => sum + stopCount, 0) <= SMALL_LIST.stops;
+export const isSmallList = (entries) =>
+  entries.length <= SMALL_LIST.buses &&
+  entries.reduce((sum, { stopCount }) => sum + stopCount, 0) <= SMALL_LIST.stops;
 
-export const inTimeOrder = (trips) =>
-  trips.toSorted(
+export const inTimeOrder = (entries) =>
+  entries.toSorted(
     (a, b) => minuteOfDay(a.firstMinute) - minuteOfDay(b.firstMinute) || a.number - b.number
   );
 
@@ -42,26 +42,26 @@ const waitFor = ({ firstMinute, lastMinute }, start) =>
 
 const byWait = (a, b) => a.wait - b.wait || a.number - b.number;
 
-/** The trips that follow a position, soonest first and on past midnight, each with its `wait`. */
-export const tripsAfter = (trips, position) =>
-  trips
-    .map((trip) => ({
-      number: trip.number,
-      stopCount: trip.stopCount,
-      document: trip.document,
-      wait: waitFor(trip, position.start),
+/** The entries that follow a position, soonest first and on past midnight, each with its `wait`. */
+export const entriesAfter = (entries, position) =>
+  entries
+    .map((entry) => ({
+      number: entry.number,
+      stopCount: entry.stopCount,
+      document: entry.document,
+      wait: waitFor(entry, position.start),
     }))
-    .filter((trip) => byWait(trip, position) > 0)
+    .filter((entry) => byWait(entry, position) > 0)
     .sort(byWait);
 
-/** The first few that fit, and at least one. Places count once the trips have their documents. */
-export const fitInto = (trips, bytes) => {
+/** The first few that fit, and at least one. Places count once the entries have their documents. */
+export const fitInto = (entries, bytes) => {
   const places = new Set();
   let used = 0;
-  const end = trips.findIndex((trip, index) => {
-    used += routeBytes(trip);
-    if (trip.document) placeCodesIn(trip.document, places);
+  const end = entries.findIndex((entry, index) => {
+    used += routeBytes(entry);
+    if (entry.document) placeCodesIn(entry.document, places);
     return index > 0 && used + places.size * BYTES.place > bytes;
   });
-  return end < 0 ? trips : trips.slice(0, end);
+  return end < 0 ? entries : entries.slice(0, end);
 };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import { inChunks } from '../database/chunks.js';
+import { findPublicPlaces } from './publicPlaces.js';
 import { reusable } from '../database/reusable.js';
 import { lastChangeNumber } from '../database/write.js';
 
@@ -40,10 +40,8 @@ export const createPlaceTexts = (db) => {
       texts.set(code, text);
       if (!text) missingIds.push(`p_${code}`);
     }
-    const places = await inChunks(missingIds, (chunk) =>
-      db.selectFrom('places').select(['id', 'name', 'city', 'state']).where('id', 'in', chunk)
-    );
-    for (const place of places) {
+    const rows = missingIds.length > 0 ? await findPublicPlaces(db, 'id', missingIds) : [];
+    for (const { place } of rows) {
       const text = JSON.stringify(place);
       texts.set(codeOf(place), text);
       // If another request has seen a later write, this name may be the old one.

@@ -1,18 +1,20 @@
 import {
   cityKey,
-  isNamedAsCity,
+  groupBy,
+  inCity,
   normalizeName,
+  oncePerObject,
   placeKey,
   PROBLEMS,
 } from '@local-bus-timetable/rules';
 
 import { inChunks } from '../database/chunks.js';
 import { shortHash } from '../hash.js';
-import { spelledAsUsual } from '../names/spelling.js';
+import { namedAsUsual } from '../names/usualNames.js';
 import { badInput } from '../refusal.js';
 
 /** Made from the name, so that a place has the same id on every server. */
-export const placeIdOf = (place) => `p_${shortHash(placeKey(place))}`;
+export const placeIdOf = oncePerObject((place) => `p_${shortHash(placeKey(place))}`);
 
 /** A request's stops, each with a `placeId`, also where it names its place. */
 export const identifyStops = (stops) =>
@@ -31,7 +33,7 @@ export const findPlaces = async (db, stops) => {
   return new Map((await selectPlaces(db, 'id', ids)).map((row) => [row.id, row]));
 };
 
-/** By `cityKey`, the stored cities that the places' cities lead to: { number, city, state }. */
+/** By `cityKey`, the stored cities that the places' cities lead to: { number, city, state, movedToPlace }. */
 export const findCities = async (db, places) => {
   const names = [...new Set(places.map(({ city }) => normalizeName(city)))];
   const rows = await inChunks(names, (chunk) =>
@@ -42,7 +44,7 @@ export const findCities = async (db, places) => {
           eb('cities.number', '=', fn.coalesce('named.movedTo', 'named.number'))
         )
       )
-      .select(['cities.number', 'cities.name as city', 'cities.state'])
+      .select(['cities.number', 'cities.name as city', 'cities.state', 'cities.movedToPlace'])
       .select(['named.name as oldCity', 'named.state as oldState'])
       .where('named.normalizedName', 'in', chunk)
   );
@@ -51,46 +53,41 @@ export const findCities = async (db, places) => {
   );
 };
 
-/** A place as it is named when its city becomes another. */
-export const inCity = (place, { city, state }) => ({
-  name: isNamedAsCity(place) ? city : place.name,
-  city,
-  state,
-});
-
 /**
  * A request's `stops`, each with the id of the place that its name or id leads to now, and the
  * stored ones among those places as `placesById`.
  */
 export const resolveStops = async (db, requested) => {
-  const given = identifyStops(requested);
+  const given = identifyStops(
+    requested.map((stop) => ({ ...stop, place: stop.place && namedAsUsual(stop.place) }))
+  );
   const placesById = await findPlaces(db, given);
-  const isNew = ({ place, placeId }) => place && !placesById.has(placeId);
+  const unknown = given.filter(({ place, placeId }) => place && !placesById.has(placeId));
 
-  const newPlaces = given.filter(isNew).map(({ place }) => place);
-  const cities = await findCities(db, newPlaces);
+  // A new stop of a town that has moved goes where the town went.
+  const cities = await findCities(
+    db,
+    unknown.map(({ place }) => place)
+  );
+  const townsNowStops = new Map();
   const rehoused = [];
-  const named = given.map((stop) => {
-    const city = isNew(stop) && cities.get(cityKey(stop.place));
-    if (!city || cityKey(city) === cityKey(stop.place)) return stop;
-    const place = inCity(stop.place, city);
-    rehoused.push({ ...stop, place, placeId: placeIdOf(place) });
-    return rehoused.at(-1);
-  });
+  for (const stop of unknown) {
+    const city = cities.get(cityKey(stop.place));
+    if (city?.movedToPlace) townsNowStops.set(stop, city.movedToPlace);
+    else if (city && cityKey(city) !== cityKey(stop.place)) {
+      const place = inCity(stop.place, city);
+      rehoused.push(Object.assign(stop, { place, placeId: placeIdOf(place) }));
+    }
+  }
   for (const [id, place] of await findPlaces(db, rehoused)) placesById.set(id, place);
 
-  const numbers = [...placesById.values()].flatMap(({ movedTo }) => movedTo ?? []);
-  const movedTo = new Map();
-  for (const place of await selectPlaces(db, 'number', numbers)) {
+  const movedTo = (stop) => townsNowStops.get(stop) ?? placesById.get(stop.placeId)?.movedTo;
+  const moved = groupBy(given.filter(movedTo), movedTo);
+  for (const place of await selectPlaces(db, 'number', moved.keys())) {
     placesById.set(place.id, place);
-    movedTo.set(place.number, place.id);
+    for (const stop of moved.get(place.number)) stop.placeId = place.id;
   }
-  const stops = named.map((stop) => ({
-    ...stop,
-    placeId: movedTo.get(placesById.get(stop.placeId)?.movedTo) ?? stop.placeId,
-    place: stop.place && spelledAsUsual(stop.place),
-  }));
-  return { stops, placesById };
+  return { stops: given, placesById };
 };
 
 /** What only the database can tell to be wrong with a route's stops, as a refusal, if anything. */

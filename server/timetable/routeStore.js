@@ -1,11 +1,11 @@
-// The only code that writes routes and routeStops, so that a route's row, its document, its stops,
-// the counts and the lists' change log always agree.
+// Writes routes, so that a route's row, its document, its stops, the counts and the lists' change log
+// always agree.
 // Here a route is its row, with `stops` as replies give them.
 
 import { logEdits, logVotes } from './cityCalls.js';
 import { updateCounts } from './counts.js';
 import { findPlaces } from './places.js';
-import { chunksOf, inChunks, insertRows } from '../database/chunks.js';
+import { insertRows } from '../database/chunks.js';
 import { nextNumber } from '../database/write.js';
 
 export const publicStops = (stops) =>
@@ -17,7 +17,7 @@ export const publicStops = (stops) =>
   }));
 
 /** The route with all that follows from its other fields. */
-const completed = (route) => {
+export const completed = (route) => {
   const { id, operatorName, daysOfService, status, upVotes, downVotes, revision } = route;
   const score = upVotes - downVotes;
   const document = JSON.stringify({
@@ -35,7 +35,7 @@ const completed = (route) => {
   return { ...route, score, stopCount: route.stops.length, document };
 };
 
-const withStops = (row) => ({ ...row, stops: JSON.parse(row.document).stops });
+export const withStops = (row) => ({ ...row, stops: JSON.parse(row.document).stops });
 
 /** Hiding and restoring don't count, since they take a route off its lists and put it back. */
 const differOnlyInVotes = (before, after) => {
@@ -110,46 +110,21 @@ export const updateRoute = async (change, before, changes) => {
   return after;
 };
 
-/** Edits the routes that call at these places, some at a time, by `edit(route)`. */
-const editRoutesAt = async (change, placeNumbers, edit) => {
+/** Its row stays, so that a late repeat of its POST can't bring it back. */
+export const removeRoute = async (change, route) => {
   const { db } = change;
-  const calls = await inChunks(placeNumbers, (chunk) =>
-    db.selectFrom('routeStops').select('routeNumber').where('placeNumber', 'in', chunk).distinct()
-  );
-  for (const chunk of chunksOf([...new Set(calls.map(({ routeNumber }) => routeNumber))])) {
-    const rows = await db.selectFrom('routes').selectAll().where('number', 'in', chunk).execute();
-    const removed = rows.map(withStops);
-    const added = [];
-    for (const route of removed) added.push(await edit(route));
-    const stops = [...removed, ...added].flatMap((route) => route.stops);
-    const placesById = await findPlaces(db, stops);
-    await updateCounts(change, { removed, added }, placesById);
-    const edits = removed.map((before, index) => ({ before, after: added[index] }));
-    await logEdits(change, edits, placesById);
-  }
-};
-
-/** After places are respelled: sends their routes, and so their new names, to every saved list. */
-export const markRoutesAt = (change, placeNumbers) =>
-  editRoutesAt(change, placeNumbers, (route) => route);
-
-/** Puts one stored place for another on every route. Each move is { from, to }. Votes stay. */
-export const replacePlaces = async (change, moves) => {
-  const { db } = change;
-  const newIds = new Map(moves.map(({ from, to }) => [from.id, to.id]));
-  const moved = (stop) => ({ ...stop, placeId: newIds.get(stop.placeId) ?? stop.placeId });
-  const placeNumbers = moves.map(({ from }) => from.number);
-  await editRoutesAt(change, placeNumbers, async (before) => {
-    const after = completed({ ...before, stops: before.stops.map(moved) });
-    const { number, document } = after;
-    await db.updateTable('routes').set({ document }).where('number', '=', number).execute();
-    return after;
+  await db.deleteFrom('votes').where('routeNumber', '=', route.number).execute();
+  await db
+    .updateTable('reports')
+    .set({ status: 'resolved' })
+    .where('routeId', '=', route.id)
+    .where('status', '=', 'open')
+    .execute();
+  await updateRoute(change, route, {
+    upVotes: 0,
+    downVotes: 0,
+    status: 'hidden',
+    hiddenBy: null,
+    deletedAt: change.time,
   });
-  for (const { from, to } of moves) {
-    await db
-      .updateTable('routeStops')
-      .set({ placeNumber: to.number, cityNumber: to.cityNumber })
-      .where('placeNumber', '=', from.number)
-      .execute();
-  }
 };

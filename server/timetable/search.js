@@ -1,13 +1,18 @@
-import { choicesOf, findMeanings } from './meanings.js';
-import { countTripsBetween } from './trips.js';
-import { findTwinSearches } from '../names/twins.js';
+import { cityKey } from '@local-bus-timetable/rules';
+
+import { findEntriesBetween } from './entries.js';
+import { choicesOf, findMeanings, findTownOf } from './meanings.js';
+import { findOtherSpellings } from '../names/otherSpellings.js';
 
 /** What a query's names mean, as `from` and `to` if each has one meaning, and as a reply's `fields`. */
 export const findEnds = async (db, query) => {
-  const meanings = {
-    from: await findMeanings(db, query.from, query.fromState, query.fromKind),
-    to: await findMeanings(db, query.to, query.toState, query.toKind),
-  };
+  const find = (side) =>
+    findMeanings(db, query[side], {
+      state: query[`${side}State`],
+      kind: query[`${side}Kind`],
+      spellings: query.spellings,
+    });
+  const meanings = { from: await find('from'), to: await find('to') };
   const [from, to] = Object.values(meanings).map((all) => (all.length === 1 ? all[0] : null));
   const fields = { from: from?.target ?? null, to: to?.target ?? null };
   const choicesFor = ['from', 'to'].find((side) => meanings[side].length > 1);
@@ -17,27 +22,30 @@ export const findEnds = async (db, query) => {
   return { from, to, fields };
 };
 
-const wholeCity = ({ cityNumber, cityRouteCount }) => ({ cityNumber, routeCount: cityRouteCount });
-
-const countFromOtherStops = async (db, from, to) => {
-  const all = await countTripsBetween(db, wholeCity(from), wholeCity(to));
+const countFromOtherStops = async (db, from, to, query) => {
+  const towns = [await findTownOf(db, from, query), await findTownOf(db, to, query)];
+  const all = towns.every(Boolean) ? await findEntriesBetween(db, ...towns) : [];
   // A write can come between the two queries.
-  return { moreFromOtherStops: Math.max(0, all - (await countTripsBetween(db, from, to))) };
+  return {
+    moreFromOtherStops: Math.max(0, all.length - (await findEntriesBetween(db, from, to)).length),
+  };
 };
 
 /** The ends of the list of buses from one place to another. */
 export const findSearch = async (db, query) => {
   const { from, to, fields } = await findEnds(db, query);
   if (fields.choices) return { fields };
-  const twins = await findTwinSearches(
-    db,
-    { text: query.from, state: query.fromState, meaning: from },
-    { text: query.to, state: query.toState, meaning: to }
-  );
-  Object.assign(fields, twins);
+  if (!query.spellings) {
+    const sides = [
+      { text: query.from, state: query.fromState, end: from },
+      { text: query.to, state: query.toState, end: to },
+    ];
+    Object.assign(fields, await findOtherSpellings(db, ...sides));
+  }
   if (!from || !to) return { fields };
-  // Within one city, "other stops" would take in buses that go the other way.
-  const hasOtherStops = (from.placeNumber || to.placeNumber) && from.cityNumber !== to.cityNumber;
-  const findMoreFields = hasOtherStops ? () => countFromOtherStops(db, from, to) : undefined;
+  // Within one town, "other stops" would take in buses that go the other way.
+  const hasOtherStops =
+    (from.placeNumbers || to.placeNumbers) && cityKey(from.target) !== cityKey(to.target);
+  const findMoreFields = hasOtherStops ? () => countFromOtherStops(db, from, to, query) : undefined;
   return { from, to, fields, findMoreFields };
 };

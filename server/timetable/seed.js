@@ -2,7 +2,7 @@ import { routeBodySchema, statusAfterVote } from '@local-bus-timetable/rules';
 import { randomUUID } from 'node:crypto';
 
 import { addRoutes } from './addRoutes.js';
-import { write } from '../database/write.js';
+import { writeRoutes } from '../names/spellings.js';
 import { refusalOfIssues } from '../refusal.js';
 
 const draftOf = ({ body, upVotes = 0, downVotes = 0, status }, time) => {
@@ -16,7 +16,7 @@ const draftOf = ({ body, upVotes = 0, downVotes = 0, status }, time) => {
 
 /** Stores samples, [{ body, upVotes?, downVotes?, status? }], as if riders had voted on them. */
 export const seedRoutes = (store, samples) =>
-  write(store, async (change) => {
+  writeRoutes(store, async (change) => {
     const drafts = samples.map((sample) => draftOf(sample, change.time));
     const refused = (await addRoutes(change, drafts)).find(({ refusal }) => refusal);
     if (refused) throw refused.refusal;

@@ -15,6 +15,8 @@ const changeNumberIn = (version) => Number(version.match(/^(\d{1,15})\./)?.[1] ?
 
 export const earlierVersion = (a, b) => (changeNumberIn(a) <= changeNumberIn(b) ? a : b);
 
+export const laterVersion = (a, b) => (changeNumberIn(a) > changeNumberIn(b) ? a : b);
+
 const versionOf = async (change) => {
   const { db, number } = change;
   if (change.version) return change.version;
@@ -33,7 +35,7 @@ const versionOf = async (change) => {
 };
 
 /** Gives this write's version to the cities that its routes leave, and to those that they reach. */
-export const renewVersions = async (change, left, reached) => {
+export const renewVersions = async (change, left, reached, columns) => {
   const cityNumbers = [...new Set([...left, ...reached])];
   if (cityNumbers.length === 0) return;
   const version = await versionOf(change);
@@ -45,6 +47,7 @@ export const renewVersions = async (change, left, reached) => {
     return change.db
       .updateTable('cities')
       .set({
+        ...columns,
         version: renewed('version', left),
         arrivalVersion: renewed('arrivalVersion', reached),
       })
@@ -53,11 +56,14 @@ export const renewVersions = async (change, left, reached) => {
 };
 
 /** Says that this write changes more than votes. */
-export const renewEditVersion = async (change) =>
-  change.db
+export const renewEditVersion = async (change) => {
+  if (change.hasEdits) return;
+  change.hasEdits = true;
+  await change.db
     .updateTable('lastChange')
     .set('editVersion', await versionOf(change))
     .execute();
+};
 
 const findVersion = reusable(sql`
   select "changeNumber" from "versions" where "changeNumber" = ${'number'} and "version" = ${'version'}`);

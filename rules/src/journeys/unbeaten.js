@@ -22,7 +22,7 @@ const mostDays = (a, b) => {
 const trust = ({ first, second }) => isVerified(first) + isVerified(second);
 
 const nameOf = ({ first, second }) =>
-  [first.route.id, second.route.id, first.toIndex, second.fromIndex].join();
+  [first.route.id, second.route.id, first.index, second.index].join();
 
 /** Of two that leave and arrive together, the one that is likelier to work. */
 const isSafer = (a, b) =>

@@ -2,6 +2,8 @@ import { EXACT } from './closeness.js';
 import { LOOSELY, PLAINLY } from './nameCost.js';
 import { createNameIndex } from './nameIndex.js';
 import { namesOfTown } from './otherNames.js';
+import { seatInHindi } from '../districtSeats.js';
+import { withoutDistrict } from '../names.js';
 import { DEFAULT_STATE } from '../states.js';
 import { targetKey } from '../targets.js';
 
@@ -14,12 +16,14 @@ const BY_OTHER_NAME = 0.3;
 /** How much worse than the best a loose match can be and still be listed. */
 const SUGGEST_WITHIN = 2;
 
-// A town such as "Gobindpur (Dhanbad)" is also known without its district.
-const namesOf = (suggestion) => {
-  const { kind, name } = suggestion;
-  const own = [...new Set([name, name.replace(/(.)\(.*\)$/, '$1')])];
-  const others = kind === 'city' ? namesOfTown(suggestion).filter((other) => other !== name) : [];
-  return [...own.map((text) => ({ text })), ...others.map((text) => ({ text, otherName: text }))];
+/** Its own names, and then those by which it is found as an `otherName`. */
+const textsOf = (suggestion) => {
+  const { kind, name, spellings = [], otherNames = [] } = suggestion;
+  const own = [name, withoutDistrict(name)];
+  const ofTown = kind === 'city' ? [...spellings, ...namesOfTown(suggestion)] : [];
+  return [...new Set([...own, ...ofTown, ...otherNames])].map((text) =>
+    own.includes(text) ? { text } : { text, otherName: text }
+  );
 };
 
 /** An exact match comes first only for such a place, so that "ran" is Ranchi and not Ran, Gujarat. */
@@ -75,13 +79,15 @@ export const createMatcher = (suggestions = []) => {
   /** Adds a suggestion, or replaces the one with the same `targetKey`. */
   const put = (suggestion) => {
     const key = targetKey(suggestion);
-    if (!entries.has(key)) {
-      entries.set(key, { key, suggestion });
-      const city = suggestion.kind === 'stop' ? suggestion.city : '';
-      for (const name of namesOf(suggestion))
-        index.add(entries.get(key), name, city, suggestion.state);
+    if (!entries.has(key)) entries.set(key, { key, indexed: [] });
+    const entry = entries.get(key);
+    const names = textsOf(suggestion);
+    const city = suggestion.kind === 'stop' ? suggestion.city : '';
+    for (const name of names.filter(({ text }) => !entry.indexed.includes(text))) {
+      index.add(entry, name, city, suggestion.state);
+      entry.indexed.push(name.text);
     }
-    entries.get(key).suggestion = suggestion;
+    entry.suggestion = suggestion;
   };
 
   /** Its words stay in the index, for when a hidden route is restored. */
@@ -92,9 +98,11 @@ export const createMatcher = (suggestions = []) => {
 
   const find = (text, manner, limit = Infinity, view = (suggestion) => suggestion) => {
     const bestMatches = createBestMatches(limit);
-    index.find(text, manner, ({ entry, otherName }, cost) => {
+    index.find(seatInHindi(text)?.name ?? text, manner, ({ entry, otherName }, cost) => {
       const suggestion = entry.suggestion && view(entry.suggestion);
       if (!suggestion) return;
+      // A spelling stays in the index after it is parted from its town.
+      if (otherName && !textsOf(entry.suggestion).some(({ text }) => text === otherName)) return;
       bestMatches.add({
         key: entry.key,
         suggestion,

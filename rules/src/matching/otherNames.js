@@ -1,6 +1,6 @@
 import { formsOf } from './forms.js';
+import { oncePerObject } from '../lookups.js';
 import { normalizeName } from '../names.js';
-import { oncePerObject } from '../once.js';
 
 // Towns with several names in daily use. Each row begins with the name that is usual today.
 const TOWNS = {

@@ -1,44 +1,48 @@
-import { placeLookup } from '../lookups.js';
+import { groupBy, oncePerObject, placeLookup } from '../lookups.js';
+import { formerNames } from '../meanings.js';
 import { cityKey, isNamedAsCity } from '../names.js';
+import { cityTarget, stopTarget, targetKey } from '../targets.js';
 
 /**
- * A city, { city, state, buses }, and its stops, [{ id, name, buses }], as suggestions. What has no
- * buses is left out, and the city stands for an only stop of its own name.
+ * The suggestions for a town and for its stops, but for what has no buses. The town stands for an
+ * only stop of its own name.
  */
-export const suggestionsOfCity = ({ city, state, buses }, stops) => {
-  if (buses === 0) return [];
-  const served = stops.filter((stop) => stop.buses > 0);
-  const isJustTheCity = served.length === 1 && isNamedAsCity({ name: served[0].name, city });
-  const ofCity = { kind: 'city', name: city, city, state, buses };
-  const ofStop = ({ id, name, buses }) => ({ kind: 'stop', id, name, city, state, buses });
-  return isJustTheCity ? [ofCity] : [ofCity].concat(served.map(ofStop));
+export const suggestionsOfTown = (town, stops) => {
+  if (town.buses === 0) return [];
+  const served = stops.filter(({ buses }) => buses > 0);
+  return served.length === 1 && isNamedAsCity(served[0]) ? [town] : [town, ...served];
+};
+
+/** A suggestion that is also found by these names. */
+export const withOtherNames = (suggestion, names) => {
+  const otherNames = [...new Set(names)].filter((name) => name !== suggestion.name);
+  return otherNames.length > 0 ? { ...suggestion, otherNames } : suggestion;
 };
 
 /** Each city and stop that the routes call at, with the number that do. Hidden ones don't count. */
 export const suggestionsFrom = (routes, places) => {
-  const cities = new Map();
-  const stopsById = new Map();
-  const addStop = (place) => {
-    const key = cityKey(place);
-    if (!cities.has(key)) {
-      cities.set(key, { city: place.city, state: place.state, buses: 0, stops: [], last: null });
-    }
-    const stop = { id: place.id, name: place.name, buses: 0, tally: cities.get(key) };
-    stop.tally.stops.push(stop);
-    stopsById.set(place.id, stop);
-    return stop;
+  const byKey = new Map();
+  const tally = (target, place) => {
+    const key = targetKey(target);
+    if (!byKey.has(key))
+      byKey.set(key, withOtherNames({ ...target, buses: 0 }, formerNames(target, place)));
+    return byKey.get(key);
   };
+  const talliesOf = oncePerObject((place) => [
+    tally(cityTarget(place), place),
+    tally(stopTarget(place), place),
+  ]);
+  const placesById = placeLookup(places);
 
   for (const route of routes) {
     if (route.status === 'hidden') continue;
-    for (const { placeId } of route.stops) {
-      const stop = stopsById.get(placeId) ?? addStop(placeLookup(places).get(placeId));
-      stop.buses += 1;
-      // A bus that calls at two stops of a city is still one bus.
-      if (stop.tally.last !== route) stop.tally.buses += 1;
-      stop.tally.last = route;
-    }
+    // A bus that calls at two stops of a city is still one bus.
+    const counted = new Set();
+    for (const { placeId } of route.stops)
+      for (const each of talliesOf(placesById.get(placeId))) counted.add(each);
+    for (const each of counted) each.buses += 1;
   }
-
-  return [...cities.values()].flatMap((city) => suggestionsOfCity(city, city.stops));
+  return [...groupBy(byKey.values(), cityKey).values()].flatMap(([town, ...stops]) =>
+    suggestionsOfTown(town, stops)
+  );
 };

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { withoutShouting } from '../capitals.js';
 import { hasContactDetails } from '../contactDetails.js';
 import { LIMITS } from '../limits.js';
 import { normalizeName, tidyName, tidyPlaceName } from '../names.js';
@@ -34,7 +35,10 @@ export const operatorNameField = forEveryoneToSee(
 );
 
 export const nameField = (problems) =>
-  forEveryoneToSee(text(problems, tidyPlaceName, LIMITS.nameMax), problems)
+  forEveryoneToSee(
+    text(problems, (name) => withoutShouting(tidyPlaceName(name)), LIMITS.nameMax),
+    problems
+  )
     .refine((value) => length(value) >= LIMITS.nameMin, {
       error: problems.tooShort,
       abort: true,

@@ -4,19 +4,26 @@ import * as z from 'zod';
 
 import { timeField } from './fields.js';
 import { EVERY_DAY } from '../serviceDays.js';
+import { DOUBTS } from '../trust.js';
 
-export const placeSchema = z.object({
+const citySchema = z.object({ city: z.string(), state: z.string() });
+
+export const placeSchema = citySchema.extend({
   id: z.string(),
   name: z.string(),
-  city: z.string(),
-  state: z.string(),
+  /** All those of a town that has several, with the one to show first. */
+  spellings: z.array(z.string()).min(1).optional(),
+  /** The stops and the towns that became this stop, and the towns that became its own. */
+  movedFrom: z.array(z.union([z.object({ id: z.string() }), citySchema])).optional(),
+  cityMovedFrom: z.array(citySchema).optional(),
 });
 
 export const targetSchema = placeSchema
+  .omit({ movedFrom: true, cityMovedFrom: true })
   .partial({ id: true })
   .extend({ kind: z.enum(['city', 'stop']) });
 
-const suggestionSchema = targetSchema.extend({
+export const suggestionSchema = targetSchema.extend({
   buses: z.int(),
   otherName: z.string().optional(),
 });
@@ -43,6 +50,12 @@ export const routeSchema = z.object({
       })
     )
     .min(2),
+  /** The day of its latest up vote. */
+  confirmedOn: z.string().optional(),
+  /** By reason, how many riders have a report open. */
+  doubts: z.partialRecord(z.enum(DOUBTS), z.int()).optional(),
+  /** For a corrected copy, the id of the first route in its line. */
+  originalId: z.string().optional(),
   /** Why it is hidden, for its author and moderators: report reasons, "blocked" or "replaced". */
   hiddenBy: z.enum(['votes', 'reports', 'moderator']).nullish(),
   hiddenFor: z.array(z.string()).optional(),
@@ -60,10 +73,19 @@ const downloadSchema = listSchema.extend({
   next: z.string().optional(),
   since: z.string().optional(),
   votes: z
-    .array(routeSchema.pick({ id: true, status: true, upVotes: true, downVotes: true }))
+    .array(
+      routeSchema.pick({
+        id: true,
+        status: true,
+        upVotes: true,
+        downVotes: true,
+        confirmedOn: true,
+        doubts: true,
+      })
+    )
     .optional(),
   goneIds: z.array(z.string()).optional(),
-  /** Searches, or boards, that have buses under other spellings of the same names. */
+  /** For a caller that asked for the exact names: the searches with buses under other spellings. */
   twins: z.array(z.object({ from: targetSchema, to: targetSchema.nullable() })).optional(),
 });
 
@@ -79,6 +101,14 @@ export const searchReplySchema = downloadSchema.extend({
 export const boardReplySchema = downloadSchema.extend({
   from: targetSchema.nullable(),
   choices: z.array(suggestionSchema).optional(),
+  /** In place of the buses of a board that is over `maxBytes`. */
+  tooLarge: z
+    .object({
+      buses: z.int(),
+      bytes: z.int(),
+      stands: z.array(z.object({ id: z.string(), name: z.string(), buses: z.int() })),
+    })
+    .optional(),
 });
 
 export const detailReplySchema = z.object({

@@ -2,7 +2,8 @@
 
 import fc from 'fast-check';
 
-import { startsOn, toTime } from '../../src/index.js';
+import { nextDeparture } from '../../src/departures.js';
+import { findLeg, startsOn, toTime } from '../../src/index.js';
 
 const DAY = 1440;
 
@@ -13,12 +14,7 @@ const range = (first, last) => Array.from({ length: last - first + 1 }, (_, step
 
 /** A journey as text, to compare. */
 export const journeyText = ({ first, second, wait }) =>
-  [first, second]
-    .map(
-      ({ route, serviceDay, fromIndex, toIndex }) =>
-        `${route.id} ${serviceDay} ${fromIndex}-${toIndex}`
-    )
-    .join(` wait ${wait} `);
+  `${first.route.id} ${first.serviceDay} to ${first.toIndex}, wait ${wait}, ${second.route.id} ${second.serviceDay} ${second.fromIndex}-${second.toIndex}`;
 
 const everyRide = (routes, placesById, days) =>
   routes.flatMap((route) => {
@@ -37,7 +33,16 @@ const firstBus = ({ route, stops, serviceDay, index }, isFrom, isTo) => {
   const earliest = minuteOf(stops[fromIndex], serviceDay);
   const nextTimed = stops.slice(fromIndex).find((stop) => !stop.isUntimed);
   const latest = minuteOf(nextTimed, serviceDay);
-  return { route, serviceDay, fromIndex, toIndex: index, earliest, latest, change: stops[index] };
+  return {
+    route,
+    stops,
+    serviceDay,
+    fromIndex,
+    toIndex: index,
+    earliest,
+    latest,
+    change: stops[index],
+  };
 };
 
 const secondBus = ({ route, stops, serviceDay, index }, isTo) => {
@@ -45,7 +50,16 @@ const secondBus = ({ route, stops, serviceDay, index }, isTo) => {
   if (toIndex < 0) return [];
   const earliest = minuteOf(stops[toIndex], serviceDay);
   const latest = stops[toIndex].isUntimed ? Infinity : earliest;
-  return { route, serviceDay, fromIndex: index, toIndex, earliest, latest, change: stops[index] };
+  return {
+    route,
+    stops,
+    serviceDay,
+    fromIndex: index,
+    toIndex,
+    earliest,
+    latest,
+    change: stops[index],
+  };
 };
 
 const isAsGood = (a, b) =>
@@ -73,7 +87,22 @@ const beats = (a, b) =>
     safetyOf(a) > safetyOf(b) ||
     (safetyOf(a) === safetyOf(b) && nameOf(a) < nameOf(b)));
 
-/** What `journeysFrom` should give, as sorted texts. `from` and `to` are targets. */
+/** The towns that a bus takes her through, each stay in one once. */
+const townsOn = ({ stops, fromIndex, toIndex }) =>
+  stops
+    .slice(fromIndex, toIndex + 1)
+    .map(({ city }) => city)
+    .filter((city, index, all) => city !== all[index - 1]);
+
+const passesTwice = (first, second) => {
+  const [before, after] = [townsOn(first), townsOn(second)];
+  return (
+    after.slice(1).some((town) => before.includes(town)) ||
+    before.indexOf(after[0]) < before.length - 1
+  );
+};
+
+/** What `journeysFor` should give with no direct bus, as sorted texts. `from` and `to` are targets. */
 export const everyJourney = (routes, placesById, from, to, start) => {
   const isAt = (target) => (stop) =>
     stop.city === target.city && (target.kind === 'city' || stop.name === target.name);
@@ -88,19 +117,31 @@ export const everyJourney = (routes, placesById, from, to, start) => {
       const wait =
         minuteOf(second.change, second.serviceDay) - minuteOf(first.change, first.serviceDay);
       const least = first.change.id === second.change.id ? 10 : 30;
-      const works = first.change.city === second.change.city && wait >= least && wait <= 120;
+      const works =
+        first.change.city === second.change.city &&
+        wait >= least &&
+        wait <= 240 &&
+        !passesTwice(first, second);
       return works && first.latest >= start ? { first, second, wait } : [];
     })
   );
 
+  /** She is told of the first stand that the bus has yet to leave. */
+  const shownAt = ({ route, stops, serviceDay, toIndex }) => {
+    const [fromIds, toIds] = [stops.filter(isAt(from)), [stops[toIndex]]].map(
+      (some) => new Set(some.map(({ id }) => id))
+    );
+    return nextDeparture(findLeg(route, fromIds, toIds), start, serviceDay).sortsAt;
+  };
   const best = possible.filter((journey) => !possible.some((other) => beats(other, journey)));
-  const dayOf = ({ first }) => Math.floor(first.earliest / DAY);
+  const dayOf = ({ first }) => Math.floor(shownAt(first) / DAY);
   const upcoming = best.filter(
-    (each) => dayOf(each) <= today || each.first.earliest <= start + 240
+    (each) => dayOf(each) <= today || shownAt(each.first) <= start + 240
   );
   const nextDay = Math.min(...best.map(dayOf));
-  const later = upcoming.length > 0 ? [] : best.filter((each) => dayOf(each) === nextDay);
-  return { upcoming: upcoming.map(journeyText).sort(), later: later.map(journeyText).sort() };
+  return (upcoming.length > 0 ? upcoming : best.filter((each) => dayOf(each) === nextDay))
+    .map(journeyText)
+    .sort();
 };
 
 const SPOTS = [

@@ -1,7 +1,7 @@
-import { normalizeName, soundKey, tidyPlaceName } from '@local-bus-timetable/rules';
+import { normalizeName, placeKey, soundKey, tidyPlaceName } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
-import { spelledAsUsual } from '../../names/spelling.js';
+import { namedAsUsual } from '../../names/usualNames.js';
 
 const statements = (key) => [
   // `sound` finds twins. A row that was renamed or merged stays, with no routes, so that its name
@@ -30,6 +30,11 @@ const statements = (key) => [
 /** A place's id comes from its normalized name, so that must stay as it is. */
 const tidied = (name) =>
   normalizeName(tidyPlaceName(name)) === normalizeName(name) ? tidyPlaceName(name) : name;
+
+const spelledAsUsual = (place) => {
+  const usual = namedAsUsual(place);
+  return placeKey(usual) === placeKey(place) ? usual : place;
+};
 
 export default async (db, isPostgres) => {
   for (const statement of statements(isPostgres ? 'text collate "C"' : 'text')) {

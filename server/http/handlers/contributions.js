@@ -8,7 +8,7 @@ import {
 import { findRoutesLeft } from '../../community/dailyLimits.js';
 import { fileReport } from '../../community/reports.js';
 import { findContributions } from '../../community/submissions.js';
-import { write } from '../../database/write.js';
+import { writeRoutes } from '../../names/spellings.js';
 import { replies } from '../fields.js';
 import { forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
@@ -24,7 +24,7 @@ export default async (app, context) => {
       response: replies(reportReplySchema, [200, 201]),
     }),
     async ({ body, installId }, reply) => {
-      const { report, isNew } = await write(context, (change) =>
+      const { report, isNew } = await writeRoutes(context, (change) =>
         fileReport(change, installId, body)
       );
       return reply.code(isNew ? 201 : 200).send({ report });

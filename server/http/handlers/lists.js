@@ -1,4 +1,4 @@
-import { boardReplySchema, searchReplySchema } from '@local-bus-timetable/rules';
+import { boardReplySchema, isPlaceId, searchReplySchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
 import { findBoard } from '../../timetable/boards.js';
@@ -21,10 +21,18 @@ const searchQuerySchema = z.object({
   ...downloadFields,
 });
 
+const boardQuerySchema = z.object({
+  state: optionalStateField,
+  kind: kindField,
+  stand: z.string().refine(isPlaceId, "Give a stop's id.").optional(),
+  maxBytes: z.coerce.number({ error: 'Give a number of bytes.' }).optional(),
+  ...downloadFields,
+});
+
 export default async (app, { db, replyTexts }) => {
   const sendList = createListSender(db, replyTexts);
   const findList = createListFinder(db);
-  const findJourneys = createJourneyFinder(db);
+  const findJourneys = createJourneyFinder(db, replyTexts);
   const serveList = (path, schema, listFor) =>
     app.get(path, { schema }, async (request, reply) =>
       sendList(request, reply, await listFor(request))
@@ -38,8 +46,8 @@ export default async (app, { db, replyTexts }) => {
       response: replies(searchReplySchema),
     },
     ({ query }) => {
-      const { from, fromState, fromKind, to, toState, toKind } = query;
-      const names = JSON.stringify([from, fromState, fromKind, to, toState, toKind]);
+      const { from, fromState, fromKind, to, toState, toKind, spellings } = query;
+      const names = JSON.stringify([from, fromState, fromKind, to, toState, toKind, spellings]);
       return findList(names, () => findSearch(db, query));
     }
   );
@@ -59,10 +67,20 @@ export default async (app, { db, replyTexts }) => {
     {
       summary: 'Every bus that leaves a city',
       params: z.object({ city: searchField }),
-      querystring: z.object({ state: optionalStateField, kind: kindField, ...downloadFields }),
+      querystring: boardQuerySchema,
       response: replies(boardReplySchema),
     },
     ({ params: { city }, query }) =>
-      findList(JSON.stringify([city, query.state, query.kind]), () => findBoard(db, city, query))
+      findList(
+        JSON.stringify([
+          city,
+          query.state,
+          query.kind,
+          query.spellings,
+          query.stand,
+          query.maxBytes,
+        ]),
+        () => findBoard(db, city, query)
+      )
   );
 };

@@ -10,7 +10,7 @@ import {
 import { blockForReport, blockForRoute, findBlocks, liftBlock } from '../../community/blocks.js';
 import { closeReport, hideRoute, restoreRoute } from '../../community/moderation.js';
 import { findQueue } from '../../community/queue.js';
-import { write } from '../../database/write.js';
+import { writeRoutes } from '../../names/spellings.js';
 import { idParams, replies } from '../fields.js';
 import { forModerators } from '../guards.js';
 import { sendJson } from '../send.js';
@@ -37,7 +37,7 @@ export default async (app, context) => {
       `/moderation/${path}`,
       forModerators(db, { ...schema, params: idParams, response: replies(decisionReplySchema) }),
       async ({ params, body }) => {
-        const outcome = await write(context, (change) => decide(change, params.id, body));
+        const outcome = await writeRoutes(context, (change) => decide(change, params.id, body));
         return { ok: true, changed: Boolean(outcome), ...(outcome?.id && { block: outcome }) };
       }
     );

@@ -10,7 +10,7 @@ import { isCreator, requireRoute, requireSightOf } from '../../community/access.
 import { deleteRoute, editRoute, submitRoute } from '../../community/submissions.js';
 import { castVote, findVote } from '../../community/votes.js';
 import { withWhyHidden } from '../../community/whyHidden.js';
-import { write } from '../../database/write.js';
+import { writeRoutes } from '../../names/spellings.js';
 import { badInput } from '../../refusal.js';
 import { idParams, replies } from '../fields.js';
 import { forAnyone, forInstalls } from '../guards.js';
@@ -47,7 +47,7 @@ export default async (app, context) => {
       response: replies(detailReplySchema, [200, 201]),
     }),
     async ({ body, installId }, reply) => {
-      const { route, isNew } = await write(context, (change) =>
+      const { route, isNew } = await writeRoutes(context, (change) =>
         submitRoute(change, installId, body)
       );
       return sendDetail(reply.code(isNew ? 201 : 200), route, installId);
@@ -61,7 +61,9 @@ export default async (app, context) => {
       if (body.id && body.id !== params.id) {
         throw badInput(['id'], 'This must be the id of the route that is being edited.');
       }
-      const route = await write(context, (change) => editRoute(change, installId, params.id, body));
+      const route = await writeRoutes(context, (change) =>
+        editRoute(change, installId, params.id, body)
+      );
       return sendDetail(reply, route, installId, { clearedVotes: route.clearedVotes });
     }
   );
@@ -74,7 +76,7 @@ export default async (app, context) => {
       response: replies(okReplySchema),
     }),
     async ({ params, installId }) => {
-      await write(context, (change) => deleteRoute(change, installId, params.id));
+      await writeRoutes(context, (change) => deleteRoute(change, installId, params.id));
       return { ok: true };
     }
   );
@@ -83,7 +85,9 @@ export default async (app, context) => {
     '/routes/:id/vote',
     forInstalls({ summary: 'Vote on a route', body: voteBodySchema, ...oneRoute }),
     async ({ params, body, installId }, reply) => {
-      const route = await write(context, (change) => castVote(change, installId, params.id, body));
+      const route = await writeRoutes(context, (change) =>
+        castVote(change, installId, params.id, body)
+      );
       return sendDetail(reply, route, installId, { myVote: body.value });
     }
   );

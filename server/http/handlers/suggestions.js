@@ -1,7 +1,6 @@
 import { normalizeName, suggestionsReplySchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
-import { findBusiestCities } from '../../suggestions/busiestCities.js';
 import { createDirectory } from '../../suggestions/directory.js';
 import { replies } from '../fields.js';
 
@@ -44,6 +43,6 @@ export default async (app, { db }) => {
   app.get('/cities', CITIES, async ({ query: { q } }) => ({
     suggestions: await (normalizeName(q)
       ? directory.suggestBoards(q, MAX_CITIES)
-      : findBusiestCities(db, MAX_CITIES)),
+      : directory.busiestBoards(MAX_CITIES)),
   }));
 };

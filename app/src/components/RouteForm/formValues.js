@@ -3,8 +3,8 @@ import {
   findState,
   isNamedAsCity,
   isPlaceId,
-  returnTrip,
-  shiftTrip,
+  reverseStops,
+  shiftStops,
   tidyName,
   timeField,
 } from '@local-bus-timetable/rules';
@@ -62,7 +62,7 @@ export const valuesOfRoute = ({ route, places }) => ({
 
 const anotherTrip = (stops, time) =>
   hasTime({ time })
-    ? shiftTrip(stops, time)
+    ? shiftStops(stops, time)
     : stops.map((stop, index) => ({ ...stop, time: index === 0 ? time : '', dayOffset: 0 }));
 
 /** A trip that is `like` a route, or that goes `back`, and leaves at a `time` that may be half typed. */
@@ -70,6 +70,6 @@ export const valuesOfTrip = (source, purpose, time) => {
   const { stops, ...values } = valuesOfRoute(source);
   return {
     ...values,
-    stops: purpose === 'back' ? returnTrip(stops, time) : anotherTrip(stops, time),
+    stops: purpose === 'back' ? reverseStops(stops, time) : anotherTrip(stops, time),
   };
 };

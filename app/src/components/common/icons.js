@@ -1,6 +1,6 @@
 // Material Design Icons, listed one by one so that only these ship, and no icon font.
-
 export { default as alertCircleOutline } from '@iconify-icons/mdi/alert-circle-outline';
+export { default as alertOutline } from '@iconify-icons/mdi/alert-outline';
 export { default as arrowDown } from '@iconify-icons/mdi/arrow-down';
 export { default as arrowLeft } from '@iconify-icons/mdi/arrow-left';
 export { default as arrowUp } from '@iconify-icons/mdi/arrow-up';

@@ -13,12 +13,12 @@ import names from './names.json';
 import network from './network.json';
 import notices from './notices.json';
 import picker from './picker.json';
-import places from './places.json';
 import problems from './problems.json';
 import report from './report.json';
 import results from './results.json';
 import saved from './saved.json';
 import shell from './shell.json';
+import states from './states.json';
 import time from './time.json';
 import update from './update.json';
 
@@ -38,12 +38,12 @@ export default {
   network,
   notices,
   picker,
-  places,
   problems,
   report,
   results,
   saved,
   shell,
+  states,
   time,
   update,
 };

@@ -1,12 +1,11 @@
-// Twins are names that sound the same: Patiala and Patiyala, Deoghar and देवघर. The rule is much
-// stricter than the matcher's, since a pointer to a twin says "this is your town".
+// When two names sound the same: Patiala and Patiyala, Deoghar and देवघर. The rule is much stricter
+// than the matcher's, since it can say that they are one town.
 
 import { wordsOf } from './forms.js';
 import { namesOfTown } from './otherNames.js';
 import { romanize } from './romanize.js';
-import { normalizeName } from '../names.js';
-import { oncePerObject } from '../once.js';
-import { targetKey } from '../targets.js';
+import { seatInHindi } from '../districtSeats.js';
+import { oncePerObject } from '../lookups.js';
 
 const ADDRESS = /,[^,]+, *india$/i;
 
@@ -50,30 +49,8 @@ export const soundKey = (name) => {
   return withoutWeakVowels(RESPELLINGS.reduce((text, rule) => text.replace(...rule), spelling));
 };
 
-/** The sounds of a name, and of the other names of a town that has several. */
-export const soundsOf = oncePerObject(({ kind, name, state }) => {
-  const others = kind === 'stop' ? [] : namesOfTown({ city: name, state });
-  return [...new Set([name, ...others].map(soundKey))];
+/** The sound of a town's usual name, so that it is the same for each of its names in either script. */
+export const townSound = oncePerObject(({ city, state }) => {
+  const town = seatInHindi(city, state) ?? { city, state };
+  return soundKey(namesOfTown(town)[0] ?? town.city);
 });
-
-const soundAlike = (a, b) => soundsOf(a).some((sound) => soundsOf(b).includes(sound));
-
-const cityOf = oncePerObject(({ city, state }) => ({ kind: 'city', name: city, state }));
-
-/**
- * Whether `other`, a target, may be `place` under another spelling. Twin stops are in one city or in
- * twin cities, or every "Bus Stand" would be a twin. `place` may be only typed, with no state.
- */
-export const isTwin = (place, other) => {
-  if (place.state && place.state !== other.state) return false;
-  if (!soundAlike(place, other)) return false;
-  if (place.kind === 'typed') return normalizeName(place.name) !== normalizeName(other.name);
-  return (
-    place.kind === other.kind &&
-    targetKey(place) !== targetKey(other) &&
-    soundAlike(cityOf(place), cityOf(other))
-  );
-};
-
-/** Those of the targets or suggestions that are twins of `place`. */
-export const twinsOf = (place, targets) => targets.filter((other) => isTwin(place, other));

@@ -8,7 +8,7 @@ const HALF_DAY = MINUTES_PER_DAY / 2;
 const timingAt = (minute) => ({ time: toTime(minute), dayOffset: dayOf(minute) });
 
 /** The same stops for a bus that sets out at `time`, with the same minutes between them. */
-export const shiftTrip = (stops, time) => {
+export const shiftStops = (stops, time) => {
   const shift = parseTime(time) - stopMinute(stops[0]);
   return stops.map((stop) =>
     stop.isUntimed ? { ...stop, dayOffset: 0 } : { ...stop, ...timingAt(stopMinute(stop) + shift) }
@@ -19,7 +19,7 @@ export const shiftTrip = (stops, time) => {
  * The stops in reverse, for a bus that sets out at `time`. The way back may be quicker or slower,
  * so nothing is known of its other times.
  */
-export const returnTrip = (stops, time) =>
+export const reverseStops = (stops, time) =>
   [...stops].reverse().map((stop, index) => ({
     ...stop,
     time: index > 0 ? '' : time,

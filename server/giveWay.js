@@ -1,0 +1,24 @@
+import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
+
+const inTurn = pLimit(1);
+
+/**
+ * Awaited between the steps of long work. However many are at it, only one step is taken before
+ * other requests get their turn.
+ */
+export const giveWay = () => inTurn(() => setImmediate());
+
+const STEP_MS = 5;
+
+/** Runs a generator to its end, giving way now and then, and resolves to what it returns. */
+export const runGivingWay = async (steps) => {
+  for (;;) {
+    const end = performance.now() + STEP_MS;
+    while (performance.now() < end) {
+      const { done, value } = steps.next();
+      if (done) return value;
+    }
+    await giveWay();
+  }
+};

@@ -1,0 +1,61 @@
+// Places as replies give them: with their town's spellings, and what they were moved from.
+
+import { groupBy } from '@local-bus-timetable/rules';
+import { sql } from 'kysely';
+
+import { reusable } from '../database/reusable.js';
+
+const selectMoved = reusable(
+  (itemsOf) => sql`
+    select 'stop' as "kind", "movedTo" as "now", "id", "name", "state" from "places"
+      where "movedTo" in (${itemsOf('places', 'integer')})
+    union all select 'town', "movedToPlace", null, "name", "state" from "cities"
+      where "movedToPlace" in (${itemsOf('places', 'integer')})
+    union all select 'city', "movedTo", null, "name", "state" from "cities"
+      where "movedTo" in (${itemsOf('cities', 'integer')})`
+);
+
+const selectPlacesBy = (column, type) =>
+  reusable(
+    (itemsOf) => sql`
+      select places."number", "id", places."name", "city", places."state", places."routeCount",
+        "cityNumber", "townNumber", "spellings", cities."routeCount" as "cityRouteCount", "departureCount"
+      from "places" join "cities" on cities."number" = "cityNumber"
+      where ${sql.ref(column)} in (${itemsOf('values', type)})`
+  );
+
+const SELECT_BY = {
+  id: selectPlacesBy('id', 'text'),
+  townNumber: selectPlacesBy('townNumber', 'integer'),
+};
+
+const ifAny = (items) => (items.length > 0 ? items : undefined);
+
+const asCity = ({ name, state }) => ({ city: name, state });
+
+/** By `id` or `townNumber`: rows with their numbers and counts, the `place`, and its `formerStops`. */
+export const findPublicPlaces = async (db, column, values) => {
+  const rows = await SELECT_BY[column](db, { values: JSON.stringify(values) });
+  const listOf = (name) => JSON.stringify(rows.map((row) => row[name]));
+  const moves = await selectMoved(db, { places: listOf('number'), cities: listOf('cityNumber') });
+  const byTarget = groupBy(moves, ({ kind, now }) => kind + now);
+  const moved = (kind, number) => byTarget.get(kind + number) ?? [];
+
+  for (const row of rows) {
+    const { id, name, city, state, number } = row;
+    row.formerStops = moved('stop', number);
+    row.place = {
+      id,
+      name,
+      city,
+      state,
+      spellings: JSON.parse(row.spellings) ?? undefined,
+      movedFrom: ifAny([
+        ...row.formerStops.map((stop) => ({ id: stop.id })),
+        ...moved('town', number).map(asCity),
+      ]),
+      cityMovedFrom: ifAny(moved('city', row.cityNumber).map(asCity)),
+    };
+  }
+  return rows;
+};
