@@ -7,6 +7,7 @@ import { openFile, readLines } from './readLines.js';
 import { setting } from './settings.js';
 import { write } from '../database/write.js';
 import { describeError } from '../log.js';
+import { settleSpellings } from '../names/spellings.js';
 import { badInput, refusalOfIssues } from '../refusal.js';
 import { addRoutes } from '../timetable/addRoutes.js';
 import { identifyStops } from '../timetable/places.js';
@@ -89,6 +90,7 @@ const loadLines = async (db, lines, totals) => {
     }
   }
   await storeBatch();
+  await write({ db, clock: Date.now }, settleSpellings);
 };
 
 export const load = async (path) => {

@@ -79,3 +79,11 @@ test('a long file is loaded in several writes, none of them lost', async (t) => 
   const { routes, places } = await (await startApi(t, { url })).rider.board('Dumka');
   assert.deepEqual([routes.length, places.length], [100, 199]);
 });
+
+test("a town's spellings are joined by the end of a load", async (t) => {
+  const url = await sharedDatabase(t);
+  const buses = [bus('Dumka 07:00', 'Hansdiha 08:00'), bus('Dumka 09:00', 'Hansdeeha 10:00')];
+  await load(t, url, buses.map((body) => JSON.stringify(body)).join('\n'));
+  const { places } = await (await startApi(t, { url })).rider.board('Dumka');
+  assert.equal(places.filter(({ spellings }) => spellings?.length === 2).length, 2);
+});
