@@ -65,7 +65,8 @@ export const PROBLEMS = {
     unknown: 'There is no such report.',
   },
   dailyLimit: {
-    route: overLimit('route'),
+    // A server can raise this limit, so the sentence has no number.
+    route: 'You have added all the routes that one day allows. Send this one on another day.',
     vote: overLimit('vote'),
     report: overLimit('report'),
     edit: overLimit('edit'),

@@ -24,6 +24,7 @@ const readServerSettings = () => ({
   port: setting('PORT'),
   contact: setting('CONTACT'),
   requestsPerMinute: setting('REQUESTS_PER_MINUTE'),
+  routesPerDay: setting('ROUTES_PER_DAY'),
   trustProxy: setting('TRUST_PROXY').join(',') || false,
 });
 

@@ -1,11 +1,16 @@
+import { DAILY_LIMITS } from '@local-bus-timetable/rules';
 import { isIP } from 'node:net';
 import * as z from 'zod';
 
 import { CommandError } from './commandError.js';
 import { isPostgresUrl } from '../database/open.js';
 
-const wholeNumber = (max, error) =>
-  z.string().regex(/^\d+$/, error).transform(Number).pipe(z.number().max(max, error));
+const wholeNumber = (min, max, error) =>
+  z
+    .string()
+    .regex(/^\d+$/, error)
+    .transform(Number)
+    .pipe(z.number().min(min, error).max(max, error));
 
 const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -21,7 +26,7 @@ const proxiesOf = (text) => {
 };
 
 const SETTINGS = {
-  PORT: wholeNumber(65_535, 'must be a number from 0 to 65535').default(3000),
+  PORT: wholeNumber(0, 65_535, 'must be a number from 0 to 65535').default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATABASE_URL: z
     .string()
@@ -30,7 +35,12 @@ const SETTINGS = {
       "must be a SQLite file's path, or start with postgres://"
     )
     .default('timetable.sqlite'),
-  REQUESTS_PER_MINUTE: wholeNumber(1e9, 'must be a whole number, or 0 for no limit').default(6000),
+  REQUESTS_PER_MINUTE: wholeNumber(0, 1e9, 'must be a whole number, or 0 for no limit').default(
+    6000
+  ),
+  ROUTES_PER_DAY: wholeNumber(1, 1e6, 'must be a number from 1 to 1000000').default(
+    DAILY_LIMITS.route
+  ),
   TRUST_PROXY: z
     .string()
     .transform(proxiesOf)

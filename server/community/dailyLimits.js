@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { Refusal } from '../refusal.js';
 
 /** Counts a new route, vote or report. A refusal later in the write takes the count back. */
-export const countTowardsLimit = async (change, installId, kind) => {
+export const countTowardsLimit = async (change, installId, kind, limit = DAILY_LIMITS[kind]) => {
   const day = dayOf(indiaMinute(change.now));
   const countToday = sql`case when "dailyCounts"."day" = ${day} then "dailyCounts"."count" + 1 else 1 end`;
   const { count } = await change.db
@@ -13,12 +13,12 @@ export const countTowardsLimit = async (change, installId, kind) => {
     .onConflict((row) => row.columns(['installId', 'kind']).doUpdateSet({ day, count: countToday }))
     .returning('count')
     .executeTakeFirst();
-  if (count > DAILY_LIMITS[kind]) {
+  if (count > limit) {
     throw new Refusal(429, 'daily_limit', PROBLEMS.dailyLimit[kind]);
   }
 };
 
-export const findRoutesLeft = async (db, installId, now) => {
+export const findRoutesLeft = async (db, installId, now, routesPerDay) => {
   const today = await db
     .selectFrom('dailyCounts')
     .select('count')
@@ -26,5 +26,5 @@ export const findRoutesLeft = async (db, installId, now) => {
     .where('kind', '=', 'route')
     .where('day', '=', dayOf(indiaMinute(now)))
     .executeTakeFirst();
-  return DAILY_LIMITS.route - (today?.count ?? 0);
+  return Math.max(0, routesPerDay - (today?.count ?? 0));
 };

@@ -63,7 +63,8 @@ const hideOriginal = async (change, installId, id) => {
 export const submitRoute = async (
   change,
   installId,
-  { id = randomUUID(), replaces, ...content }
+  { id = randomUUID(), replaces, ...content },
+  routesPerDay
 ) => {
   const stored = await findRoute(change.db, id);
   if (stored) {
@@ -71,7 +72,7 @@ export const submitRoute = async (
     return { route: stored, isNew: false };
   }
   await requireUnblocked(change.db, installId);
-  await countTowardsLimit(change, installId, 'route');
+  await countTowardsLimit(change, installId, 'route', routesPerDay);
   if (replaces) await hideOriginal(change, installId, replaces);
   const [{ route, refusal }] = await addRoutes(change, [{ id, ...content }], installId);
   if (refusal) throw refusal;

@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
-import { LIMITS } from '@local-bus-timetable/rules';
+import { DAILY_LIMITS, LIMITS } from '@local-bus-timetable/rules';
 import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
@@ -49,6 +49,7 @@ export const buildApp = async ({
   isDemo = false,
   contact,
   requestsPerMinute = 0,
+  routesPerDay = DAILY_LIMITS.route,
   trustProxy = false,
   requestTimeout = 30_000,
   webAppFolder = WEB_APP_FOLDER,
@@ -79,7 +80,15 @@ export const buildApp = async ({
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
   await serveWebApp(app, webAppFolder);
 
-  const context = { db, clock, health, isDemo, contact, replyTexts: createReplyTexts(db) };
+  const context = {
+    db,
+    clock,
+    health,
+    isDemo,
+    contact,
+    routesPerDay,
+    replyTexts: createReplyTexts(db),
+  };
   const subjects = [
     service,
     routes,

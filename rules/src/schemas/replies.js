@@ -179,7 +179,10 @@ export const configReplySchema = z.object({
   isDemo: z.boolean(),
 });
 
-export const limitsReplySchema = z.object({ routesLeft: z.int() });
+export const limitsReplySchema = z.object({
+  routesLeft: z.int(),
+  routesPerDay: z.int().optional(),
+});
 
 export const okReplySchema = z.object({ ok: z.literal(true) });
 

@@ -14,7 +14,7 @@ import { forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
 
 export default async (app, context) => {
-  const { db, replyTexts, clock } = context;
+  const { db, replyTexts, clock, routesPerDay } = context;
 
   app.post(
     '/reports',
@@ -47,6 +47,9 @@ export default async (app, context) => {
       summary: 'How many more routes one may add today',
       response: replies(limitsReplySchema),
     }),
-    async ({ installId }) => ({ routesLeft: await findRoutesLeft(db, installId, clock()) })
+    async ({ installId }) => ({
+      routesLeft: await findRoutesLeft(db, installId, clock(), routesPerDay),
+      routesPerDay,
+    })
   );
 };

@@ -17,7 +17,7 @@ import { forAnyone, forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
 
 export default async (app, context) => {
-  const { db, replyTexts } = context;
+  const { db, replyTexts, routesPerDay } = context;
   const oneRoute = { params: idParams, response: replies(detailReplySchema) };
 
   const sendDetail = async (reply, route, installId, more) => {
@@ -48,7 +48,7 @@ export default async (app, context) => {
     }),
     async ({ body, installId }, reply) => {
       const { route, isNew } = await writeRoutes(context, (change) =>
-        submitRoute(change, installId, body)
+        submitRoute(change, installId, body, routesPerDay)
       );
       return sendDetail(reply.code(isNew ? 201 : 200), route, installId);
     }
