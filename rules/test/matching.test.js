@@ -239,3 +239,13 @@ test('any text is a query', () => {
     { seed: 1, numRuns: 500 }
   );
 });
+
+test('among more alike names than are compared, the last is found by its name or its town', () => {
+  const stands = Array.from({ length: 25_000 }, (_, n) => stop('Bus Stand', `Rampur${n}`));
+  const { suggest } = createMatcher([...stands, city('Rampur24999')]);
+  let compared = 0;
+  suggest('bus', 1, (each) => ++compared && each);
+  assert.ok(compared < stands.length);
+  assert.deepEqual(suggest('rampur24999', 1), [city('Rampur24999')]);
+  assert.deepEqual(suggest('bus stand rampur24999', 1), [stands.at(-1)]);
+});

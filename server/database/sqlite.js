@@ -36,7 +36,7 @@ const createDriver = (path) => {
   const reader = path === ':memory:' ? undefined : connect(path);
   const writer = reader ? connectOnThread(path) : connect(path);
   const inTurn = pLimit(1);
-  const command = (sql) => writer.run({ sql, parameters: [] });
+  const command = async (sql) => writer.run({ sql, parameters: [] });
 
   return {
     init: async () => {},
@@ -51,8 +51,9 @@ const createDriver = (path) => {
       // One that reads before it writes would fail, rather than wait, if another process is writing.
       await command(accessMode === 'read only' ? 'begin' : 'begin immediate');
     },
-    commitTransaction: async () => command('commit'),
-    rollbackTransaction: async () => command('rollback'),
+    commitTransaction: () => command('commit'),
+    // On a full disk SQLite has rolled back already, and saying so would hide the cause.
+    rollbackTransaction: () => command('rollback').catch(() => {}),
     releaseConnection: async (connection) => connection.endTurn?.(),
     destroy: () =>
       inTurn(async () => {

@@ -5,6 +5,7 @@ import { cityKey, cityTarget, createMatcher, targetKey } from '@local-bus-timeta
 import pLimit from 'p-limit';
 
 import { readGazetteer } from './gazetteer.js';
+import { createStopOffers } from './stops.js';
 import { findBusiestTowns, findChangedCities, readTowns } from './towns.js';
 import { chunksOf } from '../database/chunks.js';
 import { lastChangeNumber } from '../database/write.js';
@@ -22,6 +23,7 @@ const asSent = ({ departures, otherNames, ...suggestion }) => suggestion;
 
 export const createDirectory = (db) => {
   const matcher = createMatcher();
+  const catchUpStops = createStopOffers(db, matcher);
   const offeredByCity = new Map();
   let towns = null;
   let seen = 0;
@@ -48,7 +50,9 @@ export const createDirectory = (db) => {
       const latest = await lastChangeNumber(db);
       if (!towns) await offerTowns();
       if (latest === seen) return;
-      for (const numbers of chunksOf(await findChangedCities(db, seen), CITIES_PER_QUERY)) {
+      const cityNumbers = await findChangedCities(db, seen);
+      await catchUpStops(seen, cityNumbers);
+      for (const numbers of chunksOf(cityNumbers, CITIES_PER_QUERY)) {
         const changed = await readTowns(db, numbers);
         numbers.forEach(withdraw);
         changed.forEach((suggestions, number) => offeredByCity.set(number, suggestions));

@@ -6,16 +6,14 @@ import {
   formerNames,
   groupBy,
   isNamedAsCity,
-  placeKey,
-  STATES,
   stopTarget,
   suggestionsOfTown,
+  targetKey,
   withOtherNames,
 } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
 import { reusable } from '../database/reusable.js';
-import { sumOf } from '../timetable/meanings.js';
 import { findPublicPlaces } from '../timetable/publicPlaces.js';
 
 /** The numbers of the cities that changed or went after that change, and of their towns. */
@@ -48,36 +46,51 @@ const countBuses = reusable(sql`
   from "cities" cross join "cityCalls"
   where "townNumber" = ${'townNumber'} and "cityNumber" = "number" and "stopCount" is not null`);
 
-const stopOf = (rows) => {
-  const target = stopTarget(
-    (rows.find((row) => row.cityNumber === row.townNumber) ?? rows[0]).place
-  );
-  const names = rows.flatMap(({ place, formerStops }) => [
-    ...formerNames(target, place),
-    ...formerStops.map(({ name }) => name),
-  ]);
-  return withOtherNames({ ...target, buses: sumOf(rows, 'routeCount') }, names);
+/** Of each city, the stop of its own name and one other, which is enough to describe the town. */
+const selectSomeStops = reusable(
+  (itemsOf) => sql`
+    select
+      (select "id" from "places" where "cityNumber" = cities."number" and "routeCount" > 0
+        and "normalizedName" = cities."normalizedName" limit 1) as "own",
+      (select "id" from "places" where "cityNumber" = cities."number" and "routeCount" > 0
+        and "normalizedName" <> cities."normalizedName" limit 1) as "other"
+    from "cities" where "townNumber" in (${itemsOf('numbers', 'integer')})`
+);
+
+export const stopOf = ({ place, formerStops, routeCount }) => {
+  const target = stopTarget(place);
+  const names = [...formerNames(target, place), ...formerStops.map(({ name }) => name)];
+  return withOtherNames({ ...target, buses: routeCount }, names);
 };
 
-/** By number, the suggestions of those that are towns with buses. The town's is first, and has its `departures`. */
-export const readTowns = async (db, numbers) => {
-  const served = (await findPublicPlaces(db, 'townNumber', numbers)).filter(
-    ({ routeCount }) => routeCount > 0
+/** One stop, from what it is under each spelling of its town. The first is the one shown. */
+export const joinStops = (spellings) =>
+  spellings.reduce((stop, { buses, otherNames = [] }) =>
+    withOtherNames({ ...stop, buses: stop.buses + buses }, [
+      ...(stop.otherNames ?? []),
+      ...otherNames,
+    ])
   );
-  // One copy of each state's name, rather than 100,000.
-  for (const { place } of served) place.state = STATES.find((state) => state === place.state);
+
+const isShown = ({ cityNumber, townNumber }) => cityNumber === townNumber;
+
+/** By number, those that are towns with buses: each with its `departures`, then the stop of its name. */
+export const readTowns = async (db, numbers) => {
+  const someStops = await selectSomeStops(db, { numbers: JSON.stringify(numbers) });
+  const served = await findPublicPlaces(db, someStops.flatMap(Object.values));
+  served.sort((a, b) => isShown(b) - isShown(a));
 
   const towns = new Map();
   for (const [townNumber, rows] of groupBy(served, (row) => row.townNumber)) {
     const target = cityTarget(rows[0].place);
     const [counts] = target.spellings ? await countBuses(db, { townNumber }) : rows;
     const town = { ...target, buses: counts.cityRouteCount, departures: counts.departureCount };
-    const stops = [...groupBy(rows, ({ place }) => placeKey(place)).values()].map(stopOf);
+    const stops = [...groupBy(rows.map(stopOf), targetKey).values()].map(joinStops);
     const names = rows.flatMap(({ place }) => formerNames(target, place));
-    const ownStop = stops.find(isNamedAsCity);
+    const ownNames = stops.find(isNamedAsCity)?.otherNames ?? [];
     towns.set(
       townNumber,
-      suggestionsOfTown(withOtherNames(town, [...names, ...(ownStop?.otherNames ?? [])]), stops)
+      suggestionsOfTown(withOtherNames(town, [...names, ...ownNames]), stops).filter(isNamedAsCity)
     );
   }
   return towns;

@@ -160,6 +160,16 @@ test('a stop named as its city is listed only while the city has another', async
   assert.deepEqual(await withBuses('dumka'), ['Dumka: 1']);
 });
 
+test("a stop counts the buses of each spelling of its town, and outlives one's deletion", async (t) => {
+  const { withBuses, send } = await start(t, bus('Tower Chowk, Deoghar', 'Godda'));
+  assert.deepEqual(await withBuses('tower'), ['Tower Chowk, Deoghar: 1']);
+  const other = bus('Tower Chowk, Devghar', 'Tower Road, Devghar', 'Godda');
+  const { route } = await send('POST', '/routes', other);
+  assert.deepEqual(await withBuses('tower'), ['Tower Chowk, Deoghar: 2', 'Tower Road, Deoghar: 1']);
+  await send('DELETE', `/routes/${route.id}`);
+  assert.deepEqual(await withBuses('tower'), ['Tower Chowk, Deoghar: 1']);
+});
+
 test('a large write that bypasses the server shows at once, to everyone who is asking', async (t) => {
   const { seed, withBuses } = await start(t, bus('Dumka', 'Godda'));
   await withBuses('dumka');

@@ -19,7 +19,8 @@ import { sql } from 'kysely';
 import { placeIdOf } from './places.js';
 import { reusable } from '../database/reusable.js';
 
-/** A name such as "Bus Stand" fits thousands of stops. The busiest are offered. */
+/** A name such as "Bus Stand" fits thousands of stops. The busiest of the first so many are offered. */
+const MAX_NAMESAKES = 5000;
 const MAX_CHOICES = 50;
 
 /** More than one town's spellings, which is enough to tell that a sound has no one meaning. */
@@ -45,9 +46,11 @@ const citiesBy = (column, limit) =>
 const stopsBy = (table, column, leadsTo) =>
   reusable(sql`
     select ${CITY_COLUMNS}, places."id", places."name", places."routeCount", places."number" as "placeNumber"
-    from ${sql.table(table)} named cross join "places" cross join "cities"
-    where named.${sql.ref(column)} = ${'text'} and ${IN_STATE}
-      and places."number" = ${leadsTo} and places."routeCount" > 0
+    from (
+      select * from ${sql.table(table)} named where ${sql.ref(column)} = ${'text'} and ${IN_STATE}
+      order by "number" limit ${sql.lit(MAX_NAMESAKES)}
+    ) named cross join "places" cross join "cities"
+    where places."number" = ${leadsTo} and places."routeCount" > 0
       and cities."number" = places."cityNumber"
     order by places."routeCount" desc, places."number" limit ${sql.lit(MAX_CHOICES)}`);
 
@@ -71,7 +74,7 @@ const targetOf = (row, withSpellings) => {
   });
 };
 
-export const sumOf = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
+const sumOf = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
 
 const endOf = (rows) => {
   // Several old names can lead to one row.

@@ -40,7 +40,7 @@ export const createPlaceTexts = (db) => {
       texts.set(code, text);
       if (!text) missingIds.push(`p_${code}`);
     }
-    const rows = missingIds.length > 0 ? await findPublicPlaces(db, 'id', missingIds) : [];
+    const rows = missingIds.length > 0 ? await findPublicPlaces(db, missingIds) : [];
     for (const { place } of rows) {
       const text = JSON.stringify(place);
       texts.set(codeOf(place), text);

@@ -1,6 +1,6 @@
 // Places as replies give them: with their town's spellings, and what they were moved from.
 
-import { groupBy } from '@local-bus-timetable/rules';
+import { groupBy, STATES } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
 import { reusable } from '../database/reusable.js';
@@ -15,27 +15,21 @@ const selectMoved = reusable(
       where "movedTo" in (${itemsOf('cities', 'integer')})`
 );
 
-const selectPlacesBy = (column, type) =>
-  reusable(
-    (itemsOf) => sql`
-      select places."number", "id", places."name", "city", places."state", places."routeCount",
-        "cityNumber", "townNumber", "spellings", cities."routeCount" as "cityRouteCount", "departureCount"
-      from "places" join "cities" on cities."number" = "cityNumber"
-      where ${sql.ref(column)} in (${itemsOf('values', type)})`
-  );
-
-const SELECT_BY = {
-  id: selectPlacesBy('id', 'text'),
-  townNumber: selectPlacesBy('townNumber', 'integer'),
-};
+const selectPlaces = reusable(
+  (itemsOf) => sql`
+    select places."number", "id", places."name", "city", places."state", places."routeCount",
+      "cityNumber", "townNumber", "spellings", cities."routeCount" as "cityRouteCount", "departureCount"
+    from "places" join "cities" on cities."number" = "cityNumber"
+    where "id" in (${itemsOf('ids', 'text')})`
+);
 
 const ifAny = (items) => (items.length > 0 ? items : undefined);
 
 const asCity = ({ name, state }) => ({ city: name, state });
 
-/** By `id` or `townNumber`: rows with their numbers and counts, the `place`, and its `formerStops`. */
-export const findPublicPlaces = async (db, column, values) => {
-  const rows = await SELECT_BY[column](db, { values: JSON.stringify(values) });
+/** Rows with their numbers and counts, the `place`, and its `formerStops`. */
+export const findPublicPlaces = async (db, ids) => {
+  const rows = await selectPlaces(db, { ids: JSON.stringify(ids) });
   const listOf = (name) => JSON.stringify(rows.map((row) => row[name]));
   const moves = await selectMoved(db, { places: listOf('number'), cities: listOf('cityNumber') });
   const byTarget = groupBy(moves, ({ kind, now }) => kind + now);
@@ -48,7 +42,8 @@ export const findPublicPlaces = async (db, column, values) => {
       id,
       name,
       city,
-      state,
+      // One copy of each state's name, since the directory keeps 100,000 places.
+      state: STATES.find((each) => each === state),
       spellings: JSON.parse(row.spellings) ?? undefined,
       movedFrom: ifAny([
         ...row.formerStops.map((stop) => ({ id: stop.id })),

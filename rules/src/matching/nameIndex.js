@@ -6,6 +6,19 @@ import { LIMITS } from '../limits.js';
 // Each typed word costs a scan. A longer name is still found whole, or by its first words.
 const MAX_TYPED_WORDS = 6;
 
+// These bound the work, however many names are alike. A longer text is compared with fewer words.
+const MOST_LETTERS_COMPARED = 20_000;
+const MOST_NAMES_COMPARED = 20_000;
+
+/** The names that have these words, those of the closest word first. */
+const namesWith = (costs, most) => {
+  const names = [];
+  for (const [word] of [...costs].sort((a, b) => a[1] - b[1])) {
+    for (const name of word.names ?? []) if (names.push(name) >= most) return names;
+  }
+  return names;
+};
+
 /** Finds names by their words. Each word of the vocabulary lists the `names` that have it. */
 export const createNameIndex = () => {
   const { intern, candidatesFor } = createVocabulary();
@@ -37,9 +50,9 @@ export const createNameIndex = () => {
     }
   };
 
-  const costsOf = (typed, wordCost) => {
+  const costsOf = (typed, wordCost, most) => {
     const costs = new Map();
-    for (const word of candidatesFor(typed)) {
+    for (const word of candidatesFor(typed, most)) {
       const cost = wordCost(typed, word);
       if (cost < Infinity) costs.set(word, cost);
     }
@@ -50,20 +63,19 @@ export const createNameIndex = () => {
   const find = (text, { wordCost, strayCost, cityOnly }, onMatch) => {
     const written = wordsOf(text.trim().slice(0, LIMITS.searchText));
     if (written.length === 0) return;
+    const most = Math.ceil(MOST_LETTERS_COMPARED / written.join('').length);
     const words = written
       .slice(0, MAX_TYPED_WORDS)
       .map(typedFormsOf)
-      .map((typed) => ({ costs: costsOf(typed, wordCost), strayCost: strayCost(typed) }));
+      .map((typed) => ({ costs: costsOf(typed, wordCost, most), strayCost: strayCost(typed) }));
     const whole =
-      words.length > 1 ? costsOf(typedFormsOf(written.join('')), wordCost) : words[0].costs;
+      words.length > 1 ? costsOf(typedFormsOf(written.join('')), wordCost, most) : words[0].costs;
     const query = { whole, words, cityOnly };
 
     for (const costs of new Set([whole, ...words.map((word) => word.costs)])) {
-      for (const word of costs.keys()) {
-        for (const name of word.names ?? []) {
-          const cost = nameCost(name, query);
-          if (cost < Infinity) onMatch(name, cost);
-        }
+      for (const name of namesWith(costs, MOST_NAMES_COMPARED / words.length)) {
+        const cost = nameCost(name, query);
+        if (cost < Infinity) onMatch(name, cost);
       }
     }
   };

@@ -57,8 +57,11 @@ export const createVocabulary = () => {
     return word;
   };
 
-  /** The words that may begin as `typed` does, give or take a letter, and those most like it. */
-  const candidatesFor = (typed) => {
+  /**
+   * The word itself, those that may begin as it does, give or take a letter, and those most like it.
+   * Of each kind, the `most` that were added first.
+   */
+  const candidatesFor = (typed, most) => {
     const [first, letters, pairs] = bitsOf(typed);
     const needed = lettersOf(typed.spelling) & lettersOf(typed.sound);
     const spare = slipsInFirstLetters(typed);
@@ -67,7 +70,7 @@ export const createVocabulary = () => {
     let widest = MAX_DIFFERENCE;
     let listed = 0;
     for (let at = 0; at < bits.length; at += 3) {
-      if (bits[at] & first && countBits(needed & ~bits[at + 1]) <= spare) {
+      if (bits[at] & first && found.length < most && countBits(needed & ~bits[at + 1]) <= spare) {
         found.push(words[at / 3]);
         continue;
       }
@@ -82,7 +85,10 @@ export const createVocabulary = () => {
         widest -= 1;
       }
     }
-    return found.concat(...byDifference);
+    return found.concat(
+      byDifference.flat().slice(0, most),
+      wordsByWritten.get(typed.written) ?? []
+    );
   };
 
   return { intern, candidatesFor };

@@ -1,3 +1,4 @@
+import { cityTarget } from '@local-bus-timetable/rules';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
@@ -89,6 +90,10 @@ test('one command copies every row from SQLite, and never into a database in use
   const { route: hidden } = await source.rider.add(bus('Dumka 06:00', 'Deoghar 08:00'));
   const [{ report }] = await Promise.all(times(4, () => source.install().report(hidden)));
   await moderator.post(`/moderation/reports/${report.id}/block`);
+  const [town, spelling] = ['Jama', 'Jamma'].map((city) =>
+    cityTarget({ city, state: 'Jharkhand' })
+  );
+  await moderator.post('/moderation/spellings/part', { town, spelling });
   await source.rider.post('/push-token', { token: tokenOf('a') });
   await moderator.post('/announcements', { title: 'Strike', body: 'No buses.' });
   await addDeliveries(source.db, source.now);
