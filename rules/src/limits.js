@@ -12,4 +12,7 @@ export const LIMITS = {
 };
 
 /** What one install may send in one of India's calendar days. */
-export const DAILY_LIMITS = { route: 10, vote: 100, report: 20, edit: 50 };
+export const DAILY_LIMITS = { route: 10, vote: 100, report: 20, edit: 50, appeal: 1 };
+
+/** The same for an address. Objections are down votes and reports, of which it takes three to hide a bus. */
+export const ADDRESS_LIMITS = { routes: 300, places: 1000, votes: 3000, objections: 100 };

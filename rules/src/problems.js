@@ -54,6 +54,8 @@ export const PROBLEMS = {
     notYours: 'Only the person who added this route can change it.',
     verified: "A verified route can't be changed. Report what is wrong instead.",
     hidden: "This route is hidden, and can't be changed until it is restored.",
+    changed:
+      'This route has changed since you saw it, so the copy was not saved. Look at it again.',
   },
   vote: {
     ownRoute: "You can't vote on a route that you added.",
@@ -63,6 +65,11 @@ export const PROBLEMS = {
     noReason: 'Choose a reason.',
     noFeedback: 'Write your feedback first.',
     unknown: 'There is no such report.',
+    notItsStop: "The bus doesn't call at this stop.",
+    noTime: 'This report gives no time to change to.',
+    sameTime: 'That is the time listed already.',
+    impossibleTime:
+      "That time doesn't fit the other stops. Leave it blank, and explain in the note.",
   },
   dailyLimit: {
     // A server can raise this limit, so the sentence has no number.
@@ -70,6 +77,8 @@ export const PROBLEMS = {
     vote: overLimit('vote'),
     report: overLimit('report'),
     edit: overLimit('edit'),
+    appeal: 'A blocked phone can send one message a day. Send this one again on another day.',
+    address: 'Too much has been sent from this network today. Send this one again on another day.',
   },
   names: {
     unknown: 'No route uses this place. Choose it again.',

@@ -11,6 +11,7 @@ import {
   toTime,
 } from './clock.js';
 import { withStandInTimes } from './legs.js';
+import { groupBy } from './lookups.js';
 import { daysLater } from './serviceDays.js';
 import { VERIFY_AT_SCORE } from './status.js';
 
@@ -89,3 +90,24 @@ export const withStopAt = (route, placeId, time) => {
     : movedBy(route, nearerWay(gap));
   return corrected?.stops.at(-1).dayOffset <= 1 ? corrected : null;
 };
+
+/** What a report's right time would make of a route. Null if it has none, or that changes nothing. */
+export const correctionBy = (route, { placeId, time }) => {
+  const isListed = (stop) => stop.placeId === placeId && stop.time === time && !stop.isUntimed;
+  return time && !route.stops.some(isListed) ? withStopAt(route, placeId, time) : null;
+};
+
+/** The reports that would correct a route, in groups that agree, the largest and then the latest first. */
+export const rightTimesOf = (route, reports) => {
+  const groups = groupBy(reports, (report) => JSON.stringify(correctionBy(route, report)));
+  groups.delete('null');
+  return [...groups.values()].reverse().sort((a, b) => b.length - a.length);
+};
+
+/** Sent with a moderator's decision, which then applies only if the route is still so. */
+export const asSeen = ({ status, revision, hiddenBy, hiddenFor }) => ({
+  status,
+  revision,
+  hiddenBy,
+  hiddenFor,
+});

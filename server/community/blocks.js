@@ -2,162 +2,101 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { isBlocked, requireRoute } from './access.js';
-import { findHiders, forgetHiders, hidingByReports, standingByVotes } from './hiders.js';
-import { isModerator } from './moderators.js';
+import { requireRoute } from './access.js';
+import { applyBlock, undoBlock } from './blockEffects.js';
 import { requireReport } from './reports.js';
+import { isAsSeen } from './whyHidden.js';
 import { inChunks, insertRows } from '../database/chunks.js';
 import { joinDocuments } from '../timetable/replyTexts.js';
-import { findRoute, updateRoute } from '../timetable/routeStore.js';
 
-const BLOCK_COLUMNS = [
-  'id',
-  'who',
-  'routeId',
-  'installs',
-  'routesHidden',
-  'routesRestored',
-  'createdAt',
-];
+/** Each selects { routeNumber, installId }. */
+const BEHIND_ROUTES = {
+  author: (db) =>
+    db
+      .selectFrom('routes')
+      .select(['number as routeNumber', 'createdBy as installId'])
+      .where('createdBy', 'is not', null),
+  hiders: (db) => db.selectFrom('hiders').selectAll().where('mutedUntil', 'is', null),
+  voters: (db) => db.selectFrom('votes').selectAll().where('value', '=', 1),
+};
 
-const installsOf = (db, block) =>
-  db.selectFrom('blockedInstalls').select('installId').where('blockNumber', '=', block.number);
-
-const routesBy = (db, block) =>
-  db.selectFrom('routes').select('id').where('createdBy', 'in', installsOf(db, block));
-
-/** The routes where a moderator has resolved a hider's report, and so agreed with it. */
-const upheldRoutes = (db) =>
+/** No moderator can be blocked, and nobody twice. */
+const blockable = (db, installs) =>
   db
-    .selectFrom('hiders')
-    .innerJoin('routes', 'routes.number', 'routeNumber')
-    .innerJoin('reports', 'reports.routeId', 'routes.id')
-    .select('routeNumber')
-    .whereRef('reports.installId', '=', 'hiders.installId')
-    .whereRef('reports.revision', '=', 'routes.revision')
-    .where('reports.status', '=', 'resolved')
-    .where('mutedUntil', 'is', null);
+    .selectFrom(installs.as('installs'))
+    .where('installId', 'not in', db.selectFrom('moderators').select('installId'))
+    .where('installId', 'not in', db.selectFrom('blockedInstalls').select('installId'));
 
-/** Works out a route's status afresh, from its author and from the votes and reports it has left. */
-const reconsider = async (change, route, votes, status) => {
-  await forgetHiders(change, route);
-  const listed = { ...route, ...votes, status };
-  const standing = (await isBlocked(change.db, route.createdBy))
-    ? { status: 'hidden', hiddenBy: 'block' }
-    : ((await hidingByReports(change, listed)) ?? (await standingByVotes(change, listed)));
-  return updateRoute(change, route, { ...votes, ...standing });
-};
-
-/** Takes away a block's votes, and gives how many each route lost: { 1: ups, -1: downs } by id. */
-const withdrawVotes = async ({ db }, block) => {
-  const votes = await db
-    .selectFrom('votes')
-    .innerJoin('routes', 'routes.number', 'routeNumber')
-    .select(['id', 'value'])
-    .where('installId', 'in', installsOf(db, block))
-    .execute();
-  await db.deleteFrom('votes').where('installId', 'in', installsOf(db, block)).execute();
-  const lost = new Map(votes.map(({ id }) => [id, { 1: 0, [-1]: 0 }]));
-  for (const { id, value } of votes) lost.get(id)[value] += 1;
-  return lost;
-};
-
-const undoWork = async (change, block) => {
-  const { db } = change;
-  const lostVotes = await withdrawVotes(change, block);
-  await db
-    .updateTable('reports')
-    .set({ status: 'dismissed' })
-    .where('installId', 'in', installsOf(db, block))
-    .where('status', '=', 'open')
-    .execute();
-  const idsOf = async (query) => (await query.execute()).map(({ id }) => id);
-  const ownIds = await idsOf(routesBy(db, block).where('status', '<>', 'hidden'));
-  const hidByThem = new Set(
-    await idsOf(
-      db
-        .selectFrom('hiders')
-        .innerJoin('routes', 'routes.number', 'routeNumber')
-        .select('id')
-        .where('installId', 'in', installsOf(db, block))
-        .where('mutedUntil', 'is', null)
-        .where('hiddenBy', 'in', ['votes', 'reports'])
-        .where('routes.number', 'not in', upheldRoutes(db))
-    )
-  );
-
-  const totals = { routesHidden: 0, routesRestored: 0 };
-  for (const id of new Set([...ownIds, ...hidByThem, ...lostVotes.keys()])) {
-    const route = await findRoute(db, id);
-    const { 1: ups = 0, [-1]: downs = 0 } = lostVotes.get(id) ?? {};
-    const votes = { upVotes: route.upVotes - ups, downVotes: route.downVotes - downs };
-    const wasHidden = route.status === 'hidden';
-    if (wasHidden && !hidByThem.has(id)) {
-      await updateRoute(change, route, votes);
-      continue;
-    }
-    // A badge that their up votes helped to earn has to be earned without them.
-    const from = wasHidden || ups > 0 ? 'pending' : route.status;
-    const isHidden = (await reconsider(change, route, votes, from)).status === 'hidden';
-    if (isHidden !== wasHidden) totals[isHidden ? 'routesHidden' : 'routesRestored'] += 1;
+/** For each of these routes, which of "author", "hiders" and "voters" has someone to block. */
+export const findBlockable = async (db, routes) => {
+  const found = new Map(routes.map(({ number }) => [number, []]));
+  for (const [who, behind] of Object.entries(BEHIND_ROUTES)) {
+    const rows = await inChunks([...found.keys()], (chunk) =>
+      blockable(db, behind(db)).select('routeNumber').distinct().where('routeNumber', 'in', chunk)
+    );
+    for (const { routeNumber } of rows) found.get(routeNumber).push(who);
   }
-  return totals;
+  return [...found.values()];
 };
 
-const findBlock = (db, id) =>
-  db.selectFrom('blocks').select(BLOCK_COLUMNS).where('id', '=', id).executeTakeFirst();
+/** Each has the report that it was made from, if any, since nothing else tells senders apart. */
+const selectBlocks = (db) =>
+  db
+    .selectFrom('blocks')
+    .leftJoin('reports', 'reports.id', 'reportId')
+    .select(['blocks.id', 'blocks.number', 'blocks.routeId', 'blocks.createdAt'])
+    .select(['who', 'installs', 'routesHidden', 'routesRestored', 'reason', 'note']);
 
-/** Gives the block, or nothing if none of them can be blocked: no moderator can, and nobody twice. */
-const blockInstalls = async (change, candidates, { id = randomUUID(), who, routeId }) => {
+const findBlock = (db, id) => selectBlocks(db).where('blocks.id', '=', id).executeTakeFirst();
+
+/** Gives the block, or nothing if none of the installs can be blocked. */
+const blockInstalls = async (change, installs, fields) => {
   const { db, number } = change;
-  const stored = await findBlock(db, id);
-  if (stored) return stored;
-  const installIds = [];
-  for (const installId of candidates.filter(Boolean)) {
-    const isExempt = (await isModerator(db, installId)) || (await isBlocked(db, installId));
-    if (!isExempt) installIds.push(installId);
-  }
-  if (installIds.length === 0) return undefined;
-
-  const block = { number, id, who, routeId, installs: installIds.length, createdAt: change.time };
+  const members = await installs.select('installId').execute();
+  if (members.length === 0) return undefined;
+  const block = { ...fields, number, installs: members.length, createdAt: change.time };
   await insertRows(db, 'blocks', [{ ...block, routesHidden: 0, routesRestored: 0 }]);
-  const members = installIds.map((installId) => ({ installId, blockNumber: number }));
-  await insertRows(db, 'blockedInstalls', members);
-  const totals = await undoWork(change, block);
+  await insertRows(
+    db,
+    'blockedInstalls',
+    members.map((member) => ({ ...member, blockNumber: number }))
+  );
+  const totals = await applyBlock(change, block);
   await db.updateTable('blocks').set(totals).where('number', '=', number).execute();
-  return findBlock(db, id);
+  return findBlock(db, block.id);
 };
 
-export const blockForRoute = async (change, routeId, { id, who }) => {
-  const route = await requireRoute(change.db, routeId);
-  const candidates = who === 'author' ? [route.createdBy] : await findHiders(change.db, route);
-  return blockInstalls(change, candidates, { id, who, routeId });
+export const blockForRoute = async (change, routeId, { id = randomUUID(), who, ...seen }) => {
+  const { db } = change;
+  const route = await requireRoute(db, routeId);
+  const stored = await findBlock(db, id);
+  if (stored || !isAsSeen(route, seen)) return stored;
+  const installs = blockable(db, BEHIND_ROUTES[who](db)).where('routeNumber', '=', route.number);
+  return blockInstalls(change, installs, { id, who, routeId });
 };
 
-export const blockForReport = async (change, reportId, { id }) => {
-  const { installId, routeId } = await requireReport(change.db, reportId);
-  return blockInstalls(change, [installId], { id, who: 'reporter', routeId });
+export const blockForReport = async (change, reportId, { id = randomUUID() }) => {
+  const { db } = change;
+  const { routeId } = await requireReport(db, reportId);
+  const sender = blockable(db, db.selectFrom('reports').selectAll().where('id', '=', reportId));
+  const stored = await findBlock(db, id);
+  return stored ?? blockInstalls(change, sender, { id, who: 'reporter', routeId, reportId });
 };
 
 /** They can write again, and the routes of theirs that it hid return. Says whether it was there. */
 export const liftBlock = async (change, id) => {
   const { db } = change;
-  const block = await db.selectFrom('blocks').selectAll().where('id', '=', id).executeTakeFirst();
+  const block = await findBlock(db, id);
   if (!block) return false;
-  const hidden = await routesBy(db, block).where('hiddenBy', '=', 'block').execute();
+  await undoBlock(change, block);
   await db.deleteFrom('blockedInstalls').where('blockNumber', '=', block.number).execute();
   await db.deleteFrom('blocks').where('number', '=', block.number).execute();
-  for (const { id } of hidden) await reconsider(change, await findRoute(db, id), {}, 'pending');
   return true;
 };
 
 /** Newest first, with the routes that they were made from. */
 export const findBlocks = async (db) => {
-  const blocks = await db
-    .selectFrom('blocks')
-    .select(BLOCK_COLUMNS)
-    .orderBy('number', 'desc')
-    .execute();
+  const blocks = await selectBlocks(db).orderBy('blocks.number', 'desc').execute();
   const routeIds = new Set(blocks.flatMap(({ routeId }) => routeId ?? []));
   const routes = await inChunks([...routeIds], (chunk) =>
     db

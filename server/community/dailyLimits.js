@@ -1,9 +1,9 @@
 import { DAILY_LIMITS, dayOf, indiaMinute, PROBLEMS } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
-import { Refusal } from '../refusal.js';
+import { forbidden, Refusal } from '../refusal.js';
 
-/** Counts a new route, vote or report. A refusal later in the write takes the count back. */
+/** Counts a write that is no repeat, and notes it as `countedAs`. A later refusal takes it back. */
 export const countTowardsLimit = async (change, installId, kind, limit = DAILY_LIMITS[kind]) => {
   const day = dayOf(indiaMinute(change.now));
   const countToday = sql`case when "dailyCounts"."day" = ${day} then "dailyCounts"."count" + 1 else 1 end`;
@@ -14,8 +14,12 @@ export const countTowardsLimit = async (change, installId, kind, limit = DAILY_L
     .returning('count')
     .executeTakeFirst();
   if (count > limit) {
-    throw new Refusal(429, 'daily_limit', PROBLEMS.dailyLimit[kind]);
+    const message = PROBLEMS.dailyLimit[kind];
+    throw kind === 'appeal'
+      ? forbidden('blocked', message)
+      : new Refusal(429, 'daily_limit', message);
   }
+  change.countedAs = kind;
 };
 
 export const findRoutesLeft = async (db, installId, now, routesPerDay) => {

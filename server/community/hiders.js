@@ -3,6 +3,7 @@
 
 import { RESTORE_GRACE_DAYS, statusAfterReport, statusAfterVote } from '@local-bus-timetable/rules';
 
+import { openReportsOn } from './doubts.js';
 import { inChunks } from '../database/chunks.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -13,10 +14,6 @@ const hidersOf = (db, route) =>
 const mutedOn = (change, route) => hidersOf(change.db, route).where('mutedUntil', '>', change.time);
 
 const installIdsOf = async (query) => (await query.execute()).map(({ installId }) => installId);
-
-/** The installs that hid a route which is still hidden. */
-export const findHiders = (db, route) =>
-  installIdsOf(hidersOf(db, route).where('mutedUntil', 'is', null));
 
 export const isMuted = async (change, route, installId) =>
   Boolean(await mutedOn(change, route).where('installId', '=', installId).executeTakeFirst());
@@ -75,13 +72,7 @@ export const standingByVotes = async (change, route) => {
 /** The changes that hide a listed route, if it has reports enough since its last edit. */
 export const hidingByReports = async (change, route) => {
   const reporters = await installIdsOf(
-    change.db
-      .selectFrom('reports')
-      .select('installId')
-      .distinct()
-      .where('routeId', '=', route.id)
-      .where('status', '=', 'open')
-      .where('revision', '=', route.revision)
+    openReportsOn(change.db, route).select('installId').distinct()
   );
   if (statusAfterReport(route.status, reporters.length) !== 'hidden') return undefined;
   await noteHiders(change, route, reporters);

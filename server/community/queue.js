@@ -1,8 +1,10 @@
 // What needs a moderator. It counts the installs behind each case, and names none.
 
-import { distinctBy } from '@local-bus-timetable/rules';
+import { distinctBy, groupBy } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
+import { findBlockable } from './blocks.js';
+import { withRightTimes } from './doubts.js';
 import { REPORT_COLUMNS } from './reports.js';
 import { MODERATOR_CAUSES, withWhyHidden } from './whyHidden.js';
 import { inChunks } from '../database/chunks.js';
@@ -12,8 +14,7 @@ const QUEUE_LENGTH = 300;
 
 /** A function that gives the rows which have a value in this column. */
 const rowsBy = (column, rows) => {
-  const groups = new Map(rows.map((row) => [row[column], []]));
-  for (const row of rows) groups.get(row[column]).push(row);
+  const groups = groupBy(rows, (row) => row[column]);
   return (value) => groups.get(value) ?? [];
 };
 
@@ -23,7 +24,7 @@ const openReports = (db) => db.selectFrom('reports').where('reports.status', '='
 const findRoutes = async (db) => {
   const routes = db
     .selectFrom('routes')
-    .select(['routes.number', 'id', 'hiddenBy', 'createdBy', 'revision', 'document']);
+    .select(['routes.number', 'id', 'originalId', 'hiddenBy', 'createdBy', 'revision', 'document']);
   const first = (query) => query.orderBy('routes.number', 'desc').limit(QUEUE_LENGTH).execute();
   const hiddenBy = (cause) =>
     first(routes.where('hiddenBy', '=', cause).orderBy('hiddenAt', 'desc'));
@@ -50,7 +51,24 @@ const findReports = async (db, routes) => {
     ...(await inChunks(routeIds, (chunk) => reports.where('routeId', 'in', chunk))),
     ...(await reports.where('routeId', 'is', null).orderBy('number').limit(QUEUE_LENGTH).execute()),
   ];
-  return found.sort((a, b) => a.number - b.number);
+  return withRightTimes(
+    db,
+    found.sort((a, b) => a.number - b.number)
+  );
+};
+
+/** By install, the blocks that the reports' senders are under. Such a report is an appeal. */
+const findSendersBlocks = async (db, reports) => {
+  const rows = await inChunks(
+    reports.map(({ installId }) => installId),
+    (chunk) =>
+      db
+        .selectFrom('blockedInstalls')
+        .innerJoin('blocks', 'blocks.number', 'blockNumber')
+        .select(['installId', 'id', 'number'])
+        .where('installId', 'in', chunk)
+  );
+  return new Map(rows.map(({ installId, ...block }) => [installId, block]));
 };
 
 /** For each route: whoever hid it or, if no riders did, whoever reports it or votes it down. */
@@ -93,6 +111,8 @@ export const findQueue = async (db) => {
   const routes = await withWhyHidden(db, await findRoutes(db));
   const reports = await findReports(db, routes);
   const behind = await describeBehind(db, routes, reports);
+  const blockable = await findBlockable(db, routes);
+  const blocks = await findSendersBlocks(db, reports);
   const revisions = new Map(routes.map(({ id, revision }) => [id, revision]));
   const documents = routes.map(({ document, createdBy }, index) =>
     JSON.stringify({
@@ -100,6 +120,7 @@ export const findQueue = async (db) => {
       ...JSON.parse(document),
       hasAuthor: createdBy !== null,
       behind: behind[index],
+      blockable: blockable[index],
     })
   );
   return {
@@ -107,6 +128,7 @@ export const findQueue = async (db) => {
     reports: reports.map(({ number, installId, revision, ...report }) => ({
       ...report,
       isBeforeEdit: revision < revisions.get(report.routeId),
+      block: blocks.get(installId),
     })),
   };
 };

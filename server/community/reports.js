@@ -1,21 +1,33 @@
-import { PROBLEMS } from '@local-bus-timetable/rules';
+import { PROBLEMS, rightTimesOf } from '@local-bus-timetable/rules';
 import { randomUUID } from 'node:crypto';
 
-import { requireRoute, requireUnblocked } from './access.js';
+import { isBlocked, requireRoute, requireUnblocked } from './access.js';
 import { countTowardsLimit } from './dailyLimits.js';
+import { findDoubts, openReportsOn, withRightTimes } from './doubts.js';
 import { hidingByReports, isMuted } from './hiders.js';
-import { idTaken, notFound } from '../refusal.js';
+import { badInput, idTaken, notFound } from '../refusal.js';
 import { updateRoute } from '../timetable/routeStore.js';
 
 /** What replies say of a report. Its author is never among it. */
-export const REPORT_COLUMNS = ['id', 'routeId', 'reason', 'note', 'status', 'createdAt'];
+export const REPORT_COLUMNS = [
+  'id',
+  'routeId',
+  'reason',
+  'note',
+  'placeId',
+  'time',
+  'status',
+  'createdAt',
+];
 
-const findReport = (db, id) =>
-  db
+const findReport = async (db, id) => {
+  const rows = await db
     .selectFrom('reports')
-    .select([...REPORT_COLUMNS, 'installId'])
+    .select([...REPORT_COLUMNS, 'installId', 'revision'])
     .where('id', '=', id)
-    .executeTakeFirst();
+    .execute();
+  return (await withRightTimes(db, rows))[0];
+};
 
 export const requireReport = async (db, id) => {
   const report = await findReport(db, id);
@@ -23,43 +35,64 @@ export const requireReport = async (db, id) => {
   return report;
 };
 
-export const closeOpenReports = (change, route, changes) =>
-  change.db
+/** Gives the changes that the route then needs. */
+export const closeOpenReports = async (change, route, status) => {
+  await change.db
     .updateTable('reports')
-    .set(changes)
+    .set({ status })
     .where('routeId', '=', route.id)
     .where('status', '=', 'open')
     .execute();
+  return { doubts: null };
+};
+
+/** For a route's author: the { placeId, time } that most reports give, if any does. */
+export const findRightTime = async (db, route) => {
+  const rows = await openReportsOn(db, route)
+    .select(['placeId', 'time'])
+    .orderBy('number')
+    .execute();
+  const [[report] = []] = rightTimesOf(route, await withRightTimes(db, rows));
+  return report;
+};
+
+/** A blocked install can still send feedback, to appeal. */
+const countReport = async (change, installId, routeId) => {
+  if (routeId) await requireUnblocked(change.db, installId);
+  const isAppeal = !routeId && (await isBlocked(change.db, installId));
+  await countTowardsLimit(change, installId, isAppeal ? 'appeal' : 'report');
+};
 
 /** A hidden route takes reports too: one that waited offline may be what explains the hiding. */
-export const fileReport = async (
-  change,
-  installId,
-  { id = randomUUID(), revision, ...content }
-) => {
+export const fileReport = async (change, installId, { id = randomUUID(), ...body }) => {
   const { db } = change;
   const stored = await findReport(db, id);
   if (stored) {
-    const { installId: author, ...report } = stored;
+    const { installId: author, revision, ...report } = stored;
     if (author !== installId) throw idTaken();
     return { report, isNew: false };
   }
 
-  await requireUnblocked(db, installId);
-  const route = content.routeId && (await requireRoute(db, content.routeId));
-  await countTowardsLimit(change, installId, 'report');
+  await countReport(change, installId, body.routeId);
+  const route = body.routeId && (await requireRoute(db, body.routeId));
   const status = route && (await isMuted(change, route, installId)) ? 'dismissed' : 'open';
-  const report = { id, ...content, status, createdAt: change.time };
+  const [{ revision: seen = Infinity, ...report }] = await withRightTimes(db, [
+    { id, ...body, status, createdAt: change.time },
+  ]);
+  const revision = route && Math.min(seen, route.revision);
+  const isItsStop = ({ placeId }) => placeId === report.placeId;
+  if (report.time && revision === route.revision && !route.stops.some(isItsStop)) {
+    throw badInput(['placeId'], PROBLEMS.report.notItsStop);
+  }
   await db
     .insertInto('reports')
-    .values({
-      ...report,
-      number: change.number,
-      installId,
-      revision: route && Math.min(revision ?? Infinity, route.revision),
-    })
+    .values({ ...report, number: change.number, installId, revision })
     .execute();
-  const hiding = route && route.status !== 'hidden' && (await hidingByReports(change, route));
-  if (hiding) await updateRoute(change, route, hiding);
+  if (route) {
+    await updateRoute(change, route, {
+      doubts: await findDoubts(db, route),
+      ...(route.status !== 'hidden' && (await hidingByReports(change, route))),
+    });
+  }
   return { report, isNew: true };
 };

@@ -14,6 +14,8 @@ import {
   requireUnblocked,
 } from './access.js';
 import { countTowardsLimit } from './dailyLimits.js';
+import { withRightTimes } from './doubts.js';
+import { replaceRoute } from './moderation.js';
 import { REPORT_COLUMNS } from './reports.js';
 import { clearVotes } from './votes.js';
 import { withWhyHidden } from './whyHidden.js';
@@ -52,18 +54,11 @@ const contentOf = ({ operatorName, daysOfService, stops }) => ({
   stops: publicStops(stops),
 });
 
-const hideOriginal = async (change, installId, id) => {
-  await requireModerator(change.db, installId);
-  const original = await findRoute(change.db, id);
-  if (!original || original.deletedAt) return;
-  await updateRoute(change, original, { status: 'hidden', hiddenBy: 'copy' });
-};
-
-/** A moderator's corrected copy `replaces` a route, so that the two are never listed together. */
+/** A moderator's corrected copy `replaces` a route, and is not one of her submissions. */
 export const submitRoute = async (
   change,
   installId,
-  { id = randomUUID(), replaces, ...content },
+  { id = randomUUID(), replaces, seen = {}, ...content },
   routesPerDay
 ) => {
   const stored = await findRoute(change.db, id);
@@ -72,8 +67,18 @@ export const submitRoute = async (
     return { route: stored, isNew: false };
   }
   await requireUnblocked(change.db, installId);
+  if (replaces) {
+    await requireModerator(change.db, installId);
+    const original = await requireRoute(change.db, replaces);
+    const route = await replaceRoute(change, original, {
+      seen,
+      copy: { id, ...content },
+      installId,
+    });
+    if (!route) throw conflict('changed', PROBLEMS.route.changed);
+    return { route, isNew: true };
+  }
   await countTowardsLimit(change, installId, 'route', routesPerDay);
-  if (replaces) await hideOriginal(change, installId, replaces);
   const [{ route, refusal }] = await addRoutes(change, [{ id, ...content }], installId);
   if (refusal) throw refusal;
   return { route, isNew: true };
@@ -102,6 +107,7 @@ export const editRoute = async (change, installId, id, body) => {
   const edited = await updateRoute(change, route, {
     ...content,
     ...(await clearVotes(change, route)),
+    doubts: null,
     clearedVotes: route.upVotes + route.downVotes,
     revision: route.revision + 1,
     updatedAt: change.time,
@@ -127,12 +133,15 @@ export const findContributions = async (db, installId) => {
   const routes = await newest(
     db
       .selectFrom('routes')
-      .select(['id', 'hiddenBy', 'document'])
+      .select(['id', 'originalId', 'hiddenBy', 'document'])
       .where('createdBy', '=', installId)
       .where('deletedAt', 'is', null)
   );
   const reports = await newest(
     db.selectFrom('reports').select(REPORT_COLUMNS).where('installId', '=', installId)
   );
-  return { documents: joinDocuments(await withWhyHidden(db, routes)), reports };
+  return {
+    documents: joinDocuments(await withWhyHidden(db, routes)),
+    reports: await withRightTimes(db, reports),
+  };
 };

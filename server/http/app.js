@@ -4,6 +4,7 @@ import { DAILY_LIMITS, LIMITS } from '@local-bus-timetable/rules';
 import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
+import { createContribute } from './addressLimits.js';
 import { clientErrorHandler, errorHandler, validatorCompiler } from './errors.js';
 import contributions from './handlers/contributions.js';
 import lists from './handlers/lists.js';
@@ -88,6 +89,7 @@ export const buildApp = async ({
     contact,
     routesPerDay,
     replyTexts: createReplyTexts(db),
+    contribute: createContribute({ db, clock }, { isLimited: requestsPerMinute > 0 }),
   };
   const subjects = [
     service,

@@ -48,6 +48,7 @@ const refusalOf = (error, request, log) => {
 export const errorHandler = (log) => (error, request, reply) => {
   const refusal = refusalOf(error, request, log);
   reply.removeHeader('etag').removeHeader('content-encoding').header('cache-control', 'no-store');
+  if (refusal.retryAfter) reply.header('retry-after', refusal.retryAfter);
   return reply.code(refusal.status).type('application/json').send(errorBody(refusal));
 };
 

@@ -65,7 +65,6 @@ test('a blocked install reads as before, and each of its writes is refused with 
     await rider.edit({ ...own, operatorName: 'Another' }),
     await rider.vote(other, 1),
     await rider.report(other),
-    await rider.post('/reports', { reason: 'other', note: 'Hello' }),
     await rider.remove(own),
   ];
   for (const { status, error } of await writeAll()) {
@@ -126,18 +125,68 @@ test('a block takes back a badge that it helped to earn, and leaves what others 
   assert.equal((await moderator.get('/moderation/queue')).reports.length, honest.length);
 });
 
-test('a route stays hidden when a hider is blocked, if a moderator resolved the reports that hid it', async (t) => {
+test('a resolved report keeps a route hidden through a block, unless its sender is blocked', async (t) => {
   const { api, moderator, installs, block, standing } = await start(t);
   const routes = await api.seed(...times(2, dumkaToDeoghar));
   const [upheld, other] = routes;
   const resolve = ({ report }) => moderator.post(`/moderation/reports/${report.id}/resolve`);
-  await resolve(await api.install().report(other));
-  const hiders = installs(3);
-  await byEach(await byEach(hiders, (each) => each.report(upheld)), resolve);
-  await byEach(hiders, (each) => each.report(other));
+  const [honest, ...vandals] = installs(4);
+  await byEach(vandals.slice(1), (each) => each.report(upheld));
+  await resolve(await honest.report(upheld));
+  const [junk] = await byEach(vandals, (each) => each.report(other));
+  await resolve(junk);
 
   await block(other, 'hiders');
   assert.deepEqual(await byEach(routes, standing), ['hidden +0 -0', 'pending +0 -0']);
+});
+
+test('a verified bus at +2 keeps its badge through a block of its author, or of its hiders', async (t) => {
+  const { api, installs, block, lift, standing } = await start(t);
+  const { route } = await api.rider.add(dumkaToDeoghar());
+  await byEach(installs(3), (each) => each.vote(route, 1));
+  await api.install().vote(route, -1);
+  await lift((await block(route, 'author')).block);
+  assert.equal(await standing(route), 'verified +3 -1');
+  await byEach(installs(3), (each) => each.report(route));
+  await block(route, 'hiders');
+  assert.equal(await standing(route), 'verified +3 -1');
+  await block(route, 'voters');
+  assert.equal(await standing(route), 'pending +0 -1');
+});
+
+test("a blocked author's route that was restored stays listed through another's block", async (t) => {
+  const { api, moderator, block, standing } = await start(t);
+  const other = api.install();
+  const { route } = await api.rider.add(dumkaToDeoghar());
+  await block(route, 'author');
+  await moderator.post(`/moderation/routes/${route.id}/restore`);
+  await other.vote(route, -1);
+  await block((await other.add(dumkaToDeoghar())).route, 'author');
+  assert.equal(await standing(route), 'pending +0 -0');
+});
+
+test('a blocked install can appeal once a day, and its appeal names its block', async (t) => {
+  const { api, moderator, installs } = await start(t);
+  const say = (install, note) => install.post('/reports', { reason: 'other', note });
+  const [first, second] = installs(2);
+  for (const { report } of [await say(first, 'Buy this'), await say(second, 'Buy that')]) {
+    await moderator.post(`/moderation/reports/${report.id}/block`);
+  }
+  const { blocks } = await moderator.get('/moderation/blocks');
+  assert.deepEqual(
+    blocks.map(({ note }) => note),
+    ['Buy that', 'Buy this']
+  );
+
+  assert.equal((await say(first, 'Sorry')).status, 201);
+  assert.equal((await say(first, 'Very sorry')).error.code, 'blocked');
+  const { reports } = await moderator.get('/moderation/queue');
+  assert.deepEqual(
+    reports.map(({ note, block }) => [note, block.id]),
+    [['Sorry', blocks[1].id]]
+  );
+  api.now += 24 * 3600_000;
+  assert.equal((await say(first, 'Very sorry')).status, 201);
 });
 
 test('a route stays hidden when its hiders are blocked, if its author is blocked too', async (t) => {
@@ -158,6 +207,14 @@ test('a repeat makes no second block, and a moderator or a loaded route gives no
   const [byRider, byModerator] = times(2, dumkaToDeoghar);
   await api.rider.add(byRider);
   await moderator.add(byModerator);
+  await api.install().vote(byModerator, 1);
+  const blockable = async (route) => (await moderator.open(route)).blockable;
+  assert.deepEqual(await byEach([loaded, byRider, byModerator], blockable), [
+    [],
+    ['author'],
+    ['voters'],
+  ]);
+  assert.equal((await api.rider.open(byModerator)).blockable, undefined);
   const id = randomUUID();
   const first = await block(byRider, 'author', id);
   assert.deepEqual((await block(byRider, 'author', id)).block, first.block);

@@ -36,9 +36,10 @@ const createCopy = (ask, startAt) => {
     if (reply.since) copy.changeReplies += 1;
     reply.routes.forEach((route) => copy.routes.set(route.id, route));
     reply.goneIds?.forEach((id) => copy.routes.delete(id));
-    reply.votes?.forEach((votes) =>
-      Object.assign(copy.routes.get(votes.id), votes, { score: votes.upVotes - votes.downVotes })
-    );
+    for (const votes of reply.votes ?? []) {
+      const { confirmedOn, doubts, ...route } = copy.routes.get(votes.id);
+      copy.routes.set(route.id, { ...route, ...votes, score: votes.upVotes - votes.downVotes });
+    }
     const isWhole = !cursor && !reply.next;
     if (!cursor) version = reply.version;
     cursor = reply.next;
@@ -73,6 +74,7 @@ test('pages and changes add up to the whole list, whatever is written between th
     ({ owner, minute }) => minute < 100 && owner.install.remove(owner),
     ({ route, minute }) => install().vote(route, minute % 3 ? 1 : -1),
     ({ route }) => install().vote(route, 1),
+    ({ route }) => install().report(route),
     ({ route }) => moderator.post(`/moderation/routes/${route.id}/hide`),
     ({ route }) => moderator.post(`/moderation/routes/${route.id}/restore`),
   ];

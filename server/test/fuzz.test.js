@@ -79,10 +79,13 @@ test('no body, query or header makes any call fail with a 500', async (t) => {
   );
 
   for (const { path, method, parameters } of calls) {
-    const { id } = (await moderator.add(route)).route;
-    const { report } = await api.install().report({ id });
+    const { id, stops } = (await moderator.add(route)).route;
+    const { report } = await api
+      .install()
+      .report({ id }, { placeId: stops[0].placeId, time: '07:30' });
     let body = { ...route, value: 1, revision: 1, routeId: id, reason: 'other', note: 'Late' };
     Object.assign(body, { title: 'Strike', body: 'No buses', token: tokenOf('a'), who: 'author' });
+    if (path === '/reports') Object.assign(body, { ...stops[1], reason: 'wrong_time' });
     if (path.includes('spellings'))
       body = { town: route.stops[0].place, spelling: route.stops[1].place };
     if (path.includes('names')) {

@@ -9,18 +9,24 @@ import { startApi } from './support/api.js';
 import { idsOf } from './support/builders.js';
 import { POSTGRES_URL, sharedDatabase } from './support/database.js';
 import { insertRows } from '../database/chunks.js';
-import createTables from '../database/migrations/001-create-tables.js';
 import { createDialect } from '../database/postgres.js';
 
-// Invented buses, as release 1.0.1 stored them. Install 1 added routes, 2–4 voted and reported,
-// and 9 is a moderator.
-const DUMP = gunzipSync(readFileSync(new URL('support/database-1.0.1.sql.gz', import.meta.url)));
+// Invented buses, as each release stored them. Install 1 added routes, 9 is a moderator, and the
+// others voted and reported. In 1.1.1's, installs 0 and 5 are blocked.
+const dumpOf = (release) =>
+  gunzipSync(readFileSync(new URL(`support/database-${release}.sql.gz`, import.meta.url)));
+
+const DUMKA_BOARD_IN_1_1_1 = '44.zyGTzcb9PAUP.oQAsnABrLuDV';
 
 const installId = (number) => `00000000-0000-4000-8000-00000000000${number}`;
 
 const copyToPostgres = async (sqlite, url) => {
   const db = new Kysely({ dialect: createDialect(url) });
-  const migrations = { '001-create-tables': { up: (each) => createTables(each, true) } };
+  const migrations = {};
+  for (const name of sqlite.prepare('select name from kysely_migration').pluck().all()) {
+    const { default: up } = await import(`../database/migrations/${name}.js`);
+    migrations[name] = { up: (each) => up(each, true) };
+  }
   await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
   const names = "select name from sqlite_master where type = 'table' and name not like 'kysely%'";
   for (const table of sqlite.prepare(names).pluck().all()) {
@@ -30,10 +36,10 @@ const copyToPostgres = async (sqlite, url) => {
   await db.destroy();
 };
 
-const openReleasedDatabase = async (t, moreSql = '') => {
+const openReleasedDatabase = async (t, release = '1.0.1', moreSql = '') => {
   const url = await sharedDatabase(t);
   const sqlite = new Database(POSTGRES_URL ? ':memory:' : url).exec(
-    `begin; ${DUMP} ${moreSql} commit;`
+    `begin; ${dumpOf(release)} ${moreSql} commit;`
   );
   const documents = sqlite.prepare('select document from routes order by id').pluck().all();
   if (POSTGRES_URL) await copyToPostgres(sqlite, url);
@@ -43,14 +49,16 @@ const openReleasedDatabase = async (t, moreSql = '') => {
 
 const operatorsOf = ({ routes }) => routes.map(({ operatorName }) => operatorName);
 
+const isListed = ({ status }) => status !== 'hidden';
+
+const asReleased = (routes) =>
+  routes.map(({ confirmedOn, doubts, ...route }) => route).sort((a, b) => (a.id < b.id ? -1 : 1));
+
 test("release 1.0.1's database opens with every bus, vote, report and notice", async (t) => {
   const { rider, install, stored } = await openReleasedDatabase(t);
   const { routes } = await rider.board('Dumka');
   assert.equal(routes.length, 204);
-  assert.deepEqual(
-    routes.sort((a, b) => (a.id < b.id ? -1 : 1)),
-    stored.filter(({ status }) => status !== 'hidden')
-  );
+  assert.deepEqual(asReleased(routes), stored.filter(isListed));
   const search = await rider.search('Dumka', 'Deoghar');
   assert.deepEqual(operatorsOf(search), ['Verified', 'Edited', 'Restored', 'रात की बस']);
   assert.deepEqual(operatorsOf(await rider.search('Tin Bazar', 'Tower Chowk')), ['रात की बस']);
@@ -95,6 +103,7 @@ test("release 1.0.1's database knows who hid each route, and who may not hide on
 test("release 1.0.1's names are tidied, its unused places go, and its twins are found", async (t) => {
   const { rider, db } = await openReleasedDatabase(
     t,
+    '1.0.1',
     `update cities set name = 'dUMKA,' where name = 'Dumka';
     update places set city = 'dUMKA,' where city = 'Dumka';
     insert into cities values (900, 'Nowhere', 'Bihar', 'nowhere', 0, 0, 1, '');
@@ -110,4 +119,45 @@ test("release 1.0.1's names are tidied, its unused places go, and its twins are 
       []
     );
   }
+});
+
+test("release 1.1.1's database opens with every bus, merged name, report and block", async (t) => {
+  const { rider, install, stored } = await openReleasedDatabase(t, '1.1.1');
+  assert.deepEqual(asReleased((await rider.board('Dumka')).routes), stored.filter(isListed));
+  assert.ok(operatorsOf(await rider.search('Dumka', 'Baba Dham')).includes('Merged'));
+  const spelt = await rider.search('Dumka', 'Hansdiha', { spellings: true });
+  assert.deepEqual(operatorsOf(spelt), ['One spelling', 'Another spelling']);
+
+  const moderator = install(installId(9));
+  assert.equal((await moderator.get('/moderation/queue')).reports.length, 10);
+  const { blocks } = await moderator.get('/moderation/blocks');
+  assert.deepEqual(
+    blocks.map(({ who }) => who),
+    ['reporter', 'author']
+  );
+  assert.equal((await install(installId(0)).report(stored[0])).error.code, 'blocked');
+
+  const routes = ['Reported', 'Blocked and restored', 'Blocked and voted down', 'Blocked'].map(
+    (name) => stored.find(({ operatorName }) => operatorName === name)
+  );
+  const statuses = () =>
+    Promise.all(routes.map(async (each) => (await moderator.open(each)).route.status));
+  await moderator.post(`/moderation/routes/${routes[0].id}/block`, { who: 'hiders' });
+  assert.deepEqual(await statuses(), ['verified', 'pending', 'hidden', 'hidden']);
+  await moderator.post(`/moderation/blocks/${blocks[1].id}/lift`);
+  assert.deepEqual(await statuses(), ['verified', 'pending', 'pending', 'verified']);
+});
+
+test("a list saved from release 1.1.1 learns of its buses' doubts and last up votes", async (t) => {
+  const { rider } = await openReleasedDatabase(t, '1.1.1');
+  const { routes, version } = await rider.board('Dumka', { since: DUMKA_BOARD_IN_1_1_1 });
+  const filled = routes.filter(({ confirmedOn, doubts }) => confirmedOn ?? doubts);
+  assert.deepEqual(
+    Object.fromEntries(filled.map((each) => [each.operatorName, each.confirmedOn ?? each.doubts])),
+    { Verified: '2027-01-06', Merged: '2027-01-07', Doubted: { discontinued: 2, wrong_time: 1 } }
+  );
+
+  for (const route of filled) await rider.vote(route, 1);
+  const later = await rider.board('Dumka', { since: version });
+  assert.deepEqual([later.routes, later.votes.length], [[], 3]);
 });

@@ -66,3 +66,17 @@ test('a hundred votes a day get in, and repeats cost nothing', async (t) => {
   const { routes } = await rider.board('Dumka');
   assert.equal(routes.filter(({ score }) => score === 1).length, 100);
 });
+
+test("an up vote confirms a bus on India's day, and again on a later one without scoring twice", async (t) => {
+  const api = await startApi(t);
+  const [route] = await api.seed(dumkaToDeoghar());
+  const after = async (voter, value) => {
+    const { score, confirmedOn } = (await voter.vote(route, value)).route;
+    return [score, confirmedOn];
+  };
+  await api.install().vote(route, 1);
+  assert.deepEqual(await after(api.rider, 1), [2, '2027-01-04']);
+  api.now = Date.parse('2027-03-01T00:10:00+05:30');
+  assert.deepEqual(await after(api.rider, 1), [2, '2027-03-01']);
+  assert.deepEqual(await after(api.rider, -1), [0, '2027-01-04']);
+});

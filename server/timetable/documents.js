@@ -3,6 +3,7 @@
 import { sql } from 'kysely';
 
 import { fitInto, PAGE_BYTES } from './pages.js';
+import { publicTrust } from './routeStore.js';
 import { reusable } from '../database/reusable.js';
 import { giveWay } from '../giveWay.js';
 
@@ -20,7 +21,12 @@ const selectRoutes = (columns) => {
 
 const selectDocuments = selectRoutes(sql`"status", "document"`);
 
-export const findVotes = selectRoutes(sql`"id", "status", "upVotes", "downVotes"`);
+const selectVotes = selectRoutes(
+  sql`"id", "status", "upVotes", "downVotes", "confirmedOn", "doubts"`
+);
+
+export const findVotes = async (db, entries) =>
+  (await selectVotes(db, entries)).map((row) => ({ ...row, ...publicTrust(row) }));
 
 export const isListed = ({ status }) => status !== 'hidden';
 

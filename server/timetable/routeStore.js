@@ -16,6 +16,11 @@ export const publicStops = (stops) =>
     ...(isUntimed && { isUntimed }),
   }));
 
+export const publicTrust = ({ confirmedOn, doubts }) => ({
+  confirmedOn: confirmedOn ?? undefined,
+  doubts: doubts ? JSON.parse(doubts) : undefined,
+});
+
 /** The route with all that follows from its other fields. */
 export const completed = (route) => {
   const { id, operatorName, daysOfService, status, upVotes, downVotes, revision } = route;
@@ -30,6 +35,8 @@ export const completed = (route) => {
     downVotes,
     revision,
     updatedAt: route.updatedAt,
+    ...publicTrust(route),
+    originalId: route.originalId ?? undefined,
     stops: publicStops(route.stops),
   });
   return { ...route, score, stopCount: route.stops.length, document };
@@ -37,12 +44,13 @@ export const completed = (route) => {
 
 export const withStops = (row) => ({ ...row, stops: JSON.parse(row.document).stops });
 
-/** Hiding and restoring don't count, since they take a route off its lists and put it back. */
+/** Doubts travel as votes do. Hiding and restoring don't, since they take a route off its lists and put it back. */
 const differOnlyInVotes = (before, after) => {
-  const { status, upVotes, downVotes } = before;
+  const { status, upVotes, downVotes, confirmedOn, doubts } = before;
   return (
     (status === 'hidden') === (after.status === 'hidden') &&
-    completed({ ...after, status, upVotes, downVotes }).document === before.document
+    completed({ ...after, status, upVotes, downVotes, confirmedOn, doubts }).document ===
+      before.document
   );
 };
 
@@ -89,7 +97,9 @@ export const insertRoutes = async (change, drafts, placesById) => {
 
 export const updateRoute = async (change, before, changes) => {
   const { db } = change;
-  const after = completed({ ...before, ...changes });
+  if (Object.entries(changes).every(([name, value]) => before[name] === value)) return before;
+  const listedAs = before.status === 'hidden' ? before.listedAs : before.status;
+  const after = completed({ ...before, listedAs, ...changes });
   if (changes.hiddenBy) after.hiddenAt = change.time;
   const placesById = await findPlaces(db, [...before.stops, ...after.stops]);
   const { number, id, ...columns } = rowOf(after);
@@ -123,6 +133,8 @@ export const removeRoute = async (change, route) => {
   await updateRoute(change, route, {
     upVotes: 0,
     downVotes: 0,
+    confirmedOn: null,
+    doubts: null,
     status: 'hidden',
     hiddenBy: null,
     deletedAt: change.time,

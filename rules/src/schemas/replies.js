@@ -2,6 +2,7 @@
 
 import * as z from 'zod';
 
+import { BEHIND_A_ROUTE } from './community.js';
 import { timeField } from './fields.js';
 import { EVERY_DAY } from '../serviceDays.js';
 import { DOUBTS } from '../trust.js';
@@ -59,6 +60,8 @@ export const routeSchema = z.object({
   /** Why it is hidden, for its author and moderators: report reasons, "blocked" or "replaced". */
   hiddenBy: z.enum(['votes', 'reports', 'moderator']).nullish(),
   hiddenFor: z.array(z.string()).optional(),
+  /** The corrected copy, or the original, that is in its place. */
+  replacedBy: z.string().optional(),
 });
 
 const listSchema = z.object({ routes: z.array(routeSchema), places: z.array(placeSchema) });
@@ -111,6 +114,8 @@ export const boardReplySchema = downloadSchema.extend({
     .optional(),
 });
 
+const blockableField = z.array(z.enum(BEHIND_A_ROUTE));
+
 export const detailReplySchema = z.object({
   route: routeSchema,
   places: z.array(placeSchema),
@@ -118,6 +123,10 @@ export const detailReplySchema = z.object({
   myVote: z.literal([1, -1]).nullable(),
   /** After an edit: how many votes it cleared. */
   clearedVotes: z.int().optional(),
+  /** For the author of a pending route: the time that riders report. */
+  rightTime: z.object({ placeId: z.string(), time: timeField }).optional(),
+  /** For a moderator: those behind it who can be blocked. */
+  blockable: blockableField.optional(),
 });
 
 export const reportSchema = z.object({
@@ -125,6 +134,8 @@ export const reportSchema = z.object({
   routeId: z.string().nullable(),
   reason: z.string(),
   note: z.string(),
+  placeId: z.string().optional(),
+  time: timeField.optional(),
   status: z.enum(['open', 'resolved', 'dismissed']),
   createdAt: z.string(),
 });
@@ -137,16 +148,27 @@ export const queueReplySchema = listSchema.extend({
   routes: z.array(
     routeSchema.extend({
       hasAuthor: z.boolean(),
+      blockable: blockableField,
       behind: z.object({ installs: z.int(), hidIt: z.boolean(), otherRoutesHidden: z.int() }),
     })
   ),
-  reports: z.array(reportSchema.extend({ isBeforeEdit: z.boolean() })),
+  reports: z.array(
+    reportSchema.extend({
+      isBeforeEdit: z.boolean(),
+      /** For an appeal: the block that its sender is under. */
+      block: z.object({ id: z.string(), number: z.int() }).optional(),
+    })
+  ),
 });
 
 const blockSchema = z.object({
   id: z.string(),
-  who: z.enum(['author', 'hiders', 'reporter']),
+  number: z.int(),
+  who: z.enum([...BEHIND_A_ROUTE, 'reporter']),
   routeId: z.string().nullable(),
+  /** Of the report that it was made from. */
+  reason: z.string().nullable(),
+  note: z.string().nullable(),
   installs: z.int(),
   routesHidden: z.int(),
   routesRestored: z.int(),
@@ -159,6 +181,7 @@ export const decisionReplySchema = z.object({
   ok: z.literal(true),
   changed: z.boolean(),
   block: blockSchema.optional(),
+  copyId: z.string().optional(),
 });
 
 export const announcementSchema = z.object({

@@ -8,14 +8,11 @@ import {
 import { findRoutesLeft } from '../../community/dailyLimits.js';
 import { fileReport } from '../../community/reports.js';
 import { findContributions } from '../../community/submissions.js';
-import { writeRoutes } from '../../names/spellings.js';
 import { replies } from '../fields.js';
 import { forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
 
-export default async (app, context) => {
-  const { db, replyTexts, clock, routesPerDay } = context;
-
+export default async (app, { db, replyTexts, clock, routesPerDay, contribute }) => {
   app.post(
     '/reports',
     forInstalls({
@@ -23,9 +20,9 @@ export default async (app, context) => {
       body: reportBodySchema,
       response: replies(reportReplySchema, [200, 201]),
     }),
-    async ({ body, installId }, reply) => {
-      const { report, isNew } = await writeRoutes(context, (change) =>
-        fileReport(change, installId, body)
+    async (request, reply) => {
+      const { report, isNew } = await contribute(request, (change) =>
+        fileReport(change, request.installId, request.body)
       );
       return reply.code(isNew ? 201 : 200).send({ report });
     }

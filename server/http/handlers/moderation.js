@@ -5,10 +5,11 @@ import {
   queueReplySchema,
   reportBlockBodySchema,
   routeBlockBodySchema,
+  seenSchema,
 } from '@local-bus-timetable/rules';
 
 import { blockForReport, blockForRoute, findBlocks, liftBlock } from '../../community/blocks.js';
-import { closeReport, hideRoute, restoreRoute } from '../../community/moderation.js';
+import { acceptReport, closeReport, hideRoute, restoreRoute } from '../../community/moderation.js';
 import { findQueue } from '../../community/queue.js';
 import { writeRoutes } from '../../names/spellings.js';
 import { idParams, replies } from '../fields.js';
@@ -31,14 +32,16 @@ export default async (app, context) => {
   list('queue', 'What needs a moderator', queueReplySchema, findQueue);
   list('blocks', 'The blocks in force, newest first', blocksReplySchema, findBlocks);
 
-  /** `decide` resolves to whether it changed anything, or to the block that it made. */
-  const decision = (path, decide, schema) =>
+  /** `decide` resolves to whether it changed anything, or to what it made, which `describe` tells of. */
+  const decision = (path, decide, { describe, ...schema }) =>
     app.post(
       `/moderation/${path}`,
       forModerators(db, { ...schema, params: idParams, response: replies(decisionReplySchema) }),
-      async ({ params, body }) => {
-        const outcome = await writeRoutes(context, (change) => decide(change, params.id, body));
-        return { ok: true, changed: Boolean(outcome), ...(outcome?.id && { block: outcome }) };
+      async ({ params, body, installId }) => {
+        const outcome = await writeRoutes(context, (change) =>
+          decide(change, params.id, body, installId)
+        );
+        return { ok: true, changed: Boolean(outcome), ...(outcome && describe?.(outcome)) };
       }
     );
 
@@ -48,10 +51,17 @@ export default async (app, context) => {
   });
   decision('routes/:id/restore', restoreRoute, {
     summary: 'Make a hidden route pending, with no votes or reports',
+    body: orNoBody(seenSchema),
   });
   decision('routes/:id/block', blockForRoute, {
-    summary: 'Block whoever wrote a route, or hid it',
+    summary: 'Block whoever wrote a route, hid it, or voted for it',
     body: routeBlockBodySchema,
+    describe: (block) => ({ block }),
+  });
+  decision('reports/:id/accept', acceptReport, {
+    summary: "Replace a route with a copy that has a report's time",
+    body: orNoBody(seenSchema),
+    describe: ({ id }) => ({ copyId: id }),
   });
   decision('reports/:id/resolve', (change, id) => closeReport(change, id, 'resolved'), {
     summary: 'Close a report as dealt with',
@@ -62,6 +72,7 @@ export default async (app, context) => {
   decision('reports/:id/block', blockForReport, {
     summary: 'Block whoever wrote a report',
     body: orNoBody(reportBlockBodySchema),
+    describe: (block) => ({ block }),
   });
   decision('blocks/:id/lift', liftBlock, { summary: 'Lift a block' });
 };

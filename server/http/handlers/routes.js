@@ -7,6 +7,9 @@ import {
 } from '@local-bus-timetable/rules';
 
 import { isCreator, requireRoute, requireSightOf } from '../../community/access.js';
+import { findBlockable } from '../../community/blocks.js';
+import { isModerator } from '../../community/moderators.js';
+import { findRightTime } from '../../community/reports.js';
 import { deleteRoute, editRoute, submitRoute } from '../../community/submissions.js';
 import { castVote, findVote } from '../../community/votes.js';
 import { withWhyHidden } from '../../community/whyHidden.js';
@@ -17,7 +20,7 @@ import { forAnyone, forInstalls } from '../guards.js';
 import { sendJson } from '../send.js';
 
 export default async (app, context) => {
-  const { db, replyTexts, routesPerDay } = context;
+  const { db, replyTexts, routesPerDay, contribute } = context;
   const oneRoute = { params: idParams, response: replies(detailReplySchema) };
 
   const sendDetail = async (reply, route, installId, more) => {
@@ -35,7 +38,15 @@ export default async (app, context) => {
       const route = await requireRoute(db, params.id);
       await requireSightOf(db, route, installId);
       const [shown] = await withWhyHidden(db, [route]);
-      return sendDetail(reply, shown, installId, { myVote: await findVote(db, route, installId) });
+      const mayEdit = isCreator(route, installId) && route.status === 'pending';
+      const [blockable] = (await isModerator(db, installId))
+        ? await findBlockable(db, [route])
+        : [];
+      return sendDetail(reply, shown, installId, {
+        myVote: (await findVote(db, route, installId))?.value ?? null,
+        rightTime: mayEdit ? await findRightTime(db, route) : undefined,
+        blockable,
+      });
     }
   );
 
@@ -46,8 +57,9 @@ export default async (app, context) => {
       body: submissionBodySchema,
       response: replies(detailReplySchema, [200, 201]),
     }),
-    async ({ body, installId }, reply) => {
-      const { route, isNew } = await writeRoutes(context, (change) =>
+    async (request, reply) => {
+      const { body, installId } = request;
+      const { route, isNew } = await contribute(request, (change) =>
         submitRoute(change, installId, body, routesPerDay)
       );
       return sendDetail(reply.code(isNew ? 201 : 200), route, installId);
@@ -57,11 +69,12 @@ export default async (app, context) => {
   app.put(
     '/routes/:id',
     forInstalls({ summary: "Edit one's own pending route", body: routeBodySchema, ...oneRoute }),
-    async ({ params, body, installId }, reply) => {
+    async (request, reply) => {
+      const { params, body, installId } = request;
       if (body.id && body.id !== params.id) {
         throw badInput(['id'], 'This must be the id of the route that is being edited.');
       }
-      const route = await writeRoutes(context, (change) =>
+      const route = await contribute(request, (change) =>
         editRoute(change, installId, params.id, body)
       );
       return sendDetail(reply, route, installId, { clearedVotes: route.clearedVotes });
@@ -84,8 +97,9 @@ export default async (app, context) => {
   app.put(
     '/routes/:id/vote',
     forInstalls({ summary: 'Vote on a route', body: voteBodySchema, ...oneRoute }),
-    async ({ params, body, installId }, reply) => {
-      const route = await writeRoutes(context, (change) =>
+    async (request, reply) => {
+      const { params, body, installId } = request;
+      const route = await contribute(request, (change) =>
         castVote(change, installId, params.id, body)
       );
       return sendDetail(reply, route, installId, { myVote: body.value });

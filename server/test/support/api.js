@@ -24,7 +24,8 @@ export const startApi = async (t, { url, ...options } = {}) => {
     const { statusCode, headers, body } = await api.app.inject(request);
     return { status: statusCode, headers, text: body };
   };
-  api.install = (id) => createInstall(send, id);
+  api.install = (id, remoteAddress) =>
+    createInstall((request) => send({ ...request, remoteAddress }), id);
   api.rider = api.install();
   api.moderator = async () => {
     const install = api.install();
