@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+import { Option, program } from 'commander';
 
 import { CommandError } from './commands/commandError.js';
 import { VERSION } from './version.js';
@@ -21,7 +21,8 @@ Settings, from the environment:
   PORT                 default 3000
   HOST                 default 127.0.0.1
   DATABASE_URL         a SQLite file's path or postgres://…; default timetable.sqlite
-  REQUESTS_PER_MINUTE  from one address; default 6000, and 0 for no limit
+  REQUESTS_PER_MINUTE  from one address; default 6000, and 0 for no limits on addresses
+  ROUTES_PER_DAY       that one install may add; default 10
   TRUST_PROXY          true behind a proxy on a private network, or its addresses
   CONTACT              how to reach you, for the privacy and rules pages
   EXPO_ACCESS_TOKEN    if the Expo project requires one for push`
@@ -36,7 +37,16 @@ program
 
 program
   .command('load <file>')
-  .description('add pending routes from JSON Lines, each line a POST /routes body')
+  .description('add pending routes from a sheet (.csv, .tsv or .xlsx) or from JSON Lines')
+  .option('--state <name>', "the state of a sheet's rows that give none")
+  .addOption(
+    new Option('--times <how>', "how to read a sheet's times that have no AM or PM").choices([
+      'in-order',
+      '24-hour',
+    ])
+  )
+  .option('--source <name>', 'replace what was last loaded under this name')
+  .option('--dry-run', 'say what would happen, and change nothing')
   .action(run('load'));
 
 const moderator = program.command('moderator').description('add, remove or list moderators');

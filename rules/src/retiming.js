@@ -1,9 +1,8 @@
 // Help with entering a trip. Here a stop has a `time`, which may still be blank, and a `dayOffset`.
 
-import { dayOf, MINUTES_PER_DAY, parseTime, stopMinute, toTime } from './clock.js';
+import { dayOf, parseTime, stopMinute, toTime } from './clock.js';
 import { knownMinute } from './legs.js';
-
-const HALF_DAY = MINUTES_PER_DAY / 2;
+import { HALF_DAY } from './typedTime.js';
 
 const timingAt = (minute) => ({ time: toTime(minute), dayOffset: dayOf(minute) });
 

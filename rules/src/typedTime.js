@@ -1,4 +1,6 @@
-import { MINUTES_PER_DAY, toTime } from './clock.js';
+import { minuteOfDay, MINUTES_PER_DAY, toTime } from './clock.js';
+
+export const HALF_DAY = MINUTES_PER_DAY / 2;
 
 /** The zero of each Indian script, and of Urdu. The other digits follow it in Unicode. */
 const ZEROS = [...'०০੦૦୦௦౦೦൦٠۰꯰᱐'].map((zero) => zero.codePointAt(0));
@@ -37,15 +39,18 @@ const hourWithin = (hour, [, first, last]) =>
   );
 
 /**
- * A time as people write it, as "HH:MM": "730", "7.35hrs", "7 pm", "৭:৩০" or "शाम 5.30". With no word
- * for the part of the day it is a 24-hour time. Undefined for anything that would need a guess.
+ * A time as people write it: "730", "7.35hrs", "7 pm", "৭:৩০" or "शाम 5.30". Gives its `minute` of the
+ * day and its `clock`: 12 if a word names the part of the day, 24 if only that clock has the hour,
+ * and otherwise none, when `minute` is by the 24-hour clock. Undefined if it would need a guess.
  */
-export const readTypedTime = (typed) => {
+export const readClock = (typed) => {
   let text = typed
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Nd}/gu, toLatinDigit)
+    .replace(/डेढ\u093c?/, ' 1:30 ')
+    .replace(/अ?ढ\u093c?ाई/, ' 2:30 ')
     .replace(FILLER, ' ')
     .trim();
   const takeWord = (words) => {
@@ -58,7 +63,45 @@ export const readTypedTime = (typed) => {
 
   const [, face, minutes] = text.replace(/\s+/g, ' ').match(CLOCK_FACE) ?? [];
   if (!face || (fraction && minutes)) return undefined;
-  const hour = part ? hourWithin(Number(face), part) : Number(face);
-  if (hour === undefined || (!part && hour > 24)) return undefined;
-  return toTime(MINUTES_PER_DAY + hour * 60 + Number(minutes ?? fraction?.[1] ?? 0));
+  const past = Number(minutes ?? fraction?.[1] ?? 0);
+  const shown = past < 0 ? face - 1 || 12 : Number(face);
+  const hour = part ? hourWithin(shown, part) : shown;
+  if (!(hour >= 0) || (!part && hour > 24)) return undefined;
+  const minute = minuteOfDay(hour * 60 + ((past + 60) % 60));
+  if (part) return { minute, clock: 12 };
+  if (hour === 0 || hour > 12) return { minute, clock: 24 };
+  return { minute, hasLeadingZero: face.startsWith('0') };
 };
+
+/** One time, as "HH:MM". With no word for the part of the day it is a 24-hour time. */
+export const readTypedTime = (typed) => {
+  const reading = readClock(typed);
+  return reading && toTime(reading.minute);
+};
+
+/** The first minute from `earliest` on that a reading can mean, which may be on a later day. */
+export const firstMinuteFrom = (earliest, { minute, clock }) =>
+  earliest + (minuteOfDay(minute - earliest) % (clock ? MINUTES_PER_DAY : HALF_DAY));
+
+/**
+ * Times in the day's order, as minutes from the first one's midnight; undefined where unreadable.
+ * One with no AM or PM is the first that comes at least `gap` minutes after the one before it.
+ */
+export const readTimesInOrder = (texts, gap = 1) => {
+  let last;
+  return texts.map(readClock).map((reading) => {
+    if (!reading) return undefined;
+    last = last === undefined ? reading.minute : firstMinuteFrom(last + gap, reading);
+    return last;
+  });
+};
+
+const SPACE_BETWEEN_TIMES = /(?<=\p{Nd}|[\s\p{Nd}][ap]\.?m\.?|बजे)\s+(?=\p{Nd})/iu;
+
+/** "7.30, 9 11.15" is three times. A space parts only what is not one time, as "7 30" is. */
+export const splitTimes = (text) =>
+  text
+    .split(/[,;\n]/)
+    .flatMap((piece) => (readClock(piece) ? piece : piece.split(SPACE_BETWEEN_TIMES)))
+    .map((piece) => piece.trim())
+    .filter(Boolean);

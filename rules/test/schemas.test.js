@@ -24,6 +24,12 @@ test('an earlier time is refused unless it is marked as after midnight', () => {
   assert.deepEqual(routeFaults('Dumka 00:10+1 > Jama 00:40+1'), ['stops.0.dayOffset']);
 });
 
+test('a time that cannot be read is blamed, and not the stop after it', () => {
+  const { body } = bus('Ara 07:00 > Gaya 09:00');
+  body.stops[0].time = '25:00';
+  assert.deepEqual(faultyFields(routeBodySchema, body), ['stops.0.time']);
+});
+
 test('a stop that is wrongly marked after midnight is blamed, and not the one after it', () => {
   assert.deepEqual(routeFaults('Ara 22:00 > Bihta 23:10+1 > Gaya 04:30+1'), ['stops.1.dayOffset']);
   assert.deepEqual(routeFaults('Ara 22:00 > Bihta 05:00+1 > Gaya 04:30+1'), ['stops.2.time']);

@@ -12,6 +12,7 @@ export const TABLES = {
   routes: ['number'],
   routeStops: ['cityNumber', 'routeNumber', 'sequence'],
   cityCalls: ['cityNumber', 'routeNumber'],
+  sourceRoutes: ['source', 'routeId'],
   versions: ['changeNumber'],
   votes: ['routeNumber', 'installId'],
   reports: ['number'],

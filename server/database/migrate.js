@@ -7,6 +7,7 @@ import addBlocks from './migrations/004-add-blocks.js';
 import addEditVersion from './migrations/005-add-edit-version.js';
 import joinSpellings from './migrations/006-join-spellings.js';
 import addDoubts from './migrations/007-add-doubts.js';
+import addSources from './migrations/008-add-sources.js';
 
 const MIGRATIONS = {
   '001-create-tables': createTables,
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '005-add-edit-version': addEditVersion,
   '006-join-spellings': joinSpellings,
   '007-add-doubts': addDoubts,
+  '008-add-sources': addSources,
 };
 
 export const migrate = async (db, isPostgres) => {

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
 import { startApi } from './support/api.js';
 import { bus, dumkaToDeoghar, times } from './support/builders.js';
-import { scratchFolder, sharedDatabase } from './support/database.js';
+import { sharedDatabase } from './support/database.js';
 import { runCommand } from './support/processes.js';
+import { fileWith } from './support/sheets.js';
 
 const { id, ...withoutId } = bus('दुमका 06:00', 'Deoghar 08:00');
 
@@ -18,11 +17,8 @@ const LINES = [
   { ...bus(), stops: [...bus('Pakur 05:00').stops, { placeId: 'p_000000000000', time: '06:00' }] },
 ].map((body) => JSON.stringify(body));
 
-const load = (t, url, content, settings) => {
-  const file = join(scratchFolder(t), 'buses.jsonl');
-  writeFileSync(file, content);
-  return runCommand(['load', file], { DATABASE_URL: url, ...settings });
-};
+const load = (t, url, content, settings) =>
+  runCommand(['load', fileWith(t, 'buses.jsonl', content)], { DATABASE_URL: url, ...settings });
 
 test('load keeps good lines, names bad ones, and adds nothing the second time', async (t) => {
   const url = await sharedDatabase(t);
@@ -86,4 +82,25 @@ test("a town's spellings are joined by the end of a load", async (t) => {
   await load(t, url, buses.map((body) => JSON.stringify(body)).join('\n'));
   const { places } = await (await startApi(t, { url })).rider.board('Dumka');
   assert.equal(places.filter(({ spellings }) => spellings?.length === 2).length, 2);
+});
+
+test('a field that means nothing is named, once', async (t) => {
+  const { operatorName, ...body } = withoutId;
+  const line = JSON.stringify({ ...body, operator: operatorName }).replace('dayOffset', 'offset');
+  const { stderr } = await load(t, await sharedDatabase(t), `${LINES[0]}\n${line}\n${line}`);
+  assert.deepEqual(stderr.match(/Ignoring.*/g), [
+    'Ignoring the field "operator", first on line 2.',
+    'Ignoring the field "offset", first on line 2.',
+  ]);
+});
+
+test('the command takes a sheet with all its options', async (t) => {
+  const file = fileWith(t, 'buses.csv', 'From,To,Time\nDumka,Godda,7.30');
+  const options = '--state Jharkhand --times in-order --source stand --dry-run'.split(' ');
+  const settings = { DATABASE_URL: await sharedDatabase(t) };
+  const { stdout } = await runCommand(['load', file, ...options], settings);
+  assert.match(
+    stdout,
+    /Nothing was changed.*\n1 added, 0 already there, 0 refused, 0 removed\.\n$/
+  );
 });

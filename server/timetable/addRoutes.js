@@ -3,36 +3,50 @@ import { checkStops, resolveStops } from './places.js';
 import { insertRoutes } from './routeStore.js';
 import { inChunks } from '../database/chunks.js';
 
-/**
- * Stores validated route bodies, each with an id, and their new places. Says what became of each,
- * in order: { route }, { refusal }, or { isKnown: true } where a route already has the id.
- */
-export const addRoutes = async (change, bodies, installId = null) => {
-  const ids = bodies.map(({ id }) => id);
-  const known = await inChunks(ids, (chunk) =>
-    change.db.selectFrom('routes').select('id').where('id', 'in', chunk)
+/** The bodies with the stops that their names lead to, as `drafts`, and the stored `placesById`. */
+export const resolveRoutes = async (db, bodies) => {
+  const { stops, placesById } = await resolveStops(
+    db,
+    bodies.flatMap((body) => body.stops)
   );
-  const takenIds = new Set(known.map(({ id }) => id));
-  const stopsOf = ({ id, stops }) => (takenIds.has(id) ? [] : stops);
-  const { stops, placesById } = await resolveStops(change.db, bodies.flatMap(stopsOf));
+  let end = 0;
   const drafts = bodies.map((body) => ({
     ...body,
-    stops: stops.splice(0, stopsOf(body).length),
-    createdBy: installId,
+    stops: stops.slice(end, (end += body.stops.length)),
   }));
+  return { drafts, placesById };
+};
 
-  const accepted = [];
-  const setAside = drafts.map((draft) => {
+/**
+ * What adding validated route bodies, each with an id, would come to. The `outcomes` are in order:
+ * { draft }, { refusal }, or { isKnown: true } where a route already has the id.
+ */
+export const planRoutes = async (db, bodies) => {
+  const ids = bodies.map(({ id }) => id);
+  const known = await inChunks(ids, (chunk) =>
+    db.selectFrom('routes').select('id').where('id', 'in', chunk)
+  );
+  const takenIds = new Set(known.map(({ id }) => id));
+  const { drafts, placesById } = await resolveRoutes(
+    db,
+    bodies.map((body) => (takenIds.has(body.id) ? { ...body, stops: [] } : body))
+  );
+  const outcomes = drafts.map((draft) => {
     if (takenIds.has(draft.id)) return { isKnown: true };
     const refusal = checkStops(draft.stops, placesById);
     if (refusal) return { refusal };
     noteNewPlaces(draft.stops, placesById);
     takenIds.add(draft.id);
-    accepted.push(draft);
-    return null;
+    return { draft };
   });
+  return { outcomes, placesById };
+};
 
+/** Stores the routes and their new places. Gives `planRoutes`' outcomes, with { route } for a draft. */
+export const addRoutes = async (change, bodies, installId = null) => {
+  const { outcomes, placesById } = await planRoutes(change.db, bodies);
+  const drafts = outcomes.flatMap(({ draft }) => (draft ? { createdBy: installId, ...draft } : []));
   await storeNewPlaces(change, placesById, installId);
-  const routes = (await insertRoutes(change, accepted, placesById)).values();
-  return setAside.map((outcome) => outcome ?? { route: routes.next().value });
+  const routes = (await insertRoutes(change, drafts, placesById)).values();
+  return outcomes.map((outcome) => (outcome.draft ? { route: routes.next().value } : outcome));
 };

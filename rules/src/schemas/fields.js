@@ -52,7 +52,11 @@ export const stateField = z
 
 export const uuidField = z.guid({ error: 'This must be a UUID.' }).toLowerCase();
 
+const TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+export const isTime = (value) => TIME.test(value);
+
 export const timeField = z
   .string({ error: PROBLEMS.time.missing })
   .trim()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, PROBLEMS.time.unreadable);
+  .regex(TIME, PROBLEMS.time.unreadable);

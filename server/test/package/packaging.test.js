@@ -10,7 +10,8 @@ import { promisify } from 'node:util';
 
 import { dumkaToDeoghar } from '../support/builders.js';
 import { scratchFolder, sqliteFile } from '../support/database.js';
-import { startServer } from '../support/processes.js';
+import { runCommand, startServer } from '../support/processes.js';
+import { workbook } from '../support/sheets.js';
 
 const REPOSITORY = fileURLToPath(new URL('../../..', import.meta.url));
 
@@ -39,14 +40,30 @@ const assertInstallWorks = async (t, source) => {
   assert.ok((await demo.rider.search('Dumka', 'Deoghar')).routes.length > 0);
   await assertWebApp(demo);
 
-  const server = await startServer(t, { DATABASE_URL: sqliteFile(t) }, { cli });
+  const settings = { DATABASE_URL: sqliteFile(t) };
+  const sheets = {
+    'buses.csv': 'From,To,Time\nGodda,Pakur,07:30',
+    'buses.xlsx': workbook({
+      Buses: [
+        ['From', 'To', 'Time'],
+        ['Godda', 'Pakur', 16.1],
+      ],
+    }),
+  };
+  for (const [name, content] of Object.entries(sheets)) {
+    writeFileSync(join(folder, name), content);
+    await runCommand(['load', join(folder, name), '--state', 'Jharkhand'], settings, { cli });
+  }
+
+  const server = await startServer(t, settings, { cli });
+  assert.equal((await server.rider.search('Godda', 'Pakur')).routes.length, 2);
   assert.equal((await server.rider.add(dumkaToDeoghar())).status, 201);
   const places = await fetch(`${server.address}/places?q=${encodeURIComponent('देवघर')}`);
   assert.equal((await places.json()).suggestions[0].name, 'Deoghar');
   await assertWebApp(server);
 };
 
-test("installed from npm pack's tarball, serve and demo give the API and the app", async (t) => {
+test("installed from npm pack's tarball, it loads sheets, and serves the API and the app", async (t) => {
   const clone = scratchFolder(t);
   await run(clone, 'git', 'clone', REPOSITORY, '.');
   await run(clone, 'npm', 'ci', '--no-audit');
@@ -54,5 +71,5 @@ test("installed from npm pack's tarball, serve and demo give the API and the app
   await assertInstallWorks(t, join(clone, stdout.trim().split('\n').at(-1)));
 });
 
-test('installed from a git URL, serve and demo give the API and the app', (t) =>
+test('installed from a git URL, it loads sheets, and serves the API and the app', (t) =>
   assertInstallWorks(t, `git+${pathToFileURL(REPOSITORY)}`));
