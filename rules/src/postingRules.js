@@ -9,6 +9,7 @@ export const POSTING_RULES = {
       'Vote and report honestly, from one phone.',
       'If you see something offensive, open that bus, tap "Report wrong info" and choose "Other".',
       'A moderator can hide any route, and can block whoever breaks these rules. Their routes, votes and reports are then taken down.',
+      'To appeal against a block, send feedback from "About". You can do so once a day.',
     ],
   },
   hi: {
@@ -18,8 +19,9 @@ export const POSTING_RULES = {
       'गाली, नफ़रत, अश्लील बात, धमकी या कोई ग़ैरक़ानूनी बात न लिखें।',
       'रूट सबको दिखते हैं। किसी नाम में विज्ञापन, फ़ोन नंबर, वेबसाइट या किसी की निजी जानकारी न लिखें।',
       'वोट और शिकायत ईमानदारी से, एक ही फ़ोन से करें।',
-      'कुछ आपत्तिजनक दिखे तो वह बस खोलें, "गलत जानकारी बताएँ" दबाएँ और "कुछ और" चुनें।',
+      'कुछ आपत्तिजनक दिखे तो वह बस खोलें, "गलती बताएँ" दबाएँ और "कुछ और" चुनें।',
       'मॉडरेटर कोई भी रूट छिपा सकते हैं, और नियम तोड़ने वाले को ब्लॉक कर सकते हैं। तब उसके रूट, वोट और शिकायतें हटा दी जाती हैं।',
+      'ब्लॉक गलत लगे तो "ऐप के बारे में" खोलकर सुझाव में अपनी बात लिखें। दिन में एक बार लिख सकते हैं।',
     ],
   },
 };

@@ -67,7 +67,7 @@ export const PROBLEMS = {
     unknown: 'There is no such report.',
     notItsStop: "The bus doesn't call at this stop.",
     noTime: 'This report gives no time to change to.',
-    sameTime: 'That is the time listed already.',
+    sameTime: 'That is the listed time. If only AM or PM is wrong, type that too.',
     impossibleTime:
       "That time doesn't fit the other stops. Leave it blank, and explain in the note.",
   },

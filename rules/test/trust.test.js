@@ -10,6 +10,8 @@ import {
   isAboutToLeave,
   isDisputed,
   isTimeToAsk,
+  PROBLEMS,
+  readRightTime,
   routeBodySchema,
   staleSince,
   toDate,
@@ -70,6 +72,19 @@ test('whatever the right time is, it gives a valid route that has it, or none', 
     assert.equal(moved.stops[index].time, time);
   };
   fc.assert(fc.property(...cases, check), { seed: 1 });
+});
+
+test('a right time with no AM or PM is the nearer one, and one that changes nothing is refused', () => {
+  const route = routeOf('Dumka 20:00 > Jama ? > Godda 22:00');
+  const read = (typed, at = 'Dumka') => Object.values(readRightTime(typed, route, at))[0];
+  for (const typed of ['8.30', '830', ' ८:३० बजे', 'साढ़े 8', '20:30', '8:30p', 'रात 8:30']) {
+    assert.equal(read(typed), '20:30', typed);
+  }
+  for (const typed of ['8 AM', '8a', 'सुबह 8']) assert.equal(read(typed), '08:00', typed);
+  assert.equal(read('12.10'), '00:10');
+  assert.equal(read('8'), PROBLEMS.report.sameTime);
+  assert.equal(read('soon'), PROBLEMS.time.unreadable);
+  assert.equal(read('11', 'Jama'), PROBLEMS.report.impossibleTime);
 });
 
 test('only a verified bus at zero or less is disputed, and doubts come gravest first', () => {

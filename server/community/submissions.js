@@ -107,7 +107,6 @@ export const editRoute = async (change, installId, id, body) => {
   const edited = await updateRoute(change, route, {
     ...content,
     ...(await clearVotes(change, route)),
-    doubts: null,
     clearedVotes: route.upVotes + route.downVotes,
     revision: route.revision + 1,
     updatedAt: change.time,

@@ -99,7 +99,8 @@ export const updateRoute = async (change, before, changes) => {
   const { db } = change;
   if (Object.entries(changes).every(([name, value]) => before[name] === value)) return before;
   const listedAs = before.status === 'hidden' ? before.listedAs : before.status;
-  const after = completed({ ...before, listedAs, ...changes });
+  const doubts = changes.revision ? null : before.doubts;
+  const after = completed({ ...before, listedAs, doubts, ...changes });
   if (changes.hiddenBy) after.hiddenAt = change.time;
   const placesById = await findPlaces(db, [...before.stops, ...after.stops]);
   const { number, id, ...columns } = rowOf(after);
