@@ -9,6 +9,14 @@ const inTurn = pLimit(1);
  */
 export const giveWay = () => inTurn(() => setImmediate());
 
+/** Each item, giving way in between. */
+export async function* givingWay(items) {
+  for (const [index, item] of items.entries()) {
+    if (index > 0) await giveWay();
+    yield item;
+  }
+}
+
 const STEP_MS = 5;
 
 /** Runs a generator to its end, giving way now and then, and resolves to what it returns. */

@@ -14,6 +14,19 @@ const switchToWal = (database) => {
   }
 };
 
+/** Rows are read as arrays, since better-sqlite3 is slow to make objects. */
+const prepare = (database, sql) => {
+  const statement = database.prepare(sql);
+  if (!statement.reader) return { statement };
+  const names = statement.columns().map(({ name }) => name);
+  const asRow = (values) => {
+    const row = {};
+    for (let at = 0; at < names.length; at += 1) row[names[at]] = values[at];
+    return row;
+  };
+  return { statement: statement.raw(), asRow };
+};
+
 /** One connection, which runs each query at once and answers as Kysely expects. */
 export const connect = (path) => {
   const database = new Database(path, { timeout: LOCK_WAIT_MS });
@@ -25,12 +38,12 @@ export const connect = (path) => {
   database.pragma('journal_size_limit = 67108864');
 
   // Preparing a short query takes longer than running it.
-  const statements = new LRUCache({ max: 200, memoMethod: (sql) => database.prepare(sql) });
+  const statements = new LRUCache({ max: 200, memoMethod: (sql) => prepare(database, sql) });
   return {
-    onlyReads: ({ sql }) => statements.memo(sql).readonly,
+    onlyReads: ({ sql }) => statements.memo(sql).statement.readonly,
     run: ({ sql, parameters }) => {
-      const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.all(parameters) };
+      const { statement, asRow } = statements.memo(sql);
+      if (asRow) return { rows: statement.all(parameters).map(asRow) };
       return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
     },
     close: () => {

@@ -5,22 +5,33 @@ const ROOM_BYTES = 48 * 1024 * 1024;
 /** The system takes this much off our hands at once. */
 const SMALL_BYTES = 64 * 1024;
 
+/** Behind a piece that waits to be sent, a stream has the next ones, as rows, text and bytes. */
+const PIECES_HELD = 6;
+
 /**
- * Bounds the memory of replies that are still being read. Gives `holdFor(response, body, bytes)`.
- * When the room is full, those who have been reading the longest are cut off.
+ * Bounds the memory of replies that wait for their readers. Gives `holdFor(response, body)`, for bytes
+ * or a stream. When the room is full, those who have kept us waiting the longest are cut off.
  */
-export const createReplyRoom = () => {
+export const createReplyRoom = (roomBytes = ROOM_BYTES) => {
   const readersOf = new LRUCache({
-    maxSize: ROOM_BYTES,
+    maxSize: roomBytes,
     disposeAfter: (readers) => readers.forEach((response) => response.destroy()),
   });
-  return (response, body, bytes) => {
-    if (bytes <= SMALL_BYTES) return;
+  const hold = (response, body, bytes) => {
+    if (response.destroyed) return;
     const readers = readersOf.get(body) ?? new Set();
-    readersOf.set(body, readers.add(response), { size: Math.min(bytes, ROOM_BYTES) });
-    response.once('close', () => {
-      readers.delete(response);
-      if (readers.size === 0 && readersOf.peek(body) === readers) readersOf.delete(body);
-    });
+    readersOf.set(body, readers.add(response), { size: Math.min(1 + bytes, roomBytes) });
+  };
+  const release = (response, body) => {
+    const readers = readersOf.peek(body);
+    if (readers?.delete(response) && readers.size === 0) readersOf.delete(body);
+  };
+
+  return (response, body) => {
+    if (body.length <= SMALL_BYTES) return;
+    response.once('close', () => release(response, body));
+    if (Buffer.isBuffer(body)) return hold(response, body, body.length);
+    body.on('pause', () => hold(response, body, PIECES_HELD * response.writableLength));
+    response.on('drain', () => release(response, body));
   };
 };

@@ -13,7 +13,6 @@ const BYTES_PER_ENTRY = 512;
 
 /** A plain list is sent as it is made, so little of it may be ready. A compressed one is kept whole. */
 const PIECE_BYTES = { plain: 48 * 1024, compressed: 400 * 1024 };
-const BYTES_PER_STREAM = 8 * PIECE_BYTES.plain;
 
 const NO_CHANGES_TO_GIVE = Buffer.alloc(0);
 const BAD_CURSOR = "Give a page's `next`, as it came.";
@@ -75,7 +74,7 @@ export const createListSender = (db, replyTexts) => {
       return sendUnchanged(reply);
     const encoding = encodingFor(request);
     const body = await findBody(list, request.query, encoding);
-    holdFor(reply.raw, body, body.length ?? BYTES_PER_STREAM);
+    holdFor(reply.raw, body);
     return sendEncoded(reply, body, encoding);
   };
 };

@@ -9,7 +9,7 @@ import { createStopOffers } from './stops.js';
 import { findBusiestTowns, findChangedCities, readTowns } from './towns.js';
 import { chunksOf } from '../database/chunks.js';
 import { lastChangeNumber } from '../database/write.js';
-import { giveWay, runGivingWay } from '../giveWay.js';
+import { givingWay, runGivingWay } from '../giveWay.js';
 
 const CITIES_PER_QUERY = 300;
 
@@ -52,12 +52,11 @@ export const createDirectory = (db) => {
       if (latest === seen) return;
       const cityNumbers = await findChangedCities(db, seen);
       await catchUpStops(seen, cityNumbers);
-      for (const numbers of chunksOf(cityNumbers, CITIES_PER_QUERY)) {
+      for await (const numbers of givingWay(chunksOf(cityNumbers, CITIES_PER_QUERY))) {
         const changed = await readTowns(db, numbers);
         numbers.forEach(withdraw);
         changed.forEach((suggestions, number) => offeredByCity.set(number, suggestions));
         await runGivingWay(eachOf([...changed.values()].flat(), matcher.put));
-        await giveWay();
       }
       seen = latest;
     });

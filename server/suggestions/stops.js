@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { joinStops, stopOf } from './towns.js';
 import { chunksOf } from '../database/chunks.js';
 import { reusable } from '../database/reusable.js';
-import { giveWay } from '../giveWay.js';
+import { givingWay } from '../giveWay.js';
 import { findPublicPlaces } from '../timetable/publicPlaces.js';
 
 const PLACES_PER_QUERY = 200;
@@ -62,12 +62,12 @@ export const createStopOffers = (db, matcher) => {
 
   return async (after, cityNumbers) => {
     const known = cityNumbers.filter((number) => stopsByCity.has(number));
-    for (const ids of chunksOf(itemsOf(await selectChangedIds(db, { after })), PLACES_PER_QUERY)) {
+    const changed = itemsOf(await selectChangedIds(db, { after }));
+    for await (const ids of givingWay(chunksOf(changed, PLACES_PER_QUERY))) {
       for (const row of await findPublicPlaces(db, ids)) {
         withdraw(row.cityNumber, row.id);
         if (row.routeCount > 0 && !isNamedAsCity(asShown(row.place))) add(row);
       }
-      await giveWay();
     }
     for (const number of known) await withdrawDeleted(number);
   };

@@ -1,36 +1,41 @@
 import { LIMITS } from '@local-bus-timetable/rules';
+import { sql } from 'kysely';
 
-import { findEntriesAt } from './entries.js';
-import { choicesOf, findMeanings, findTownOf } from './meanings.js';
-import { routeBytes } from './pages.js';
+import { choicesOf, findMeanings, findTownOf, giveWayAt } from './meanings.js';
+import { BYTES, routeBytes } from './pages.js';
+import { reusable } from '../database/reusable.js';
 import { findOtherSpellings } from '../names/otherSpellings.js';
 
 const MAX_STANDS = 4000;
 
 /** A town's stops that have buses, busiest first. */
-const findStands = (db, { cities }) =>
+const findStands = (db, cityNumbers) =>
   db
     .selectFrom('places')
     .select(['id', 'name', 'routeCount as buses'])
-    .where(
-      'cityNumber',
-      'in',
-      cities.map(({ cityNumber }) => cityNumber)
-    )
+    .where('cityNumber', 'in', cityNumbers)
     .where('routeCount', '>', 0)
     .orderBy('routeCount', 'desc')
     .orderBy('number')
     .limit(MAX_STANDS)
     .execute();
 
+const selectSize = reusable(
+  (itemsOf) => sql`
+    select count(*) as "buses", coalesce(sum("stopCount"), 0) as "stops" from (
+      select distinct "routeNumber", "stopCount" from "cityCalls"
+      where "cityNumber" in (${itemsOf('numbers', 'integer')}) and "firstStop" < "stopCount" - 1
+    ) leaving`
+);
+
 /** What stands in for a town's board if that would take more than `maxBytes` to download. */
 const findTooLarge = async (db, from, maxBytes) => {
   if (!(from.routeCount * routeBytes({ stopCount: LIMITS.stopsMax }) > maxBytes)) return undefined;
-  const entries = await findEntriesAt(db, 'from', { from });
-  const bytes = entries.reduce((sum, entry) => sum + routeBytes(entry), 0);
-  return bytes > maxBytes
-    ? { buses: entries.length, bytes, stands: await findStands(db, from) }
-    : undefined;
+  await giveWayAt(from);
+  const numbers = from.cities.map(({ cityNumber }) => cityNumber);
+  const [{ buses, stops }] = await selectSize(db, { numbers: JSON.stringify(numbers) });
+  const bytes = buses * BYTES.route + stops * BYTES.stop;
+  return bytes > maxBytes ? { buses, bytes, stands: await findStands(db, numbers) } : undefined;
 };
 
 /** The ends of the list of every bus that leaves a city, or one `stand`. A stop means its whole city. */

@@ -6,8 +6,9 @@ import { LRUCache } from 'lru-cache';
 
 import { boardInPieces } from './documents.js';
 import { findChangedRoutes, findEntriesAt, findEntriesBetween } from './entries.js';
-import { isSmallList } from './pages.js';
+import { giveWayAt } from './meanings.js';
 import { earlierVersion, findChangeNumber, laterVersion } from './versions.js';
+import { createCache } from '../cache.js';
 import { reusable } from '../database/reusable.js';
 import { shortHash } from '../hash.js';
 
@@ -15,10 +16,14 @@ const REMEMBERED_BYTES = 8 * 1024 * 1024;
 const BYTES_PER_NAMES = 2500;
 const REMEMBERED_ENTRIES = 60_000;
 
+/** Up to so many buses, finding a list's entries again for each page costs little. */
+const FEW_BUSES = 1000;
+
 const findChanges = async (db, { from, to = from, meaning }, since) => {
   if (!since.endsWith(meaning)) return null;
   const after = await findChangeNumber(db, since.slice(0, -meaning.length));
   if (after === undefined) return null;
+  await giveWayAt(from);
   const routes = await findChangedRoutes(db, from, to, after);
   return routes.map(({ number, editNumber }) => ({ number, isEdited: editNumber > after }));
 };
@@ -54,11 +59,13 @@ const findVersion = async (db, { from, to }) => {
  */
 export const createListFinder = (db) => {
   const remembered = new LRUCache({ maxSize: REMEMBERED_BYTES });
-  const largeLists = new LRUCache({ maxSize: REMEMBERED_ENTRIES });
+  const cachedEntries = createCache(REMEMBERED_ENTRIES, ({ length }) => length + 10);
 
   const entriesOf = async (ends) => {
-    const entries = largeLists.get(ends) ?? (await findEntries(db, ends));
-    if (!isSmallList(entries)) largeLists.set(ends, entries, { size: entries.length });
+    const { from, to = from, editVersion, meaning } = ends;
+    if (Math.min(from.routeCount, to.routeCount) <= FEW_BUSES) return findEntries(db, ends);
+    const entries = await cachedEntries(editVersion + meaning, () => findEntries(db, ends));
+    await giveWayAt(from, to);
     return entries;
   };
 
@@ -86,14 +93,22 @@ export const createListFinder = (db) => {
       return listOf(known);
     }
 
-    const found = await findEnds();
-    const { from, to, fields } = found;
+    const { from, to, fields, findMoreFields } = await findEnds();
     const text = JSON.stringify([
       fields,
       ...[from, to].map((end) => end?.cities.map(({ cityNumber }) => cityNumber)),
     ]);
     const version = from && versionOf(from.cities, to?.cities);
-    const ends = { ...found, changeNumber, editVersion, version, meaning: `.${shortHash(text)}` };
+    const ends = {
+      from,
+      to,
+      fields,
+      findMoreFields,
+      changeNumber,
+      editVersion,
+      version,
+      meaning: `.${shortHash(text)}`,
+    };
     remembered.set(names, ends, { size: BYTES_PER_NAMES + names.length + text.length });
     return listOf(ends);
   };

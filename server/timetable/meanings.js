@@ -18,6 +18,7 @@ import { sql } from 'kysely';
 
 import { placeIdOf } from './places.js';
 import { reusable } from '../database/reusable.js';
+import { giveWay } from '../giveWay.js';
 
 /** A name such as "Bus Stand" fits thousands of stops. The busiest of the first so many are offered. */
 const MAX_NAMESAKES = 5000;
@@ -25,6 +26,8 @@ const MAX_CHOICES = 50;
 
 /** More than one town's spellings, which is enough to tell that a sound has no one meaning. */
 const MAX_ALIKE = 20;
+
+const MANY_BUSES = 5000;
 
 const CITY_COLUMNS = sql`
   cities."number" as "cityNumber", cities."name" as "city", cities."state", cities."townNumber",
@@ -90,6 +93,7 @@ const endOf = (rows) => {
 export const asEnds = (rows, withSpellings) => {
   const meant = rows.filter((row) => withSpellings || row.id || row.ownNumber === row.cityNumber);
   for (const row of meant) row.target = targetOf(row, withSpellings);
+  if (meant.length === 1) return [endOf(meant)];
   return [...groupBy(meant, ({ target }) => targetKey(target)).values()].map(endOf);
 };
 
@@ -133,6 +137,11 @@ export const findMeanings = async (db, text, { state, kind, spellings }) => {
     true
   );
   return alike.length === 1 && (kind !== 'city' || isNameOf(text, alike[0].target)) ? alike : [];
+};
+
+/** Awaited before going through an end's buses, so that a crowd at a whole city takes turns. */
+export const giveWayAt = async (...ends) => {
+  if (ends.every((end) => end?.routeCount > MANY_BUSES)) await giveWay();
 };
 
 /** The whole town of an end. */

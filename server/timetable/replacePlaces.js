@@ -1,4 +1,5 @@
 import { LIMITS, withStandInTimes } from '@local-bus-timetable/rules';
+import { sql } from 'kysely';
 
 import { logEdits } from './cityCalls.js';
 import { updateCounts } from './counts.js';
@@ -22,6 +23,19 @@ const dropRepeats = (change, route, stops) =>
   stops.length < LIMITS.stopsMin
     ? removeRoute(change, route)
     : updateRoute(change, route, { stops: withStandInTimes(stops) });
+
+const updateDocuments = (db, routes) =>
+  inChunks(routes, (chunk) => {
+    const cases = chunk.map(({ number, document }) => sql`when ${number} then ${document}`);
+    return db
+      .updateTable('routes')
+      .set({ document: sql`case "number" ${sql.join(cases, sql` `)} end` })
+      .where(
+        'number',
+        'in',
+        chunk.map(({ number }) => number)
+      );
+  });
 
 /** Puts one stored place for another on every route. Each move is { from, to }. Votes stay. */
 export const replacePlaces = async (change, moves) => {
@@ -48,14 +62,10 @@ export const replacePlaces = async (change, moves) => {
         await dropRepeats(change, before, after.stops.filter(isFirstCall));
         continue;
       }
-      await db
-        .updateTable('routes')
-        .set({ document: after.document })
-        .where('number', '=', row.number)
-        .execute();
       edits.push({ before, after });
     }
     const [removed, added] = [edits.map(({ before }) => before), edits.map(({ after }) => after)];
+    await updateDocuments(db, added);
     const placesById = await findPlaces(
       db,
       [...removed, ...added].flatMap(({ stops }) => stops)

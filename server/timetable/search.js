@@ -1,7 +1,7 @@
 import { cityKey } from '@local-bus-timetable/rules';
 
 import { findEntriesBetween } from './entries.js';
-import { choicesOf, findMeanings, findTownOf } from './meanings.js';
+import { choicesOf, findMeanings, findTownOf, giveWayAt } from './meanings.js';
 import { findOtherSpellings } from '../names/otherSpellings.js';
 
 /** What a query's names mean, as `from` and `to` if each has one meaning, and as a reply's `fields`. */
@@ -24,6 +24,7 @@ export const findEnds = async (db, query) => {
 
 const countFromOtherStops = async (db, from, to, query) => {
   const towns = [await findTownOf(db, from, query), await findTownOf(db, to, query)];
+  await giveWayAt(...towns);
   const all = towns.every(Boolean) ? await findEntriesBetween(db, ...towns) : [];
   // A write can come between the two queries.
   return {
