@@ -35,7 +35,7 @@ for (const [kind, makeBody] of Object.entries(BODIES)) {
 test('a crowd that reads a board with no compression all get the whole of it', async (t) => {
   const { app, seed } = await startApi(t);
   await seed(...times(20, (n) => bus('Dumka 07:00', ...times(20, (at) => `Tola ${n + at} 08:00`))));
-  const url = `${await app.listen({ host: '127.0.0.1' })}/cities/Dumka/departures`;
+  const url = `${await app.listen({ host: '127.0.0.1', port: 0 })}/cities/Dumka/departures`;
   const read = async () => {
     const reply = await fetch(url, {
       headers: { 'accept-encoding': 'identity', connection: 'close' },
