@@ -11,8 +11,8 @@ const flatten = (messages, prefix = '') =>
     typeof value === 'string' ? [[prefix + name, value]] : flatten(value, `${prefix}${name}.`)
   );
 
-// A language has names of its own for only some places.
-const messagesOf = ({ translation: { places, ...messages } }) => new Map(flatten(messages));
+// A language has names of its own for the states.
+const messagesOf = ({ translation: { states, ...messages } }) => new Map(flatten(messages));
 
 const english = messagesOf(LANGUAGES.en);
 const others = Object.values(LANGUAGES).filter((language) => language !== LANGUAGES.en);
@@ -66,13 +66,13 @@ describe('in each language', () => {
   test('a time has its part of the day', () => {
     setLanguage('hi');
     const times = [0, 520, 765, 1050, 1200].map(clockTime).join().replaceAll('\u00a0', ' ');
-    expect(times).toBe('तड़के 12:00,सुबह 8:40,दोपहर 12:45,शाम 5:30,रात 8:00');
+    expect(times).toBe('रात 12:00,सुबह 8:40,दोपहर 12:45,शाम 5:30,रात 8:00');
   });
 
   test('a bus just after midnight is not said to be tomorrow night', () => {
     setLanguage('hi');
-    expect(dayAndTime(1440 + 30, 1380)).toMatch(/^कल तड़के\s12:30$/);
-    expect(arrivalTime({ sortsAt: 1360, arrivesAt: 1440 + 65 })).toMatch(/^अगले\sदिन\sतड़के\s1:05$/);
+    expect(dayAndTime(1440 + 30, 1380)).toMatch(/^आज देर रात\s12:30$/);
+    expect(arrivalTime({ sortsAt: 1360, arrivesAt: 1440 + 65 }, 1300)).toMatch(/^देर रात\s1:05$/);
   });
 
   test("a refusal is worded by its code, and one with no code keeps the server's words", () => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { refreshSearch } from '@/state/actions/checks';
+import { refreshList } from '@/state/actions/checks';
 import { clearRecents, rememberSearch } from '@/state/actions/recents';
 import { isStorageFullState } from '@/state/selectors';
 import { storeAgain, storeOwn } from '@/state/utilities/storage/ownData';
@@ -20,7 +20,7 @@ const FULL = /storage is full, so not everything can be saved/;
 
 const search = (store, asked) => {
   rememberSearch(store, asked);
-  return refreshSearch(store, asked);
+  return refreshList(store, asked);
 };
 
 let store;
@@ -77,7 +77,7 @@ describe('a list whose write fails', () => {
   let entries;
   beforeEach(async () => {
     const before = new Map(await disk.entries());
-    await store.run(refreshSearch, JAMA);
+    await store.run(refreshList, JAMA);
     entries = (await disk.entries()).filter(([key]) => !before.has(key));
     await AsyncStorage.multiRemove(entries.map(([key]) => key));
     store = await store.restart();
@@ -86,14 +86,14 @@ describe('a list whose write fails', () => {
   test("leaves another tab's copy of it alone", async () => {
     await AsyncStorage.multiSet(entries);
     disk.fill(300);
-    await store.run(refreshSearch, JAMA);
+    await store.run(refreshList, JAMA);
     expect(await wholeAfterRestart(JAMA)).toEqual([true]);
   });
 
   test("leaves no pieces in the way of the rider's own data", async () => {
     const pieces = entries.filter(([key]) => key.includes('/piece/'));
     disk.fillCopying(JSON.stringify(Object.fromEntries(pieces)).length + 30);
-    await store.run(refreshSearch, JAMA);
+    await store.run(refreshList, JAMA);
     await store.run(() => storeOwn('small', 'x'.repeat(200)));
     expect(await phone.stored('small')).toHaveLength(200);
   });

@@ -1,14 +1,11 @@
-import {
-  byId,
-  findConnections,
-  journeyEnds,
-  journeysFrom,
-  toTime,
-} from '@local-bus-timetable/rules';
+import { byId, journeysFor, toTime } from '@local-bus-timetable/rules';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 
-import { refreshSearch } from '@/state/actions/checks';
+import { refreshList } from '@/state/actions/checks';
+import { timetableState } from '@/state/selectors';
+import { journeysQuery, readConnections } from '@/state/timetable/journeys';
+import { listsFor } from '@/state/timetable/lists';
 
 import { bus, UNVERIFIED, WEEKDAYS_ONLY } from './support/buses';
 import { phone, spoken, tap, withPhoneAndServer } from './support/phone';
@@ -196,24 +193,20 @@ test('the journeys that the phone saves are those of brute force, online and off
   let found = 0;
   const compare = (store, seed) =>
     searches.forEach((search) => {
-      const { from, to, legs, placesById } = store.answer(search);
-      const ends = journeyEnds(from, to, [...placesById.values()]);
-      const connections = findConnections(
-        legs.map(({ route }) => route),
-        ends
-      );
-      for (const start of fc.sample(randomMinute, { seed, numRuns: 4, unbiased: true })) {
-        const { upcoming, later } = journeysFrom(connections, start);
-        expect({
-          upcoming: upcoming.map(journeyText).sort(),
-          later: later.map(journeyText).sort(),
-        }).toEqual(everyJourney([...routes.values()], places, from, to, start));
-        found += upcoming.length;
+      const timetable = store.get(timetableState);
+      const { from, to } = listsFor(timetable, search)[0].fields;
+      const { connections } = readConnections(timetable, journeysQuery({ from, to }));
+      for (const now of fc.sample(randomMinute, { seed, numRuns: 4, unbiased: true })) {
+        const { journeys } = journeysFor(connections, { now }, { needsChange: true });
+        expect(journeys.map(journeyText).sort()).toEqual(
+          everyJourney([...routes.values()], places, from, to, now)
+        );
+        found += journeys.length;
       }
     });
 
   const online = await launchStore();
-  for (const search of searches) await online.run(refreshSearch, search);
+  for (const search of searches) await online.run(refreshList, search);
   compare(online, 1);
   await phone.goOffline();
   const offline = await online.restart();

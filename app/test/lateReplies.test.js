@@ -2,11 +2,11 @@
 
 import { randomUUID } from 'node:crypto';
 
-import { refreshSearch } from '@/state/actions/checks';
+import { refreshList } from '@/state/actions/checks';
 import { castVote, removeRoute, saveRoute } from '@/state/actions/contributions';
 import { refreshRoute } from '@/state/actions/routes';
 import { timetableState } from '@/state/selectors';
-import readAnswer from '@/state/timetable/readAnswer';
+import readBuses from '@/state/timetable/readBuses';
 import { readRoute } from '@/state/timetable/routes';
 import * as listRequests from '@/state/utilities/request/fetchList';
 
@@ -38,8 +38,8 @@ const refreshAround = async (search, meanwhile, isTheOne = () => true) => {
     await store.settle();
     return reply;
   });
-  await refreshSearch(store, search);
-  const answer = readAnswer(store.get(timetableState), search);
+  await refreshList(store, search);
+  const answer = readBuses(store.get(timetableState), search);
   expect(answer.isWhole).toBe(true);
   return answer;
 };

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { refreshSearch } from '@/state/actions/checks';
+import { refreshList } from '@/state/actions/checks';
 import * as atoms from '@/state/atoms';
 import { homeSearchesState } from '@/state/selectors';
 import { readRoute } from '@/state/timetable/routes';
@@ -126,7 +126,7 @@ describe('what version 1.0.1 stored', () => {
       ...manyBuses(2, 'Gumla', 'Jama')
     );
     let store = await launchAndSettle();
-    for (const city of ['Dumka', 'Gumla']) await store.run(refreshSearch, typed(city));
+    for (const city of ['Dumka', 'Gumla']) await store.run(refreshList, typed(city));
     store = await store.restart();
     const shown = ['Dumka', 'Gumla'].flatMap((city) => routeIds(store.answer(typed(city))));
     expect(shown.sort()).toEqual(ids.sort());

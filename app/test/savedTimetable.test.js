@@ -1,9 +1,9 @@
-import { findNextBus } from '@local-bus-timetable/rules';
+import { answerFor } from '@local-bus-timetable/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
-import { checkKeptSearches, hurryCheck, refreshSearch } from '@/state/actions/checks';
+import { checkKeptLists, hurryCheck, refreshList } from '@/state/actions/checks';
 import { rememberSearch } from '@/state/actions/recents';
 import { refreshRoute } from '@/state/actions/routes';
 import { recentSearchesState, savedTimetableState } from '@/state/atoms';
@@ -33,7 +33,7 @@ const routesOf = ({ legs }) => legs.map(({ route }) => route).sort(byId);
 const openRoute = (store, id) => refreshRoute(store, id).catch(() => {});
 const search = (store, asked) => {
   rememberSearch(store, asked);
-  return refreshSearch(store, asked);
+  return refreshList(store, asked);
 };
 
 /** The requests that some work makes. */
@@ -62,7 +62,7 @@ test('over the same routes, any search gives the same buses offline as online', 
         await server.seed(...buses);
         let store = await launchStore();
         for (const city of ['Dumka', 'Ranchi', 'Deoghar', 'Jama'])
-          await store.run(refreshSearch, typed(city));
+          await store.run(refreshList, typed(city));
         store = await store.restart();
 
         for (const [from, to] of pairs) {
@@ -87,13 +87,15 @@ test('ten busy searches are each whole, and a launch online checks them and lose
   const expectAllWhole = () =>
     searches.map(store.answer).forEach(({ isWhole, legs }) => {
       expect([isWhole, legs.length]).toEqual([true, 288]);
-      expect(findNextBus(legs, at('2027-01-07 07:31')).next.leavesAt).toBe(at('2027-01-07 07:35'));
+      expect(answerFor(legs, { now: at('2027-01-07 07:31') }).next.leavesAt).toBe(
+        at('2027-01-07 07:35')
+      );
     });
 
   phone.setClock('2027-01-07 07:31');
   store = await store.restart();
   expectAllWhole();
-  const checks = await requestsOf(() => store.run(checkKeptSearches));
+  const checks = await requestsOf(() => store.run(checkKeptLists));
   expect(checks.map(({ status }) => status)).toEqual(towns.map(() => 304));
   store = await store.restart();
   expectAllWhole();
@@ -240,7 +242,7 @@ describe('a list in pages', () => {
     expect(store.answer(DUMKA_TO_DEOGHAR).isWhole).toBe(false);
 
     await server.mend();
-    const second = await requestsOf(() => store.run(checkKeptSearches));
+    const second = await requestsOf(() => store.run(checkKeptLists));
     const cursorOf = ({ url }) => url.split('cursor=')[1];
     expect(cursorOf(second.find(isPage))).toBe(cursorOf(first.at(-1)));
     expect(routeIds(store.answer(DUMKA))).toEqual([...known].sort());
@@ -283,10 +285,12 @@ describe('a list in pages', () => {
     await until(async () => (await server.log()).some(isPage));
     const { legs, isWhole } = store.answer(DUMKA_TO_DEOGHAR);
     expect(isWhole).toBe(false);
-    expect(findNextBus(legs, at('2027-01-06 06:50')).next.leavesAt).toBe(at('2027-01-06 06:51'));
+    expect(answerFor(legs, { now: at('2027-01-06 06:50') }).next.leavesAt).toBe(
+      at('2027-01-06 06:51')
+    );
 
     hurryCheck(store, DUMKA_TO_DEOGHAR, false);
-    checkKeptSearches(store);
+    checkKeptLists(store);
     await server.release();
     await until(() => store.answer(typed('Pakur', 'Godda')).isWhole);
     expect(store.answer(DUMKA_TO_DEOGHAR).isWhole).toBe(false);
@@ -305,7 +309,7 @@ describe('a list in pages', () => {
       return { reply: reply?.total ? { ...reply, total: 90_000 } : reply };
     });
     await store.run(rememberSearch, DUMKA);
-    expect(await requestsOf(() => store.run(checkKeptSearches))).toHaveLength(1);
+    expect(await requestsOf(() => store.run(checkKeptLists))).toHaveLength(1);
     await store.run(search, DUMKA);
     expect(store.answer(DUMKA).isWhole).toBe(true);
   });
@@ -321,7 +325,7 @@ describe('past the budget', () => {
         keys: [listKey(typed(city))],
         fields: {},
         places: [],
-        pages: [{ text: 'x'.repeat(900_000) }],
+        packs: [{ text: 'x'.repeat(900_000) }],
         isWhole: true,
         stamp: ++stamp,
       },
@@ -369,7 +373,7 @@ test.each([
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'), bus('Pakur 07:00 > Godda 09:30'));
   const searches = [DUMKA, typed('Pakur', 'Godda')];
   let store = await launchStore();
-  for (const search of searches) await store.run(refreshSearch, search);
+  for (const search of searches) await store.run(refreshList, search);
   await store.run(rememberSearch, DUMKA);
   const sound = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(sound.length).toBeGreaterThanOrEqual(7);
@@ -386,7 +390,7 @@ test.each([
 test('one value that cannot be read costs only itself, though reads made together fail together', async () => {
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
   let store = await launchStore();
-  await store.run(refreshSearch, DUMKA_TO_DEOGHAR);
+  await store.run(refreshList, DUMKA_TO_DEOGHAR);
   await AsyncStorage.setItem('timetable/piece/too-large', '');
   const realMultiGet = AsyncStorage.multiGet.getMockImplementation();
   const getItem = AsyncStorage.getItem.getMockImplementation();

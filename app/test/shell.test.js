@@ -3,17 +3,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import * as timeWords from '@/data/timeWords';
+
 import { bus } from './support/buses';
 import { phone, search, spoken, tap, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
-import * as schedule from '../../rules/src/schedule';
 
 withPhoneAndServer();
 
 test('when a screen crashes, the rider can go back and has lost nothing', async () => {
   await server.seed(bus('Dumka 07:00 > Deoghar 09:30'));
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(schedule, 'scheduleFor').mockImplementation(() => {
+  const broken = jest.spyOn(timeWords, 'earlierTitle').mockImplementation(() => {
     throw new Error('A fault in one screen');
   });
   await phone.launch();

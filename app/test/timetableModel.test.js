@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
-import { checkKeptSearches, refreshSearch } from '@/state/actions/checks';
+import { checkKeptLists, refreshList } from '@/state/actions/checks';
 import { rememberSearch } from '@/state/actions/recents';
 import { refreshRoute } from '@/state/actions/routes';
 import { recentSearchesState } from '@/state/atoms';
@@ -127,7 +127,7 @@ const liveThrough = async (firstBuses, steps, seen) => {
   let store = await launchStore();
   const search = async (asked) => {
     await store.run(rememberSearch, asked);
-    await store.run(refreshSearch, asked);
+    await store.run(refreshList, asked);
   };
 
   const changesOnServer = {
@@ -146,7 +146,7 @@ const liveThrough = async (firstBuses, steps, seen) => {
       await server.mend();
     },
     open: ({ bus }) => store.run((state) => refreshRoute(state, idOf(bus)).catch(() => {})),
-    waitFiveMinutes: () => store.run(checkKeptSearches),
+    waitFiveMinutes: () => store.run(checkKeptLists),
   };
   const others = {
     restart: async () => (store = await store.restart()),

@@ -1,10 +1,10 @@
-import { findNextBus, routeBodySchema, scheduleFor } from '@local-bus-timetable/rules';
+import { answerFor, routeBodySchema } from '@local-bus-timetable/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
-import { refreshSearch } from '@/state/actions/checks';
+import { refreshList } from '@/state/actions/checks';
 import { saveRoute } from '@/state/actions/contributions';
 
 import { phone, withPhoneAndServer } from './support/phone';
@@ -24,10 +24,10 @@ withPhoneAndServer();
 const told = (legs, now) => {
   const times = ({ leavesAt, arrivesAt, untimed }) =>
     JSON.stringify({ leavesAt, arrivesAt, untimed });
-  const { next, maybeSooner, justDue } = findNextBus(legs, now) ?? {};
+  const { next, mayStillCome, justDue, upcoming, earlier, otherDays } = answerFor(legs, { now });
   return {
-    card: [next, maybeSooner, justDue].map((each) => each && [each.sortsAt, each.leavesAt]),
-    groups: Object.values(scheduleFor(legs, now)).map((group) => group.map(times).sort()),
+    card: [next, mayStillCome, ...justDue].map((each) => each && [each.sortsAt, each.leavesAt]),
+    groups: [upcoming, earlier, otherDays].map((group) => group.map(times).sort()),
   };
 };
 
@@ -48,7 +48,7 @@ test('offline after a restart, saved and waiting buses give the times that were 
         await server.seed(...listed);
         let store = await launchStore();
         for (const city of ['Dumka', 'Ranchi', 'Deoghar', 'Jama'])
-          await store.run(refreshSearch, typed(city));
+          await store.run(refreshList, typed(city));
         await phone.goOffline();
         await store.run(saveRoute, 'add', randomUUID(), routeBodySchema.parse(hers.body));
         store = await store.restart();
@@ -57,7 +57,7 @@ test('offline after a restart, saved and waiting buses give the times that were 
         for (const [from, to, now] of questions) {
           const { legs } = store.answer(typed(from, to));
           expect(told(legs, now)).toEqual(told(entered.legs(from, to), now));
-          if (findNextBus(legs, now)?.next.untimed) untimedAnswers += 1;
+          if (answerFor(legs, { now }).next?.untimed) untimedAnswers += 1;
         }
         store.quit();
       }

@@ -1,5 +1,6 @@
 // "Going to" on a board.
 
+import { legsTo } from './board.js';
 import { oncePerObject } from './lookups.js';
 import { createMatcher } from './matching/matcher.js';
 import { soundKey, townSound } from './matching/sound.js';
@@ -44,4 +45,13 @@ export const filterBoard = (board, text) => {
   const isKept = (place) => kept.has(place) && place !== exact;
   const sections = Object.entries(board).map(([name, places]) => [name, places.filter(isKept)]);
   return { exact, sections: Object.fromEntries(sections), near: exact ? [] : near };
+};
+
+/** Those of a board's legs that reach what `filterBoard` found, each once. */
+export const legsFound = (legs, { exact, sections }) => {
+  if (exact) return legsTo(exact);
+  const reaching = new Set(
+    Object.values(sections).flatMap((places) => places.flatMap((place) => place.legs))
+  );
+  return legs.filter((leg) => reaching.has(leg));
 };

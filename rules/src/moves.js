@@ -39,7 +39,10 @@ export const movesIn = (places) => {
   const ifMoved = (old, now) => (isAlike(old, now) ? old : now);
 
   return {
-    place: (old) => ifMoved(old, { ...(stopFor(old) ?? inItsCity(old)), id: old.id }),
+    place: oncePerObject((old) => {
+      const now = stopFor(old) ?? inItsCity(old);
+      return now === old ? old : ifMoved(old, { ...now, id: old.id });
+    }),
     target: (old) => {
       if (!old?.city) return old;
       const toTarget = stopFor(old) || old.kind === 'stop' ? stopTarget : cityTarget;

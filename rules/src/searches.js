@@ -46,14 +46,14 @@ export const boardParams = (from) => {
   return given({ state, kind });
 };
 
-const queryKey = (place) => {
+export const sideKey = (place) => {
   const { text, state = '', kind } = placeQuery(place);
   if (isPlaceId(text)) return text;
   return `${normalizeName(text)}|${state}${state && !kind ? '|typed' : ''}`;
 };
 
 /** The same for searches that put the same question to the server. */
-export const searchKey = ({ from, to }) => `${queryKey(from)}>${to ? queryKey(to) : ''}`;
+export const searchKey = ({ from, to }) => `${sideKey(from)}>${to ? sideKey(to) : ''}`;
 
 /** A suggestion without its count and other extras, which would go stale in a recent search. */
 export const asTarget = (suggestion) =>

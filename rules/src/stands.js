@@ -29,3 +29,6 @@ export const legsFromStand = (legs, placesById, stand) =>
       ),
     }))
     .filter(({ boardings }) => boardings.length > 0);
+
+/** A stand that is known only by { id, name }, as a target. */
+export const standIn = (city, { id, name }) => stopTarget({ ...city, id, name });

@@ -11,13 +11,11 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { dateLocale, t } from './translate';
+import { dotted } from './words';
 
 const hourOf = (minute) => Math.floor(minuteOfDay(minute) / 60);
 
-/**
- * What Hindi says in place of AM and PM. The hours after midnight have a word of their own, since
- * "tomorrow, 1 at night" is heard as a day later than it is.
- */
+/** What Hindi says in place of AM and PM. */
 export const partOfDay = (minute) => {
   const hour = hourOf(minute);
   if (hour < 12) return hour < 4 ? 'smallHours' : 'morning';
@@ -63,21 +61,28 @@ export const weekdayName = (weekday, width = 'wide') =>
   dateLocale().localize.day((weekday + 1) % 7, { width });
 
 /** "Today", "Tomorrow", "Friday" or, a week on, "Next Wednesday". */
-export const dayName = (day, today) => {
-  if (day === today) return t('time.today');
-  if (day === today + 1) return t('time.tomorrow');
+export const dayName = (day, today, { midSentence } = {}) => {
   const weekday = weekdayName(weekdayOf(day));
-  return day - today >= 7 ? t('time.nextWeek', { weekday }) : weekday;
+  const key = { 0: 'today', 1: 'tomorrow' }[day - today] ?? (day - today >= 7 && 'nextWeek');
+  return key ? t(`time.day.${midSentence ? 'midSentence' : 'alone'}.${key}`, { weekday }) : weekday;
 };
 
-/** "7:55 AM" today, else "Tomorrow 7:55 AM". */
-export const dayAndTime = (minute, now, { midSentence } = {}) => {
-  const daysAhead = dayOf(minute) - dayOf(now);
-  if (daysAhead === 0) return clockTime(minute);
-  const when = daysAhead === 1 ? 'tomorrow' : daysAhead < 7 ? 'thisWeek' : 'nextWeek';
-  const values = { time: clockTime(minute), weekday: weekdayName(weekdayOf(dayOf(minute))) };
-  return t(midSentence ? `time.midSentence.${when}` : `time.on.${when}`, values);
-};
+/** Hindi names the hours after midnight by the day before: "tomorrow night" would be heard a day late. */
+const withDay = (key, minute, now, options) =>
+  t(`time.${partOfDay(minute) === 'smallHours' ? 'lateNight' : 'daytime'}.${key}`, {
+    time: clockTime(minute),
+    day: dayName(dayOf(minute), dayOf(now), options),
+    dayBefore: dayName(dayOf(minute) - 1, dayOf(now), options),
+  });
+
+/** The day of a time that is after today. */
+export const laterDay = (minute, now) => dayOf(minute) > dayOf(now) && withDay('day', minute, now);
+
+/** "7:55 AM" today, else "tomorrow 7:55 AM", for the middle of a sentence. */
+export const dayAndTime = (minute, now) =>
+  dayOf(minute) > dayOf(now)
+    ? withDay('dayAndTime', minute, now, { midSentence: true })
+    : clockTime(minute);
 
 /** "Every day", "Mon–Fri" or "Mon, Wed, Fri–Sun". */
 export const daysLabel = (daysOfService) => {
@@ -91,11 +96,13 @@ export const daysLabel = (daysOfService) => {
   return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
 };
 
-/** "9:45 AM" or "12:40 AM next day". */
-export const arrivalTime = ({ sortsAt, arrivesAt }) =>
-  dayOf(arrivesAt) > dayOf(sortsAt)
-    ? t('time.nextDay', { time: clockTime(arrivesAt) })
+/** "9:45 AM", or "12:40 AM next day" if that is after the day on which she would board. */
+export const arrivalTime = ({ sortsAt, arrivesAt }, now) => {
+  if (arrivesAt === undefined) return undefined;
+  return dayOf(arrivesAt) > dayOf(Math.max(sortsAt, now))
+    ? withDay('nextDay', arrivesAt, now)
     : clockTime(arrivesAt);
+};
 
 /** "2 Jan 2027". */
 export const calendarDay = (day) =>
@@ -116,3 +123,12 @@ export const age = (epochMs) => {
 };
 
 export const isPhoneOnIndiaTime = () => new Date().getTimezoneOffset() === -INDIA_OFFSET_MINUTES;
+
+/** The day of the rules' `chosenTime`, unless that is today. */
+export const chosenDay = ({ day, now }) => day > dayOf(now) && dayName(day, dayOf(now));
+
+/** The heading over the buses that leave before the chosen time on its day. */
+export const earlierTitle = (time) =>
+  time.isNow
+    ? t('results.earlier')
+    : dotted(t('results.before', { hour: hourName(time.start) }), chosenDay(time));

@@ -1,7 +1,13 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import { DAILY_LIMITS, LIMITS, problemCodeOf } from '@local-bus-timetable/rules';
+import {
+  asShown,
+  DAILY_LIMITS,
+  LIMITS,
+  problemCodeOf,
+  townInHindi,
+} from '@local-bus-timetable/rules';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 import { getLocales } from 'expo-localization';
@@ -10,10 +16,9 @@ import { createInstance } from 'i18next';
 import english from './locales/en';
 import hindi from './locales/hi';
 
-/** `timeWidth` holds the widest time of a row, so that the rows' words line up beside it. */
 export const LANGUAGES = {
-  en: { name: 'English', translation: english, dateLocale: enUS, timeWidth: 86 },
-  hi: { name: 'हिंदी', translation: hindi, dateLocale: hi, timeWidth: 98 },
+  en: { name: 'English', translation: english, dateLocale: enUS },
+  hi: { name: 'हिंदी', translation: hindi, dateLocale: hi, townName: townInHindi },
 };
 
 export const phoneLanguage =
@@ -47,10 +52,12 @@ export const setLanguage = (language) => {
 
 export const dateLocale = () => LANGUAGES[i18next.language].dateLocale;
 
-export const timeWidth = () => LANGUAGES[i18next.language].timeWidth;
+export const stateName = (state) =>
+  LANGUAGES[i18next.language].translation.states?.[state] ?? state;
 
-/** A language's own names for `states` and `cities`, where it has some. */
-export const placeNames = () => LANGUAGES[i18next.language].translation.places;
+/** A place's town: in the language in use if it has a name in that, else by its usual spelling. */
+export const cityName = (place) =>
+  LANGUAGES[i18next.language].townName?.(place) ?? asShown(place).city;
 
 /** One of the rules' PROBLEMS in the language in use. Any other sentence stays as it is. */
 export const problemText = (sentence) =>

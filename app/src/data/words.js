@@ -1,6 +1,13 @@
-import { cityKey, isPlaceId, normalizeName } from '@local-bus-timetable/rules';
+import {
+  doubtsOf,
+  isDisputed,
+  isNameOf,
+  isPlaceId,
+  isTyped,
+  normalizeName,
+} from '@local-bus-timetable/rules';
 
-import { placeNames, t } from './translate';
+import { cityName, stateName, t } from './translate';
 
 /** Lists separate facts, with dots between that never begin a line. */
 export const dotted = (...facts) => facts.filter(Boolean).join('\u00a0· ');
@@ -8,13 +15,10 @@ export const dotted = (...facts) => facts.filter(Boolean).join('\u00a0· ');
 /** Lists separate facts as one sentence for a screen reader. */
 export const sentence = (...facts) => `${facts.filter(Boolean).join(', ').replace(/\s·/g, ',')}.`;
 
-export const stateName = (state) => placeNames()?.states[state] ?? state;
+export { cityName, stateName };
 
-export const cityName = (place) => placeNames()?.cities[cityKey(place)] ?? place.city;
-
-/** As it was entered, unless it is named for a city that has a name in the language in use. */
-export const placeName = (place) =>
-  (place.name === place.city && placeNames()?.cities[cityKey(place)]) || place.name;
+/** As it was entered, unless it is named for its town. */
+export const placeName = (place) => (place.name === place.city ? cityName(place) : place.name);
 
 /** "Dumka", or "Bus Stand, Dumka" for a stop whose name does not say where it is. */
 export const placeLabel = (place) => {
@@ -35,13 +39,36 @@ export const placeTitle = (place) => {
 };
 
 export const searchTitle = ({ from, to }, isSpoken) => {
-  if (!to) return t('bus.allFrom', { city: placeTitle(from) });
+  if (!to) return t(isSpoken ? 'bus.allFrom' : 'bus.from', { city: placeTitle(from) });
   const names = { from: placeTitle(from), to: placeTitle(to) };
   return isSpoken ? t('bus.spokenTrip', names) : `${names.from} → ${names.to}`;
 };
 
-export const operatorLabel = ({ operatorName }) => operatorName ?? t('bus.unnamedOperator');
+export const operatorLabel = ({ operatorName }) => operatorName;
 
 export const scoreLabel = (score) => (score > 0 ? `+${score}` : String(score).replace('-', '−'));
 
-export const statusLabel = (route) => t(`bus.status.${route.isWaiting ? 'waiting' : route.status}`);
+const statusOf = (route) => {
+  if (route.isWaiting) return 'waiting';
+  return isDisputed(route) ? 'disputed' : route.status;
+};
+
+export const isTrusted = (route) => statusOf(route) === 'verified';
+
+export const statusLabel = (route) => t(`bus.status.${statusOf(route)}`);
+
+/** "2 riders say it no longer runs", for each reason that has open reports. */
+export const doubtLabels = (route) =>
+  doubtsOf(route).map(([reason, count]) => t(`bus.doubt.${reason}`, { count }));
+
+/** "for “Talasery”", where a typed name was taken for the town that sounds like it. */
+export const takenForLabel = ({ search, ...meant }) => {
+  const isGuess = (side) =>
+    search[side] &&
+    isTyped(search[side]) &&
+    meant[side]?.kind === 'city' &&
+    !isPlaceId(search[side].name) &&
+    !isNameOf(search[side].name, meant[side]);
+  const typed = ['from', 'to'].filter(isGuess).map((side) => search[side].name);
+  return typed.length > 0 && t('results.takenFor', { typed: typed.join(', ') });
+};

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { LANGUAGES } from '@/data/translate';
 
 import { withWritesOf, writeSchema } from './outbox/queue';
-import { recentSearchSchema } from './searches/searchList';
+import { searchListSchema } from './searches/searchList';
 import { followsDisk, storedOnDisk } from './timetable/persist';
 import { createPlaceIndex } from './timetable/savedSuggestions';
 import { followsClockGap, followsMinute } from './utilities/clock';
@@ -77,12 +77,42 @@ export const checksState = atom({
 });
 
 /** The pinned searches too, at its head. */
-export const recentSearchesState = storedList('recentSearches', recentSearchSchema);
+export const recentSearchesState = atom({
+  key: 'recentSearches',
+  default: [],
+  effects: [storedAs('recentSearches', searchListSchema)],
+});
 
-/** The searches that she is being asked whether to pin. */
-export const pinOffersState = storedList('pinOffers', recentSearchSchema);
+/** By the id of a pinned trip's direction, its buses since she last opened it, as the rules' sightings. */
+export const sightingsState = storedList(
+  'sightings',
+  z.object({ id: z.string(), seen: z.array(z.tuple([z.string(), z.int()]).rest(z.boolean())) })
+);
 
-/** The tab and the stand that were last chosen on each city's board, newest first. */
+/** The last bus that she opened as it was about to leave, and the last day on which Home asked about one. */
+export const questionState = atom({
+  key: 'question',
+  default: {},
+  effects: [
+    storedAs(
+      'question',
+      z.object({
+        bus: z
+          .object({
+            routeId: z.string(),
+            revision: z.int(),
+            fromIndex: z.int(),
+            toIndex: z.int(),
+            leavesAt: z.int(),
+          })
+          .optional(),
+        askedOn: z.int().optional(),
+      })
+    ),
+  ],
+});
+
+/** The view and the stand that were last chosen on each city's board, newest first. */
 export const boardChoicesState = storedList(
   'boardChoices',
   z.object({
@@ -91,6 +121,9 @@ export const boardChoicesState = storedList(
     stand: z.object({ id: z.string(), name: z.string() }).optional(),
   })
 );
+
+/** The key of the city, too large to store, whose every stand she has asked for since launch. */
+export const allStandsOfState = atom({ key: 'allStandsOf', default: null });
 
 export const searchFormState = atom({ key: 'searchForm', default: { from: null, to: null } });
 

@@ -1,21 +1,34 @@
-import { distinctBy, isTyped, targetKey } from '@local-bus-timetable/rules';
+import {
+  dayOf,
+  distinctBy,
+  isTimeToAsk,
+  isTyped,
+  targetKey,
+  wantsConfirming,
+} from '@local-bus-timetable/rules';
 import { selector } from 'recoil';
 
 import {
+  allStandsOfState,
+  boardChoicesState,
   hasUnstoredDataState,
+  noticesReadAtState,
+  noticesState,
+  nowState,
   outboxState,
   ownReportsState,
   ownRoutesState,
+  questionState,
   recentSearchesState,
   savedTimetableState,
   timetableDiskState,
 } from './atoms';
 import listContributions from './outbox/listContributions';
 import { waitingRouteWrites, withUnsent } from './outbox/unsentRoutes';
+import { queriesFor } from './searches/keptQueries';
 import { directionsOf, pinnedOf, recentsOf } from './searches/searchList';
-import { journeysToKeep } from './timetable/journeys';
+import { readRoute } from './timetable/routes';
 import { savedCities } from './timetable/savedSuggestions';
-import { namedTwins } from './timetable/twins';
 
 // By default a selector keeps every value that it ever had.
 const derived = (key, get) =>
@@ -54,22 +67,22 @@ export const homeSearchesState = derived('homeSearches', ({ get }) => {
   return [...pinned.flat(), ...recents];
 });
 
-// The searches' twins and journeys. As text, so that what follows changes only when they do.
-const relatedTextState = derived('relatedText', ({ get }) => {
-  const timetable = get(savedTimetableState);
-  return JSON.stringify(
-    get(homeSearchesState).flatMap((search) => [
-      ...namedTwins(timetable, search),
-      ...journeysToKeep(timetable, search),
-    ])
-  );
+// As text, so that what follows changes only when they do.
+const keptTextState = derived('keptText', ({ get }) => {
+  const known = {
+    timetable: get(savedTimetableState),
+    boardChoices: get(boardChoicesState),
+    allStandsOf: get(allStandsOfState),
+  };
+  return JSON.stringify(get(homeSearchesState).flatMap((search) => queriesFor(search, known)));
 });
 
-/** The searches whose lists are checked behind the screens and evicted last, most wanted first. */
-export const keptSearchesState = derived('keptSearches', ({ get }) => [
-  ...get(homeSearchesState),
-  ...JSON.parse(get(relatedTextState)),
-]);
+/** The queries whose lists are checked behind the screens and evicted last, most wanted first. */
+export const keptQueriesState = derived('keptQueries', ({ get }) => JSON.parse(get(keptTextState)));
+
+export const unreadNoticeState = derived('unreadNotice', ({ get }) =>
+  get(noticesState).find(({ createdAt }) => createdAt > get(noticesReadAtState))
+);
 
 export const savedCitiesState = derived('savedCities', ({ get }) =>
   savedCities(get(savedTimetableState))
@@ -88,3 +101,14 @@ export const isStorageFullState = derived(
   'isStorageFull',
   ({ get }) => get(timetableDiskState).isFull || get(hasUnstoredDataState)
 );
+
+/** The bus that Home asks about now, if any, with its `route` and `places`. */
+export const busInQuestionState = derived('busInQuestion', ({ get }) => {
+  const [{ bus, askedOn }, now] = [get(questionState), get(nowState)];
+  if (!bus || askedOn === dayOf(now) || !isTimeToAsk(bus, now)) return undefined;
+  const saved = readRoute(get(savedTimetableState), bus.routeId);
+  const isHers = get(ownRoutesState).some(({ route }) => route.id === bus.routeId);
+  const isAsked =
+    saved?.route.revision === bus.revision && !isHers && wantsConfirming(saved.route, now);
+  return isAsked ? { ...bus, route: saved.route, places: saved.places } : undefined;
+});

@@ -1,6 +1,6 @@
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
-export const PAGE_WIDTH = 640;
+export const MAX_WIDTH = 640;
 export const GUTTER = 12;
 export const RADIUS = 16;
 export const TOUCH_SIZE = 48;

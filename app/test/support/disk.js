@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { inTurn } from '@/state/utilities/storage/disk';
+import { inOwnTurn } from '@/state/utilities/storage/ownData';
+
 const realMultiSet = AsyncStorage.multiSet.getMockImplementation();
 
 const sizeWith = (entries) =>
@@ -39,3 +42,5 @@ export const disk = {
       (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort()
     ),
 };
+
+export const diskIsIdle = () => inOwnTurn(() => {}).then(() => inTurn(() => {}));

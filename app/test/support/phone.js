@@ -3,8 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Linking } from 'react-native';
 
-import { inTurn } from '@/state/utilities/storage/disk';
-
+import { diskIsIdle } from './disk';
 import { server } from './server';
 import App from '../../App';
 
@@ -38,7 +37,7 @@ export const phone = {
     await screen.findAllByRole('button');
   },
   quit: async () => {
-    await act(() => inTurn(() => {}));
+    await act(diskIsIdle);
     app?.unmount();
     app = undefined;
   },
@@ -113,6 +112,9 @@ export const spoken = (testId) =>
     .queryAllByTestId(testId)
     .sort((a, b) => indexInList(a) - indexInList(b))
     .map((node) => node.props.accessibilityLabel.replaceAll('\u00a0', ' '));
+
+/** The same for every bus on Results: the card's, and then the rows. */
+export const everyBus = () => [...spoken('next-bus'), ...spoken('departure-row')];
 
 export const OFFLINE_TAG = /Offline – cached data/;
 

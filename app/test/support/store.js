@@ -5,9 +5,10 @@ import { RecoilRoot, useRecoilValue } from 'recoil';
 import { recentSearchesState } from '@/state/atoms';
 import useAction from '@/state/hooks/useAction';
 import { isStorageFullState, timetableState } from '@/state/selectors';
-import readAnswer from '@/state/timetable/readAnswer';
-import { inTurn } from '@/state/utilities/storage/disk';
+import readBuses from '@/state/timetable/readBuses';
 import openStorage from '@/state/utilities/storage/openStorage';
+
+import { diskIsIdle } from './disk';
 
 const itself = (store) => store;
 
@@ -23,7 +24,7 @@ export const launchStore = async () => {
   await openStorage();
   const { result, unmount } = renderHook(useStore, { wrapper: RecoilRoot });
   const store = result.current();
-  const settle = () => act(() => inTurn(() => {}));
+  const settle = () => act(diskIsIdle);
   return {
     ...store,
     /** Runs an action, and waits until the disk has caught up with it. */
@@ -31,7 +32,7 @@ export const launchStore = async () => {
       await act(async () => action(store, ...args));
       await settle();
     },
-    answer: (search) => readAnswer(store.get(timetableState), search),
+    answer: (search) => readBuses(store.get(timetableState), search),
     restart: () => {
       unmount();
       return launchStore();

@@ -7,18 +7,19 @@ import Screen from '@/components/common/Screen';
 import TopBar from '@/components/common/TopBar';
 import { t } from '@/data/translate';
 import { placeLabel } from '@/data/words';
-import { useAnswer } from '@/state/hooks/useAnswer';
+import { useBuses } from '@/state/hooks/useBuses';
 
 import Board from './components/Board';
 import NoDepartures from './components/NoDepartures';
 
-const Answer = ({ search }) => {
-  const answer = useAnswer(search);
-  const title = t('board.title', { city: placeLabel(answer.from ?? search.from) });
-  if (answer.legs.length > 0) return <Board answer={answer} />;
+const City = ({ search }) => {
+  const buses = useBuses(search);
+  if (buses.legs.length > 0 || buses.tooLarge) return <Board all={buses} />;
+
+  const title = t('board.title', { city: placeLabel(buses.from ?? search.from) });
   return (
-    <Screen bar={<TopBar title={title} />} progress={answer.isLoading}>
-      <NoDepartures answer={answer} />
+    <Screen bar={<TopBar title={title} />} progress={buses.isLoading}>
+      <NoDepartures buses={buses} />
     </Screen>
   );
 };
@@ -26,7 +27,7 @@ const Answer = ({ search }) => {
 const CityDepartures = ({ route: { params } }) => {
   const from = useLinkedPlace(params.name, params.state, params.kind);
   const search = useMemo(() => from && createSearch(from), [from]);
-  return search ? <Answer key={searchKey(search)} search={search} /> : <Redirect />;
+  return search ? <City key={searchKey(search)} search={search} /> : <Redirect />;
 };
 
 export default CityDepartures;

@@ -1,13 +1,14 @@
-import { createSearch, searchKey } from '@local-bus-timetable/rules';
+import { answerFor, createSearch, searchKey } from '@local-bus-timetable/rules';
 import { useMemo } from 'react';
 
 import NoBuses from '@/components/Timetable/NoBuses';
+import SavedNote from '@/components/Timetable/SavedNote';
 import useChosenTime from '@/components/Timetable/useChosenTime';
 import useLinkedPlace from '@/components/Timetable/useLinkedPlace';
 import Redirect from '@/components/common/Redirect';
 import Screen from '@/components/common/Screen';
 import { screenFor } from '@/links';
-import { useAnswer } from '@/state/hooks/useAnswer';
+import { useBuses } from '@/state/hooks/useBuses';
 
 import Journeys from './components/Journeys';
 import OtherStops from './components/OtherStops';
@@ -15,20 +16,24 @@ import ResultChips from './components/ResultChips';
 import ResultList from './components/ResultList';
 import ResultsBar from './components/ResultsBar';
 
-const Answer = ({ search }) => {
-  const answer = useAnswer(search);
+const Trip = ({ search }) => {
+  const buses = useBuses(search);
   const time = useChosenTime();
+  const answer = useMemo(() => answerFor(buses.legs, time), [buses.legs, time]);
+  const shared = { buses, answer, time };
+
   return (
-    <Screen progress={answer.isLoading} bar={<ResultsBar answer={answer} time={time} />}>
-      {answer.legs.length > 0 ? (
+    <Screen progress={buses.isLoading} bar={<ResultsBar {...shared} />}>
+      {answer.next ? (
         <>
           <ResultChips time={time} />
-          <ResultList answer={answer} time={time} />
+          <SavedNote buses={buses} />
+          <ResultList {...shared} />
         </>
       ) : (
-        <NoBuses answer={answer}>
-          <OtherStops answer={answer} />
-          <Journeys answer={answer} time={time} />
+        <NoBuses buses={buses}>
+          <OtherStops buses={buses} />
+          <Journeys {...shared} />
         </NoBuses>
       )}
     </Screen>
@@ -40,7 +45,7 @@ const Results = ({ route: { params = {} } }) => {
   const to = useLinkedPlace(params.to, params.toState, params.toKind);
   const search = useMemo(() => from && createSearch(from, to), [from, to]);
   return search?.to ? (
-    <Answer key={searchKey(search)} search={search} />
+    <Trip key={searchKey(search)} search={search} />
   ) : (
     <Redirect to={search && screenFor(search)} />
   );

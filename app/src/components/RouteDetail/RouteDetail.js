@@ -15,7 +15,6 @@ import Screen from '@/components/common/Screen';
 import Text from '@/components/common/Text';
 import TopBar from '@/components/common/TopBar';
 import { describeRoute } from '@/data/contributionWords';
-import { viaLabel } from '@/data/departureWords';
 import { calendarDate } from '@/data/timeWords';
 import { t } from '@/data/translate';
 import { placeLabel } from '@/data/words';
@@ -53,12 +52,7 @@ const Detail = ({ detail, params, onReport }) => {
   return (
     <Screen
       progress={isLoading}
-      bar={
-        <TopBar
-          title={t('departure.busTo', { place: placeLabel(ride.destination) })}
-          subtitle={viaLabel(ride.via)}
-        />
-      }>
+      bar={<TopBar title={t('departure.busTo', { place: placeLabel(ride.destination) })} />}>
       <ScrollView style={styles.header}>
         <BusHeader {...ride} hasStatus={!(route.isWaiting && write?.refusal)} />
       </ScrollView>

@@ -2,7 +2,7 @@ import { cityKey, cityTarget, findDoubles, typedPlace } from '@local-bus-timetab
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useSavedAnswer } from '@/state/hooks/useAnswer';
+import { useSavedBuses } from '@/state/hooks/useBuses';
 
 /** How long Save waits for the server's buses, before it goes by what is saved. */
 const PATIENCE_MS = 2000;
@@ -24,7 +24,7 @@ const useDoubles = (control, body, isWanted) => {
   const compute = (stops) => [stops[0].place, stops.at(-1).place];
   const ends = useWatch({ control, name: 'stops', compute });
   const search = useMemo(() => searchBetween(ends), [ends]);
-  const answer = useSavedAnswer(isWanted ? search : undefined);
+  const buses = useSavedBuses(isWanted ? search : undefined);
 
   const isAsked = isWanted && Boolean(body);
   const [hasWaited, setHasWaited] = useState(false);
@@ -38,7 +38,7 @@ const useDoubles = (control, body, isWanted) => {
   }, [isAsked]);
 
   if (!isAsked) return {};
-  const { legs, placesById, isWhole, isLoading, isOffline } = answer;
+  const { legs, placesById, isWhole, isLoading, isOffline } = buses;
   return {
     first: findDoubles(body, legs, placesById)[0],
     placesById,

@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 
 import Button from '@/components/common/Button';
 import Message from '@/components/common/Message';
-import { PAGE_WIDTH } from '@/styles/theme';
+import { MAX_WIDTH } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
@@ -11,7 +11,7 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     width: '100%',
-    maxWidth: PAGE_WIDTH,
+    maxWidth: MAX_WIDTH,
     alignSelf: 'center',
   },
 }));

@@ -4,12 +4,12 @@ import { useRecoilState } from 'recoil';
 
 import useGuardedPress from '@/components/common/useGuardedPress';
 import { toastState } from '@/state/atoms';
-import { PAGE_WIDTH, TOUCH_SIZE } from '@/styles/theme';
+import { MAX_WIDTH, TOUCH_SIZE } from '@/styles/theme';
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
-  wrapper: { maxWidth: PAGE_WIDTH, alignSelf: 'center' },
+  wrapper: { maxWidth: MAX_WIDTH, alignSelf: 'center' },
   action: { minHeight: TOUCH_SIZE },
 });
 

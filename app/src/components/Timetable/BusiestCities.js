@@ -7,9 +7,10 @@ import useSuggestions, { CITIES } from '@/state/hooks/useSuggestions';
 import SuggestionRow from './SuggestionRow';
 
 /** Somewhere to start, for a rider who has searched for nothing yet. */
-const BusiestCities = ({ title, count, onPick }) => {
-  const cities = useSuggestions('', CITIES).suggestions.slice(0, count);
-  if (cities.length === 0) return null;
+const BusiestCities = ({ title, count, whenNone = null, onPick }) => {
+  const { suggestions, isLoading, isOffline } = useSuggestions('', CITIES);
+  const cities = suggestions.slice(0, count);
+  if (cities.length === 0) return isLoading || isOffline ? null : whenNone;
   return (
     <>
       <SectionTitle>{title}</SectionTitle>

@@ -1,129 +1,99 @@
-import {
-  dayDue,
-  dayOf,
-  hasGone,
-  isTimed,
-  isUpcoming,
-  signboardOf,
-  stopsOf,
-} from '@local-bus-timetable/rules';
+import { isTimed, stopsOf } from '@local-bus-timetable/rules';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Card from '@/components/common/Card';
+import Edge from '@/components/common/Edge';
 import Row from '@/components/common/Row';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
 import {
-  arrivalLabel,
-  COUNTDOWN_MINUTES,
+  dayLabel,
+  goneLabel,
+  onwardName,
+  spellingLabel,
   standLabel,
   timeLeft,
-  viaLabel,
   whenLabel,
 } from '@/data/departureWords';
-import { dayName } from '@/data/timeWords';
-import { t, timeWidth } from '@/data/translate';
-import { dotted, operatorLabel, placeLabel, placeName, sentence, statusLabel } from '@/data/words';
-import { colorOfCity } from '@/styles/theme';
-import themedStyles from '@/styles/themedStyles';
+import { arrivalTime } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted, doubtLabels, placeLabel, sentence, statusLabel } from '@/data/words';
 
 import StatusBadge from './StatusBadge';
+import Warnings from './Warnings';
 
-const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, padding: 8, paddingLeft: 24 },
-  edge: {
-    position: 'absolute',
-    top: 10,
-    bottom: 10,
-    left: 10,
-    width: 5,
-    borderRadius: 3,
-    backgroundColor: colors.outlineVariant,
+const styles = StyleSheet.create({
+  row: {
+    justifyContent: 'center',
+    minHeight: 54,
+    paddingVertical: 6,
+    paddingLeft: 24,
+    paddingRight: 10,
   },
-  when: { maxWidth: '100%' },
-  // With large text there is no room beside the time, and these drop below it.
-  details: { flexGrow: 1, flexBasis: 155, maxWidth: '100%' },
-}));
+});
 
 /**
- * One bus, as a slice of a card, on the list for `day`. It leaves out what the rows around it share,
- * unless it `namesStand` or `namesArrival`. `remark` goes under the time.
+ * One bus, as a slice of a card. It leaves out the town that she is going `to`, and the `usualStand`.
+ * `remark` ends its second line.
  */
 const DepartureRow = (props) => {
-  const { departure, placesById, busesAt, now, day, remark, isFirst, isLast, onPress } = props;
-  const { namesStand, namesArrival, hidesDestination, hidesVia, isInJourney } = props;
-  const styles = useStyles();
+  const { departure, placesById, time, to, usualStand, countsDown, remark } = props;
+  const { isUnderEarlier, isFirst, isLast, onPress, testID = 'departure-row' } = props;
   const { route } = departure;
-  const { destination, via } = signboardOf(departure, placesById, busesAt);
+  const { destination } = stopsOf(departure, placesById);
 
-  const isGone = hasGone(departure, now);
-  const isComing = !isGone && day === dayOf(now) && isUpcoming(departure, now);
-  const dueOn = isGone ? day : dayDue(departure, now);
-  const otherDay = dueOn > day && dayName(dueOn, dayOf(now));
-  const isMuted = isGone || (otherDay && !isComing);
   const when = whenLabel(departure, placesById);
-  const left = !isInJourney && timeLeft(departure, now, { within: COUNTDOWN_MINUTES });
-
-  const stand = namesStand && standLabel(departure, placesById);
-  const arrivalPlace = namesArrival && placeName(stopsOf(departure, placesById).alightAt);
-  const arrival = arrivalLabel(departure, arrivalPlace);
+  const arrival = arrivalTime(departure, time.now);
+  const gone = goneLabel(departure, time.now);
+  const left = countsDown && timeLeft(departure, time.now);
+  const onward = onwardName(departure, placesById, to);
+  const timing = dotted(dayLabel(departure, time), !isUnderEarlier && gone);
+  const details = dotted(
+    standLabel(departure, placesById, usualStand),
+    spellingLabel(departure, placesById),
+    remark
+  );
+  const facts = dotted(
+    timing,
+    route.operatorName,
+    onward && t('departure.to', { place: onward }),
+    details
+  );
   const spoken = sentence(
     t('departure.spokenTo', { time: when, place: placeLabel(destination) }),
-    otherDay,
-    isComing && timeLeft(departure, now, { spoken: true }),
-    remark,
-    operatorLabel(route),
-    stand,
-    viaLabel(via),
-    arrival,
+    timing,
+    timeLeft(departure, time.now, { spoken: true }),
+    route.operatorName,
+    details,
+    arrival && t('departure.arrives', { time: arrival }),
     statusLabel(route),
-    t('departure.score', { score: route.score })
+    t('departure.score', { score: route.score }),
+    ...doubtLabels(route)
   );
 
   return (
     <Card isFirst={isFirst} isLast={isLast}>
       <Touchable
-        testID={isInJourney ? 'journey-bus' : 'departure-row'}
+        testID={testID}
         label={spoken}
         style={styles.row}
-        onPress={() => onPress(departure, via)}>
-        <View
-          style={[styles.edge, !isMuted && { backgroundColor: colorOfCity(destination.city) }]}
-        />
-        <View style={[styles.when, { minWidth: isTimed(departure) ? timeWidth() : '100%' }]}>
-          <Text variant={isTimed(departure) ? 'time' : 'title'} tone={isMuted ? 'muted' : 'plain'}>
+        onPress={() => onPress(departure)}>
+        <Edge city={!gone && destination.city} />
+        <Row spread>
+          <Text variant={isTimed(departure) ? 'time' : 'title'} tone={gone ? 'muted' : 'plain'}>
             {when}
+            {arrival && <Text variant="small" tone="muted">{` →\u00a0${arrival}`}</Text>}
           </Text>
-          {left && (
-            <Text variant="strong" tone="accent">
-              {left}
-            </Text>
-          )}
-          {[otherDay, remark].filter(Boolean).map((words) => (
-            <Text key={words} variant="badge" tone={isMuted ? 'muted' : 'plain'}>
-              {words}
-            </Text>
-          ))}
-        </View>
-        <View style={styles.details}>
-          <Row spread>
-            <Text>
-              {hidesDestination
-                ? operatorLabel(route)
-                : t('departure.to', { place: placeName(destination) })}
-            </Text>
-            <StatusBadge withScore route={route} />
-          </Row>
+          <StatusBadge withScore route={route} />
+        </Row>
+        {Boolean(left || facts) && (
           <Text variant="small" tone="muted">
-            {dotted(
-              !hidesDestination && operatorLabel(route),
-              stand,
-              !hidesVia && viaLabel(via),
-              arrival
-            )}
+            {left && <Text variant="strong" tone="accent">{`${left}  `}</Text>}
+            {facts}
           </Text>
-        </View>
+        )}
+        <Warnings texts={doubtLabels(route)} />
       </Touchable>
     </Card>
   );

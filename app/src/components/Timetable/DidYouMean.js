@@ -2,20 +2,18 @@ import {
   asTarget,
   cityTarget,
   createSearch,
+  distinctBy,
   isNamedAsCity,
   normalizeName,
   searchKey,
   targetKey,
 } from '@local-bus-timetable/rules';
-import { useRecoilValue } from 'recoil';
 
 import Card from '@/components/common/Card';
 import ListRow from '@/components/common/ListRow';
 import SectionTitle from '@/components/common/SectionTitle';
 import { t } from '@/data/translate';
-import { twinBuses } from '@/data/twinWords';
 import { dotted, searchTitle, sentence, stateName } from '@/data/words';
-import { nowState } from '@/state/atoms';
 import useSuggestions, { PLACES } from '@/state/hooks/useSuggestions';
 
 import PlaceAvatar from './PlaceAvatar';
@@ -47,37 +45,28 @@ const bestPairs = (froms, tos) =>
 const statesOf = ({ from, to }) =>
   dotted(...new Set([from, to ?? from].map(({ state }) => stateName(state))));
 
-/**
- * Offers whole searches in place of one whose `doubtful` sides name no known place. Those that sound
- * the same and have buses come first.
- */
-const DidYouMean = ({ answer: { search, otherSpellings, from, to }, doubtful }) => {
-  const now = useRecoilValue(nowState);
+/** Offers whole searches in place of one whose `doubtful` sides name no place that has buses. */
+const DidYouMean = ({ buses: { search, from, to }, doubtful }) => {
   const openSearch = useOpenSearch('replace');
   const froms = useReadings(from ?? search.from, doubtful.includes('from'));
   const tos = useReadings(to ?? search.to, doubtful.includes('to'));
-  const twins = new Map(otherSpellings.map((twin) => [searchKey(twin.search), twin]));
-  const searches = [...otherSpellings.map((twin) => twin.search), ...bestPairs(froms, tos)];
-  const offers = [...new Map(searches.map((offer) => [searchKey(offer), offer]))];
+  const offers = distinctBy(bestPairs(froms, tos), searchKey).slice(0, OFFERS);
   if (offers.length === 0) return null;
 
   return (
     <>
       <SectionTitle>{t('names.didYouMean')}</SectionTitle>
       <Card>
-        {offers.slice(0, OFFERS).map(([key, offer]) => {
-          const facts = dotted(statesOf(offer), twins.has(key) && twinBuses(twins.get(key), now));
-          return (
-            <ListRow
-              key={key}
-              label={sentence(searchTitle(offer, true), facts)}
-              left={<PlaceAvatar place={offer.to ?? offer.from} icon="bus" />}
-              title={searchTitle(offer)}
-              description={facts}
-              onPress={() => openSearch(offer, search)}
-            />
-          );
-        })}
+        {offers.map((offer) => (
+          <ListRow
+            key={searchKey(offer)}
+            label={sentence(searchTitle(offer, true), statesOf(offer))}
+            left={<PlaceAvatar place={offer.to ?? offer.from} icon="bus" />}
+            title={searchTitle(offer)}
+            description={statesOf(offer)}
+            onPress={() => openSearch(offer, search)}
+          />
+        ))}
       </Card>
     </>
   );

@@ -14,19 +14,20 @@ import { formLink } from '@/links';
 
 import DidYouMean from './DidYouMean';
 import OfflineTag from './OfflineTag';
-import OtherSpellings from './OtherSpellings';
 import SuggestionRow from './SuggestionRow';
 import { useOpenSearch } from './useOpeners';
+
+const SIDES = ['from', 'to'];
 
 const styles = StyleSheet.create({ row: { rowGap: 8 }, words: { flexGrow: 1, flexBasis: 120 } });
 
 /** Small, so that the other ways to get there are in view under it. */
-const NoneListed = ({ title = t('results.empty.title'), reason, onAdd }) => (
+const NoneListed = ({ reason, onAdd }) => (
   <Card padded aria-live="polite">
     <Row spread style={styles.row}>
       <View style={styles.words}>
         <Text role="heading" aria-level={2} variant="title">
-          {title}
+          {t('results.empty.title')}
         </Text>
         <Text variant="small" tone="muted">
           {reason}
@@ -42,8 +43,8 @@ const NoneListed = ({ title = t('results.empty.title'), reason, onAdd }) => (
 const isSamePlace = (from, to) => searchKey({ from, to }) === searchKey({ from: to, to: from });
 
 /** Why a search or a board has no rows, and what to do next. Children are further ways on. */
-const NoBuses = ({ answer, reason: noneListed = t('results.empty.noDirect'), children }) => {
-  const { search, choices, choicesFor, isWhole, isOffline, error, fetchedAt, refresh } = answer;
+const NoBuses = ({ buses, reason: noneListed = t('results.empty.noDirect'), children }) => {
+  const { search, choices, choicesFor, isWhole, isOffline, error, fetchedAt, refresh } = buses;
   const navigation = useNavigation();
   const openSearch = useOpenSearch('replace');
   const choose = (suggestion) => {
@@ -52,7 +53,7 @@ const NoBuses = ({ answer, reason: noneListed = t('results.empty.noDirect'), chi
   };
   const addRoute = () =>
     navigation.navigate(
-      ...formLink({ from: answer.from ?? search.from, to: answer.to ?? search.to })
+      ...formLink({ from: buses.from ?? search.from, to: buses.to ?? search.to })
     );
 
   if (choices) {
@@ -72,13 +73,13 @@ const NoBuses = ({ answer, reason: noneListed = t('results.empty.noDirect'), chi
     );
   }
   if (!isWhole && !error) return <Message icon="bus" title={t('results.empty.looking')} />;
-  if (answer.isRefused) {
+  if (buses.isRefused) {
     return (
       <Message icon="alertCircleOutline" title={t('results.empty.refused')} text={error.message} />
     );
   }
 
-  if (search.to && isSamePlace(answer.from ?? search.from, answer.to ?? search.to)) {
+  if (search.to && isSamePlace(buses.from ?? search.from, buses.to ?? search.to)) {
     return (
       <Message
         icon="swapVertical"
@@ -88,24 +89,20 @@ const NoBuses = ({ answer, reason: noneListed = t('results.empty.noDirect'), chi
     );
   }
 
-  const unknown = ['from', 'to'].filter(
-    (side) => search[side] && isTyped(answer[side] ?? search[side])
-  );
-  const reason = unknown.some((side) => !search[side].state)
-    ? t('results.empty.spelling')
-    : noneListed;
+  const isUnknown = (side) => search[side] && isTyped(buses[side] ?? search[side]);
+  const isMisspelt = (side) => isUnknown(side) && !search[side].state;
+  const reason = SIDES.some(isMisspelt) ? t('results.empty.spelling') : noneListed;
   // A search that failed casts no doubt on its names.
-  const isMisspelt = isWhole && unknown.length > 0;
-  const words =
-    answer.hasEveryBus || isMisspelt
-      ? { reason }
-      : { title: t('names.noneUnderSpelling'), reason: t('names.addIfDifferent') };
+  const doubtful = SIDES.filter(
+    (side) => isWhole && (isUnknown(side) || buses.unserved.includes(side))
+  );
+
   return (
     <ScrollView>
       {isWhole && isOffline && <OfflineTag fetchedAt={fetchedAt} />}
-      {!isMisspelt && <OtherSpellings answer={answer} />}
+
       {isWhole ? (
-        <NoneListed {...words} onAdd={addRoute} />
+        <NoneListed reason={reason} onAdd={addRoute} />
       ) : (
         <LoadFailed
           title={t('results.empty.nothingSaved')}
@@ -114,7 +111,7 @@ const NoBuses = ({ answer, reason: noneListed = t('results.empty.noDirect'), chi
           <Button onPress={addRoute}>{t('results.empty.add')}</Button>
         </LoadFailed>
       )}
-      {isMisspelt && <DidYouMean answer={answer} doubtful={unknown} />}
+      {doubtful.length > 0 && <DidYouMean buses={buses} doubtful={doubtful} />}
       {children}
     </ScrollView>
   );

@@ -1,11 +1,13 @@
+import { useRecoilValue } from 'recoil';
+
 import IconButton from '@/components/common/IconButton';
 import { t } from '@/data/translate';
-import { pinSearch, unpinSearch } from '@/state/actions/pins';
+import { isPinnedIn, pinSearch, unpinSearch } from '@/state/actions/pins';
+import { recentSearchesState } from '@/state/atoms';
 import useAction from '@/state/hooks/useAction';
-import useIsPinned from '@/state/hooks/useIsPinned';
 
 const PinButton = ({ search }) => {
-  const isPinned = useIsPinned(search);
+  const isPinned = isPinnedIn(useRecoilValue(recentSearchesState), search);
   const toggle = useAction(isPinned ? unpinSearch : pinSearch);
   return (
     <IconButton

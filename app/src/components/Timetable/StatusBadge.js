@@ -1,10 +1,11 @@
 import Badge from '@/components/common/Badge';
-import { scoreLabel, statusLabel } from '@/data/words';
+import { t } from '@/data/translate';
+import { isTrusted, scoreLabel, statusLabel } from '@/data/words';
 
 const StatusBadge = ({ route, withScore }) => (
-  <Badge tone={route.status === 'verified' ? 'good' : 'caution'}>
+  <Badge tone={isTrusted(route) ? 'good' : 'caution'}>
     {withScore && !route.isWaiting
-      ? `${statusLabel(route)} ${scoreLabel(route.score)}`
+      ? t('bus.badge', { status: statusLabel(route), score: scoreLabel(route.score) })
       : statusLabel(route)}
   </Badge>
 );

@@ -1,63 +1,73 @@
-import { minuteOfDay } from '@local-bus-timetable/rules';
+import { dayOf, linkedTime, weekAhead } from '@local-bus-timetable/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Chip } from '@/components/common/Chips';
 import { Choice, ChoiceGrid } from '@/components/common/ChoiceGrid';
 import Dialog from '@/components/common/Dialog';
-import { hourName, partOfDay } from '@/data/timeWords';
+import { dayName, hourName, laterDay } from '@/data/timeWords';
 import { t } from '@/data/translate';
+import { dotted } from '@/data/words';
 
-/** From 4 AM, when the first buses start. */
-const HOURS = Array.from({ length: 24 }, (_, index) => minuteOfDay((index + 4) * 60));
-const PART_STARTS = HOURS.filter(
-  (minute) => minute > 0 && partOfDay(minute) !== partOfDay(minute - 1)
-);
-
-const HourDialog = ({ after, noHour, onChoose, onDismiss }) => {
-  const choice = (minute, words, isChosen) => (
-    <Choice key={words} isChosen={isChosen} onPress={() => onChoose(minute)}>
+const TimeDialog = ({ time: { now, start, day, isNow, isWholeDay }, onDismiss }) => {
+  const navigation = useNavigation();
+  const [shownDay, setShownDay] = useState(day);
+  const week = weekAhead(now);
+  const shown = week.find((each) => each.day === shownDay) ?? week[0];
+  const choice = (words, isChosen, params) => (
+    <Choice
+      key={`${params.day} ${params.after}`}
+      isChosen={isChosen}
+      onPress={() => {
+        onDismiss();
+        navigation.setParams({ day: undefined, after: undefined, ...params });
+      }}>
       {words}
     </Choice>
   );
+
   return (
-    <Dialog title={t('departure.hour.question')} onDismiss={onDismiss}>
-      <ChoiceGrid>{choice(undefined, noHour, after === undefined)}</ChoiceGrid>
+    <Dialog title={t('departure.time.question')} onDismiss={onDismiss}>
       <ChoiceGrid>
-        {PART_STARTS.map((minute) => choice(minute, t(`departure.partOfDay.${partOfDay(minute)}`)))}
+        {week.map((each) => (
+          <Choice key={each.day} isChosen={each === shown} onPress={() => setShownDay(each.day)}>
+            {dayName(each.day, dayOf(now))}
+          </Choice>
+        ))}
       </ChoiceGrid>
       <ChoiceGrid>
-        {HOURS.map((minute) => choice(minute, hourName(minute), minute === after))}
+        {shown === week[0]
+          ? choice(t('departure.time.now'), isNow, {})
+          : choice(t('departure.time.allDay'), isWholeDay && shown.day === day, { day: shown.day })}
+      </ChoiceGrid>
+      <ChoiceGrid>
+        {shown.hours.map((minute) =>
+          choice(hourName(minute), minute === start && !isWholeDay, linkedTime(minute, now))
+        )}
       </ChoiceGrid>
     </Dialog>
   );
 };
 
-/** Chooses the hour from which buses are listed. */
-const TimeChip = ({ time: { today, day, after, chooseAfter } }) => {
+/** Chooses the day and the hour. With `isOther`, the present choice has a chip of its own. */
+const TimeChip = ({ time, isOther }) => {
+  const { now, start, day, isNow, isWholeDay } = time;
   const [isOpen, setIsOpen] = useState(false);
-  const noHour = day === today ? t('departure.hour.now') : t('departure.hour.allDay');
-  const hour = after !== undefined && hourName(after);
-  const choose = (minute) => {
-    setIsOpen(false);
-    chooseAfter(minute);
-  };
+  const later = isWholeDay
+    ? dayName(day, dayOf(now))
+    : dotted(laterDay(start, now), hourName(start));
+  const chosen = isNow ? t('departure.time.now') : later;
+
   return (
     <>
       <Chip
         opensMenu
-        isSelected={Boolean(hour)}
-        label={t('departure.hour.label', { time: hour || noHour })}
+        isSelected={!isNow && !isOther}
+        label={isOther ? undefined : t('departure.time.label', { time: chosen })}
         onPress={() => setIsOpen(true)}>
-        {hour || t('departure.hour.chip')}
+        {isOther ? t('departure.time.other') : chosen}
       </Chip>
-      {isOpen && (
-        <HourDialog
-          after={after}
-          noHour={noHour}
-          onChoose={choose}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <TimeDialog time={time} onDismiss={() => setIsOpen(false)} />}
     </>
   );
 };

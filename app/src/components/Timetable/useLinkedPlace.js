@@ -2,6 +2,7 @@ import {
   cityTarget,
   findState,
   isPlaceId,
+  isTyped,
   stopTarget,
   typedPlace,
 } from '@local-bus-timetable/rules';
@@ -18,7 +19,9 @@ const useLinkedPlace = (text, state, kind) => {
     const stop = isPlaceId(text) && lookUp(text);
     if (stop) return stopTarget(stop);
     const typed = typedPlace(text, findState(String(state)));
-    return kind === 'city' && typed.state ? cityTarget({ city: text, state: typed.state }) : typed;
+    return kind === 'city' && isTyped(typed) && typed.state
+      ? cityTarget({ city: text, state: typed.state })
+      : typed;
   }, [text, state, kind, lookUp]);
 };
 

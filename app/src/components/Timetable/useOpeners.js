@@ -20,16 +20,16 @@ export const useOpenSearch = (how = 'push') => {
   );
 };
 
-/** Opens Route Detail with the departure's stops marked, its `via`, and its day if one was chosen. */
+/** Opens Route Detail with the departure's stops marked, and its day if one was chosen. */
 export const useOpenDeparture = (isDayChosen) => {
   const navigation = useNavigation();
   return useCallback(
-    ({ route, fromIndex, toIndex, sortsAt }, via) =>
+    ({ route, fromIndex, toIndex, sortsAt }) =>
       navigation.navigate('RouteDetail', {
         id: route.id,
         board: route.stops[fromIndex].placeId,
         alight: route.stops[toIndex].placeId,
-        ...(via && { via: via.id }),
+
         ...(isDayChosen && { day: dayOf(sortsAt) }),
       }),
     [navigation, isDayChosen]

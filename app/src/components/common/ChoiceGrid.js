@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { TOUCH_SIZE } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
 
 import Text from './Text';
@@ -17,19 +16,19 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 12,
     backgroundColor: colors.background,
   },
-  letter: { flexGrow: 0, flexBasis: '15.5%', minWidth: TOUCH_SIZE },
+
   chosen: { backgroundColor: colors.amber },
 }));
 
-/** Short answers in a dialog: four to a line, or six letters. */
+/** Short answers in a dialog: four to a line. */
 export const ChoiceGrid = ({ children }) => <View style={useStyles().grid}>{children}</View>;
 
-export const Choice = ({ isChosen, isLetter, children, ...props }) => {
+export const Choice = ({ isChosen, children, ...props }) => {
   const styles = useStyles();
   return (
     <Touchable
       aria-current={isChosen}
-      style={[styles.choice, isLetter && styles.letter, isChosen && styles.chosen]}
+      style={[styles.choice, isChosen && styles.chosen]}
       {...props}>
       <Text variant="strong" tone={isChosen ? 'onAmber' : 'plain'}>
         {children}

@@ -2,7 +2,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { t } from '@/data/translate';
-import { GUTTER, PAGE_WIDTH, RADIUS } from '@/styles/theme';
+import { GUTTER, MAX_WIDTH, RADIUS } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
 
 import Button from './Button';
@@ -15,7 +15,7 @@ const useStyles = themedStyles((colors) => ({
   atFoot: { justifyContent: 'flex-end', alignItems: 'center', padding: GUTTER },
   panel: {
     width: '100%',
-    maxWidth: PAGE_WIDTH - 2 * GUTTER,
+    maxWidth: MAX_WIDTH - 2 * GUTTER,
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
   },

@@ -45,9 +45,19 @@ const typeOf = (item) => item.type;
 /**
  * A list of { key, type } items under a `header`, which draws only those in view. The top row in
  * view stays in place when rows above it come or go. A new `resetKey` starts again at the top.
- * `onRefresh` may return a promise, and `ref` gets `scrollToKey(key)`.
+ * `onRefresh` may return a promise, and `ref` gets `scrollToKey(key)`. A `bookmarkRef` is a ref in which
+ * the reader's place outlasts the list.
  */
-const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props }) => {
+const LongList = ({
+  ref,
+  data,
+  renderItem,
+  header,
+  resetKey,
+  bookmarkRef,
+  onRefresh,
+  ...props
+}) => {
   const list = useRef(null);
   const items = useItems(data);
   useLayoutEffect(() => {
@@ -58,13 +68,23 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
   const keySought = useRef();
   const indexSought = () =>
     list.current.props.data.findIndex(({ key }) => key === keySought.current);
-  useImperativeHandle(ref, () => ({
-    scrollToKey: async (key) => {
-      keySought.current = key;
-      await list.current.scrollToIndex({ index: indexSought() });
-      keySought.current = undefined;
-    },
-  }));
+  const scrollToKey = async (key) => {
+    keySought.current = key;
+    if (indexSought() > 0) await list.current.scrollToIndex({ index: indexSought() });
+    keySought.current = undefined;
+  };
+  useImperativeHandle(ref, () => ({ scrollToKey }));
+
+  const returnToBookmark = () => {
+    const marked = bookmarkRef?.current;
+    if (marked && marked.resetKey === resetKey && list.current) scrollToKey(marked.key);
+  };
+  const onScroll = () => {
+    anchor.onScroll();
+    if (bookmarkRef && list.current)
+      bookmarkRef.current = { resetKey, key: items[list.current.getFirstVisibleIndex()]?.key };
+  };
+
   // FlashList aims once, from guessed heights, and the rows above change as they are measured.
   const onLaidOut = () => {
     const row = keySought.current && list.current?.getLayout(indexSought());
@@ -91,7 +111,8 @@ const LongList = ({ ref, data, renderItem, header, resetKey, onRefresh, ...props
           drawDistance={DRAW_AHEAD}
           keyboardShouldPersistTaps="handled"
           {...pull}
-          onScroll={anchor.onScroll}
+          onScroll={onScroll}
+          onLoad={returnToBookmark}
           onCommitLayoutEffect={onLaidOut}
           {...props}
         />

@@ -24,10 +24,10 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** A grey strip for a fact about the screen or, with `caution`, a pale amber box for advice. */
-const Note = ({ icon, caution, children }) => {
+const Note = ({ icon, caution, style, children }) => {
   const styles = useStyles();
   return (
-    <View style={[styles.note, caution ? styles.caution : styles.plain]}>
+    <View style={[styles.note, caution ? styles.caution : styles.plain, style]}>
       <Icon name={icon} size={caution ? 20 : 16} />
       <Text variant="small">{children}</Text>
     </View>

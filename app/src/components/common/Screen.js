@@ -5,14 +5,14 @@ import { useRecoilValue } from 'recoil';
 
 import { t } from '@/data/translate';
 import { configState } from '@/state/atoms';
-import { PAGE_WIDTH } from '@/styles/theme';
+import { MAX_WIDTH } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
 
 import Text from './Text';
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   underBar: { height: 8, marginHorizontal: 36 },
   progress: { height: 2 },
   samples: {

@@ -8,10 +8,12 @@ import { TOUCH_SIZE } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
 
 import { useCanFocus } from './FullScreenModal';
+import Icon from './Icon';
 import IconButton from './IconButton';
 import TopBar from './TopBar';
 
 const useStyles = themedStyles((colors) => ({
+  filter: { marginTop: 0, marginBottom: 8, paddingVertical: 0, paddingLeft: 12, gap: 4 },
   input: {
     minHeight: TOUCH_SIZE,
     fontSize: 16,
@@ -21,16 +23,19 @@ const useStyles = themedStyles((colors) => ({
   },
 }));
 
-/** The pill bar as a field for a place's name. */
+/** The pill bar as a field for a place's name. One that `isFilter` stands over its list, with no Back. */
 const SearchBar = ({
   label,
-  placeholder,
+  placeholder = label,
   value,
   onChangeText,
   onSubmit,
+  onFocus,
   onBack,
-  autoFocus = true,
+  isFilter,
+  autoFocus = !isFilter,
 }) => {
+  const styles = useStyles();
   const input = useRef(null);
   const takesFocus = useCanFocus() && autoFocus;
   // `autoFocus` counts only as the field is made, which in a modal is too early.
@@ -43,6 +48,8 @@ const SearchBar = ({
   };
   return (
     <TopBar
+      style={isFilter && styles.filter}
+      left={isFilter && <Icon name="magnify" />}
       onBack={onBack}
       right={
         value !== '' && <IconButton icon="close" label={t('common.clearText')} onPress={clear} />
@@ -55,13 +62,14 @@ const SearchBar = ({
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
+        onFocus={onFocus}
         maxLength={LIMITS.searchText}
         autoFocus={takesFocus}
         autoCorrect={false}
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="search"
-        style={useStyles().input}
+        style={styles.input}
       />
     </TopBar>
   );

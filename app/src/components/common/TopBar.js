@@ -32,10 +32,10 @@ const BackButton = ({ onPress }) => {
 };
 
 /** The bar on top of every screen. Children take the title's place, and `left` that of Back. */
-const TopBar = ({ title, spokenTitle, subtitle, left, right, onBack, children }) => {
+const TopBar = ({ title, spokenTitle, subtitle, left, right, onBack, style, children }) => {
   const styles = useStyles();
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, style]}>
       {left ?? <BackButton onPress={onBack} />}
       <View style={styles.middle}>
         {children ?? (
@@ -48,7 +48,7 @@ const TopBar = ({ title, spokenTitle, subtitle, left, right, onBack, children })
             {title}
           </Text>
         )}
-        {subtitle && (
+        {Boolean(subtitle) && (
           <Text variant="small" tone="muted" maxFontSizeMultiplier={1.4} style={styles.subtitle}>
             {subtitle}
           </Text>

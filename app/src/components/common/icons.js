@@ -36,7 +36,6 @@ export { default as plus } from '@iconify-icons/mdi/plus';
 export { default as radioboxMarked } from '@iconify-icons/mdi/radiobox-marked';
 export { default as refresh } from '@iconify-icons/mdi/refresh';
 export { default as shieldCheckOutline } from '@iconify-icons/mdi/shield-check-outline';
-export { default as sortAlphabeticalVariant } from '@iconify-icons/mdi/sort-alphabetical-variant';
 export { default as swapHorizontal } from '@iconify-icons/mdi/swap-horizontal';
 export { default as swapVertical } from '@iconify-icons/mdi/swap-vertical';
 export { default as thumbDown } from '@iconify-icons/mdi/thumb-down';

@@ -8,6 +8,8 @@ const useFallbackAnchor = (list) => {
   const seen = useRef({ rows: [] });
 
   const noteRowsInView = () => {
+    // A list that is closed as it scrolls still reports the last of it.
+    if (!list.current) return;
     const { props, computeVisibleIndices, getLayout } = list.current;
     const { startIndex, endIndex } = computeVisibleIndices();
     const rows = props.data.slice(startIndex, endIndex + 1).map((item, index) => ({

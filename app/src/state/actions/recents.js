@@ -1,28 +1,35 @@
-import { dayOf, isTyped } from '@local-bus-timetable/rules';
+import { isTyped } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
 import { t } from '@/data/translate';
 import {
-  nowState,
-  pinOffersState,
+  questionState,
   recentSearchesState,
   savedTimetableState,
   searchFormState,
 } from '@/state/atoms';
 import { couldBeSamePlace } from '@/state/searches/sameSearch';
 import {
-  findFadingHabit,
   pinnedOf,
   recentsOf,
-  withGoingTo,
   withMeaning,
-  withOffered,
   withRestored,
   withSearch,
 } from '@/state/searches/searchList';
-import { listsFor } from '@/state/timetable/lists';
+import { keptQueriesState } from '@/state/selectors';
+import { inOrderOf, listsFor } from '@/state/timetable/lists';
 
 import { showToast } from './toast';
+
+/** Puts the saved lists in the order in which they are wanted. */
+export const orderLists = ({ get, set }) =>
+  set(savedTimetableState, inOrderOf(get(savedTimetableState), get(keptQueriesState)));
+
+/** The lists follow at once, since storing the searches may cost the least wanted its room. */
+export const setSearches = (store, searches) => {
+  store.set(recentSearchesState, searches);
+  orderLists(store);
+};
 
 const isUnchanged = (place, said) =>
   !isTyped(place) && ['kind', 'name', 'city', 'state'].every((key) => place[key] === said[key]);
@@ -42,7 +49,6 @@ export const entryFor = ({ get }, search) => ({
   id: randomUUID(),
   ...meaningOf(get(savedTimetableState), search),
   searchedAt: Date.now(),
-  days: [dayOf(get(nowState))],
 });
 
 const correctForm = (form, search, mistake) => {
@@ -59,10 +65,7 @@ export const rememberSearch = (store, search, inPlaceOf) => {
   if (inPlaceOf) set(searchFormState, (form) => correctForm(form, search, inPlaceOf));
   // By now the mistake's entry has the meaning of any name that was spelled rightly.
   const asked = inPlaceOf ? meaningOf(get(savedTimetableState), inPlaceOf) : search;
-  const list = withSearch(get(recentSearchesState), entryFor(store, search), asked);
-  const habit = findFadingHabit(list);
-  set(recentSearchesState, habit ? withOffered(list, habit) : list);
-  if (habit) set(pinOffersState, (offers) => [...offers, habit]);
+  setSearches(store, withSearch(get(recentSearchesState), entryFor(store, search), asked));
 };
 
 /** Once a typed name has a meaning, or a place a new name, its recent search follows. */
@@ -71,25 +74,22 @@ export const settleRecent = ({ get, set }, search) => {
   set(recentSearchesState, (recents) => withMeaning(recents, search, meaning));
 };
 
-export const rememberGoingTo = ({ set }, board, place) =>
-  set(recentSearchesState, (list) => withGoingTo(list, board, place));
-
 export const removeRecent = (store, id) => {
   const list = store.get(recentSearchesState);
   const recents = recentsOf(list);
   const index = recents.findIndex((recent) => recent.id === id);
   if (index < 0) return;
-  store.set(
-    recentSearchesState,
+  setSearches(
+    store,
     list.filter((entry) => entry.id !== id)
   );
   showToast(store, t('home.removed'), {
     label: t('home.undo'),
-    onPress: () => store.set(recentSearchesState, (later) => withRestored(later, recents, index)),
+    onPress: () => setSearches(store, (later) => withRestored(later, recents, index)),
   });
 };
 
-export const clearRecents = ({ get, set }) => {
-  set(recentSearchesState, pinnedOf);
-  if (get(pinOffersState).length > 0) set(pinOffersState, []);
+export const clearRecents = (store) => {
+  setSearches(store, pinnedOf);
+  if (store.get(questionState).bus) store.set(questionState, ({ askedOn }) => ({ askedOn }));
 };

@@ -7,9 +7,13 @@ import { urgently } from '@/state/utilities/network/priority';
 import { withOwnRoute, withOwnVote } from '@/state/utilities/ownRecords';
 import fetchRoute from '@/state/utilities/request/fetchRoute';
 
+import { followMoves } from './moves';
+
 /** Takes in the server's latest copy of one route, from a read or a write. */
-export const receiveDetail = ({ set }, detail, moment = thisMoment()) => {
+export const receiveDetail = (store, detail, moment = thisMoment()) => {
+  const { set } = store;
   const { route, places, isMine, myVote } = detail;
+  followMoves(store, places, moment);
   set(savedTimetableState, (timetable) =>
     withFetchedRoutes(timetable, { routes: [route], places }, moment)
   );

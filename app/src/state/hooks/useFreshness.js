@@ -22,7 +22,7 @@ const useFreshness = () => {
   const times = searches.flatMap((search) => shownList(timetable, search)?.fetchedAt ?? []);
   return {
     fetchedAt: times.length > 0 ? Math.min(...times) : undefined,
-    isChecking: checks.some(({ running }) => running),
+
     isOffline: !isOnline || checks.some(({ error }) => error && !(error instanceof Refusal)),
   };
 };

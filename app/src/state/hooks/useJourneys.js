@@ -1,31 +1,45 @@
-import { findConnections, journeyEnds, journeysFrom } from '@local-bus-timetable/rules';
+import { journeysFor } from '@local-bus-timetable/rules';
 import { useDeferredValue, useMemo } from 'react';
+import { useRecoilValue } from 'recoil';
 
-import { journeysSearch } from '@/state/timetable/journeys';
+import { timetableState } from '@/state/selectors';
+import { journeysQuery, readConnections } from '@/state/timetable/journeys';
 
-import { useSavedAnswer } from './useAnswer';
+import useCheck from './useCheck';
+
+const NONE = { journeys: [], justDue: [] };
 
 /**
- * The journeys with one change for a search's answer, from the minute `start` on: the rules'
- * { upcoming, later }, with the fields of their own answer. Undefined unless there are any.
- * With `mayBePartial`, an offline phone that lacks their list makes do with its other buses.
+ * The journeys with one change to offer beside the `answer` for some direct `buses`, as the rules'
+ * `journeysFor`. Until they are known, one of `isLooking` and `hasFailed` is true.
  */
-const useJourneys = (direct, start, { mayBePartial } = {}) => {
-  const isUsable = (answer) => answer?.isWhole || (mayBePartial && answer?.isOffline);
-  const { from, to } = isUsable(direct) ? direct : {};
-  const search = useMemo(() => journeysSearch({ from, to }), [from, to]);
+const useJourneys = (buses, answer, time) => {
+  const { from, to } = answer.needsChange && (buses.isWhole || buses.isOffline) ? buses : {};
+  const query = useMemo(() => journeysQuery({ from, to }), [from, to]);
   // What is known of direct buses is drawn first.
-  const isReady = useDeferredValue(Boolean(search), false);
-  const answer = useSavedAnswer(isReady ? search : undefined);
+  const isReady = useDeferredValue(Boolean(query), !answer.next);
+  const { isOffline, isLoading, refresh } = useCheck(query);
+  const timetable = useRecoilValue(timetableState);
 
-  const { legs, placesById } = isUsable(answer) ? answer : {};
-  const connections = useMemo(() => {
-    if (!legs) return [];
-    const routes = legs.map(({ route }) => route);
-    return findConnections(routes, journeyEnds(from, to, [...placesById.values()]));
-  }, [legs, placesById, from, to]);
-  const journeys = useMemo(() => journeysFrom(connections, start), [connections, start]);
-  return connections.length > 0 ? { ...answer, ...journeys } : undefined;
+  const { connections, ...saved } = useMemo(
+    () => (query && isReady ? readConnections(timetable, query, isOffline) : {}),
+    [timetable, query, isReady, isOffline]
+  );
+  const found = useMemo(
+    () => connections && journeysFor(connections, time, answer),
+    [connections, time, answer]
+  );
+  if (!found) return NONE;
+
+  const hasFailed = !saved.isWhole && isOffline && !isLoading;
+  return {
+    ...saved,
+    ...found,
+    isOffline,
+    hasFailed,
+    isLooking: !saved.isWhole && !hasFailed,
+    refresh,
+  };
 };
 
 export default useJourneys;

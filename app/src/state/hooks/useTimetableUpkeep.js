@@ -2,23 +2,23 @@ import { useEffect, useRef } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import { t } from '@/data/translate';
-import { checkKeptSearches } from '@/state/actions/checks';
+import { checkKeptLists } from '@/state/actions/checks';
 import { showToast } from '@/state/actions/toast';
 import { isOnlineState, nowState } from '@/state/atoms';
-import { isStorageFullState, keptSearchesState } from '@/state/selectors';
+import { isStorageFullState, keptQueriesState } from '@/state/selectors';
 import { storeAgain } from '@/state/utilities/storage/ownData';
 
 import useAction from './useAction';
 import { useOnWakeUp } from './useWakeUps';
 
 const keepUp = (store) => {
-  checkKeptSearches(store);
+  checkKeptLists(store);
   if (store.get(isStorageFullState)) storeAgain();
 };
 
 /** Keeps the recent searches checked, and everything stored. The rider hears once of a full disk. */
 const useTimetableUpkeep = () => {
-  const kept = useRecoilValue(keptSearchesState);
+  const kept = useRecoilValue(keptQueriesState);
   const now = useRecoilValue(nowState);
   const isOnline = useRecoilValue(isOnlineState);
   const lookOver = useAction(keepUp);

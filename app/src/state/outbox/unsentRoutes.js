@@ -10,7 +10,7 @@ const placesByKey = oncePerObject(
   (places) => new Map(places.map((place) => [placeKey(place), place]))
 );
 
-const savedPlace = (timetable, place) =>
+export const savedPlace = (timetable, place) =>
   placeGroups(timetable)
     .map((places) => placesByKey(places).get(placeKey(place)))
     .find(Boolean);

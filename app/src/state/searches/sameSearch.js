@@ -26,3 +26,5 @@ export const reversed = ({ from, to }) => (to ? { from: to, to: from } : { from,
 
 /** The same trip in either direction. */
 export const isSameTrip = (a, b) => couldBeSame(a, b) || couldBeSame(reversed(a), b);
+
+export const goesNowhere = ({ from, to }) => couldBeSamePlace(from, to);

@@ -3,31 +3,42 @@
 import { isTyped, targetSchema } from '@local-bus-timetable/rules';
 import * as z from 'zod';
 
-import { couldBeSame, covers, isSameTrip, reversed } from './sameSearch';
+import { listOf } from '@/state/utilities/storage/ownData';
+
+import { couldBeSame, covers, goesNowhere, isSameTrip, reversed } from './sameSearch';
 
 const RECENT_SEARCHES = 10;
 export const PINNED_SEARCHES = 5;
-
-/** A search that is run on this many days is worth offering a pin. */
-const HABIT_DAYS = 3;
 
 const placeSchema = z.union([
   targetSchema,
   z.object({ kind: z.literal('typed'), name: z.string(), state: z.string().optional() }),
 ]);
 
-export const recentSearchSchema = z.object({
-  id: z.string(),
-  from: placeSchema,
-  to: placeSchema.nullable(),
-  searchedAt: z.number(),
-  /** The last few days on which it was run. */
-  days: z.array(z.int()).optional(),
-  isPinned: z.boolean().optional(),
-  wasOffered: z.boolean().optional(),
-  /** The town that a board was left on. */
-  goingTo: placeSchema.optional(),
-});
+const searchSchema = z
+  .object({
+    id: z.string(),
+    from: placeSchema,
+    to: placeSchema.nullable(),
+    searchedAt: z.number(),
+    isPinned: z.boolean().optional(),
+    /** In release 1.1, the town that a board was left on. */
+    goingTo: placeSchema.optional(),
+  })
+  .transform(({ goingTo, ...search }) => ({ ...search, to: goingTo ?? search.to }));
+
+/** Each search once, where it stands highest, and none from a place to itself. */
+export const withoutRepeats = (list) => {
+  const standsFor = (higher, search) =>
+    higher.isPinned ? isSameTrip(higher, search) : covers(higher, search);
+  const kept = list.filter(
+    (search, index) =>
+      !goesNowhere(search) && !list.slice(0, index).some((higher) => standsFor(higher, search))
+  );
+  return kept.length < list.length ? kept : list;
+};
+
+export const searchListSchema = listOf(searchSchema).transform(withoutRepeats);
 
 /** A typed name takes the meaning that it has in an earlier search, unless it has had several. */
 const withKnownMeanings = (search, recents) => {
@@ -46,7 +57,7 @@ export const findPinned = (list, search) =>
 
 /** A pinned trip's two directions, or a board alone. */
 export const directionsOf = (pinned) =>
-  pinned.to ? [pinned, { ...pinned, ...reversed(pinned) }] : [pinned];
+  pinned.to ? [pinned, { ...pinned, ...reversed(pinned), id: `${pinned.id} back` }] : [pinned];
 
 const joined = (pinned, recents) => [...pinned, ...recents.slice(0, RECENT_SEARCHES)];
 
@@ -56,6 +67,7 @@ const changing = (list, entry, changes) =>
 /** Puts a search on top, in place of its repeats and of `asked`, the way that it was first put. */
 export const withSearch = (list, search, asked) => {
   const others = list.filter((each) => each.isPinned || !covers(asked, each));
+  if (goesNowhere(search)) return others;
   const entry = withKnownMeanings(search, others);
   const pinned = findPinned(list, entry);
   if (pinned) {
@@ -65,9 +77,8 @@ export const withSearch = (list, search, asked) => {
   }
 
   const repeated = recentsOf(list).find((recent) => covers(entry, recent));
-  const days = [...new Set([...(repeated?.days ?? []), ...search.days])].slice(-HABIT_DAYS);
   return joined(pinnedOf(list), [
-    { ...repeated, ...entry, id: repeated?.id ?? entry.id, days },
+    { ...entry, id: repeated?.id ?? entry.id },
     ...recentsOf(others).filter((recent) => !covers(entry, recent)),
   ]);
 };
@@ -76,13 +87,7 @@ export const withSearch = (list, search, asked) => {
 export const withMeaning = (list, asked, meaning) => {
   if (meaning.from === asked.from && meaning.to === asked.to) return list;
   const isIt = (entry) => covers(asked, entry) || covers(meaning, entry);
-  const highest = list.find(isIt);
-  const settled = changing(
-    list.filter((entry) => entry === highest || !isIt(entry)),
-    highest,
-    meaning
-  );
-  return settled.filter((entry) => entry.isPinned || !findPinned(settled, entry));
+  return withoutRepeats(list.map((entry) => (isIt(entry) ? { ...entry, ...meaning } : entry)));
 };
 
 /** Puts back what was at `index` of the recents `before`, unless it has been searched again since. */
@@ -103,27 +108,9 @@ export const withPinned = (list, search) => {
   );
 };
 
-/** It takes its place among the recent searches, by when it was last run. */
-export const withoutPin = (list, pinned) => {
-  const recents = recentsOf(list);
-  const newer = recents.filter(({ searchedAt }) => searchedAt > pinned.searchedAt).length;
-  return joined(
+/** It becomes the newest recent search. */
+export const withoutPin = (list, pinned) =>
+  joined(
     pinnedOf(list).filter((each) => each !== pinned),
-    [...recents.slice(0, newer), { ...pinned, isPinned: false }, ...recents.slice(newer)]
+    [{ ...pinned, isPinned: false }, ...recentsOf(list)]
   );
-};
-
-/** The search that the next one would push off the list, if it is a habit and was never offered a pin. */
-export const findFadingHabit = (list) => {
-  const oldest = recentsOf(list)[RECENT_SEARCHES - 1];
-  return oldest?.days?.length >= HABIT_DAYS && !oldest.wasOffered ? oldest : undefined;
-};
-
-export const withOffered = (list, habit) =>
-  list.map((each) => (isSameTrip(habit, each) ? { ...each, wasOffered: true } : each));
-
-export const withGoingTo = (list, board, goingTo) => {
-  const entry = list.find((each) => couldBeSame(each, board));
-  const isNews = entry && JSON.stringify(entry.goingTo) !== JSON.stringify(goingTo);
-  return isNews ? changing(list, entry, { goingTo }) : list;
-};

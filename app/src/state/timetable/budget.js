@@ -8,9 +8,9 @@ const MOST_LISTS = 60;
 
 const placeBytes = oncePerObject((places) => JSON.stringify(places).length);
 
-const pageBytes = ({ pages }) => pages.reduce((sum, { text }) => sum + text.length, 0);
+const packBytes = ({ packs }) => packs.reduce((sum, { text }) => sum + text.length, 0);
 
-export const listBytes = (list) => pageBytes(list) + placeBytes(list.places);
+export const listBytes = (list) => packBytes(list) + placeBytes(list.places);
 
 /** The one rule of eviction: in their order, each list is kept whole if it fits, or not at all. */
 export const withinBudget = (lists, bytesOf = listBytes) => {
@@ -22,6 +22,6 @@ export const withinBudget = (lists, bytesOf = listBytes) => {
 /** Whether a list that is arriving could be stored once it is whole. */
 export const willFit = ({ lists }, arriving) => {
   const isIt = ({ keys }) => keys[0] === arriving.keys[0];
-  const expected = (pageBytes(arriving) / arriving.buses) * arriving.total;
+  const expected = (packBytes(arriving) / arriving.buses) * arriving.total;
   return withinBudget(lists, (list) => (isIt(list) ? expected : listBytes(list))).some(isIt);
 };

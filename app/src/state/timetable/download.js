@@ -1,22 +1,15 @@
 import { toTime } from '@local-bus-timetable/rules';
 
+import { followMoves } from '@/state/actions/moves';
 import { nowState, savedTimetableState } from '@/state/atoms';
-import { keptSearchesState } from '@/state/selectors';
+import { keptQueriesState } from '@/state/selectors';
 import { Unreachable } from '@/state/utilities/network/errors';
 import fetchList from '@/state/utilities/request/fetchList';
 
 import { willFit } from './budget';
-import {
-  asMeant,
-  caughtUp,
-  isForJourneys,
-  isIntact,
-  listsFor,
-  withList,
-  withRoutes,
-} from './lists';
+import { asMeant, caughtUp, isIntact, listsFor, withList, withRoutes } from './lists';
 import { routesOf } from './packing';
-import readAnswer from './readAnswer';
+import readBuses from './readBuses';
 import { withFetchedRoutes, withGoneRoutes } from './routes';
 import { thisMoment } from './timetable';
 
@@ -24,40 +17,43 @@ import { thisMoment } from './timetable';
 const MOST_STARTS = 3;
 
 /** Notes as gone the buses that the phone would have listed, and this whole list lacks. */
-const withoutMissing = (timetable, search, list) => {
+const withoutMissing = (timetable, query, list) => {
   // A bus drops out of the journeys when a better one is added, and is not gone for that.
-  if (!list.isWhole || list.fields.choices || isForJourneys(search)) return timetable;
-  const meaning = asMeant(search, list.fields);
-  const listed = new Set(list.pages.flatMap(routesOf).map(({ id }) => id));
-  const shown = readAnswer(timetable, meaning).legs.map(({ route }) => route);
+  if (!list.isWhole || list.fields.choices || list.fields.tooLarge || query.kind === 'journeys')
+    return timetable;
+  const meaning = asMeant(query, list.fields);
+  const listed = new Set(list.packs.flatMap(routesOf).map(({ id }) => id));
+  const shown = readBuses(timetable, meaning).legs.map(({ route }) => route);
   const missing = shown.filter(({ id }) => !listed.has(id));
   return withGoneRoutes(timetable, missing, list);
 };
 
 /**
- * Brings a search's list up to date: what changed since the saved one, then any pages still to come,
+ * Brings a query's list up to date: what changed since the saved one, then any pages still to come,
  * then what changed meanwhile. `send(request, isLarge)` runs each request in its turn. A list that
  * could not be stored is only fetched in full while `isWatched()`, and not again at each launch.
  */
-const downloadList = async ({ get, set }, search, { send, isWatched }) => {
-  const saved = listsFor(get(savedTimetableState), search).filter(isIntact);
+const downloadList = async (store, query, { send, isWatched }) => {
+  const { get, set } = store;
+  const saved = listsFor(get(savedTimetableState), query).filter(isIntact);
   let [list] = saved;
   let shown = list;
-  const ask = (query) =>
+  const ask = (part) =>
     send(async () => {
       const moment = thisMoment();
-      const { reply } = await fetchList(search, query);
+      const { reply } = await fetchList(query, part);
+      if (reply) followMoves(store, reply.places.concat(reply.movedPlaces ?? []), moment);
       // A board's pages would push everything else out of the saved routes.
-      if (reply && (search.to || reply.since))
+      if (reply && (query.to || reply.since))
         set(savedTimetableState, (timetable) => withFetchedRoutes(timetable, reply, moment));
       return { reply, moment };
-    }, !query.since);
+    }, !part.since);
   const show = () => {
     if (list === shown) return;
     const timetable = get(savedTimetableState);
     const hasChanged = list.version !== shown?.version || !shown.isWhole;
-    const current = hasChanged ? withoutMissing(timetable, search, list) : timetable;
-    set(savedTimetableState, withList(current, search, list, get(keptSearchesState)));
+    const current = hasChanged ? withoutMissing(timetable, query, list) : timetable;
+    set(savedTimetableState, withList(current, query, list, get(keptQueriesState)));
     shown = list;
   };
   const isWanted = () =>
@@ -67,7 +63,7 @@ const downloadList = async ({ get, set }, search, { send, isWatched }) => {
     for (let starts = 0; starts < MOST_STARTS; starts += 1) {
       const startAt = toTime(get(nowState));
       const { reply, moment } = await ask({ since: list?.version, startAt });
-      list = caughtUp(list, search, reply, moment);
+      list = caughtUp(list, query, reply, moment);
       show();
       if (list.isWhole) return;
       while (list.next) {

@@ -1,5 +1,5 @@
 // How the timetable lies on the disk. A list is a small header, which names the pieces that hold its
-// places and pages. A piece never changes, so a check rewrites only the header and what is new.
+// places and packs. A piece never changes, so a check rewrites only the header and what is new.
 // The single routes are one value, with no pieces.
 
 import { targetSchema, withTheirPlaces } from '@local-bus-timetable/rules';
@@ -8,11 +8,14 @@ import * as z from 'zod';
 
 import { TIMETABLE_PREFIX } from '@/state/utilities/storage/formats';
 
-import { packPage, routesOf } from './packing';
+import { toPack, routesOf } from './packing';
 import { newestFirst, placesOf } from './timetable';
 
 const LIST_PREFIX = `${TIMETABLE_PREFIX}list/`;
 const ROUTES_KEY = `${TIMETABLE_PREFIX}routes`;
+
+/** Room that is held while there is some, so that on a full disk a new search costs no list. */
+export const RESERVE = { key: `${TIMETABLE_PREFIX}reserve`, filler: ' '.repeat(16_000) };
 
 const pieceKeys = new WeakMap();
 
@@ -21,20 +24,21 @@ const keyOfPiece = (piece) => {
   return pieceKeys.get(piece);
 };
 
-export const keyOf = ({ pages, isWhole, keys }) =>
-  pages ? `${LIST_PREFIX}${isWhole ? 'whole' : 'arriving'}/${keys[0]}` : ROUTES_KEY;
+export const keyOf = ({ packs, isWhole, keys, key = ROUTES_KEY }) =>
+  packs ? `${LIST_PREFIX}${isWhole ? 'whole' : 'arriving'}/${keys[0]}` : key;
 
-export const piecesOf = ({ places, pages }) =>
-  pages ? [places, ...pages].map((piece) => [keyOfPiece(piece), piece]) : [];
+export const piecesOf = ({ places, packs }) =>
+  packs ? [places, ...packs].map((piece) => [keyOfPiece(piece), piece]) : [];
 
 export const keysOf = (item) => [keyOf(item), ...piecesOf(item).map(([key]) => key)];
 
 export const headerOf = (item) => {
-  if (item.pages)
-    return { ...item, places: keyOfPiece(item.places), pages: item.pages.map(keyOfPiece) };
-  const page = packPage([...item.values()].flatMap(({ route }) => route ?? []));
+  if (item === RESERVE) return item.filler;
+  if (item.packs)
+    return { ...item, places: keyOfPiece(item.places), packs: item.packs.map(keyOfPiece) };
+  const pack = toPack([...item.values()].flatMap(({ route }) => route ?? []));
   const entries = [...item].map(([id, { route, places, ...entry }]) => [id, entry]);
-  return { page, places: placesOf(item), entries };
+  return { pack, places: placesOf(item), entries };
 };
 
 const headerSchema = z.object({
@@ -55,7 +59,7 @@ export const isSoundList = (list) =>
   headerSchema.safeParse(list).success &&
   list.places.every(isPlace) &&
   (list.places.length > 0 || list.buses === 0) &&
-  list.pages.every(({ text }) => typeof text === 'string');
+  list.packs.every(({ text }) => typeof text === 'string');
 
 /** What `read` makes of each value under a prefix. One that is damaged costs only itself. */
 export const readEach = (stored, prefix, read) =>
@@ -74,12 +78,12 @@ export const readPiece = (stored, key) => {
 
 export const readTimetable = (stored) => {
   const lists = readEach(stored, LIST_PREFIX, (header) => {
-    const [places, ...pages] = [header.places, ...header.pages].map((k) => readPiece(stored, k));
-    const list = { ...header, places, pages };
+    const [places, ...packs] = [header.places, ...header.packs].map((k) => readPiece(stored, k));
+    const list = { ...header, places, packs };
     return isSoundList(list) && list;
   });
-  const routes = readEach(stored, ROUTES_KEY, ({ page, places, entries }) => {
-    const saved = withTheirPlaces(routesOf(page), places);
+  const routes = readEach(stored, ROUTES_KEY, ({ pack, places, entries }) => {
+    const saved = withTheirPlaces(routesOf(pack), places);
     const copies = new Map(saved.map((copy) => [copy.route.id, copy]));
     const isSound =
       saved.every((copy) => copy.places.every(isPlace)) &&

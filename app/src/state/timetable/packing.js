@@ -1,11 +1,11 @@
-// Saved routes stay packed as pages of text, a fifth of their size, until something reads them.
+// Saved routes stay in packs of text, a fifth of their size, until something reads them.
 
 import { MINUTES_PER_DAY, oncePerObject, stopMinute, toTime } from '@local-bus-timetable/rules';
 
-const ROUTES_PER_PAGE = 200;
+const ROUTES_PER_PACK = 200;
 
 /** A row's calls are a place's index and a minute, in turns. An untimed stop's index is inverted. */
-export const packPage = (routes) => {
+export const toPack = (routes) => {
   const indexes = new Map();
   const packStops = (stops) => {
     const calls = [];
@@ -19,20 +19,42 @@ export const packPage = (routes) => {
   const rows = routes.map((route) => {
     const { id, operatorName, daysOfService, status, revision, updatedAt, stops } = route;
     const votes = [Number(status === 'verified'), route.upVotes, route.downVotes];
-    return [id, operatorName, daysOfService, ...votes, revision, updatedAt, packStops(stops)];
+    const { confirmedOn, doubts, originalId } = route;
+    const optional =
+      confirmedOn || doubts || originalId ? [{ confirmedOn, doubts, originalId }] : [];
+    return [
+      id,
+      operatorName,
+      daysOfService,
+      ...votes,
+      revision,
+      updatedAt,
+      ...optional,
+      packStops(stops),
+    ];
   });
   return { text: JSON.stringify([[...indexes.keys()], rows]) };
 };
 
-export const packPages = (routes) =>
-  Array.from({ length: Math.ceil(routes.length / ROUTES_PER_PAGE) }, (_, index) =>
-    packPage(routes.slice(index * ROUTES_PER_PAGE, (index + 1) * ROUTES_PER_PAGE))
+export const toPacks = (routes) =>
+  Array.from({ length: Math.ceil(routes.length / ROUTES_PER_PACK) }, (_, index) =>
+    toPack(routes.slice(index * ROUTES_PER_PACK, (index + 1) * ROUTES_PER_PACK))
   );
 
 const times = [];
 
 const unpackRoute = (row, placeIds) => {
-  const [id, operatorName, daysOfService, verified, upVotes, downVotes, revision, updatedAt] = row;
+  const [
+    id,
+    operatorName,
+    daysOfService,
+    verified,
+    upVotes,
+    downVotes,
+    revision,
+    updatedAt,
+    optional,
+  ] = row;
   const calls = row.at(-1);
   const stops = [];
   for (let at = 0; at < calls.length; at += 2) {
@@ -48,10 +70,10 @@ const unpackRoute = (row, placeIds) => {
   const route = { id, operatorName, daysOfService, upVotes, downVotes, revision, updatedAt, stops };
   route.status = verified ? 'verified' : 'pending';
   route.score = upVotes - downVotes;
-  return route;
+  return optional === calls ? route : Object.assign(route, optional);
 };
 
-/** A damaged page has none. */
+/** A damaged pack has none. */
 export const routesOf = oncePerObject(({ text }) => {
   try {
     const [placeIds, rows] = JSON.parse(text);
@@ -61,4 +83,4 @@ export const routesOf = oncePerObject(({ text }) => {
   }
 });
 
-export const countRoutes = (pages) => pages.reduce((sum, page) => sum + routesOf(page).length, 0);
+export const countRoutes = (packs) => packs.reduce((sum, pack) => sum + routesOf(pack).length, 0);

@@ -1,10 +1,10 @@
 // Keeps the disk in step with the timetable. What can't be written stays in memory until it can.
-// An item is a list, or the map of single routes.
+// An item is a list, the map of single routes, or the reserve.
 
 import * as disk from '@/state/utilities/storage/disk';
 
 import { listBytes, withinBudget } from './budget';
-import { headerOf, keyOf, keysOf, piecesOf, readTimetable } from './layout';
+import { headerOf, keyOf, keysOf, piecesOf, readTimetable, RESERVE } from './layout';
 import { nextStamp } from './timetable';
 import withFirstRelease from './upgrade';
 
@@ -17,14 +17,23 @@ let stored;
 let ourKeys;
 
 const storedCopy = (item) => stored.get(keyOf(item));
-const storedBytes = (list) => (storedCopy(list) ? listBytes(storedCopy(list)) : 0);
-const wantedItems = () => [timetable.routes, ...withinBudget(timetable.lists)];
+const bytesOf = (item) => (item.packs ? listBytes(item) : JSON.stringify(headerOf(item)).length);
+const storedBytes = (item) => (storedCopy(item) ? bytesOf(storedCopy(item)) : 0);
+
+/** Most wanted first: the lists of pinned and recent searches, the single routes, and the rest. */
+const wantedItems = () => {
+  const { lists, keptLists = lists.length, routes } = timetable;
+  const affordable = withinBudget(lists);
+  const items = [...lists.slice(0, keptLists), routes, ...lists.slice(keptLists), RESERVE];
+  return items.filter((item) => !item.packs || affordable.includes(item));
+};
 
 export const openTimetable = () => {
   const found = disk.storedAtLaunch().timetables;
   const read = readTimetable(found);
   timetable = withFirstRelease(read, found);
-  stored = new Map([read.routes, ...read.lists].map((item) => [keyOf(item), item]));
+  const items = [read.routes, ...[...read.lists, RESERVE].filter((item) => found.has(keyOf(item)))];
+  stored = new Map(items.map((item) => [keyOf(item), item]));
   ourKeys = new Set(found.keys());
   [...timetable.lists, ...timetable.routes.values()].forEach(({ stamp }) => nextStamp(stamp));
 };
@@ -66,19 +75,29 @@ const makingRoom = async (attempt, needed, spare) => {
   }
 };
 
+/** What is wanted less gives way, unless all of it together could not make the room. */
+const writeOverLessWanted = (item, wanted) => {
+  const later = wanted.slice(wanted.indexOf(item) + 1);
+  const couldHelp =
+    [item, ...later].reduce((sum, each) => sum + storedBytes(each), 0) >= bytesOf(item);
+  const spare = couldHelp ? later : [];
+  return makingRoom(
+    () => write(item),
+    wanted.filter((each) => !spare.includes(each)),
+    spare
+  );
+};
+
 const writeChanges = async () => {
   const [{ lists }, wanted] = [timetable, wantedItems()];
   let isFull = false;
-  for (const [index, item] of wanted.entries()) {
+  for (const item of wanted) {
     if (storedCopy(item) === item) continue;
-    // Lists that are wanted less give way, unless all of them together could not make the room.
-    const later = wanted.slice(index + 1);
-    const growth = item.pages ? listBytes(item) - storedBytes(item) : 0;
-    const couldHelp = later.reduce((sum, list) => sum + storedBytes(list), 0) >= growth;
-    const [needed, spare] = couldHelp ? [wanted.slice(0, index + 1), later] : [wanted, []];
-    await makingRoom(() => write(item), needed, spare).catch(() => (isFull = true));
+    await write(item)
+      .catch(() => item === RESERVE || writeOverLessWanted(item, wanted))
+      .catch(() => (isFull = true));
   }
-  const unstored = lists.filter((list) => list.isWhole && storedCopy(list)?.pages !== list.pages);
+  const unstored = lists.filter((list) => list.isWhole && storedCopy(list)?.packs !== list.packs);
   report({ isFull, unstoredKeys: unstored.map(({ keys }) => keys[0]) });
   if (!isFull) await keepOnly(wanted);
 };
@@ -87,12 +106,13 @@ const writeChanges = async () => {
 export const storeTimetable = () => disk.inTurn(writeChanges).catch(() => {});
 
 /** For the rider's own data, to which every timetable gives way. What then fits is put back. */
-export const writeMakingRoom = (attempt) => {
-  const before = stored;
-  return makingRoom(attempt, [], wantedItems()).finally(() => {
-    if (stored !== before) storeTimetable();
+export const writeMakingRoom = (attempt) =>
+  disk.inTurn(() => {
+    const before = stored;
+    return makingRoom(attempt, [], wantedItems()).finally(() => {
+      if (stored !== before) storeTimetable();
+    });
   });
-};
 
 /** The saved timetable's atom effect. */
 export const storedOnDisk = ({ setSelf, onSet }) => {

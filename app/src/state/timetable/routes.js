@@ -11,11 +11,7 @@ const SAVED_ROUTES = 500;
 
 const pathOf = ({ stops }) => stops?.map(({ placeId }) => placeId).join();
 
-/** Whether a later entry rules out this copy of a route. A vote or a renamed stop does not. */
-const rulesOut = ({ route, path }, copy) =>
-  route
-    ? route.revision !== copy.revision || route.updatedAt !== copy.updatedAt
-    : !path || path === pathOf(copy);
+const rulesOut = ({ path }, copy) => !path || path === pathOf(copy);
 
 /** Whether a copy of a route that came in this list or entry can still be believed. */
 export const stillHolds = ({ routes }, copy, { stamp }) =>
@@ -54,9 +50,9 @@ export const withGoneRoutes = (timetable, routes, { stamp }) => {
 export const readRoute = (timetable, id) => {
   for (const source of newestFirst(timetable.lists.concat(timetable.routes.get(id) ?? []))) {
     if (source.route) return source;
-    // Looking through the text first spares unpacking nearly every page.
-    const pages = source.pages?.filter(({ text }) => text.includes(id));
-    const route = pages?.flatMap(routesOf).find((each) => each.id === id);
+    // Looking through the text first spares unpacking nearly every pack.
+    const packs = source.packs?.filter(({ text }) => text.includes(id));
+    const route = packs?.flatMap(routesOf).find((each) => each.id === id);
     if (route && stillHolds(timetable, route, source))
       return { ...withTheirPlaces([route], source.places)[0], fetchedAt: source.fetchedAt };
   }

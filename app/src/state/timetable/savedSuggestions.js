@@ -14,7 +14,7 @@ import { routesOf } from './packing';
 import { placesOf } from './timetable';
 
 const cityOf = ({ fields: { from, to }, buses, total, isWhole }) =>
-  to
+  to || from.kind === 'stop'
     ? { ...cityTarget(from), isUncounted: true, isWhole: false }
     : { ...from, buses: isWhole ? buses : total, isWhole };
 
@@ -27,10 +27,10 @@ export const savedCities = oncePerObject(({ lists }) =>
     .filter((city, at, all) => all.findIndex((each) => cityKey(each) === cityKey(city)) === at)
 );
 
-/** The cities and stops of each page, and then of the single routes. */
+/** The cities and stops of each pack, and then of the single routes. */
 function* suggestionsIn({ lists, routes }) {
-  for (const { pages, places } of lists)
-    for (const page of pages) yield* suggestionsFrom(routesOf(page), places);
+  for (const { packs, places } of lists)
+    for (const pack of packs) yield* suggestionsFrom(routesOf(pack), places);
   const singles = [...routes.values()].flatMap(({ route }) => route ?? []);
   yield* suggestionsFrom(singles, placesOf(routes));
 }

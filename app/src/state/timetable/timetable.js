@@ -1,11 +1,12 @@
 // All that the phone has saved of the server's timetable. It is never changed in place.
 //
-//   lists   the server's answers to searches, most wanted first (lists.js)
-//   routes  route id → the latest entry for that route alone, oldest first (routes.js)
+//   lists      the server's replies, most wanted first (lists.js)
+//   keptLists  how many of those belong to pinned and recent searches
+//   routes     route id → the latest entry for that route alone, oldest first (routes.js)
 
 import { byId, oncePerObject } from '@local-bus-timetable/rules';
 
-export const emptyTimetable = { lists: [], routes: new Map() };
+export const emptyTimetable = { lists: [], keptLists: 0, routes: new Map() };
 
 let lastStamp = 0;
 

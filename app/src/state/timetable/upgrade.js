@@ -3,12 +3,12 @@
 import { byId, placeSchema, routeSchema } from '@local-bus-timetable/rules';
 
 import { isSoundList, readEach, readPiece } from './layout';
-import { listKey } from './lists';
-import { countRoutes, packPages, routesOf } from './packing';
+import { keyWithEnds, listKey } from './lists';
+import { countRoutes, toPacks, routesOf } from './packing';
 import { newestFirst, placesIn } from './timetable';
 
 const listOf = (head) => {
-  const list = { ...head, buses: countRoutes(head.pages), stamp: head.fetchedAt };
+  const list = { ...head, buses: countRoutes(head.packs), stamp: head.fetchedAt };
   return isSoundList(list) && list;
 };
 
@@ -27,14 +27,12 @@ const withFirstRelease = (timetable, stored) => {
     // A board's search had only its name. A search that had lost routes was no longer an answer.
     if ((fields.from && key.endsWith('>')) || !routeIds.every((id) => singles.has(id))) return null;
     const saved = routeIds.map((id) => singles.get(id));
-    const sideKey = (target, at) =>
-      target ? listKey({ from: target }).slice(0, -1) : key.split('>')[at];
-    const keys = [...new Set([[fields.from, fields.to].map(sideKey).join('>'), key])];
-    const pages = packPages(saved.map(({ route }) => route));
+    const keys = [...new Set([keyWithEnds(key, fields), key])];
+    const packs = toPacks(saved.map(({ route }) => route));
     return listOf({
       keys,
       fields,
-      pages,
+      packs,
       places: [...placesIn(saved).values()],
       fetchedAt,
       isWhole: true,
@@ -46,11 +44,11 @@ const withFirstRelease = (timetable, stored) => {
     const isWhole = wanted.every((id) => parts.includes(id));
     const readPart = (id) => readPiece(stored, `timetable/part/${key}/${id}`);
     // The first part of a board that was cut short repeats buses of the others.
-    const withoutRepeats = (pages) => packPages([...byId(pages.flatMap(routesOf)).values()]);
-    const pages = isWhole ? wanted.map(readPart) : withoutRepeats(parts.map(readPart));
-    if (isWhole && countRoutes(pages) !== total) return null;
+    const withoutRepeats = (packs) => toPacks([...byId(packs.flatMap(routesOf)).values()]);
+    const packs = isWhole ? wanted.map(readPart) : withoutRepeats(parts.map(readPart));
+    if (isWhole && countRoutes(packs) !== total) return null;
     const keys = [listKey({ from })];
-    return listOf({ keys, fields: { from }, pages, places, fetchedAt, total, isWhole });
+    return listOf({ keys, fields: { from }, packs, places, fetchedAt, total, isWhole });
   });
 
   const all = [...timetable.lists, ...newestFirst([...searches, ...boards])];

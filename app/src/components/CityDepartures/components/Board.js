@@ -1,112 +1,152 @@
-import { useState } from 'react';
+import {
+  cityKey,
+  createSearch,
+  isPlaceId,
+  isVerified,
+  standIn,
+  standsOf,
+} from '@local-bus-timetable/rules';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useSetRecoilState } from 'recoil';
 
+import NoBuses from '@/components/Timetable/NoBuses';
+import PinButton from '@/components/Timetable/PinButton';
+import TimeChip from '@/components/Timetable/TimeChip';
+import useChosenTime from '@/components/Timetable/useChosenTime';
+import useNamesakes from '@/components/Timetable/useNamesakes';
+import Button from '@/components/common/Button';
+import { Chip, ChipRow } from '@/components/common/Chips';
+import FullScreenModal from '@/components/common/FullScreenModal';
+import Message from '@/components/common/Message';
 import Screen from '@/components/common/Screen';
-import Tabs from '@/components/common/Tabs';
-import useCloseOnBack from '@/components/common/useCloseOnBack';
+import TopBar from '@/components/common/TopBar';
 import { t } from '@/data/translate';
+import { dotted, placeName, placeTitle, takenForLabel } from '@/data/words';
+import { allStandsOfState } from '@/state/atoms';
+import { useBoardChoice, useStandBuses } from '@/state/hooks/useStand';
 
-import BoardBar from './BoardBar';
-import BoardChips from './BoardChips';
-import BoardNotes from './BoardNotes';
-import DestinationList from './DestinationList';
-import GoingToPicker from './GoingToPicker';
-import Highlights from './Highlights';
-import NoneLeft from './NoneLeft';
-import StandPicker from './StandPicker';
-import TimeList from './TimeList';
-import TownHeader from './TownHeader';
-import TownNotFound from './TownNotFound';
-import useBoard from './useBoard';
-import useBoardFilters from './useBoardFilters';
-import useRememberTown from './useRememberTown';
+import Departures from './Departures';
+import StandList from './StandList';
 
-const Board = ({ answer }) => {
-  const { legs, total, isLoading, refresh } = answer;
-  const filters = useBoardFilters(answer);
-  const board = useBoard(answer, filters);
-  useRememberTown(board);
-  const { to, isByTime, question, chooseStand, chooseView } = filters;
-  /** The picker that is open. */
-  const [asking, ask] = useState();
-  const dismiss = () => ask(undefined);
+const standName = (stand) => (isPlaceId(stand.name) ? t('bus.unknownStop') : placeName(stand));
 
-  // Back closes a town that she opened from a list. One from the chip or a link is a filter.
-  const [hasOpenedTown, setHasOpenedTown] = useState(false);
-  const chooseTown = (place) => {
-    setHasOpenedTown(Boolean(place));
-    filters.chooseTo(place);
-  };
-  const closeTown = () => chooseTown(undefined);
-  useCloseOnBack(hasOpenedTown, closeTown);
-
-  const notes = <BoardNotes answer={answer} />;
-  const header = (
-    <>
-      {notes}
-      {board.town && <TownHeader board={board} onChoose={chooseTown} />}
-      <NoneLeft board={board} filters={filters} />
-    </>
+const NoneFromStand = ({ buses, onChoose }) =>
+  buses.isWhole ? (
+    <Message icon="busStop" title={t('board.stand.none')}>
+      <Button filled onPress={onChoose}>
+        {t('board.stand.another')}
+      </Button>
+    </Message>
+  ) : (
+    <NoBuses buses={buses} />
   );
 
-  const renderList = () => {
-    if (to && !board.town) {
-      return (
-        <TownNotFound key={question} to={to} board={board} header={notes} onChoose={chooseTown} />
-      );
-    }
-    const shared = { board, header, onRefresh: refresh };
-    if (to || isByTime) return <TimeList key={question} {...shared} />;
+const BoardBar = ({ buses }) => {
+  const { legs, stand, isWhole, tooLarge, needsStand } = buses;
+  const search = createSearch(buses.from);
+  const count = needsStand ? tooLarge.buses : isWhole && legs.length;
+  return (
+    <TopBar
+      title={t('board.title', { city: placeTitle(useNamesakes(search).from) })}
+      // The stand is named here too, as its chip may be off the edge of the screen.
+      subtitle={dotted(
+        count && t('bus.count', { count }),
+        stand && standName(stand),
+        isWhole && count && !legs.some(isVerified) && t('board.noneVerified'),
+        takenForLabel(buses)
+      )}
+      right={<PinButton search={search} />}
+    />
+  );
+};
+
+/** `all` are the city's buses. The view and the stand are kept in the link, and for the city. */
+const Board = ({ all }) => {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const time = useChosenTime();
+  const [remembered, remember] = useBoardChoice(all.from);
+  const buses = useStandBuses(all, {
+    linkedId: isPlaceId(params.stand) ? params.stand : undefined,
+    isUrgent: true,
+  });
+  const { stand, legs, total, isLoading, needsStand } = buses;
+  const isByTime = (params.view ?? remembered.view) === 'time';
+  const [isPicking, setIsPicking] = useState(false);
+  const setAllStandsOf = useSetRecoilState(allStandsOfState);
+
+  const stands = useMemo(
+    () =>
+      all.tooLarge?.stands.map((each) => ({ ...standIn(all.from, each), buses: each.buses })) ??
+      standsOf(all.legs, all.placesById),
+    [all.tooLarge, all.from, all.legs, all.placesById]
+  );
+  const chooseStand = (chosen) => {
+    setIsPicking(false);
+    if (all.tooLarge && !chosen) setAllStandsOf(cityKey(all.from));
+    remember({ stand: chosen && { id: chosen.id, name: chosen.name } });
+    navigation.setParams({ stand: chosen?.id });
+  };
+  const viewChip = (words, view) => {
+    const isSelected = isByTime === Boolean(view);
+    const choose = () => {
+      remember({ view });
+      navigation.setParams({ view });
+    };
     return (
-      <DestinationList key={question} {...shared}>
-        {board.legs.length > 0 && (
-          <Highlights
-            board={board}
-            onChooseTown={chooseTown}
-            onChooseStand={chooseStand}
-            onShowTowns={() => ask('allTowns')}
-            onShowStands={() => ask('stand')}
-            onShowTimes={() => chooseView('time')}
-          />
-        )}
-      </DestinationList>
+      <Chip isSelected={isSelected} aria-current={isSelected} onPress={choose}>
+        {words}
+      </Chip>
     );
   };
+  const standList = <StandList all={all} stands={stands} chosen={stand} onChoose={chooseStand} />;
+  const stopPicking = () => setIsPicking(false);
+
+  if (needsStand)
+    return (
+      <Screen bar={<BoardBar buses={buses} />} progress={isLoading}>
+        {standList}
+      </Screen>
+    );
 
   return (
     <Screen
-      bar={
-        <BoardBar
-          board={board}
-          standName={filters.standName}
-          onBack={hasOpenedTown ? closeTown : undefined}
-        />
-      }
+      bar={<BoardBar buses={buses} />}
       progress={isLoading && (total ? Math.min(legs.length / total, 1) : true)}>
-      <BoardChips
-        board={board}
-        filters={filters}
-        onTown={() => ask('town')}
-        onStand={() => ask('stand')}
-      />
-      {!to && (
-        <Tabs
-          labels={{ destinations: t('board.tabs.destinations'), time: t('board.tabs.time') }}
-          value={isByTime ? 'time' : 'destinations'}
-          onChange={chooseView}
+      <ChipRow>
+        {viewChip(t('board.byTown'))}
+        {viewChip(t('board.byTime'), 'time')}
+        <TimeChip time={time} />
+        {(stand || stands.length > 1) && (
+          <Chip
+            opensMenu
+            isSelected={Boolean(stand)}
+            label={t('board.stand.label', {
+              stand: stand ? standName(stand) : t('board.stand.all'),
+            })}
+            onPress={() => setIsPicking(true)}>
+            {stand ? standName(stand) : t('board.stand.chip')}
+          </Chip>
+        )}
+      </ChipRow>
+      {legs.length > 0 ? (
+        <Departures
+          key={stand?.id}
+          buses={buses}
+          time={time}
+          isByTime={isByTime}
+          onlyStand={stand ?? (stands.length === 1 && stands[0])}
         />
+      ) : (
+        <NoneFromStand buses={buses} onChoose={() => setIsPicking(true)} />
       )}
-      {renderList()}
-      {(asking === 'town' || asking === 'allTowns') && (
-        <GoingToPicker
-          board={board}
-          isTyping={asking === 'town'}
-          hasTown={Boolean(to)}
-          onChoose={asking === 'town' && !hasOpenedTown ? filters.chooseTo : chooseTown}
-          onDismiss={dismiss}
-        />
-      )}
-      {asking === 'stand' && (
-        <StandPicker board={board} onChoose={chooseStand} onDismiss={dismiss} />
+      {isPicking && (
+        <FullScreenModal label={t('board.stand.question')} onBack={stopPicking}>
+          <Screen bar={<TopBar title={t('board.stand.chip')} onBack={stopPicking} />}>
+            {standList}
+          </Screen>
+        </FullScreenModal>
       )}
     </Screen>
   );

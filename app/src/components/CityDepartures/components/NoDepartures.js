@@ -6,8 +6,8 @@ import { cityName } from '@/data/words';
 import useSuggestions, { PLACES } from '@/state/hooks/useSuggestions';
 
 /** An empty board. It tells a town where buses only end from one that no bus calls at. */
-const NoDepartures = ({ answer }) => {
-  const city = answer.isWhole && answer.from && !isTyped(answer.from) && answer.from;
+const NoDepartures = ({ buses }) => {
+  const city = buses.isWhole && buses.from && !isTyped(buses.from) && buses.from;
   const { suggestions } = useSuggestions(city ? city.name : '', PLACES);
   const hasArrivals = (each) =>
     each.kind === 'city' &&
@@ -16,7 +16,7 @@ const NoDepartures = ({ answer }) => {
   const key = city && suggestions.some(hasArrivals) ? 'onlyArrivals' : 'noneLeaving';
   return (
     <NoBuses
-      answer={answer}
+      buses={buses}
       reason={city ? t(`board.empty.${key}`, { city: cityName(city) }) : t('board.empty.unknown')}
     />
   );

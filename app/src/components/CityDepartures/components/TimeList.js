@@ -1,44 +1,91 @@
-import { useMemo } from 'react';
+import { answerFor, LATE_MINUTES, legsFound } from '@local-bus-timetable/rules';
+import { useMemo, useState } from 'react';
 
+import DepartureRow from '@/components/Timetable/DepartureRow';
+import sectionItems from '@/components/Timetable/sectionItems';
 import LongList from '@/components/common/LongList';
+import Note from '@/components/common/Note';
 import SectionTitle from '@/components/common/SectionTitle';
+import { dayAndWhen, justDueLabel } from '@/data/departureWords';
+import { chosenDay, earlierTitle } from '@/data/timeWords';
+import { t } from '@/data/translate';
+import { dotted } from '@/data/words';
 
-import BoardRow from './BoardRow';
-import DueBefore from './DueBefore';
-import MayBeMore, { MAY_BE_MORE } from './MayBeMore';
-import timeItems from './timeItems';
-import useSteadyMinute from './useSteadyMinute';
+/**
+ * The time by which the list is put in order. It stays behind the clock while a bus that was due may
+ * still come, so that a tick moves no row and sorts nothing. `backAt` changes after time away.
+ */
+const useSteadyTime = (time) => {
+  const [last, setLast] = useState({ time, steady: time, backAt: 0 });
+  if (last.time === time) return last;
+  const isTick = time.now === last.time.now + 1 && time.isNow === last.time.isNow;
+  const staysBehind =
+    isTick && time.now - last.steady.now <= LATE_MINUTES && time.day === last.steady.day;
+  const wasAway = Math.abs(time.now - last.time.now) > LATE_MINUTES;
+  const next = {
+    time,
+    steady: staysBehind ? last.steady : time,
+    backAt: wasAway ? time.now : last.backAt,
+  };
+  setLast(next);
+  return next;
+};
 
-/** The buses in clock order: the whole board's by the hour, or a town's with the arrival there. */
-const TimeList = ({ board, header, onRefresh }) => {
-  const { legs, town, isWhole, start, time } = board;
-  const minute = useSteadyMinute(time.now);
+/** Each bus once, in clock order: all the board's, or those that reach what "Going to" has `found`. */
+const TimeList = ({ buses, found, rowProps, header, resetKey, ...listProps }) => {
+  const { placesById, time } = rowProps;
+  const { steady, backAt } = useSteadyTime(time);
+  const legs = useMemo(
+    () => (found ? legsFound(buses.legs, found) : buses.legs),
+    [buses.legs, found]
+  );
+  const answer = useMemo(() => answerFor(legs, steady), [legs, steady]);
   const items = useMemo(
-    () => [...timeItems(legs, { minute, start, byHour: !town }), ...(isWhole ? [] : [MAY_BE_MORE])],
-    [legs, minute, start, town, isWhole]
+    () => [
+      ...sectionItems('upcoming', chosenDay(steady), answer.upcoming, {
+        countsDown: buses.isWhole,
+      }),
+      ...sectionItems('earlier', earlierTitle(steady), answer.earlier, { isUnderEarlier: true }),
+      ...sectionItems('otherDays', t('results.otherDays'), answer.otherDays),
+    ],
+    [answer, steady, buses.isWhole]
   );
 
-  const namesArrival = ({ route, toIndex }) =>
-    town?.placeIds.size > 1 || toIndex < route.stops.length - 1;
-  const renderers = {
-    title: ({ title }) => <SectionTitle>{title}</SectionTitle>,
-    row: (item) => (
-      <BoardRow item={item} board={board} namesArrival={namesArrival(item.departure)} />
-    ),
-    mayBeMore: () => <MayBeMore />,
-  };
+  // A bus that fell due since the list was put in order still has its row.
+  const dueLegs = useMemo(
+    () => legs.filter((leg) => answer.justDue.some(({ route }) => route === leg.route)),
+    [legs, answer]
+  );
+  const due = justDueLabel(answerFor(dueLegs, time).justDue, placesById, time.now, {
+    byDestination: true,
+  });
+  const isNoneLeft = buses.isWhole && answer.next && answer.upcoming.length === 0;
+  const note =
+    due ||
+    (isNoneLeft &&
+      dotted(
+        t(time.isNow ? 'results.noneLeft' : 'results.noneThen'),
+        t('board.next', { when: dayAndWhen(answer.next, placesById, time.now) })
+      ));
 
   return (
     <LongList
       data={items}
-      renderItem={({ item }) => renderers[item.type](item)}
+      renderItem={({ item: { title, row } }) =>
+        row ? (
+          <DepartureRow {...row} {...rowProps} to={found?.exact?.target} />
+        ) : (
+          <SectionTitle>{title}</SectionTitle>
+        )
+      }
       header={
         <>
           {header}
-          <DueBefore minute={minute} board={board} />
+          {note && <Note icon="history">{note}</Note>}
         </>
       }
-      onRefresh={onRefresh}
+      resetKey={`${resetKey} ${backAt}`}
+      {...listProps}
     />
   );
 };

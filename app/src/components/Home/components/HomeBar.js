@@ -1,19 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecoilValue } from 'recoil';
+import { useRecoilValue, useSetRecoilState } from 'recoil';
 
-import NoticesButton from '@/components/Notices/NoticesButton';
-import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import MenuDialog from '@/components/common/MenuDialog';
 import TopBar from '@/components/common/TopBar';
-import { t } from '@/data/translate';
-import { configState } from '@/state/atoms';
+import { LANGUAGES, t } from '@/data/translate';
+import { configState, languageState } from '@/state/atoms';
+import useLanguage from '@/state/hooks/useLanguage';
+import { unreadNoticeState } from '@/state/selectors';
 
-import LanguageButton from './LanguageButton';
+const CODES = Object.keys(LANGUAGES);
 
-const styles = StyleSheet.create({ logo: { paddingLeft: 12, paddingRight: 2 } });
+const styles = StyleSheet.create({ margin: { width: 10 } });
+
+const LanguageButton = () => {
+  const next = CODES[(CODES.indexOf(useLanguage()) + 1) % CODES.length];
+  const choose = useSetRecoilState(languageState);
+  return (
+    <IconButton
+      icon="translate"
+      label={t('home.language', { language: LANGUAGES[next].name })}
+      onPress={() => choose(next)}
+    />
+  );
+};
+
+const NoticesButton = () => {
+  const navigation = useNavigation();
+  const unread = useRecoilValue(unreadNoticeState);
+  return (
+    <IconButton
+      icon={unread ? 'bellBadge' : 'bellOutline'}
+      color={unread && 'primary'}
+      label={unread ? t('notices.titleUnread') : t('notices.title')}
+      onPress={() => navigation.navigate('Notices')}
+    />
+  );
+};
 
 const HomeBar = () => {
   const navigation = useNavigation();
@@ -29,11 +54,7 @@ const HomeBar = () => {
     <>
       <TopBar
         title={t('about.appName')}
-        left={
-          <View style={styles.logo}>
-            <Icon name="bus" color="primary" />
-          </View>
-        }
+        left={<View style={styles.margin} />}
         right={
           <>
             <LanguageButton />

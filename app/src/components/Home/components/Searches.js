@@ -1,17 +1,38 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import ClockNotes from '@/components/Timetable/ClockNotes';
+import OfflineTag from '@/components/Timetable/OfflineTag';
 import Button from '@/components/common/Button';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import SectionTitle from '@/components/common/SectionTitle';
+import Touchable from '@/components/common/Touchable';
 import { t } from '@/data/translate';
+import { refreshKeptLists } from '@/state/actions/checks';
 import { clearRecents } from '@/state/actions/recents';
 import useAction from '@/state/hooks/useAction';
+import useFreshness from '@/state/hooks/useFreshness';
 
-import { LastChecked, NotChecked } from './Freshness';
-import PinOffer from './PinOffer';
 import SearchMenu from './SearchMenu';
 import SearchRow from './SearchRow';
+
+const styles = StyleSheet.create({ target: { justifyContent: 'center' } });
+
+/** The offline tag with the rows' age, while they can't be checked. A tap tries again. */
+const NotChecked = () => {
+  const { fetchedAt, isOffline } = useFreshness();
+  const checkNow = useAction(refreshKeptLists);
+  if (!isOffline) return null;
+
+  return (
+    <Touchable
+      accessibilityHint={t('home.checkNow')}
+      style={styles.target}
+      onPress={() => checkNow()}>
+      <OfflineTag fetchedAt={fetchedAt} />
+    </Touchable>
+  );
+};
 
 const ClearButton = () => {
   const clear = useAction(clearRecents);
@@ -40,30 +61,24 @@ const Searches = ({ pinned, recents, showForm }) => {
   const card = (rows) =>
     rows.map((search, index) => (
       <SearchRow
-        key={search.isPinned ? `${search.id} ${index}` : search.id}
+        key={search.id}
         search={search}
         isFirst={index === 0}
         isLast={index === rows.length - 1}
         onMenu={setMenuFor}
       />
     ));
-  const recentActions = (
-    <>
-      {pinned.length === 0 && <LastChecked />}
-      <ClearButton />
-    </>
-  );
 
   return (
     <>
       <NotChecked />
       <ClockNotes />
-      {pinned.length > 0 && (
-        <SectionTitle action={<LastChecked />}>{t('home.pinned')}</SectionTitle>
-      )}
+      {pinned.length > 0 && <SectionTitle>{t('home.pinned')}</SectionTitle>}
       {pinned.flatMap(card)}
-      <PinOffer />
-      {recents.length > 0 && <SectionTitle action={recentActions}>{t('home.recent')}</SectionTitle>}
+
+      {recents.length > 0 && (
+        <SectionTitle action={<ClearButton />}>{t('home.recent')}</SectionTitle>
+      )}
       {card(recents)}
       {menuFor && (
         <SearchMenu search={menuFor} showForm={showForm} onDismiss={() => setMenuFor(null)} />

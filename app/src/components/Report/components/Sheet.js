@@ -8,7 +8,7 @@ import { useResetRecoilState } from 'recoil';
 import useCloseOnBack from '@/components/common/useCloseOnBack';
 import useGuardedPress from '@/components/common/useGuardedPress';
 import { toastState } from '@/state/atoms';
-import { PAGE_WIDTH, RADIUS } from '@/styles/theme';
+import { MAX_WIDTH, RADIUS } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
 
 const useStyles = themedStyles((colors) => ({
@@ -26,7 +26,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.outline,
   },
-  content: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center', paddingHorizontal: 18 },
+  content: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center', paddingHorizontal: 18 },
 }));
 
 // The library's own background and handle tell a screen reader that they are sliders.

@@ -1,20 +1,20 @@
-import { dayDue, dayOf, isVerified, signboardOf } from '@local-bus-timetable/rules';
+import { stopsOf } from '@local-bus-timetable/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import DepartureRow from '@/components/Timetable/DepartureRow';
 import StatusBadge from '@/components/Timetable/StatusBadge';
+import Warnings from '@/components/Timetable/Warnings';
 import AmberBand from '@/components/common/AmberBand';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import Row from '@/components/common/Row';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
-import { timeLeft, whenLabel } from '@/data/departureWords';
-import { changeLabel, journeyArrival, journeyArrivalLabel } from '@/data/journeyWords';
-import { dayName } from '@/data/timeWords';
+import { dayLabel, destinationName, timeLeft, whenLabel } from '@/data/departureWords';
+import { changeLabel, journeyArrival } from '@/data/journeyWords';
 import { t } from '@/data/translate';
-import { dotted, placeLabel, sentence, statusLabel } from '@/data/words';
+import { dotted, doubtLabels, isTrusted, sentence, statusLabel } from '@/data/words';
 
 const SPOKEN = { spoken: true };
 
@@ -25,18 +25,21 @@ const styles = StyleSheet.create({
 });
 
 const describeBus = (departure, placesById) => {
-  const place = placeLabel(signboardOf(departure, placesById).destination);
+  const place = destinationName(departure, placesById);
   const time = whenLabel(departure, placesById);
-  return [t('departure.spokenTo', { time, place }), statusLabel(departure.route)];
+  return [
+    t('departure.spokenTo', { time, place }),
+    statusLabel(departure.route),
+    ...doubtLabels(departure.route),
+  ];
 };
 
 /** One journey: its two buses if it `isOpen`, else a line that opens it. `isNext` gives it the band. */
 const JourneyRow = (props) => {
-  const { journey, placesById, now, day, isNext, isOpen, isFirst, isLast, onOpen, onPress } = props;
+  const { journey, placesById, now, isNext, isOpen, isFirst, isLast, onOpen, onPress } = props;
   const { first, second } = journey;
-  const dueOn = dayDue(first, now);
-  const otherDay = dueOn > day && dayName(dueOn, dayOf(now));
-  const arrival = journeyArrival(journey);
+  const otherDay = dayLabel(first, { now });
+  const arrival = journeyArrival(journey, now);
   const when = whenLabel(first, placesById);
   const tone = isNext ? 'onAmber' : 'plain';
   const spoken = sentence(
@@ -45,7 +48,7 @@ const JourneyRow = (props) => {
     timeLeft(first, now, SPOKEN),
     changeLabel(journey, placesById, SPOKEN),
     ...describeBus(second, placesById),
-    journeyArrivalLabel(journey)
+    arrival && t('departure.arrives', { time: arrival })
   );
   const heading = (
     <Row spread>
@@ -59,7 +62,7 @@ const JourneyRow = (props) => {
   );
 
   if (!isOpen) {
-    const doubted = [first, second].find((departure) => !isVerified(departure));
+    const doubted = [first, second].find(({ route }) => !isTrusted(route));
     return (
       <Card isFirst={isFirst} isLast={isLast}>
         <Touchable
@@ -74,23 +77,27 @@ const JourneyRow = (props) => {
           </Row>
           <Row>
             <Text variant="small" tone="muted">
-              {dotted(changeLabel(journey, placesById), !arrival && t('departure.arrivalNotKnown'))}
+              {changeLabel(journey, placesById)}
             </Text>
             {doubted && <StatusBadge route={doubted.route} />}
           </Row>
+          <Warnings
+            texts={[...new Set([first, second].flatMap(({ route }) => doubtLabels(route)))]}
+          />
         </Touchable>
       </Card>
     );
   }
 
   const Heading = isNext ? AmberBand : View;
-  const bus = { placesById, now, day: dueOn, onPress, isFirst: false, isInJourney: true };
+  const time = { now, start: first.sortsAt };
+  const bus = { placesById, time, onPress, isFirst: false, testID: 'journey-bus' };
   return (
     <View testID="journey-row" role="group" aria-label={spoken}>
       <Card isFirst={isFirst} isLast={false}>
         <Heading style={styles.heading}>{heading}</Heading>
       </Card>
-      <DepartureRow {...bus} departure={first} namesStand isLast={false} />
+      <DepartureRow {...bus} departure={first} isLast={false} />
       <Card isFirst={false} isLast={false}>
         <View style={styles.change}>
           <Icon name="swapHorizontal" size={18} />
@@ -99,7 +106,12 @@ const JourneyRow = (props) => {
           </Text>
         </View>
       </Card>
-      <DepartureRow {...bus} departure={second} namesArrival isLast={isLast} />
+      <DepartureRow
+        {...bus}
+        departure={second}
+        usualStand={stopsOf(second, placesById).boardAt}
+        isLast={isLast}
+      />
     </View>
   );
 };

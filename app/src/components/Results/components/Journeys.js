@@ -1,14 +1,20 @@
 import { journeyKey } from '@local-bus-timetable/rules';
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import ClockNotes from '@/components/Timetable/ClockNotes';
 import OfflineTag from '@/components/Timetable/OfflineTag';
 import { useOpenDeparture } from '@/components/Timetable/useOpeners';
 import Button from '@/components/common/Button';
 import Note from '@/components/common/Note';
+import Row from '@/components/common/Row';
 import SectionTitle from '@/components/common/SectionTitle';
+import Text from '@/components/common/Text';
+import { justDueLabel } from '@/data/departureWords';
 import { t } from '@/data/translate';
+import { dotted } from '@/data/words';
 import useJourneys from '@/state/hooks/useJourneys';
+import { GUTTER } from '@/styles/theme';
 
 import JourneyRow from './JourneyRow';
 import ResultChips from './ResultChips';
@@ -18,7 +24,12 @@ const SHOWN_AT_A_TIME = 5;
 /** The screen's own offline tag speaks for the journeys too, unless they are older than this. */
 const SAME_AGE_MS = 10 * 60_000;
 
-const JourneyList = ({ journeys, placesById, time }) => {
+const styles = StyleSheet.create({
+  failure: { marginLeft: GUTTER + 8, marginRight: GUTTER },
+  words: { flex: 1 },
+});
+
+const JourneyList = ({ journeys, placesById, time, hasDirect }) => {
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   const [openKeys, setOpenKeys] = useState([]);
   const open = useCallback((journey) => setOpenKeys((keys) => [...keys, journeyKey(journey)]), []);
@@ -36,8 +47,8 @@ const JourneyList = ({ journeys, placesById, time }) => {
           journey={journey}
           placesById={placesById}
           now={time.now}
-          day={time.day}
-          isNext={index === 0}
+
+          isNext={index === 0 && !hasDirect}
           isOpen={isOpen(index)}
           isFirst={isEdge(index, index - 1)}
           isLast={isEdge(index, index + 1)}
@@ -54,29 +65,46 @@ const JourneyList = ({ journeys, placesById, time }) => {
   );
 };
 
-/** The ways to get there with one change, for a search with no direct bus, or none left that day. */
-const Journeys = ({ answer, time }) => {
-  const found = useJourneys(answer, time.start, { mayBePartial: true });
-  const hasDirect = answer.legs.length > 0;
-  if (!found || (hasDirect && found.upcoming.length === 0)) return null;
-  const { upcoming, later, placesById, isWhole, isOffline, fetchedAt } = found;
-  const isTagged = answer.isWhole && answer.isOffline && answer.fetchedAt - fetchedAt < SAME_AGE_MS;
+/** The ways to get there with one change, where no direct bus leaves soon. */
+const Journeys = ({ buses, answer, time }) => {
+  const { journeys, justDue, placesById, isLooking, hasFailed, isOffline, fetchedAt, refresh } =
+    useJourneys(buses, answer, time);
+  const hasDirect = Boolean(answer.next);
+  const due = justDue.length > 0 && (
+    <Note icon="history">
+      {dotted(t('journeys.title'), justDueLabel(justDue, placesById, time.now))}
+    </Note>
+  );
+
+  if (journeys.length === 0) {
+    if (isLooking) return <Note icon="magnify">{t('journeys.looking')}</Note>;
+    if (!hasFailed) return due;
+    return (
+      <Row spread style={styles.failure}>
+        <Text variant="small" tone="muted" style={styles.words}>
+          {t('journeys.failed')}
+        </Text>
+        <Button onPress={refresh}>{t('journeys.retry')}</Button>
+      </Row>
+    );
+  }
+
+  const isTagged = buses.isWhole && buses.isOffline && !(buses.fetchedAt - fetchedAt > SAME_AGE_MS);
   return (
     <>
       {/* Under the empty state, so that its button stays where it is when these arrive. */}
       {!hasDirect && <ResultChips time={time} />}
+      {due}
       <SectionTitle>{t('journeys.title')}</SectionTitle>
       {isOffline && !isTagged && <OfflineTag fetchedAt={fetchedAt} />}
-      {!isWhole && <Note icon="alertCircleOutline">{t('journeys.mayBeMore')}</Note>}
-      {isWhole && answer.hasEveryBus && later.length > 0 && (
-        <Note icon="informationOutline">{t('journeys.noneLeft')}</Note>
-      )}
+      {(isLooking || hasFailed) && <Note icon="alertCircleOutline">{t('journeys.mayBeMore')}</Note>}
       {!hasDirect && <ClockNotes />}
       <JourneyList
-        key={`${time.day} ${time.after}`}
-        journeys={[...upcoming, ...later]}
+        key={JSON.stringify(time.params)}
+        journeys={journeys}
         placesById={placesById}
         time={time}
+        hasDirect={hasDirect}
       />
       <Note caution icon="informationOutline">
         {t('journeys.warning')}

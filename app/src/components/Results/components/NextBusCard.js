@@ -1,98 +1,105 @@
-import {
-  dayDue,
-  dayOf,
-  isTimed,
-  isUpcoming,
-  rideMinutes,
-  signboardOf,
-  stopsOf,
-} from '@local-bus-timetable/rules';
+import { isTimed, staleSince } from '@local-bus-timetable/rules';
 import { StyleSheet, View } from 'react-native';
 
 import StatusBadge from '@/components/Timetable/StatusBadge';
+import Warnings from '@/components/Timetable/Warnings';
 import AmberBand from '@/components/common/AmberBand';
 import Card from '@/components/common/Card';
+import Note from '@/components/common/Note';
 import Row from '@/components/common/Row';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
-import { dayAndWhen, timeLeft, viaLabel, whenLabel } from '@/data/departureWords';
-import { arrivalTime, clockTime, dayName, duration } from '@/data/timeWords';
+import {
+  dayAndWhen,
+  dayLabel,
+  destinationName,
+  justDueLabel,
+  mayStillComeLabel,
+  onwardName,
+  spellingLabel,
+  standLabel,
+  timeLeft,
+  whenLabel,
+} from '@/data/departureWords';
+import { arrivalTime, calendarDay } from '@/data/timeWords';
 import { t } from '@/data/translate';
-import { dotted, operatorLabel, placeLabel, placeName, sentence, statusLabel } from '@/data/words';
-
-const ARRIVE_EARLY_MINUTES = 10;
-const SPOKEN = { spoken: true };
+import { dotted, doubtLabels, sentence, statusLabel } from '@/data/words';
 
 const styles = StyleSheet.create({
+  before: { marginHorizontal: 0, marginBottom: 0, borderRadius: 0 },
   band: { paddingVertical: 6 },
   body: { paddingHorizontal: 14, paddingVertical: 8, gap: 1 },
+
+  words: { flexGrow: 1, flexBasis: 140, maxWidth: '100%' },
 });
 
-const describeBoarding = (departure, place, now) => {
-  if (!isTimed(departure)) return t('results.untimedAt', { place });
-  const beThereAt = departure.leavesAt - ARRIVE_EARLY_MINUTES;
-  return beThereAt > now
-    ? t('results.beThereBy', { place, time: clockTime(beThereAt) })
-    : t('results.beThereNow', { place });
-};
-
-const describeArrival = (departure, place, options) => {
-  if (departure.arrivesAt === undefined) return t('results.arrivalNotKnown', { place });
-  const ride = rideMinutes(departure);
+/** Only a list that is whole can say what is next or last. */
+const describeRank = ({ next, last, upcoming, justDue }, { isWhole }, { isNow, isWholeDay }) => {
+  if (!isWhole) return t('results.saved');
+  const isNoneLeft = upcoming.length + justDue.length === 0;
   return dotted(
-    t('results.arrives', { place, time: arrivalTime(departure) }),
-    ride > 0 && t('results.takes', { duration: duration(ride, options) })
+    isNoneLeft && t(isNow ? 'results.noneLeft' : 'results.noneThen'),
+    t(isWholeDay && !isNoneLeft ? 'results.first' : 'results.next'),
+    next === last && t('departure.lastListed')
   );
 };
 
-/** Only a list that is whole, with no bus under another spelling, can say what is next or last. */
-const describeRank = ({ next, justDue, maybeSooner }, { isWhole, hasEveryBus, isLastBus, now }) => {
-  if (!isWhole) return [t('results.saved')];
-  if (!hasEveryBus) return [t('results.nextUnderName')];
-  const isDayOver = !isUpcoming(next, now) && !justDue;
-  return [
-    isDayOver && t('results.noneLeft'),
-    t(maybeSooner ? 'results.nextTimed' : 'results.next'),
-    isLastBus && t('results.last'),
-  ];
-};
-
-const NextBusCard = ({ nextBus, placesById, busesAt, onPress, ...props }) => {
-  const { next, nextVerified, maybeSooner } = nextBus;
+const NextBusCard = ({ buses, answer, time, namesStand, onPress }) => {
+  const { placesById, to } = buses;
+  const { next, nextVerified } = answer;
   const { route } = next;
-  const { now } = props;
-  const rank = describeRank(nextBus, props);
-  const day = dayDue(next, now) > dayOf(now) && dayName(dayDue(next, now), dayOf(now));
-  const when = whenLabel(next, placesById);
-  const { destination, via } = signboardOf(next, placesById, busesAt);
-  const name = t('departure.busTo', { place: placeLabel(destination) });
-  const { boardAt, alightAt } = stopsOf(next, placesById);
-  const boarding = describeBoarding(next, placeName(boardAt), now);
-  const whenIs = (other) => ({ when: dayAndWhen(other, placesById, now, { midSentence: true }) });
-  const sooner = maybeSooner && t('results.maybeSooner', whenIs(maybeSooner));
-  const surer = nextVerified && t('results.nextVerified', whenIs(nextVerified));
+  const { now } = time;
 
+  const before = dotted(
+    justDueLabel(answer.justDue, placesById, now),
+    mayStillComeLabel(answer, placesById)
+  );
+  const rank = describeRank(answer, buses, time);
+  const [day, when] = [dayLabel(next, { now }), whenLabel(next, placesById)];
+  const onward = onwardName(next, placesById, to);
+  const arrival = arrivalTime(next, now);
+  const stale = staleSince(route, now);
+  const details = dotted(
+    route.operatorName,
+    namesStand && standLabel(next, placesById),
+    spellingLabel(next, placesById)
+  );
+  const arrives = arrival && t('results.arrives', { time: arrival });
+  const name = t('departure.busTo', { place: destinationName(next, placesById) });
+  const [heading, ...lines] = (onward ? [name, details, arrives] : [arrives, details]).filter(
+    Boolean
+  );
+  const warnings = [
+    ...doubtLabels(route),
+    stale && t('results.stale', { date: calendarDay(stale) }),
+  ];
+  const surer =
+    nextVerified && t('results.nextVerified', { when: dayAndWhen(nextVerified, placesById, now) });
   const spoken = sentence(
-    ...rank,
+    rank,
     day,
     when,
-    timeLeft(next, now, SPOKEN),
+    timeLeft(next, now, { spoken: true }),
     name,
-    viaLabel(via),
-    operatorLabel(route),
+    details,
+    arrives,
     statusLabel(route),
-    boarding,
-    describeArrival(next, placeName(alightAt), SPOKEN),
-    sooner,
+    t('departure.score', { score: route.score }),
+    ...warnings,
     surer
   );
 
   return (
     <Card>
-      <Touchable testID="next-bus" label={spoken} onPress={() => onPress(next, via)}>
+      {before !== '' && (
+        <Note icon="history" style={styles.before}>
+          {before}
+        </Note>
+      )}
+      <Touchable testID="next-bus" label={spoken} onPress={() => onPress(next)}>
         <AmberBand style={styles.band}>
           <Text variant="small" tone="onAmber">
-            {dotted(...rank)}
+            {rank}
           </Text>
           <Row spread>
             <Text
@@ -107,18 +114,18 @@ const NextBusCard = ({ nextBus, placesById, busesAt, onPress, ...props }) => {
           </Row>
         </AmberBand>
         <View style={styles.body}>
-          <Row>
-            <Text variant="title">{name}</Text>
-            {via && <Text>{viaLabel(via)}</Text>}
-          </Row>
-          <Row>
-            <Text variant="small">{operatorLabel(route)}</Text>
+          <Row spread>
+            <Text variant={onward || arrives ? 'title' : 'small'} style={styles.words}>
+              {heading}
+            </Text>
             <StatusBadge withScore route={route} />
           </Row>
-          <Text variant="small" tone="muted">
-            {[boarding, describeArrival(next, placeName(alightAt))].join('\n')}
-          </Text>
-          {sooner && <Text variant="strong">{sooner}</Text>}
+          {lines.map((line) => (
+            <Text key={line} variant="small" tone="muted">
+              {line}
+            </Text>
+          ))}
+          <Warnings texts={warnings} />
           {surer && (
             <Text variant="strong" tone="good">
               {surer}

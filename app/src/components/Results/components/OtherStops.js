@@ -7,12 +7,12 @@ import { cityName } from '@/data/words';
 import useOtherStops from '@/state/hooks/useOtherStops';
 
 /** When a single stop was chosen, offers the buses of the rest of its city. */
-const OtherStops = ({ answer, filters }) => {
-  const { wider, more } = useOtherStops(answer) ?? {};
+const OtherStops = ({ buses, filters }) => {
+  const { wider, more } = useOtherStops(buses) ?? {};
   const openSearch = useOpenSearch();
   if (!wider) return null;
 
-  const { from, to } = answer;
+  const { from, to } = buses;
   const stops = [from, to].filter(({ kind }) => kind === 'stop');
 
   const cities = [...new Set(stops.map(cityName))].join(', ');

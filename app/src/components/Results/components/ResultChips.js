@@ -1,23 +1,29 @@
-import DayChip from '@/components/Timetable/DayChip';
+import { dayOf } from '@local-bus-timetable/rules';
+import { useNavigation } from '@react-navigation/native';
+
 import TimeChip from '@/components/Timetable/TimeChip';
 import { Chip, ChipRow } from '@/components/common/Chips';
 import { dayName } from '@/data/timeWords';
+import { t } from '@/data/translate';
 
 const ResultChips = ({ time }) => {
-  const { today, day, chooseDay } = time;
+  const navigation = useNavigation();
+  const today = dayOf(time.now);
+  const isTomorrow = time.isWholeDay && time.day === today + 1;
+  const chip = (words, isSelected, day) => (
+    <Chip
+      isSelected={isSelected}
+      aria-current={isSelected}
+      onPress={() => navigation.setParams({ day, after: undefined })}>
+      {words}
+    </Chip>
+  );
+
   return (
     <ChipRow>
-      {[today, today + 1].map((each) => (
-        <Chip
-          key={each}
-          isSelected={each === day}
-          aria-current={each === day}
-          onPress={() => chooseDay(each)}>
-          {dayName(each, today)}
-        </Chip>
-      ))}
-      <DayChip time={time} firstDay={today + 2} />
-      <TimeChip time={time} />
+      {chip(t('departure.time.now'), time.isNow)}
+      {chip(dayName(today + 1, today), isTomorrow, today + 1)}
+      <TimeChip time={time} isOther={time.isNow || isTomorrow} />
     </ChipRow>
   );
 };

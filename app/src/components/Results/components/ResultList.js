@@ -1,116 +1,129 @@
-import {
-  busesByCity,
-  findNextBus,
-  lastBusMinute,
-  scheduleFor,
-  sharedPlaces,
-} from '@local-bus-timetable/rules';
+import { byTrust, isVerified, standsOf } from '@local-bus-timetable/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 
-import AnswerNotes from '@/components/Timetable/AnswerNotes';
+import ClockNotes from '@/components/Timetable/ClockNotes';
 import DepartureRow from '@/components/Timetable/DepartureRow';
-import JustDue from '@/components/Timetable/JustDue';
-import OtherSpellings from '@/components/Timetable/OtherSpellings';
+import sectionItems from '@/components/Timetable/sectionItems';
 import { useOpenDeparture } from '@/components/Timetable/useOpeners';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
 import LongList from '@/components/common/LongList';
-import Note from '@/components/common/Note';
 import SectionTitle from '@/components/common/SectionTitle';
-import { dayName, hourName } from '@/data/timeWords';
+import { fromLabel, standLabel, whenLabel } from '@/data/departureWords';
+import { chosenDay, earlierTitle } from '@/data/timeWords';
 import { t } from '@/data/translate';
+import { dotted } from '@/data/words';
+import { formLink } from '@/links';
 
 import Journeys from './Journeys';
 import NextBusCard from './NextBusCard';
 import OtherStops from './OtherStops';
-import SharedPlaces from './SharedPlaces';
-import SoonerUnverified from './SoonerUnverified';
-import resultSections from './resultSections';
-import sectionItems from './sectionItems';
 
-const describeNone = ({ day, today, after }) =>
-  after === undefined
-    ? t('results.noneOnDay', { day: dayName(day, today) })
-    : t('results.noneAfter', { hour: hourName(after) });
+const SOONER_NAMED = 2;
 
-const ResultList = ({ answer, time }) => {
-  const { legs, placesById, isWhole, hasEveryBus } = answer;
-  const { now, today, day, after, start, isNow } = time;
+/** Unverified buses come below verified ones, under a title that explains why time starts again. */
+const groupItems = (key, title, departures) => {
+  const [verified, unverified] = byTrust(departures);
+  const second = verified.length > 0 ? t('results.unverified', { title }) : title;
+  return [
+    ...sectionItems(key, title, verified, { isUnderEarlier: true }),
+    ...sectionItems(`${key}-unverified`, second, unverified, { isUnderEarlier: true }),
+  ];
+};
+
+/** Names the unverified buses that leave before a verified one, since their rows are below its. */
+const SoonerUnverified = ({ later, placesById, onPress }) => {
+  const [, sooner] = byTrust(later.slice(0, later.findLastIndex(isVerified)));
+  const times = new Set(
+    sooner.slice(0, SOONER_NAMED).map((each) => whenLabel(each, placesById, 'short'))
+  );
+  return (
+    times.size > 0 && (
+      <Button icon="arrowDown" onPress={onPress}>
+        {t('results.soonerUnverified', { times: [...times].join(', ') })}
+      </Button>
+    )
+  );
+};
+
+const ResultList = ({ buses, answer, time }) => {
+  const { legs, placesById, to } = buses;
+  const navigation = useNavigation();
   const list = useRef(null);
-  const openDeparture = useOpenDeparture(day !== today);
+  const openDeparture = useOpenDeparture(!time.isNow);
 
-  const busesAt = useMemo(() => busesByCity(legs, placesById), [legs, placesById]);
-  const schedule = useMemo(
-    () => scheduleFor(legs, isNow || after !== undefined ? start : now, day),
-    [legs, isNow, after, start, now, day]
-  );
-  const shared = useMemo(
-    () => sharedPlaces(Object.values(schedule).flat(), placesById, busesAt),
-    [schedule, placesById, busesAt]
-  );
-  const nextBus = useMemo(() => isNow && findNextBus(legs, now), [legs, now, isNow]);
-  const sections = resultSections(schedule, time);
-  const items = sectionItems(sections);
-  const [[firstTitle, verified], [unverifiedTitle, unverified]] = sections;
-  const lastBusAt = hasEveryBus ? lastBusMinute(schedule.upcoming, day) : null;
-  const busProps = { placesById, busesAt, now, onPress: openDeparture };
+  const [usualStand, otherStand] = useMemo(() => standsOf(legs, placesById), [legs, placesById]);
+  // Rows leave out the usual stand, so it is named once: on the card, or else over them.
+  const sharedStand = standLabel(answer.next, placesById, usualStand) && fromLabel(usualStand);
+  const later = answer.upcoming.filter((departure) => departure !== answer.next);
+  const items = [
+    ...groupItems('later', dotted(t('results.later'), chosenDay(time), sharedStand), later),
+    ...groupItems('earlier', earlierTitle(time), answer.earlier),
+    ...groupItems(
+      'otherDays',
+      t('results.otherDays'),
+      answer.otherDays.filter((departure) => departure !== answer.next)
+    ),
+    { type: 'add', key: 'add' },
+  ];
 
-  const soonerUnverified = (
+  const sooner = (
     <SoonerUnverified
-      verified={verified}
-      unverified={unverified.filter(({ route }) => route !== nextBus.next?.route)}
+      later={later}
       placesById={placesById}
-      onPress={() => list.current.scrollToKey(unverifiedTitle)}
+      onPress={() => list.current.scrollToKey('later-unverified')}
     />
   );
-  const renderItem = ({ item: { type, title, departure, isFirst, isLast } }) =>
-    type === 'title' ? (
-      <>
-        <SectionTitle action={title === firstTitle && soonerUnverified}>{title}</SectionTitle>
-        {title === items[0].title && <SharedPlaces {...shared} answer={answer} />}
-      </>
-    ) : (
+  const renderers = {
+    title: ({ key, title }) => (
+      <SectionTitle action={key === 'later' && sooner}>{title}</SectionTitle>
+    ),
+    row: ({ row }) => (
       <DepartureRow
-        departure={departure}
-        day={day}
-        remark={departure.leavesAt === lastBusAt && t('departure.lastListed')}
-        isFirst={isFirst}
-        isLast={isLast}
-        namesStand={!shared.boardAt}
-        namesArrival={!shared.alightAt}
-        hidesVia={Boolean(shared.via)}
-        {...busProps}
+        {...row}
+        placesById={placesById}
+        time={time}
+        to={to}
+        usualStand={usualStand}
+        remark={buses.isWhole && row.departure === answer.last && t('departure.lastListed')}
+        onPress={openDeparture}
       />
-    );
-
-  const header = (
-    <>
-      <AnswerNotes answer={answer} />
-      <JustDue departure={nextBus.justDue} now={now} />
-      {nextBus && (
-        <NextBusCard
-          nextBus={nextBus}
-          isWhole={isWhole}
-          hasEveryBus={hasEveryBus}
-          isLastBus={nextBus.next.leavesAt === lastBusAt}
-          {...busProps}
+    ),
+    add: () => (
+      <Card>
+        <ListRow
+          left={<Icon name="plus" color="primary" />}
+          title={t('results.addAnother')}
+          onPress={() => navigation.navigate(...formLink(buses))}
         />
-      )}
-      {!isNow && hasEveryBus && schedule.upcoming.length === 0 && (
-        <Note icon="informationOutline">{describeNone(time)}</Note>
-      )}
-      <OtherSpellings answer={answer} />
-      <OtherStops answer={answer} filters={time.params} />
-      {schedule.upcoming.length === 0 && <Journeys answer={answer} time={time} />}
-    </>
-  );
+      </Card>
+    ),
+  };
 
   return (
     <LongList
       ref={list}
-      resetKey={`${day} ${after}`}
+      resetKey={JSON.stringify(time.params)}
       data={items}
-      renderItem={renderItem}
-      header={header}
-      onRefresh={answer.refresh}
+      renderItem={({ item }) => renderers[item.type](item)}
+      header={
+        <>
+          <ClockNotes />
+          <NextBusCard
+            buses={buses}
+            answer={answer}
+            time={time}
+            namesStand={Boolean(otherStand)}
+            onPress={openDeparture}
+          />
+          <OtherStops buses={buses} filters={time.params} />
+          <Journeys buses={buses} answer={answer} time={time} />
+        </>
+      }
+      onRefresh={buses.refresh}
     />
   );
 };

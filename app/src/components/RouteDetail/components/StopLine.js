@@ -1,10 +1,10 @@
-import { dayDue, dayOf, isUpcoming, knownMinute } from '@local-bus-timetable/rules';
+import { knownMinute } from '@local-bus-timetable/rules';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import Text from '@/components/common/Text';
-import { justDueLabel, timeLeft } from '@/data/departureWords';
-import { clockTime, dayName } from '@/data/timeWords';
+import { dayLabel, justDueLabel, timeLeft } from '@/data/departureWords';
+import { clockTime } from '@/data/timeWords';
 import { t } from '@/data/translate';
 import { dotted, placeLabel, sentence } from '@/data/words';
 import { colorOfCity } from '@/styles/theme';
@@ -38,12 +38,10 @@ const useStyles = themedStyles((colors) => ({
   place: { flexGrow: 1, flexBasis: 140, maxWidth: '100%' },
 }));
 
-const describeBoarding = ({ departure, justDue, now }, options) => {
-  if (justDue) return justDueLabel(justDue, now, options);
-  return isUpcoming(departure, now)
-    ? timeLeft(departure, now, options)
-    : dayName(dayDue(departure, now), dayOf(now));
-};
+const describeBoarding = ({ departure, justDue, placesById, now }, options) =>
+  justDueLabel(justDue, placesById, now, options) ||
+  timeLeft(departure, now, options) ||
+  dayLabel(departure, { now });
 
 /** The stops as a line, coloured from where the rider boards to where she gets off. */
 const StopLine = ({ ride, places, onBoardingLaidOut }) => {

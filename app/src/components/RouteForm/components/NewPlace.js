@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   cityKey,
-  isTwin,
   LIMITS,
   newPlaceSchema,
   normalizeName,
-  typedPlace,
+  soundKey,
 } from '@local-bus-timetable/rules';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
@@ -33,7 +32,7 @@ const schema = z.preprocess(
 
 const isCalled = (name) => (place) =>
   [place.name, place.otherName ?? ''].map(normalizeName).includes(normalizeName(name)) ||
-  isTwin(typedPlace(name), place);
+  soundKey(name) === soundKey(place.name);
 
 /**
  * Asks what a new place is and where, or every "Bus Stand" would become a city, and every town be in

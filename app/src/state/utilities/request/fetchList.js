@@ -11,13 +11,27 @@ import callServer from '@/state/utilities/network/callServer';
 const boardUrl = ({ name }) =>
   `/cities/${encodeURIComponent(name.replace(/^\.+$/, '-'))}/departures`;
 
-/** The list of a search, of its journeys or of a board. `query` is { startAt, since? } or { cursor }. */
-const fetchList = (search, query) => {
-  const [schema, url, params] = search.to
-    ? [searchReplySchema, `/${search.kind ?? 'routes'}`, searchParams(search)]
-    : [boardReplySchema, boardUrl(search.from), boardParams(search.from)];
-  const etag = query.since && `W/"${query.since}"`;
-  return callServer(schema, { url, params: { ...params, ...query }, etag });
+/** A board that takes more to download could not be stored, so its stands are sent in its place. */
+const MAX_BOARD_BYTES = 2_000_000;
+
+const boardCall = ({ from, kind }) => ({
+  url: boardUrl(from),
+  params:
+    from.kind === 'stop'
+      ? { stand: from.id }
+      : { ...boardParams(from), maxBytes: kind === 'allStands' ? undefined : MAX_BOARD_BYTES },
+});
+
+const tripCall = (query) => ({ url: `/${query.kind ?? 'routes'}`, params: searchParams(query) });
+
+/** A `part` of a query's list: { startAt, since? } or { cursor }. */
+const fetchList = (query, part) => {
+  const { url, params } = (query.to ? tripCall : boardCall)(query);
+  return callServer(query.to ? searchReplySchema : boardReplySchema, {
+    url,
+    params: { ...params, spellings: true, ...part },
+    etag: part.since && `W/"${part.since}"`,
+  });
 };
 
 export default fetchList;

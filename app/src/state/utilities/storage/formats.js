@@ -8,7 +8,17 @@ export const TIMETABLE_PREFIX = 'timetable/';
  * here is in format 1, and all under `timetable/list/`, say, share that name. An optional field can
  * be added without a new format.
  */
-export const UPGRADES = {};
+export const UPGRADES = {
+  'timetable/list': [
+    // In format 1 a list had one spelling's buses, and its `twins` pointed to the others'.
+    ({ pages, fields: { twins = [], ...fields }, ...header }) => ({
+      ...header,
+      fields,
+      packs: pages,
+      ...(twins.length > 0 && { isWhole: false, version: undefined }),
+    }),
+  ],
+};
 
 const upgradesOf = (key) => UPGRADES[key.split('/', 2).join('/')] ?? [];
 

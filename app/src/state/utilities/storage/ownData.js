@@ -1,19 +1,24 @@
 // The rider's own data: it is written at once, and timetables give way to it.
 
+import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import { storeTimetable, writeMakingRoom } from '@/state/timetable/persist';
 
-import { inTurn, removeKeys, storedAtLaunch, writeEntries } from './disk';
+import { removeKeys, storedAtLaunch, writeEntries } from './disk';
 import { encode } from './formats';
 import watchOtherTabs from './otherTabs';
 
 const lastStored = new Map();
 
+/** A line of its own, so that it never waits behind a list. */
+export const inOwnTurn = pLimit(1);
+
 /** Resolves once the value is on the disk, and rejects if no room could be made for it. */
 export const storeOwn = (key, data) =>
-  inTurn(async () => {
-    await writeMakingRoom(() => writeEntries([[key, data]]));
+  inOwnTurn(async () => {
+    const write = () => writeEntries([[key, data]]);
+    await write().catch(() => writeMakingRoom(write));
     lastStored.set(key, data);
   });
 
@@ -29,7 +34,7 @@ const storeOrKeep = async (key, data) => {
   } catch {
     unstored.set(key, data);
     // What was cleared must not come back, and removing needs no room.
-    if (data?.length === 0) inTurn(() => removeKeys([key])).catch(() => {});
+    if (data?.length === 0) inOwnTurn(() => removeKeys([key])).catch(() => {});
   }
   reportUnstored(unstored.size > 0);
 };

@@ -1,0 +1,51 @@
+import { useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
+import { useRecoilValue } from 'recoil';
+
+import { rememberSearch } from '@/state/actions/recents';
+import { noteSightings } from '@/state/actions/sightings';
+import { timetableDiskState } from '@/state/atoms';
+import { timetableState } from '@/state/selectors';
+import readBuses from '@/state/timetable/readBuses';
+
+import useAction from './useAction';
+import useCheck from './useCheck';
+
+/** A search's saved buses at once, checked behind the screen. Undefined with no search. */
+export const useSavedBuses = (search, options) => {
+  const timetable = useRecoilValue(timetableState);
+  const { unstoredKeys } = useRecoilValue(timetableDiskState);
+  const saved = useMemo(() => search && readBuses(timetable, search), [timetable, search]);
+  const check = useCheck(search, { ...options, isWhole: saved?.isWhole });
+  if (!search) return undefined;
+  return {
+    ...saved,
+    ...check,
+    search,
+    /** Whether they would all still be there after a restart with no network. */
+    isStored: saved.wholeLists.some((key) => !unstoredKeys.includes(key)),
+  };
+};
+
+const noteOpening = (store, search) => {
+  rememberSearch(store, search);
+  noteSightings(store, search);
+};
+
+/** The same for a search that she has opened, which becomes a recent one and is checked first. */
+export const useBuses = (search) => {
+  // A check redraws the screen, so it waits until the saved buses are drawn.
+  const isDrawn = useDeferredValue(true, false);
+  const buses = useSavedBuses(search, { isUrgent: true, isPaused: !isDrawn });
+  const note = useAction(noteOpening);
+
+  const open = useEffectEvent(() => note(search));
+  useEffect(() => open(), []);
+
+  const refresh = useEffectEvent(buses.refresh);
+  const mayCheck = isDrawn || buses.legs.length === 0;
+  useEffect(() => {
+    if (mayCheck) refresh();
+  }, [mayCheck]);
+
+  return buses;
+};
