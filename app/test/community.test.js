@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 
@@ -34,6 +34,44 @@ test('a vote on a route that has since been edited is refused, and the new times
   await tap(/^Vote up/);
   await expectScore('+1');
   await waitFor(() => expect(screen.queryByText('Not accepted')).not.toBeOnTheScreen());
+});
+
+test('a bus says how many votes it needs and when it was confirmed, and can be confirmed again', async () => {
+  const [id] = await server.seed(bus(TRIP, UNVERIFIED));
+  await server.control('clock', { now: Date.parse('2026-11-20T12:00+05:30') });
+  await phone.launch(`/bus/${id}`);
+  await screen.findByText('Needs 3 more votes to be verified');
+  await tap(/^Vote up/);
+  await screen.findByText(/^Last confirmed 20.Nov.2026/);
+
+  await server.control('clock', { now: Date.now() });
+  await tap(/^Vote up/);
+  await screen.findByText('Confirmed today');
+  await tap(/^Vote up/);
+  expect(screen.getByText('Needs 2 more votes to be verified')).toBeOnTheScreen();
+  expect(await writesSeen()).toHaveLength(2);
+});
+
+test('a wrong time asks for the right one at her stop, offline too, and then shows as a doubt', async () => {
+  await server.seed(bus('Dumka 19:00 > Jama 19:30 > Deoghar 21:30'));
+  await phone.launch('/results?from=Jama&to=Deoghar');
+  fireEvent.press(await screen.findByTestId('next-bus'));
+  await phone.goOffline();
+  await tap('Report wrong info');
+  await choose('radio', 'Wrong time');
+  await type('Right time at Jama (optional)', '7.30');
+  await tap('Send report');
+  await screen.findByText(/^That is the listed time/);
+  await type('Right time at Jama (optional)', '745');
+  await screen.findByText(/^You are reporting 7:45.PM/);
+  await tap('Send report');
+  await screen.findByText(/^Your report is saved on this phone/);
+
+  await phone.goOnline();
+  await screen.findAllByText(/^1 rider says/);
+  const { reports } = await myContributions();
+  const { route } = await server.call('GET', `/routes/${reports[0].routeId}`);
+  expect(reports).toMatchObject([{ placeId: route.stops[1].placeId, time: '19:45' }]);
 });
 
 test('the report sheet checks its input, keeps it after a refusal, and is closed first by Back', async () => {
@@ -111,6 +149,7 @@ const sendRefusedReport = async (note) => {
   await tap('Report wrong info');
   await choose('radio', 'Wrong time');
   await type('Note (optional)', note);
+  await type(/^Right time/, '7.10 pm');
   await server.fail({ kind: 'status', status: 429, method: 'POST', times: 1 });
   await tap('Send report');
   await screen.findByText('Keep for later');
@@ -132,7 +171,9 @@ test('a refused report is gone once it is discarded, and one that is kept can be
   await type('Note (optional)', 'It leaves at 7:20');
   await tap('Send report');
   await screen.findByText('Open');
-  expect((await myContributions()).reports).toMatchObject([{ note: 'It leaves at 7:20' }]);
+  expect((await myContributions()).reports).toMatchObject([
+    { note: 'It leaves at 7:20', time: '19:10' },
+  ]);
   expect(await phone.stored('outbox')).toEqual([]);
 });
 
@@ -147,7 +188,9 @@ test('what is typed while feedback is being sent stays in the form', async () =>
   await screen.findByDisplayValue('And Mundari.');
   await tap('Send feedback');
   await waitFor(() => expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue(''));
+  await tap('Send feedback');
   const { reports } = await myContributions();
+  expect(screen.queryByText('Write your feedback first.')).not.toBeOnTheScreen();
   expect(reports).toMatchObject([{ note: 'And Mundari.' }, { note: 'Please add Santali.' }]);
 });
 

@@ -138,6 +138,16 @@ test('an author is told of votes that her edit cleared, even if its first reply 
   expect(app.get(toastState).message).toBe('Route changed');
 });
 
+test('a busy server is waited out for as long as it takes, and uses up no attempt', async () => {
+  await server.fail({ kind: 'status', status: 429, code: 'busy', times: 7 });
+  await add('First');
+  for (const hour of [10, 11, 12, 13, 14, 15]) await moveClockTo(`${hour}:00`);
+  expect(app.outbox()).toMatchObject([{ attempts: 0 }]);
+  expect(await writesSeen()).toHaveLength(7);
+  await moveClockTo('15:06');
+  expect(await namesOnServer()).toEqual(['First']);
+});
+
 test('time without a connection uses up no attempt, and reconnecting sends at once', async () => {
   await server.fail({ kind: 'dropRequest' });
   await add('First');

@@ -41,6 +41,8 @@ const reasonLabel = (reason) => reasonLabels()[reason] ?? reasonLabels().other;
 export const reportTitle = ({ routeId, reason }) =>
   routeId ? reasonLabel(reason) : t('report.feedback');
 
+export const quoted = (note) => (note ? `“${note}”` : undefined);
+
 /** Why a route is hidden, in a sentence or two for its author. */
 export const whyHidden = ({ hiddenBy, hiddenFor = [] }) => {
   const cause = hiddenFor.find((each) => ['blocked', 'replaced'].includes(each)) ?? hiddenBy;

@@ -3,9 +3,11 @@ import { announcementBodySchema, LIMITS } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useRecoilValue } from 'recoil';
 
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
+import Message from '@/components/common/Message';
 import Note from '@/components/common/Note';
 import Screen from '@/components/common/Screen';
 import TopBar from '@/components/common/TopBar';
@@ -16,11 +18,12 @@ import TextField from '@/components/form/TextField';
 import { t } from '@/data/translate';
 import { announce } from '@/state/actions/moderation';
 import { showToast } from '@/state/actions/toast';
+import { configState } from '@/state/atoms';
 import useAction from '@/state/hooks/useAction';
 
 const isSameNotice = (a, b) => a.title === b?.title && a.body === b?.body;
 
-const Announce = ({ navigation }) => {
+const AnnouncementForm = ({ navigation }) => {
   // Posted again after a lost reply, it is still one announcement.
   const [id, setId] = useState(randomUUID);
   const [firstPosted, setFirstPosted] = useState(null);
@@ -84,5 +87,14 @@ const Announce = ({ navigation }) => {
     </Screen>
   );
 };
+
+const Announce = (props) =>
+  useRecoilValue(configState)?.isModerator ? (
+    <AnnouncementForm {...props} />
+  ) : (
+    <Screen bar={<TopBar title={t('moderation.announce.title')} />}>
+      <Message icon="shieldCheckOutline" title={t('moderation.onlyModerators')} />
+    </Screen>
+  );
 
 export default Announce;

@@ -1,22 +1,22 @@
 import Card from '@/components/common/Card';
-import SectionTitle from '@/components/common/SectionTitle';
+import { routeTitle } from '@/data/contributionWords';
 import { t } from '@/data/translate';
 
-import RouteDecisions from './components/RouteDecisions';
-import useDecision from './components/useDecision';
+import CardLines from './components/CardLines';
+import DecisionRow from './components/DecisionRow';
+import { routeDecisions } from './components/decisions';
 
 /** A moderator's buttons on a route's own screen. */
-const ModeratorCard = ({ route, places, isMine, onChange }) => (
-  <>
-    <SectionTitle>{t('moderation.onlyModerators')}</SectionTitle>
-    <Card>
-      <RouteDecisions
-        route={{ ...route, hasAuthor: !isMine }}
-        places={places}
-        {...useDecision(onChange)}
-      />
-    </Card>
-  </>
+const ModeratorCard = ({ route, places, blockable, refresh }) => (
+  <Card>
+    <CardLines text={t('moderation.onlyModerators')} />
+    <DecisionRow
+      {...routeDecisions(route, [], blockable)}
+      subject={routeTitle({ route, places })}
+      isQuiet
+      onChange={refresh}
+    />
+  </Card>
 );
 
 export default ModeratorCard;

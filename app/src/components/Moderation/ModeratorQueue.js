@@ -1,62 +1,82 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
-import ListRow from '@/components/common/ListRow';
+import { Chip, ChipRow } from '@/components/common/Chips';
+import IconButton from '@/components/common/IconButton';
+import MenuDialog from '@/components/common/MenuDialog';
 import Message from '@/components/common/Message';
-import SectionTitle from '@/components/common/SectionTitle';
 import { t } from '@/data/translate';
 import { useQueue } from '@/state/hooks/useModeratorList';
 
 import CaseCard from './components/CaseCard';
 import ModeratorList from './components/ModeratorList';
-import queueItems from './components/queueItems';
+import { queueSections, SECTIONS } from './components/queueSections';
+
+const QueueMenu = ({ navigation, refresh }) => {
+  const [isOpen, setIsOpen] = useState(false);
+  const link = (title, icon, screen) => ({
+    title,
+    icon,
+    onPress: () => navigation.navigate(screen),
+  });
+  return (
+    <>
+      <IconButton
+        icon="dotsVertical"
+        label={t('moderation.tools')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <MenuDialog
+          title={t('moderation.tools')}
+          options={[
+            { title: t('moderation.refresh'), icon: 'refresh', onPress: refresh },
+            link(t('moderation.announce.title'), 'bellOutline', 'Announce'),
+            link(t('moderation.blocks.title'), 'shieldCheckOutline', 'Blocks'),
+            link(t('names.title'), 'pencilOutline', 'Names'),
+          ]}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
 
 const ModeratorQueue = ({ navigation }) => {
-  const { reply, refresh, ...status } = useQueue();
-  const [shown, setShown] = useState({});
-  if (reply !== shown.reply) setShown({ reply, items: queueItems(reply, shown.items) });
-  const sortAfresh = async () => {
-    await refresh();
-    setShown({});
-  };
-
-  const renderItem = ({ item: { type, key, ...item } }) =>
-    type === 'title' ? (
-      <SectionTitle>{t(`moderation.section.${key}`)}</SectionTitle>
-    ) : (
-      <CaseCard key={key} {...item} onChange={refresh} />
-    );
-
-  const link = (title, icon, screen) => (
-    <ListRow
-      left={<Icon name={icon} />}
-      title={title}
-      right={<Icon name="chevronRight" color="onSurfaceVariant" />}
-      onPress={() => navigation.navigate(screen)}
-    />
-  );
+  const { reply, ...status } = useQueue();
+  const sections = useMemo(() => reply && queueSections(reply), [reply]);
+  const firstWithWork = SECTIONS.find((name) => name !== 'settled' && sections?.has(name));
+  // Once shown, a section stays until she leaves it, so that no other's card slides under her thumb.
+  const [section, setSection] = useState(null);
+  if (!section && firstWithWork) setSection(firstWithWork);
+  const items = useMemo(() => sections && (sections.get(section) ?? []), [sections, section]);
 
   return (
     <ModeratorList
       {...status}
       title={t('moderation.title')}
-      items={shown.items}
-      renderItem={renderItem}
-      refresh={sortAfresh}>
-      <Card>
-        {link(t('moderation.announce.title'), 'bellOutline', 'Announce')}
-        {link(t('moderation.blocks.title'), 'shieldCheckOutline', 'Blocks')}
-        {link(t('names.title'), 'pencilOutline', 'Names')}
-      </Card>
-      {shown.items?.length === 0 && (
+      menu={<QueueMenu navigation={navigation} refresh={status.refresh} />}
+      chips={
+        <ChipRow>
+          {SECTIONS.map((name) => (
+            <Chip key={name} isSelected={name === section} onPress={() => setSection(name)}>
+              {`${t(`moderation.section.${name}`)} ${sections?.get(name)?.length ?? 0}`}
+            </Chip>
+          ))}
+        </ChipRow>
+      }
+      items={items}
+      resetKey={section}
+      renderItem={({ item: { key, ...item } }) => (
+        <CaseCard key={key} {...item} onChange={status.refresh} />
+      )}
+      empty={
         <Message
           icon="checkCircleOutline"
-          title={t('moderation.emptyTitle')}
-          text={t('moderation.emptyText')}
+          title={firstWithWork ? t('moderation.emptySection') : t('moderation.emptyTitle')}
+          text={!firstWithWork && t('moderation.emptyText')}
         />
-      )}
-    </ModeratorList>
+      }
+    />
   );
 };
 

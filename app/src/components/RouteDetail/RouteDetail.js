@@ -17,7 +17,7 @@ import TopBar from '@/components/common/TopBar';
 import { describeRoute } from '@/data/contributionWords';
 import { calendarDate } from '@/data/timeWords';
 import { t } from '@/data/translate';
-import { placeLabel } from '@/data/words';
+import { doubtLabels, placeLabel } from '@/data/words';
 import { configState } from '@/state/atoms';
 import useRouteDetail from '@/state/hooks/useRouteDetail';
 
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
 const Detail = ({ detail, params, onReport }) => {
   const { route, places, write, isMine, fetchedAt, isLoading, isOffline } = detail;
   const ride = useRide(detail, params);
+  const { placeId } = route.stops[ride.departure.fromIndex];
   const isModerator = useRecoilValue(configState)?.isModerator;
   const scroller = useRef(null);
   const wasScrolled = useRef(false);
@@ -55,6 +56,11 @@ const Detail = ({ detail, params, onReport }) => {
       bar={<TopBar title={t('departure.busTo', { place: placeLabel(ride.destination) })} />}>
       <ScrollView style={styles.header}>
         <BusHeader {...ride} hasStatus={!(route.isWaiting && write?.refusal)} />
+        {route.doubts && (
+          <Note caution icon="alertOutline">
+            {doubtLabels(route).join('\n')}
+          </Note>
+        )}
       </ScrollView>
       {isOffline && fetchedAt && <OfflineTag fetchedAt={fetchedAt} />}
       <ScrollView ref={scroller}>
@@ -62,21 +68,19 @@ const Detail = ({ detail, params, onReport }) => {
         <Card>
           <StopLine ride={ride} places={places} onBoardingLaidOut={showBoarding} />
         </Card>
-        <Note caution icon="clockAlertOutline">
-          {t('detail.warning')}
-        </Note>
+        {isMine && <OwnRouteCard {...detail} />}
         <VoteCard route={route} places={places} isMine={isMine} />
-        {isMine && <OwnRouteCard route={route} places={places} write={write} />}
+        <Note icon="clockOutline">{t('detail.warning')}</Note>
         {route.status !== 'hidden' && <AddTrips route={route} />}
-        {isModerator && !route.isWaiting && (
-          <ModeratorCard route={route} places={places} isMine={isMine} onChange={detail.refresh} />
-        )}
+        {isModerator && !route.isWaiting && <ModeratorCard {...detail} />}
         <Row spread style={styles.footer}>
           <Text variant="small" tone="muted">
             {t('detail.updated', { date: calendarDate(route.updatedAt) })}
           </Text>
           {!route.isWaiting && (
-            <Button onPress={() => onReport(describeRoute(detail))}>{t('detail.report')}</Button>
+            <Button onPress={() => onReport({ ...describeRoute(detail), placeId })}>
+              {t('detail.report')}
+            </Button>
           )}
         </Row>
       </ScrollView>

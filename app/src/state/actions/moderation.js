@@ -1,5 +1,6 @@
 // A moderator's decisions skip the outbox: sent hours later, one could undo another moderator's.
 
+import { asSeen } from '@local-bus-timetable/rules';
 import { randomUUID } from 'expo-crypto';
 
 import { t } from '@/data/translate';
@@ -12,6 +13,7 @@ import postAnnouncement from '@/state/utilities/request/postAnnouncement';
 import postDecision from '@/state/utilities/request/postDecision';
 
 import { receiveNotice, refreshNotices } from './notices';
+import { refreshRoute } from './routes';
 import { showToast } from './toast';
 
 /**
@@ -31,56 +33,86 @@ const outcomeOf = async (request, findOutcome) => {
   }
 };
 
-const decide = async (store, { path, body, isDone, done }) => {
+/** Resolves to whether it changed anything. */
+const decide = async (store, { paths, body, isDone, done }) => {
+  const replies = Promise.all(paths.map((path) => postDecision(path, body)));
   const { outcome, problem } = await outcomeOf(
-    postDecision(path, body).then(({ reply }) => reply.changed),
+    replies.then((all) => all.some(({ reply }) => reply.changed)),
     isDone
   );
   showToast(store, problem ?? (outcome ? done : t('moderation.unchanged')));
+  return Boolean(outcome);
 };
 
-const routeNow = async (id) => (await fetchRoute(id)).reply.route;
+/** The moderator's own searches follow at once. */
+const refreshSaved = async (store, id) => {
+  const { route } = await refreshRoute(store, id).catch(() => ({}));
+  if (route?.replacedBy) await refreshSaved(store, route.replacedBy);
+};
+
+const decideOnRoute = async (store, route, { path, body, isDone, done }) => {
+  const hasChanged = await decide(store, {
+    paths: [path],
+    body: { ...asSeen(route), ...body },
+    isDone: async () => isDone((await fetchRoute(route.id)).reply.route),
+    done,
+  });
+  refreshSaved(store, route.id);
+  return hasChanged;
+};
 
 const findBlock = async (id) => (await fetchBlocks()).reply.blocks.find((each) => each.id === id);
 
-export const hideRoute = (store, { id, status }) =>
-  decide(store, {
-    path: `routes/${id}/hide`,
-    body: { status },
-    isDone: async () => (await routeNow(id)).hiddenBy === 'moderator',
+export const hideRoute = (store, route) =>
+  decideOnRoute(store, route, {
+    path: `routes/${route.id}/hide`,
+    body: { resolvesReports: true },
+    isDone: ({ hiddenBy }) => hiddenBy === 'moderator',
     done: t('moderation.done.hide'),
   });
 
-export const restoreRoute = (store, { id }) =>
-  decide(store, {
-    path: `routes/${id}/restore`,
-    isDone: async () => (await routeNow(id)).status !== 'hidden',
+export const restoreRoute = (store, route) =>
+  decideOnRoute(store, route, {
+    path: `routes/${route.id}/restore`,
+    isDone: ({ status }) => status !== 'hidden',
     done: t('moderation.done.restore'),
   });
 
-/** `how` is 'resolve' or 'dismiss'. */
-export const closeReport = (store, { id }, how) =>
-  decide(store, {
-    path: `reports/${id}/${how}`,
-    isDone: async () => (await fetchQueue()).reply.reports.every((report) => report.id !== id),
-    done: t(`moderation.done.${how}`),
+export const acceptReport = (store, route, report) =>
+  decideOnRoute(store, route, {
+    path: `reports/${report.id}/accept`,
+    isDone: ({ replacedBy }) => replacedBy,
+    done: t('moderation.done.accept'),
   });
 
-/** `who` is a route's 'author' or 'hiders', or a report's 'reporter'. */
+/** `how` is 'resolve' or 'dismiss'. */
+export const closeReports = async (store, reports, how) => {
+  const ids = reports.map(({ id }) => id);
+  await decide(store, {
+    paths: ids.map((id) => `reports/${id}/${how}`),
+    isDone: async () => (await fetchQueue()).reply.reports.every(({ id }) => !ids.includes(id)),
+    done: t(`moderation.done.${how}`),
+  });
+  if (reports[0].routeId) refreshSaved(store, reports[0].routeId);
+};
+
+/** `who` is a route's 'author', 'hiders' or 'voters', or a report's 'reporter'. */
 export const block = async (store, routeOrReport, who) => {
   const id = randomUUID();
-  const path = `${who === 'reporter' ? 'reports' : 'routes'}/${routeOrReport.id}/block`;
+  const [subject, seen] = who === 'reporter' ? ['reports'] : ['routes', asSeen(routeOrReport)];
+  const path = `${subject}/${routeOrReport.id}/block`;
   const { outcome, problem } = await outcomeOf(
-    postDecision(path, { id, who }).then(({ reply }) => reply.block),
+    postDecision(path, { ...seen, id, who }).then(({ reply }) => reply.block),
     () => findBlock(id)
   );
-  const done = outcome && t('moderation.done.block', { ...outcome, count: outcome.installs });
+  const done = outcome && t('moderation.done.block', { replace: outcome, count: outcome.installs });
   showToast(store, problem ?? done ?? t('moderation.nobodyToBlock'));
+  if (outcome?.routeId) refreshSaved(store, outcome.routeId);
 };
 
 export const liftBlock = (store, { id }) =>
   decide(store, {
-    path: `blocks/${id}/lift`,
+    paths: [`blocks/${id}/lift`],
     isDone: async () => !(await findBlock(id)),
     done: t('moderation.done.lift'),
   });

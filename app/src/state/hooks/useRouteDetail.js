@@ -16,6 +16,11 @@ import useRefresh from './useRefresh';
 const hiddenCopy = (reply) =>
   reply?.route.status === 'hidden' ? withTheirPlaces([reply.route], reply.places)[0] : undefined;
 
+export const useSavedRoute = (id) => {
+  const timetable = useRecoilValue(timetableState);
+  return id ? readRoute(timetable, id) : undefined;
+};
+
 /**
  * The saved route at once, refreshed behind it. `write` is the first of the rider's own changes to
  * it that the server has not accepted, and `asEntered` is the route as she last entered it.
@@ -52,6 +57,8 @@ const useRouteDetail = (id) => {
     write,
     asEntered,
     isMine: Boolean(own ?? write),
+    blockable: reply?.blockable,
+    rightTime: reply?.route.revision === saved?.route.revision ? reply?.rightTime : undefined,
     isLoading,
     isGone: isGone || isBeingDeleted,
     isOffline: !isOnline || (Boolean(error) && !isGone),

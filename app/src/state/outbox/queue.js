@@ -8,6 +8,7 @@ import { subjectSchema } from '@/state/utilities/ownRecords';
 export const MAX_ATTEMPTS = 5;
 const PAUSE_MINUTES = [1, 5, 30];
 
+const BUSY_PAUSE_MS = 5 * 60_000;
 const REST_MS = 60 * 60_000;
 
 /** The server's error. Release 1.0 stored only its message. */
@@ -118,6 +119,10 @@ export const hasRested = ({ failedAt = 0 }, now) => now - failedAt >= REST_MS;
 
 export const withSent = (outbox, id) => changing(outbox, id, () => ({ wasSent: true }));
 
+/** The server is well, and will take it later, so this uses up no attempt. */
+export const withPause = (outbox, id, now) =>
+  changing(outbox, id, () => ({ failedAt: now, dueAt: now + BUSY_PAUSE_MS }));
+
 export const withFailure = (outbox, id, now) =>
   changing(outbox, id, ({ attempts }) => ({
     attempts: attempts + 1,
@@ -133,12 +138,13 @@ export const withRefusal = (outbox, { id, kind, routeId }, refusal) => {
     : changing(outbox, id, () => ({ refusal }));
 };
 
+const isUntried = ({ refusal, attempts, dueAt }) => !refusal && attempts === 0 && dueAt === 0;
+
 /** The write that is due soonest among those that are first in line for their route. */
 export const nextWrite = (outbox) => {
   // Only an add has to land first. A report must reach a moderator even if a vote never does.
   const holdsUp = (earlier, write) =>
-    isOnSameRoute(earlier, write) &&
-    (earlier.action === 'add' || (!earlier.refusal && earlier.attempts === 0));
+    isOnSameRoute(earlier, write) && (earlier.action === 'add' || isUntried(earlier));
   return outbox
     .filter((write, index) => !outbox.slice(0, index).some((earlier) => holdsUp(earlier, write)))
     .filter((write) => !isStuck(write) && write.dueAt !== null)

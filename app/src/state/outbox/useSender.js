@@ -18,7 +18,15 @@ import putRoute from '@/state/utilities/request/putRoute';
 import putVote from '@/state/utilities/request/putVote';
 
 import { describeSent, noteAttempt, votesClearedBy } from './outcomes';
-import { hasFailed, nextWrite, withFailure, without, withRefusal, withSent } from './queue';
+import {
+  hasFailed,
+  nextWrite,
+  withFailure,
+  without,
+  withPause,
+  withRefusal,
+  withSent,
+} from './queue';
 
 const requests = {
   add: ({ routeId, payload }) => postRoute(routeId, payload),
@@ -35,7 +43,7 @@ const requests = {
 
 const receiveReply = async (store, write, reply) => {
   const { id, kind, action, routeId, subject } = write;
-  if (action === 'add') countRouteSent(store);
+  if (action === 'add' && !write.payload.replaces) countRouteSent(store);
   if (action === 'delete') forgetRoute(store, routeId);
   else if (kind !== 'report') receiveDetail(store, reply);
   else {
@@ -49,10 +57,11 @@ const receiveReply = async (store, write, reply) => {
 const receiveError = async (store, write, error) => {
   // Time without a connection uses up no attempt.
   if (!(error instanceof Refusal) && !store.get(isOnlineState)) return;
+  const withSetback = error.isBusy ? withPause : withFailure;
   await changeOutbox(store, (outbox) =>
     error instanceof Refusal
       ? withRefusal(outbox, write, error.reason)
-      : withFailure(outbox, write.id, Date.now())
+      : withSetback(outbox, write.id, Date.now())
   );
 
   const kept = store.get(outboxState).find(({ id }) => id === write.id);

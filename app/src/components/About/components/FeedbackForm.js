@@ -10,7 +10,7 @@ import TextField from '@/components/form/TextField';
 import { t } from '@/data/translate';
 
 const FeedbackForm = () => {
-  const { control, submit, discard, isUnsaved, isSending, problem } = useReportForm({
+  const { control, submit, discard, isUnsaved, canSend, problem } = useReportForm({
     reason: 'other',
   });
   return (
@@ -24,7 +24,7 @@ const FeedbackForm = () => {
       />
       <FieldError message={problem} />
       <PostingRulesLine />
-      <Button filled disabled={isSending} onPress={submit}>
+      <Button filled disabled={!canSend} onPress={submit}>
         {t('report.sendFeedback')}
       </Button>
       <LeaveGuard

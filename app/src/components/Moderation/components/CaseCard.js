@@ -1,86 +1,86 @@
-import { StyleSheet, View } from 'react-native';
+import { parseTime } from '@local-bus-timetable/rules';
 
-import ReportRow from '@/components/Contributions/ReportRow';
-import RouteRow from '@/components/Contributions/RouteRow';
-import Button from '@/components/common/Button';
-import ButtonRow from '@/components/common/ButtonRow';
+import StatusBadge from '@/components/Timetable/StatusBadge';
 import Card from '@/components/common/Card';
-import Text from '@/components/common/Text';
-import { reportTitle } from '@/data/contributionWords';
+import { quoted, reportTitle, routeTitle } from '@/data/contributionWords';
+import { calendarDate, clockTime } from '@/data/timeWords';
 import { t } from '@/data/translate';
-import { block, closeReport } from '@/state/actions/moderation';
-import { refreshRoute } from '@/state/actions/routes';
-import useAction from '@/state/hooks/useAction';
-import { GUTTER } from '@/styles/theme';
+import { dotted, placeLabel, scoreLabel, sentence, statusLabel } from '@/data/words';
 
-import AskingButton from './AskingButton';
-import RouteDecisions from './RouteDecisions';
-import useDecision from './useDecision';
+import CardLines from './CardLines';
+import DecisionRow from './DecisionRow';
+import { feedbackDecisions, routeDecisions } from './decisions';
+import { claimsOf } from './queueSections';
 
-const styles = StyleSheet.create({ behind: { paddingHorizontal: GUTTER } });
+const describeTime = (route, places, report) => {
+  const index = route.stops.findIndex(({ placeId }) => placeId === report.placeId);
+  const { time, isUntimed } = route.stops[index];
+  return t(index === 0 ? 'moderation.timeNow' : 'moderation.timeNowAt', {
+    place: placeLabel(places[index]),
+    was: isUntimed ? t('detail.untimed') : clockTime(parseTime(time)),
+    time: clockTime(parseTime(report.time)),
+  });
+};
 
-const InstallsBehind = ({ installs, hidIt, otherRoutesHidden }) =>
-  installs > 0 && (
-    <View style={styles.behind}>
-      <Text variant="small">
-        {hidIt
-          ? t('moderation.hidIt', { count: installs })
-          : t('moderation.against', { count: installs })}{' '}
-        {t('moderation.hidOthers', { count: otherRoutesHidden })}
-      </Text>
-    </View>
+const describeHiding = ({ hiddenBy, hiddenFor, behind }) => {
+  const cause = hiddenFor?.find((each) => ['blocked', 'replaced'].includes(each)) ?? hiddenBy;
+  return dotted(
+    cause && t(`moderation.hiddenBy.${cause}`, { installs: behind.installs }),
+    behind.otherRoutesHidden > 0 && t('moderation.hidOthers', { count: behind.otherRoutesHidden })
   );
+};
+
+const FeedbackCard = ({ reports, onChange }) => {
+  const [{ note, createdAt, block }] = reports;
+  const title = block ? t('moderation.appeal', { number: block.number }) : t('report.feedback');
+  return (
+    <Card testID="case">
+      <CardLines text={note} details={dotted(block && title, calendarDate(createdAt))} />
+      <DecisionRow {...feedbackDecisions(reports)} subject={title} onChange={onChange} />
+    </Card>
+  );
+};
 
 /** A route with its open reports, or one piece of feedback, and what a moderator can do. */
 const CaseCard = ({ route, places, reports, onChange }) => {
-  const refreshSaved = useAction(refreshRoute);
-  const { isBusy, decide } = useDecision(() => {
-    // The moderator's own searches follow at once.
-    if (route) refreshSaved(route.id).catch(() => {});
-    return onChange();
-  });
-
+  if (!route) return <FeedbackCard reports={reports} onChange={onChange} />;
+  const bus = { route, places };
+  const title = routeTitle(bus);
+  const details = dotted(route.operatorName, describeHiding(route));
   return (
-    <>
-      {route && (
-        <Card isLast={reports.length === 0}>
-          <RouteRow
-            route={route}
-            places={places}
-            remark={route.hiddenBy && t(`moderation.hiddenBy.${route.hiddenBy}`)}
-          />
-          <InstallsBehind {...route.behind} />
-          <RouteDecisions route={route} places={places} isBusy={isBusy} decide={decide} />
-        </Card>
-      )}
-      {reports.map((report, index) => (
-        <Card
-          key={report.id}
-          testID="report"
-          isFirst={!route}
-          isLast={index === reports.length - 1}>
-          <ReportRow
-            title={reportTitle(report)}
-            status={report.isBeforeEdit && t('moderation.beforeEdit')}
-            createdAt={report.createdAt}
-            note={report.note}
-          />
-          <ButtonRow>
-            <AskingButton
-              name="reporter"
-              disabled={isBusy}
-              onConfirm={() => decide(block, report, 'reporter')}
-            />
-            <Button disabled={isBusy} onPress={() => decide(closeReport, report, 'dismiss')}>
-              {t('moderation.dismiss')}
-            </Button>
-            <Button disabled={isBusy} onPress={() => decide(closeReport, report, 'resolve')}>
-              {t('moderation.resolve')}
-            </Button>
-          </ButtonRow>
-        </Card>
+    <Card testID="case">
+      <CardLines
+        title={title}
+        details={details}
+        badge={<StatusBadge route={route} withScore />}
+        bus={bus}
+        testID="route-row"
+        label={sentence(
+          routeTitle(bus, { spoken: true }),
+          statusLabel(route),
+          scoreLabel(route.score),
+          details
+        )}
+      />
+      {claimsOf(route, reports).map(({ reports: [first], reports: all, hasTime }) => (
+        <CardLines
+          key={first.id}
+          isLater
+          text={hasTime ? describeTime(route, places, first) : reportTitle(first)}
+          details={dotted(
+            t('moderation.reports', { count: all.length }),
+            first.isBeforeEdit && t('moderation.beforeEdit'),
+            ...all.map(({ note }) => quoted(note))
+          )}
+        />
       ))}
-    </>
+      <DecisionRow
+        {...routeDecisions(route, reports, route.blockable)}
+        subject={title}
+        isQuiet={route.hiddenBy === 'moderator'}
+        onChange={onChange}
+      />
+    </Card>
   );
 };
 

@@ -27,39 +27,49 @@ const NoList = ({ error, refresh }) => {
   );
 };
 
-/** The screen around a list that only moderators can fetch. Children go above its `items`. */
-const ModeratorList = ({ title, items, renderItem, error, isLoading, refresh, children }) => (
-  <Screen
-    progress={isLoading}
-    bar={
-      <TopBar
-        title={title}
-        right={<IconButton icon="refresh" label={t('moderation.refresh')} onPress={refresh} />}
-      />
-    }>
-    {items && error?.status !== 403 ? (
-      <LongList
-        data={items}
-        renderItem={renderItem}
-        header={
-          <>
-            {error && (
-              <Note icon="cloudOffOutline">
-                {t('moderation.outOfDate', { reason: error.message })}
-              </Note>
-            )}
-            {children}
-          </>
-        }
-        contentContainerStyle={styles.list}
-        onRefresh={refresh}
-      />
-    ) : (
-      <ScrollView>
-        <NoList error={error} refresh={refresh} />
-      </ScrollView>
-    )}
-  </Screen>
-);
+/** The screen around a list that only moderators can fetch. */
+const ModeratorList = ({
+  title,
+  menu,
+  chips,
+  items,
+  empty,
+  error,
+  isLoading,
+  refresh,
+  ...list
+}) => {
+  const isShown = items && error?.status !== 403;
+  const refreshButton = (
+    <IconButton icon="refresh" label={t('moderation.refresh')} onPress={refresh} />
+  );
+  return (
+    <Screen
+      progress={isLoading}
+      bar={<TopBar title={title} right={isShown && (menu ?? refreshButton)} />}>
+      {isShown ? (
+        <>
+          {chips}
+          {error && (
+            <Note icon="cloudOffOutline">
+              {t('moderation.outOfDate', { reason: error.message })}
+            </Note>
+          )}
+          <LongList
+            {...list}
+            data={items}
+            header={items.length === 0 && empty}
+            contentContainerStyle={styles.list}
+            onRefresh={refresh}
+          />
+        </>
+      ) : (
+        <ScrollView>
+          <NoList error={error} refresh={refresh} />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+};
 
 export default ModeratorList;

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,7 +34,7 @@ const Paper = ({ style }) => <View style={[style, useStyles().paper]} />;
 const Grip = () => <View style={useStyles().grip} />;
 
 /** A sheet over the screen. Back and the backdrop ask it to close, and so may a swipe. */
-const Sheet = ({ label, canSwipeAway, onClose, children }) => {
+const Sheet = ({ label, canSwipeAway, showsEnd, onClose, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   useCloseOnBack(true, onClose);
@@ -42,6 +42,8 @@ const Sheet = ({ label, canSwipeAway, onClose, children }) => {
   // An earlier toast would lie over the sheet's buttons.
   const clearToast = useResetRecoilState(toastState);
   useEffect(() => clearToast(), [clearToast]);
+  const scroller = useRef(null);
+  const showEnd = () => showsEnd && scroller.current?.scrollToEnd({ animated: false });
   return (
     <GestureHandlerRootView
       role="dialog"
@@ -64,8 +66,12 @@ const Sheet = ({ label, canSwipeAway, onClose, children }) => {
         keyboardBlurBehavior="restore"
         enablePanDownToClose={canSwipeAway}
         enableContentPanningGesture={false}
+        onChange={showEnd}
         onClose={onClose}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scroller}
+          onContentSizeChange={showEnd}
+          keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: bottom + 12 }]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -104,11 +104,6 @@ const StopLine = ({ ride, places, onBoardingLaidOut }) => {
               </View>
               <View style={styles.place}>
                 <Text tone={tone}>{name}</Text>
-                {!time && (
-                  <Text variant="small" tone="muted">
-                    {t('detail.untimed')}
-                  </Text>
-                )}
                 {marks(index).length > 0 && (
                   <Text variant="strong" tone="accent">
                     {dotted(...marks(index))}

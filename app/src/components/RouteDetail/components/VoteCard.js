@@ -1,3 +1,4 @@
+import { dayOf, dayOfMoment, votesNeeded } from '@local-bus-timetable/rules';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 
@@ -6,10 +7,11 @@ import Card from '@/components/common/Card';
 import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
 import Text from '@/components/common/Text';
+import { calendarDate } from '@/data/timeWords';
 import { t } from '@/data/translate';
 import { scoreLabel } from '@/data/words';
 import { castVote } from '@/state/actions/contributions';
-import { outboxState, ownVotesState } from '@/state/atoms';
+import { nowState, outboxState, ownVotesState } from '@/state/atoms';
 import useAction from '@/state/hooks/useAction';
 import themedStyles from '@/styles/themedStyles';
 
@@ -44,6 +46,18 @@ const VoteCard = ({ route, places, isMine }) => {
   );
   const myVote = (unsent && !unsent.refusal ? unsent.payload : counted)?.value;
   const reason = whyNoVote(route, isMine);
+  const { confirmedOn } = route;
+  const isConfirmedEarlier = dayOfMoment(confirmedOn) < dayOf(useRecoilValue(nowState));
+  const canConfirmAgain = myVote === 1 && isConfirmedEarlier && !unsent && !reason;
+  const facts = [
+    confirmedOn &&
+      (isConfirmedEarlier
+        ? t('detail.lastConfirmed', { date: calendarDate(confirmedOn) })
+        : t('detail.confirmedToday')),
+    route.status === 'pending' &&
+      !route.isWaiting &&
+      t('detail.votesNeeded', { count: votesNeeded(route) }),
+  ];
 
   const button = (value) => {
     const { name, icon, tone } = SIDES[value];
@@ -57,7 +71,7 @@ const VoteCard = ({ route, places, isMine }) => {
         accessibilityState={{ selected: isChosen }}
         disabled={Boolean(reason)}
         style={isChosen ? styles[tone] : styles.plain}
-        onPress={() => !isChosen && vote({ route, places }, value)}
+        onPress={() => (!isChosen || canConfirmAgain) && vote({ route, places }, value)}
       />
     );
   };
@@ -67,8 +81,13 @@ const VoteCard = ({ route, places, isMine }) => {
       <Row spread style={styles.line}>
         <View style={styles.words}>
           <Text variant={reason && 'small'} tone={reason && 'muted'}>
-            {reason ?? t('contributions.vote.question')}
+            {reason ?? t(canConfirmAgain ? 'detail.stillRight' : 'contributions.vote.question')}
           </Text>
+          {facts.filter(Boolean).map((fact) => (
+            <Text key={fact} variant="small" tone="muted">
+              {fact}
+            </Text>
+          ))}
         </View>
         <View style={styles.buttons}>
           {button(1)}

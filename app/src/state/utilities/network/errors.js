@@ -1,10 +1,11 @@
 import { refusalText, t } from '@/data/translate';
 
-/** No usable answer came: no network, too slow, a fault of the server's, or not our server. */
+/** No usable answer came: no network, too slow, a server that is busy or at fault, or not ours. */
 export class Unreachable extends Error {
   constructor(status) {
     super(status ? t('network.serverProblem') : t('network.unreachable'));
     this.status = status;
+    this.isBusy = status === 429;
   }
 }
 
