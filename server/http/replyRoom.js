@@ -5,8 +5,8 @@ const ROOM_BYTES = 48 * 1024 * 1024;
 /** The system takes this much off our hands at once. */
 const SMALL_BYTES = 64 * 1024;
 
-/** Behind a piece that waits to be sent, a stream has the next ones, as rows, text and bytes. */
-const PIECES_HELD = 6;
+/** A stream has its list's entries and places, and behind the piece that waits, the next ones. */
+const streamBytes = (waitingBytes) => 256 * 1024 + 6 * waitingBytes;
 
 /**
  * Bounds the memory of replies that wait for their readers. Gives `holdFor(response, body)`, for bytes
@@ -20,7 +20,7 @@ export const createReplyRoom = (roomBytes = ROOM_BYTES) => {
   const hold = (response, body, bytes) => {
     if (response.destroyed) return;
     const readers = readersOf.get(body) ?? new Set();
-    readersOf.set(body, readers.add(response), { size: Math.min(1 + bytes, roomBytes) });
+    readersOf.set(body, readers.add(response), { size: Math.min(bytes, roomBytes) });
   };
   const release = (response, body) => {
     const readers = readersOf.peek(body);
@@ -31,7 +31,7 @@ export const createReplyRoom = (roomBytes = ROOM_BYTES) => {
     if (body.length <= SMALL_BYTES) return;
     response.once('close', () => release(response, body));
     if (Buffer.isBuffer(body)) return hold(response, body, body.length);
-    body.on('pause', () => hold(response, body, PIECES_HELD * response.writableLength));
+    body.on('pause', () => hold(response, body, streamBytes(response.writableLength)));
     response.on('drain', () => release(response, body));
   };
 };

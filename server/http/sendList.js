@@ -12,7 +12,7 @@ const CACHED_BYTES = 16 * 1024 * 1024;
 const BYTES_PER_ENTRY = 512;
 
 /** A plain list is sent as it is made, so little of it may be ready. A compressed one is kept whole. */
-const PIECE_BYTES = { plain: 48 * 1024, compressed: 400 * 1024 };
+const PIECE_BYTES = { plain: 16 * 1024, compressed: 400 * 1024 };
 
 const NO_CHANGES_TO_GIVE = Buffer.alloc(0);
 const BAD_CURSOR = "Give a page's `next`, as it came.";

@@ -8,7 +8,7 @@ const MAX_TYPED_WORDS = 6;
 
 // These bound the work, however many names are alike. A longer text is compared with fewer words.
 const MOST_LETTERS_COMPARED = 20_000;
-const MOST_NAMES_COMPARED = 20_000;
+const MOST_NAMES_COMPARED = 12_000;
 
 /** The names that have these words, those of the closest word first. */
 const namesWith = (costs, most) => {
@@ -72,8 +72,9 @@ export const createNameIndex = () => {
       words.length > 1 ? costsOf(typedFormsOf(written.join('')), wordCost, most) : words[0].costs;
     const query = { whole, words, cityOnly };
 
-    for (const costs of new Set([whole, ...words.map((word) => word.costs)])) {
-      for (const name of namesWith(costs, MOST_NAMES_COMPARED / words.length)) {
+    const readings = new Set([whole, ...words.map((word) => word.costs)]);
+    for (const costs of readings) {
+      for (const name of namesWith(costs, MOST_NAMES_COMPARED / readings.size)) {
         const cost = nameCost(name, query);
         if (cost < Infinity) onMatch(name, cost);
       }
