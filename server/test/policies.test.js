@@ -1,5 +1,6 @@
 import { POSTING_RULES } from '@local-bus-timetable/rules';
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { startApi } from './support/api.js';
@@ -21,4 +22,19 @@ test('without a contact the pages say so, and an unknown language gets English',
   const { app } = await startApi(t);
   const { body } = await app.inject('/posting-rules?lang=constructor');
   assert.match(body, /<html lang="en">.*has given no contact/s);
+});
+
+test('the rules for posting name buttons by the words that the app has on them', () => {
+  for (const [language, { rules }] of Object.entries(POSTING_RULES)) {
+    const words = (name) =>
+      JSON.parse(
+        readFileSync(
+          new URL(`../../app/src/data/locales/${language}/${name}.json`, import.meta.url)
+        )
+      );
+    assert.deepEqual(
+      [...rules.join().matchAll(/"(.+?)"/g)].map(([, name]) => name),
+      [words('detail').report, words('report').reasons.other, words('about').title]
+    );
+  }
 });

@@ -1,4 +1,4 @@
-import { stopMinute } from '@local-bus-timetable/rules';
+import { parseTime } from '@local-bus-timetable/rules';
 
 import { clockTime } from './timeWords';
 import { t } from './translate';
@@ -10,14 +10,18 @@ export const subjectOf = (stops, places) => ({
   ends: [places[0], places.at(-1)].map(({ name, city, state }) => ({ name, city, state })),
 });
 
-/** "7:00 AM Dumka → Deoghar": the cities at its ends or, within one city, the stops. */
-export const subjectText = (subject, { spoken } = {}) => {
+/** "Dumka → Deoghar": the cities at a route's ends or, within one city, the stops. */
+export const endsText = (places, { spoken } = {}) => {
+  const ends = [places[0], places.at(-1)];
+  const [from, to] = ends.map(ends[0].city === ends[1].city ? placeName : cityName);
+  return spoken ? t('bus.spokenTrip', { from, to }) : `${from} → ${to}`;
+};
+
+/** "7:00 AM Dumka → Deoghar". */
+export const subjectText = (subject, options) => {
   // Release 1.0 stored the words themselves.
   if (!subject?.ends) return subject;
-  const { time, ends } = subject;
-  const [from, to] = ends.map(ends[0].city === ends[1].city ? placeName : cityName);
-  const trip = spoken ? t('bus.spokenTrip', { from, to }) : `${from} → ${to}`;
-  return `${clockTime(stopMinute({ time, dayOffset: 0 }))} ${trip}`;
+  return `${clockTime(parseTime(subject.time))} ${endsText(subject.ends, options)}`;
 };
 
 export const routeTitle = ({ route, places }, options) =>

@@ -2,7 +2,7 @@ import { parseTime } from '@local-bus-timetable/rules';
 
 import StatusBadge from '@/components/Timetable/StatusBadge';
 import Card from '@/components/common/Card';
-import { quoted, reportTitle, routeTitle } from '@/data/contributionWords';
+import { endsText, quoted, reportTitle, routeTitle } from '@/data/contributionWords';
 import { calendarDate, clockTime } from '@/data/timeWords';
 import { t } from '@/data/translate';
 import { dotted, placeLabel, scoreLabel, sentence, statusLabel } from '@/data/words';
@@ -45,13 +45,12 @@ const FeedbackCard = ({ reports, onChange }) => {
 const CaseCard = ({ route, places, reports, onChange }) => {
   if (!route) return <FeedbackCard reports={reports} onChange={onChange} />;
   const bus = { route, places };
-  const title = routeTitle(bus);
   const details = dotted(route.operatorName, describeHiding(route));
   return (
     <Card testID="case">
       <CardLines
-        title={title}
-        details={details}
+        title={clockTime(parseTime(route.stops[0].time))}
+        details={dotted(endsText(places), details)}
         badge={<StatusBadge route={route} withScore />}
         bus={bus}
         testID="route-row"
@@ -76,7 +75,7 @@ const CaseCard = ({ route, places, reports, onChange }) => {
       ))}
       <DecisionRow
         {...routeDecisions(route, reports, route.blockable)}
-        subject={title}
+        subject={routeTitle(bus)}
         isQuiet={route.hiddenBy === 'moderator'}
         onChange={onChange}
       />

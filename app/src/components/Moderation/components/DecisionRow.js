@@ -13,7 +13,8 @@ import { GUTTER } from '@/styles/theme';
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', columnGap: 0, padding: GUTTER, paddingTop: 4 },
-  main: { flexGrow: 1 },
+  main: { flexGrow: 1, paddingHorizontal: 10 },
+  others: { columnGap: 0, marginRight: -8 },
 });
 
 const runAction = (store, action, ...args) => action(store, ...args);
@@ -60,7 +61,7 @@ const DecisionRow = ({ main, second, more = [], subject, isQuiet, onChange }) =>
   return (
     <Row style={styles.row}>
       {button(main, { outlined: true, filled: !isQuiet, style: styles.main })}
-      <Row>
+      <Row style={styles.others}>
         {second && button(second)}
         {more.length > 0 && (
           <IconButton

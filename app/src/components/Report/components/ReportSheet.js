@@ -22,7 +22,7 @@ import { useSavedRoute } from '@/state/hooks/useRouteDetail';
 import Sheet from './Sheet';
 import SheetInput from './SheetInput';
 
-const styles = StyleSheet.create({ underToast: { height: 80 }, hint: { marginBottom: 10 } });
+const styles = StyleSheet.create({ underToast: { height: 80 }, hint: { marginBottom: 4 } });
 
 const Hint = (props) => <Text variant="small" tone="muted" style={styles.hint} {...props} />;
 

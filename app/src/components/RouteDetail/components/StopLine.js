@@ -35,7 +35,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: PADDING,
   },
   time: { minWidth: 92 },
-  place: { flexGrow: 1, flexBasis: 140, maxWidth: '100%' },
+  place: { flexGrow: 1, flexBasis: 130, maxWidth: '100%' },
 }));
 
 const describeBoarding = ({ departure, justDue, placesById, now }, options) =>

@@ -18,6 +18,7 @@ import themedStyles from '@/styles/themedStyles';
 const useStyles = themedStyles((colors) => ({
   line: { paddingHorizontal: 14, paddingVertical: 10 },
   words: { flexGrow: 1, flexBasis: 110 },
+  fact: { width: '100%' },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   plain: { backgroundColor: colors.background },
   good: { backgroundColor: colors.goodContainer },
@@ -83,11 +84,6 @@ const VoteCard = ({ route, places, isMine }) => {
           <Text variant={reason && 'small'} tone={reason && 'muted'}>
             {reason ?? t(canConfirmAgain ? 'detail.stillRight' : 'contributions.vote.question')}
           </Text>
-          {facts.filter(Boolean).map((fact) => (
-            <Text key={fact} variant="small" tone="muted">
-              {fact}
-            </Text>
-          ))}
         </View>
         <View style={styles.buttons}>
           {button(1)}
@@ -96,6 +92,11 @@ const VoteCard = ({ route, places, isMine }) => {
           </Text>
           {button(-1)}
         </View>
+        {facts.filter(Boolean).map((fact) => (
+          <Text key={fact} variant="small" tone="muted" style={styles.fact}>
+            {fact}
+          </Text>
+        ))}
       </Row>
       {unsent && <WriteStatus write={unsent} />}
     </Card>
