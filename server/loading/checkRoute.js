@@ -21,7 +21,7 @@ const rememberedPlace = z.transform((place, context) => {
   return data;
 });
 
-const schema = routeSchemaWith(z.any().pipe(rememberedPlace));
+const schema = z.compile(routeSchemaWith(z.any().pipe(rememberedPlace)));
 
 /** A UUID (version 8) made from the content, so that a second load knows a route without an id. */
 const idOfContent = ({ operatorName, daysOfService, stops }) =>

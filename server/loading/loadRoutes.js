@@ -62,6 +62,18 @@ async function* inBatches(entries) {
   yield batch;
 }
 
+/** Starts on each batch while the one before it is being written. */
+async function* readAhead(batches) {
+  for (let next = batches.next(); ;) {
+    const { done, value } = await next;
+    if (done) return;
+    next = batches.next();
+    // Its failure is thrown when its turn comes.
+    next.catch(() => {});
+    yield value;
+  }
+}
+
 /**
  * Loads what `readLines` or `readSheet` gives, and counts each entry in `totals`. `onBatch` gets
  * the refused ones, as { where, problem }. A dry run only reads, and returns the places met.
@@ -70,7 +82,7 @@ export const loadRoutes = async (db, entries, { source, dryRun, totals, onBatch 
   const store = { db, clock: Date.now };
   const ids = new Set();
   const places = new Map();
-  for await (const batch of inBatches(entries)) {
+  for await (const batch of readAhead(inBatches(entries))) {
     const work = (change) => loadBatch(change, batch, { source, dryRun, ids, places });
     await (dryRun ? work({ db }) : write(store, work));
 
