@@ -2,6 +2,7 @@
 
 import { dayOf, parseTime, stopMinute, toTime } from './clock.js';
 import { knownMinute } from './legs.js';
+import { isTime } from './schemas/fields.js';
 import { HALF_DAY } from './typedTime.js';
 
 const timingAt = (minute) => ({ time: toTime(minute), dayOffset: dayOf(minute) });
@@ -11,6 +12,19 @@ export const shiftStops = (stops, time) => {
   const shift = parseTime(time) - stopMinute(stops[0]);
   return stops.map((stop) =>
     stop.isUntimed ? { ...stop, dayOffset: 0 } : { ...stop, ...timingAt(stopMinute(stop) + shift) }
+  );
+};
+
+export const hasTime = (stop) => isTime(stop?.time) && !stop.isUntimed;
+
+/** The stops, with those after `index` moved as far as it has from what it `was`. Null if none can. */
+export const moveLaterStops = (stops, index, was) => {
+  const shift = hasTime(stops[index]) && hasTime(was) && stopMinute(stops[index]) - stopMinute(was);
+  const later = stops.slice(index + 1).filter(hasTime);
+  const fits = (stop) => [0, 1].includes(dayOf(stopMinute(stop) + shift));
+  if (!shift || later.length === 0 || !later.every(fits)) return null;
+  return stops.map((stop) =>
+    later.includes(stop) ? { ...stop, ...timingAt(stopMinute(stop) + shift) } : stop
   );
 };
 

@@ -79,6 +79,12 @@ export const readTypedTime = (typed) => {
   return reading && toTime(reading.minute);
 };
 
+/** A minute as text that can be read in only one way: "2:30 pm". */
+export const toTypedTime = (minute) => {
+  const [hour, minutes] = toTime(minute).split(':');
+  return `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'am' : 'pm'}`;
+};
+
 /** The first minute from `earliest` on that a reading can mean, which may be on a later day. */
 export const firstMinuteFrom = (earliest, { minute, clock }) =>
   earliest + (minuteOfDay(minute - earliest) % (clock ? MINUTES_PER_DAY : HALF_DAY));

@@ -6,6 +6,7 @@ import { timetable } from './support/timetable.js';
 import {
   doubtAbout,
   findDoubles,
+  moveLaterStops,
   reverseStops,
   routeBodySchema,
   shiftStops,
@@ -19,6 +20,18 @@ test('another trip keeps the minutes between stops, across midnight either way',
   const night = bodyOf('Dumka 23:00 > Jama ? > Deoghar 01:30+1').stops;
   assert.deepEqual(checked(shiftStops(day, '23:00')), night);
   assert.deepEqual(checked(shiftStops(night, '07:00')), day);
+});
+
+test('later stops move as far as a corrected one, if that leaves them within two days', () => {
+  const { stops } = bus('Ara 21:00 > Bihta 23:00 > Patna ? > Gaya 23:30').body;
+  const from = (time) => moveLaterStops(stops, 1, { time, dayOffset: 0 });
+  assert.deepEqual(
+    from('22:00'),
+    bus('Ara 21:00 > Bihta 23:00 > Patna ? > Gaya 00:30+1').body.stops
+  );
+  assert.deepEqual([from('23:00'), from('')], [null, null]);
+  stops[3].dayOffset = 1;
+  assert.equal(from('22:00'), null);
 });
 
 test('the return trip reverses the stops, and invents no time', () => {
@@ -50,13 +63,14 @@ test('a time that goes back, or leaps over twelve hours, has a likelier reading'
 
 const doublesOf = (added, ...listed) => {
   const { legs, placesById } = timetable(...listed);
-  const { city } = added.stops[0].place;
-  return findDoubles(added, legs(city), placesById).map(({ route }) => route.id);
+  const bodies = [added].flat();
+  const { city } = bodies[0].stops[0].place;
+  return findDoubles(bodies, legs(city), placesById).map(({ route }) => route.id);
 };
 
 test('a double leaves the same city for the same last city within five minutes', () => {
   const doubles = doublesOf(
-    bodyOf('Dumka 07:00 > Deoghar ?'),
+    [1, 2, 3].map(() => bodyOf('Dumka 07:00 > Deoghar ?')),
     bus('Bus Stand, Dumka 07:05 > Jama 07:30 > Bus Stand, Deoghar 09:00'),
     bus('Pakur 04:00 > Dumka 06:59 > Deoghar 09:00'),
     bus('Dumka 07:06 > Deoghar 09:00'),
@@ -64,6 +78,15 @@ test('a double leaves the same city for the same last city within five minutes',
     bus('Pakur 07:00 > Dumka ? > Deoghar 12:00')
   );
   assert.deepEqual(doubles, ['bus-1', 'bus-0']);
+});
+
+test('a listed bus is the double of the nearest trip alone', () => {
+  const trips = ['07:00', '07:04'].map((time) => bodyOf(`Ara ${time} > Gaya ?`));
+  const { legs, placesById } = timetable(bus('Ara 07:03 > Gaya ?'));
+  assert.deepEqual(
+    findDoubles(trips, legs('Ara'), placesById).map(({ body }) => body),
+    [trips[1]]
+  );
 });
 
 test('a double runs on one of the same days, counted across midnight', () => {

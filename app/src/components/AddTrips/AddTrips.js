@@ -11,7 +11,7 @@ const AddTrips = ({ route }) => {
   const link = (purpose, icon) => (
     <ListRow
       left={<Icon name={icon} color="primary" />}
-      title={t(`form.title.${purpose}`)}
+      title={t(`form.link.${purpose}`)}
       onPress={() => navigation.navigate('RouteForm', { [purpose]: route.id })}
     />
   );

@@ -14,6 +14,7 @@ import SectionTitle from '@/components/common/SectionTitle';
 import TopBar from '@/components/common/TopBar';
 import { t } from '@/data/translate';
 import { refreshContributions } from '@/state/actions/contributions';
+import { routeDraftsState } from '@/state/atoms';
 import useAction from '@/state/hooks/useAction';
 import useRefresh from '@/state/hooks/useRefresh';
 import { contributionsState } from '@/state/selectors';
@@ -23,17 +24,24 @@ import RouteActions from './RouteActions';
 import RouteRow from './RouteRow';
 import WhyHidden from './WhyHidden';
 import WriteStatus from './WriteStatus';
+import DraftRow from './components/DraftRow';
 import contributionItems from './components/contributionItems';
 
 const styles = StyleSheet.create({ list: { paddingBottom: 72 } });
 
 const Contribution = ({ type, onEditReport, ...item }) => {
+  if (type === 'draft') return <DraftRow draft={item} />;
   const { write } = item;
+  const isGone = write?.refusal?.problem === 'route.gone';
   // One that was not refused may have landed, and the server keeps the first of its versions.
-  const isEditable = write?.kind === 'report' && write.refusal;
+  const isEditable = write?.kind === 'report' && write.refusal && !isGone;
   return (
     <Card testID="contribution">
-      {type === 'route' ? <RouteRow {...item} /> : <ReportRow {...item} />}
+      {type === 'route' ? (
+        <RouteRow {...item} />
+      ) : (
+        <ReportRow {...item} routeId={!isGone && item.routeId} />
+      )}
       {type === 'route' && <WhyHidden route={item.route} />}
       {write && <WriteStatus write={write} onEdit={isEditable && (() => onEditReport(item))} />}
       {type === 'route' && <RouteActions {...item} />}
@@ -44,7 +52,8 @@ const Contribution = ({ type, onEditReport, ...item }) => {
 const Contributions = ({ navigation }) => {
   const contributions = useRecoilValue(contributionsState);
   const { isLoading, error, refresh } = useRefresh(useAction(refreshContributions));
-  const items = useMemo(() => contributionItems(contributions), [contributions]);
+  const drafts = useRecoilValue(routeDraftsState);
+  const items = useMemo(() => contributionItems(contributions, drafts), [contributions, drafts]);
   const [editedReport, setEditedReport] = useState(null);
   const renderItem = ({ item: { key, ...item } }) =>
     item.type === 'title' ? (

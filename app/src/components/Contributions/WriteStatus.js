@@ -23,7 +23,9 @@ const useStyles = themedStyles((colors) => ({
 const describe = (write, { hasFailed, canSend, maxAttempts }) => {
   if (write.refusal) {
     return {
-      title: t('contributions.notAccepted'),
+      title: t(
+        write.action === 'delete' ? 'contributions.notDeleted' : 'contributions.notAccepted'
+      ),
       text: refusalText(write.refusal),
       retry: canSend && t('contributions.sendAgain'),
     };
@@ -31,13 +33,13 @@ const describe = (write, { hasFailed, canSend, maxAttempts }) => {
   if (hasFailed) {
     return {
       title: t('contributions.uploadFailed'),
-      text: writeText(write, 'gaveUp', { tries: maxAttempts }),
+      text: t('contributions.gaveUp', { tries: maxAttempts }),
       retry: t('contributions.retry'),
     };
   }
   return {
     title: t('bus.status.waiting'),
-    text: writeText(write, 'saved'),
+    text: t('contributions.saved'),
     retry: canSend && t('contributions.sendNow'),
   };
 };
@@ -50,6 +52,8 @@ const WriteStatus = ({ write, onEdit }) => {
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { isStuck, ...progress } = useWriteProgress(write);
   const { title, text, retry } = describe(write, progress);
+  // It holds nothing that she typed, and "Discard" would seem to mean the route.
+  const isRefusedDelete = write.action === 'delete' && write.refusal;
 
   return (
     <View style={styles.strip}>
@@ -67,7 +71,10 @@ const WriteStatus = ({ write, onEdit }) => {
         </View>
       </View>
       <ButtonRow>
-        {isStuck && <Button onPress={() => setIsDiscarding(true)}>{t('common.discard')}</Button>}
+        {isRefusedDelete && <Button onPress={() => discard(write)}>{t('common.dismiss')}</Button>}
+        {isStuck && !isRefusedDelete && (
+          <Button onPress={() => setIsDiscarding(true)}>{t('common.discard')}</Button>
+        )}
         {onEdit && <Button onPress={onEdit}>{t('contributions.edit')}</Button>}
         {retry && <Button onPress={() => sendAgain(write)}>{retry}</Button>}
       </ButtonRow>

@@ -1,3 +1,4 @@
+import { isTime, withStopAt } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
@@ -10,34 +11,32 @@ import useRouteDetail from '@/state/hooks/useRouteDetail';
 import useRouteDraft from '@/state/hooks/useRouteDraft';
 import { recentPlacesState } from '@/state/selectors';
 
-import Form from './components/Form';
-import { valuesOfLink, valuesOfRoute, valuesOfTrip } from './formValues';
+import StopsForm from './components/StopsForm';
+import TripsForm from './components/TripsForm';
+import { valuesOfLink, valuesOfRoute, valuesOfTrips } from './formValues';
 
 const PURPOSES = ['edit', 'copy', 'like', 'back'];
 
+const isForTrips = (purpose) => purpose === 'like' || purpose === 'back';
+
 /** The form with what was left in it, if anything was. */
-const ResumedForm = ({ purpose, about, values, ...props }) => {
-  const draft = useRouteDraft(purpose, about);
+const ResumedForm = ({ link, values, ...props }) => {
+  const draft = useRouteDraft(link);
+  const Form = isForTrips(draft.purpose) ? TripsForm : StopsForm;
+  return <Form key={draft.id} values={draft.values ?? values} draft={draft} {...props} />;
+};
+
+const FromLink = ({ params }) => {
+  const about = [params.from, params.to].filter(Boolean).join('>');
   return (
-    <Form
-      key={draft.values ? 'resumed' : 'fresh'}
-      purpose={purpose}
-      values={draft.values ?? values}
-      draft={draft}
-      {...props}
+    <ResumedForm
+      link={{ purpose: 'add', about, id: params.draft }}
+      values={valuesOfLink(params, useRecoilValue(recentPlacesState))}
     />
   );
 };
 
-const FromLink = ({ params }) => (
-  <ResumedForm
-    purpose="add"
-    about={[params.from, params.to].filter(Boolean).join('>')}
-    values={valuesOfLink(params, useRecoilValue(recentPlacesState))}
-  />
-);
-
-const FromRoute = ({ purpose, id }) => {
+const FromRoute = ({ purpose, id, params: { placeId, time } }) => {
   const detail = useRouteDetail(id);
   // Once the form is filled, nothing that happens to the route takes it away.
   const [source, setSource] = useState(null);
@@ -55,27 +54,29 @@ const FromRoute = ({ purpose, id }) => {
     );
   }
 
-  const route = detail.route ?? source.route;
-  const isTrip = purpose === 'like' || purpose === 'back';
+  const link = { purpose, about: id };
+  if (isForTrips(purpose))
+    return <ResumedForm link={link} values={valuesOfTrips(source, purpose)} />;
+  const retimed = isTime(time) && withStopAt(source.route, placeId, time);
   return (
     <ResumedForm
-      purpose={purpose}
-      about={id}
-      values={isTrip ? valuesOfTrip(source, purpose, '') : valuesOfRoute(source)}
-      original={isTrip ? undefined : route}
-      stopsAt={isTrip ? (time) => valuesOfTrip(source, purpose, time).stops : undefined}
+      link={link}
+      values={valuesOfRoute({ ...source, route: { ...source.route, ...retimed } })}
+      original={{ ...(detail.route ?? source.route), revision: source.route.revision }}
+      isRetimed={Boolean(retimed)}
     />
   );
 };
 
 /**
- * Starts from a search's places, or from the route that a parameter names: to `edit` it, to replace
- * it with a `copy`, or for another trip that is `like` it or that goes `back`.
+ * Starts from a search's places, a `draft`, or the route that a parameter names: for more trips
+ * `like` it or that go `back`, to `edit` it, or to replace it with a `copy`. For those two, `placeId`
+ * and `time` move the route so that it is there then.
  */
 const RouteForm = ({ route: { params = {} } }) => {
   const purpose = PURPOSES.find((each) => params[each]);
   return purpose ? (
-    <FromRoute purpose={purpose} id={String(params[purpose]).toLowerCase()} />
+    <FromRoute purpose={purpose} id={String(params[purpose]).toLowerCase()} params={params} />
   ) : (
     <FromLink params={params} />
   );

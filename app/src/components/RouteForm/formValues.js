@@ -1,12 +1,11 @@
 import {
   EVERY_DAY,
   findState,
+  hasTime,
   isNamedAsCity,
   isPlaceId,
   reverseStops,
-  shiftStops,
   tidyName,
-  timeField,
 } from '@local-bus-timetable/rules';
 
 export const emptyStop = (dayOffset = 0) => ({
@@ -15,8 +14,6 @@ export const emptyStop = (dayOffset = 0) => ({
   dayOffset,
   isUntimed: false,
 });
-
-export const hasTime = (stop) => !stop.isUntimed && timeField.safeParse(stop.time).success;
 
 /** The nearest stop before this one that has a time. */
 export const timedBefore = (stops, index) => stops.slice(0, index).findLast(hasTime);
@@ -60,16 +57,8 @@ export const valuesOfRoute = ({ route, places }) => ({
   })),
 });
 
-const anotherTrip = (stops, time) =>
-  hasTime({ time })
-    ? shiftStops(stops, time)
-    : stops.map((stop, index) => ({ ...stop, time: index === 0 ? time : '', dayOffset: 0 }));
-
-/** A trip that is `like` a route, or that goes `back`, and leaves at a `time` that may be half typed. */
-export const valuesOfTrip = (source, purpose, time) => {
+/** For trips that are `like` a route or go `back`. Each takes these stops, moved to its own time. */
+export const valuesOfTrips = (source, purpose) => {
   const { stops, ...values } = valuesOfRoute(source);
-  return {
-    ...values,
-    stops: purpose === 'back' ? reverseStops(stops, time) : anotherTrip(stops, time),
-  };
+  return { ...values, times: '', stops: purpose === 'back' ? reverseStops(stops, '00:00') : stops };
 };

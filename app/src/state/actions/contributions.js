@@ -1,24 +1,72 @@
 import { byId, withTheirPlaces } from '@local-bus-timetable/rules';
+import { randomUUID } from 'expo-crypto';
 
 import { describeRoute, subjectOf } from '@/data/contributionWords';
-import { ownReportsState, ownRoutesState, savedTimetableState } from '@/state/atoms';
+import { t } from '@/data/translate';
+import {
+  nowState,
+  outboxState,
+  ownReportsState,
+  ownRoutesState,
+  routeDraftsState,
+  routesLeftState,
+  savedTimetableState,
+} from '@/state/atoms';
+import { outcomeOfAll } from '@/state/outbox/outcomes';
+import { canSendAgain, routeWrites, withWrite } from '@/state/outbox/queue';
 import { withGoneRoutes } from '@/state/timetable/routes';
 import { thisMoment } from '@/state/timetable/timetable';
+import { Refusal } from '@/state/utilities/network/errors';
 import { urgently } from '@/state/utilities/network/priority';
 import fetchContributions from '@/state/utilities/request/fetchContributions';
+import { withoutDraft } from '@/state/utilities/routeDrafts';
 
-import { dropWrite, queueWrite } from './outbox';
+import { routesLeftAt } from './limits';
+import { changeOutbox, dropWrite, queueWrite } from './outbox';
+import { showToast } from './toast';
 
-/** `action` is 'add' or 'edit'. */
-export const saveRoute = (store, action, routeId, payload) => {
-  const subject = subjectOf(
-    payload.stops,
-    payload.stops.map(({ place }) => place)
-  );
+const routeWrite = (action, routeId, payload) => {
+  const places = payload.stops.map(({ place }) => place);
+  return { kind: 'route', action, routeId, subject: subjectOf(payload.stops, places), payload };
+};
+
+/** `action` is 'add' or 'edit'. Resolves as `queueWrite` does, and says if a refusal may pass. */
+export const saveRoute = async (store, action, routeId, payload) => {
   const { revision } =
     store.get(ownRoutesState).find(({ route }) => route.id === routeId)?.route ?? {};
-  return queueWrite(store, { kind: 'route', action, routeId, revision, subject, payload });
+  const outcome = await queueWrite(store, { ...routeWrite(action, routeId, payload), revision });
+  return {
+    ...outcome,
+    canSendAgain: routeWrites(store.get(outboxState), routeId).some(canSendAgain),
+  };
 };
+
+/** Queues as many as today's limit allows, in one step, and gives back the rest as `overLimit`. */
+export const saveTrips = async (store, bodies) => {
+  const { get } = store;
+  const left = routesLeftAt(get(routesLeftState), get(nowState), get(outboxState));
+  const createdAt = new Date(Date.now()).toISOString();
+  const writes = bodies
+    .slice(0, left)
+    .map((body) => ({ id: randomUUID(), createdAt, ...routeWrite('add', randomUUID(), body) }));
+  try {
+    await changeOutbox(store, (outbox) => writes.reduce(withWrite, outbox), { mustBeStored: true });
+  } catch {
+    return { isStored: false, problem: t('contributions.noRoom') };
+  }
+
+  const overLimit = bodies.slice(left);
+  const { reply, error } = await outcomeOfAll(store, writes);
+  if (error instanceof Refusal) return { isStored: true, problem: error.message, overLimit };
+  const say = (name, { length: count }) =>
+    count > 0 ? t(`contributions.trips.${name}`, { count }) : [];
+  const words = [say(reply ? 'sent' : 'waiting', writes), say('overLimit', overLimit)].flat();
+  if (words.length > 0) showToast(store, words.join(' '));
+  return { isStored: true, overLimit };
+};
+
+export const discardDraft = ({ set }, draft) =>
+  set(routeDraftsState, (drafts) => withoutDraft(drafts, draft));
 
 export const removeRoute = (store, { routeId, subject }) =>
   queueWrite(store, { kind: 'route', action: 'delete', routeId, subject });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useSetRecoilState } from 'recoil';
 
@@ -6,23 +7,27 @@ import { findDraft, withDraft, withoutDraft } from '@/state/utilities/routeDraft
 
 import useAction from './useAction';
 
-const readDraft = ({ get }, form) => findDraft(get(routeDraftsState), form);
+const readDraft = ({ get }, link) => findDraft(get(routeDraftsState), link);
 
 /** Keeps a half-filled form on the disk. `values` are what it held when it was last open. */
-const useRouteDraft = (purpose, about) => {
+const useRouteDraft = (link) => {
   const read = useAction(readDraft);
-  const [found, setFound] = useState(() => read({ purpose, about }));
+  const blank = () => ({ ...link, id: randomUUID() });
+  const [draft, setDraft] = useState(() => read(link) ?? blank());
   const setDrafts = useSetRecoilState(routeDraftsState);
-  const form = found ?? { purpose, about };
-  const drop = () => setDrafts((drafts) => withoutDraft(drafts, form));
+  const store = (fields) => setDrafts((drafts) => withDraft(drafts, { ...draft, ...fields }));
+  const drop = () => setDrafts((drafts) => withoutDraft(drafts, draft));
+  const startAgain = () => {
+    drop();
+    setDraft(blank());
+  };
   return {
-    values: found?.values,
-    keep: (values) => setDrafts((drafts) => withDraft(drafts, { ...form, values })),
+    ...draft,
+    keep: (values) => store({ values }),
+    /** As a draft of its own, which only My Contributions opens. */
+    setAside: (values) => store({ id: randomUUID(), about: '', values }),
     drop,
-    startAgain: () => {
-      drop();
-      setFound(undefined);
-    },
+    startAgain: link.id ? undefined : startAgain,
   };
 };
 

@@ -1,7 +1,5 @@
 // What became of a write, for the screen that is waiting to say so.
 
-import { DAILY_LIMITS } from '@local-bus-timetable/rules';
-
 import { writeText } from '@/data/contributionWords';
 import { t } from '@/data/translate';
 import { showToast } from '@/state/actions/toast';
@@ -31,15 +29,16 @@ const firstAttempt = (ids) =>
     watchers.add(watch);
   });
 
-const outcomeOf = ({ get }, { id, kind, routeId }) => {
-  const ids = get(outboxState)
-    .filter((other) =>
-      kind === 'route' ? other.kind === kind && other.routeId === routeId : other.id === id
-    )
-    .map((other) => other.id);
+export const outcomeOfAll = ({ get }, writes) => {
   // A route that is deleted before it was ever sent leaves nothing to send.
-  if (ids.length === 0) return { reply: {} };
-  return get(isOnlineState) ? firstAttempt(ids) : {};
+  if (writes.length === 0) return { reply: {} };
+  return get(isOnlineState) ? firstAttempt(writes.map(({ id }) => id)) : {};
+};
+
+const outcomeOf = (store, { id, kind, routeId }) => {
+  const isPartOfIt = (other) =>
+    kind === 'route' ? other.kind === kind && other.routeId === routeId : other.id === id;
+  return outcomeOfAll(store, store.get(outboxState).filter(isPartOfIt));
 };
 
 /** A repeat of an edit, or one that changes nothing, is told of the votes that the last cleared. */
@@ -51,12 +50,8 @@ export const describeSent = (write, reply) => {
   return count > 0 ? t('contributions.votesCleared', { count }) : writeText(write, 'sent');
 };
 
-const describeWaiting = (outbox, write, error) => {
-  const adds = outbox.filter(({ action, refusal }) => action === 'add' && !refusal);
-  const waiting =
-    write.action === 'add' && adds.length > DAILY_LIMITS.route
-      ? t('contributions.overLimit')
-      : writeText(write, 'waiting');
+const describeWaiting = (write, error) => {
+  const waiting = writeText(write, 'waiting');
   return error?.status ? t('contributions.serverProblem', { waiting }) : waiting;
 };
 
@@ -64,7 +59,6 @@ const describeWaiting = (outbox, write, error) => {
 export const followWrite = async (store, write) => {
   const { reply, error } = await outcomeOf(store, write);
   if (error instanceof Refusal) return error;
-  const outbox = store.get(outboxState);
-  showToast(store, reply ? describeSent(write, reply) : describeWaiting(outbox, write, error));
+  showToast(store, reply ? describeSent(write, reply) : describeWaiting(write, error));
   return undefined;
 };

@@ -3,16 +3,16 @@
 
 import * as z from 'zod';
 
-const MAX_DRAFTS = 5;
-
 const placeSchema = z.object({ name: z.string(), city: z.string(), state: z.string() });
 
-export const routeDraftSchema = z.object({
+const storedDraft = z.object({
+  id: z.string().optional(),
   purpose: z.string(),
   about: z.string(),
   values: z.object({
     operatorName: z.string(),
     daysOfService: z.int(),
+    times: z.string().optional(),
     stops: z
       .array(
         z.object({
@@ -26,16 +26,23 @@ export const routeDraftSchema = z.object({
   }),
 });
 
-const isOf = (form) => (draft) => draft.purpose === form.purpose && draft.about === form.about;
+/** Release 1.1 kept one draft for each form, with no id, and another trip as a whole route. */
+export const routeDraftSchema = storedDraft.transform((draft) => {
+  const { purpose, about, id = `${purpose} ${about}`, values } = draft;
+  const isOneTrip = ['like', 'back'].includes(purpose) && values.times === undefined;
+  return { ...draft, id, purpose: isOneTrip ? 'add' : purpose };
+});
 
-const isNewRoute = ({ purpose }) => purpose !== 'edit' && purpose !== 'copy';
+/** A link names a draft by its `id`, or else by its form. A blank form takes up any new route. */
+export const findDraft = (drafts, { id, purpose, about }) =>
+  drafts.find((draft) =>
+    id ? draft.id === id : draft.purpose === purpose && (!about || draft.about === about)
+  );
 
-/** A blank form takes up any new route, since she may not find her way back to where she began it. */
-export const findDraft = (drafts, form) => drafts.find(form.about ? isOf(form) : isNewRoute);
-
-export const withoutDraft = (drafts, form) =>
-  drafts.some(isOf(form)) ? drafts.filter((draft) => !isOf(form)(draft)) : drafts;
+export const withoutDraft = (drafts, { id }) => drafts.filter((draft) => draft.id !== id);
 
 /** The values are copied, as the form goes on changing its own. */
-export const withDraft = (drafts, draft) =>
-  [routeDraftSchema.parse(draft), ...withoutDraft(drafts, draft)].slice(0, MAX_DRAFTS);
+export const withDraft = (drafts, draft) => [
+  routeDraftSchema.parse(draft),
+  ...withoutDraft(drafts, draft),
+];

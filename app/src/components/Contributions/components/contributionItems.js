@@ -24,7 +24,8 @@ const section = (key, entries, describe) =>
       ];
 
 /** The contributions as the items of a list. */
-const contributionItems = ({ routes, reports, votes }) => [
+const contributionItems = ({ routes, reports, votes }, drafts) => [
+  ...section('drafts', drafts, () => ({ type: 'draft' })),
   ...section('routes', routes, routeItem),
   ...section('reports', reports, reportItem),
   ...section('votes', votes, voteItem),

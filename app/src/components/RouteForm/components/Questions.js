@@ -2,14 +2,13 @@ import { doubtAbout } from '@local-bus-timetable/rules';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { timedBefore } from '@/components/RouteForm/formValues';
-import useDoubles from '@/components/RouteForm/useDoubles';
 import Button from '@/components/common/Button';
 import Dialog from '@/components/common/Dialog';
 import { duration } from '@/data/timeWords';
 import { t } from '@/data/translate';
 import { placeLabel } from '@/data/words';
 
-import DoubleDialog from './DoubleDialog';
+import Doubles from './Doubles';
 
 /** The first stretch of over twelve hours, in words. */
 const describeLongGap = (stops) => {
@@ -24,76 +23,42 @@ const describeLongGap = (stops) => {
   return undefined;
 };
 
-const Confirm = ({ confirmLabel, onConfirm, ...props }) => (
-  <Dialog
-    dismissLabel={t('common.keepEditing')}
-    action={
-      <Button filled onPress={onConfirm}>
-        {confirmLabel}
-      </Button>
-    }
-    {...props}
-  />
-);
-
-const InTurn = ({ body, votes, doubles, onAnswered, onCancel, onLeaveFor }) => {
+/**
+ * Asks in turn about whatever may be a mistake, and gives `onAnswered` the doubles that she agrees
+ * with. The questions share one dialog, since iOS may not show a modal that replaces another.
+ */
+const Questions = ({ stops, doubles: { found, isLooking }, votes, onAnswered, onCancel }) => {
   const [answered, setAnswered] = useState([]);
-  const longGap = describeLongGap(body.stops);
-  const [question] = [
-    longGap && 'gap',
-    doubles.first ? 'double' : doubles.isLooking && 'looking',
-    votes > 0 && 'votes',
-  ].filter((each) => each && !answered.includes(each));
+  const longGap = describeLongGap(stops);
+  const questions = [longGap && 'gap', found.length > 0 && 'double', votes > 0 && 'votes'];
+  const question = questions.find((each) => each && !answered.includes(each));
   const goOn = () => setAnswered([...answered, question]);
 
+  const isWaiting = isLooking && answered.length === 0;
   const finish = useEffectEvent(onAnswered);
   useEffect(() => {
-    if (!question) finish();
-  }, [question]);
+    if (!question && !isWaiting) finish([]);
+  }, [question, isWaiting]);
+  if (!question || isWaiting) return null;
 
-  if (question === 'gap') {
-    return (
-      <Confirm
-        title={longGap}
-        text={t('form.gap.advice')}
-        confirmLabel={t('form.gap.confirm')}
-        onConfirm={goOn}
-        onDismiss={onCancel}
-      />
-    );
-  }
-  if (question === 'votes') {
-    return (
-      <Confirm
-        title={t('form.votes.question', { count: votes })}
-        text={t('form.votes.why')}
-        confirmLabel={t('form.votes.confirm')}
-        onConfirm={goOn}
-        onDismiss={onCancel}
-      />
-    );
-  }
+  const isDouble = question === 'double';
+  const count = isDouble ? found.length : votes;
   return (
-    question === 'double' && (
-      <DoubleDialog
-        departure={doubles.first}
-        placesById={doubles.placesById}
-        onAddAnyway={goOn}
-        onChosen={(routeId) => {
-          onCancel();
-          onLeaveFor(routeId);
-        }}
-        onDismiss={onCancel}
-      />
-    )
+    <Dialog
+      title={question === 'gap' ? longGap : t(`form.${question}.question`, { count })}
+      text={!isDouble && t(`form.${question}.advice`)}
+      dismissLabel={t('common.keepEditing')}
+      action={
+        !isDouble && (
+          <Button key={question} filled onPress={goOn}>
+            {t(`form.${question}.confirm`)}
+          </Button>
+        )
+      }
+      onDismiss={onCancel}>
+      {isDouble && <Doubles doubles={found} onSame={() => onAnswered(found)} onDifferent={goOn} />}
+    </Dialog>
   );
-};
-
-/** Once there is a valid `body`, asks about whatever in it may be a mistake, one thing at a time. */
-const Questions = ({ control, body, edited, isChanged, ...on }) => {
-  const doubles = useDoubles(control, body, !edited);
-  const votes = edited?.status === 'pending' && isChanged ? edited.upVotes + edited.downVotes : 0;
-  return body && <InTurn body={body} votes={votes} doubles={doubles} {...on} />;
 };
 
 export default Questions;

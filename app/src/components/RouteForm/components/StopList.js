@@ -1,4 +1,4 @@
-import { LIMITS } from '@local-bus-timetable/rules';
+import { LIMITS, moveLaterStops } from '@local-bus-timetable/rules';
 import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 
@@ -11,11 +11,13 @@ import { t } from '@/data/translate';
 import StopCard from './StopCard';
 import StopPicker from './StopPicker';
 
-const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
+const StopList = ({ form: { control, getValues, setValue, trigger }, isCorrection }) => {
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'stops' });
   const stops = useWatch({ control, name: 'stops' });
   const { errors, isSubmitted } = useFormState({ control });
   const [picking, setPicking] = useState(null);
+  // In a correction, the stop whose time she last changed, as it was before.
+  const [retimed, setRetimed] = useState(null);
 
   // A change to one stop can put its neighbours right, or wrong.
   useEffect(() => {
@@ -30,6 +32,21 @@ const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
     getValues('stops').forEach((stop, other) => {
       if (isAfter ? other >= index : other <= index) change(other, 'dayOffset', Number(isAfter));
     });
+
+  const changeTime = (index, id, time) => {
+    const was = { ...getValues(`stops.${index}`), id };
+    if (isCorrection) setRetimed((last) => (last?.id === id ? last : was));
+    change(index, 'time', time);
+  };
+  const moveLater = (index) => {
+    moveLaterStops(getValues('stops'), index, retimed).forEach(({ time, dayOffset }, other) => {
+      change(other, 'time', time);
+      change(other, 'dayOffset', dayOffset);
+    });
+    setRetimed(null);
+  };
+  const canMoveLater = (index, id) =>
+    retimed?.id === id && Boolean(moveLaterStops(stops, index, retimed));
 
   const stateBefore = (index) =>
     stops.slice(0, index).findLast(({ place }) => place?.state)?.place.state;
@@ -46,7 +63,8 @@ const StopList = ({ form: { control, getValues, setValue, trigger } }) => {
           errors={errors.stops?.[index]}
           onPickPlace={() => setPicking({ index })}
           onPickStand={() => setPicking({ index, wantsStand: true })}
-          onTime={(time) => change(index, 'time', time)}
+          onTime={(time) => changeTime(index, field.id, time)}
+          onMoveLater={canMoveLater(index, field.id) && (() => moveLater(index))}
           onMidnight={(isAfter) => markMidnight(index, isAfter)}
           onUntimed={(isUntimed) => change(index, 'isUntimed', isUntimed)}
           onUp={index > 0 && (() => swap(index, index - 1))}

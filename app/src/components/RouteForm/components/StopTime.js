@@ -1,6 +1,5 @@
-import { doubtAbout, parseTime } from '@local-bus-timetable/rules';
+import { doubtAbout, hasTime, parseTime } from '@local-bus-timetable/rules';
 
-import { hasTime } from '@/components/RouteForm/formValues';
 import Button from '@/components/common/Button';
 import SwitchRow from '@/components/common/SwitchRow';
 import Text from '@/components/common/Text';
@@ -14,7 +13,7 @@ const describeLikely = ({ time, dayOffset }) =>
   t(dayOffset > 0 ? 'form.likelyNextDay' : 'form.likely', { time: clockTime(parseTime(time)) });
 
 /** A stop's time, with the ways to put it right. `before` is the last stop that has one. */
-const StopTime = ({ number, stop, before, errors, onTime, onMidnight, onUntimed }) => {
+const StopTime = ({ number, stop, before, errors, onTime, onMidnight, onUntimed, onMoveLater }) => {
   const { goesBack, longGap, likely } = (before && hasTime(stop) && doubtAbout(stop, before)) || {};
   const takeLikely = () => {
     onTime(likely.time);
@@ -25,7 +24,6 @@ const StopTime = ({ number, stop, before, errors, onTime, onMidnight, onUntimed 
       {!stop.isUntimed && (
         <TimeField
           label={t('form.timeAt', { number })}
-          heading={t('form.time')}
           value={stop.time}
           startAt={before?.time}
           isWrong={Boolean(errors?.time)}
@@ -41,6 +39,11 @@ const StopTime = ({ number, stop, before, errors, onTime, onMidnight, onUntimed 
       {likely && (
         <Button outlined onPress={takeLikely}>
           {describeLikely(likely)}
+        </Button>
+      )}
+      {onMoveLater && !goesBack && (
+        <Button outlined onPress={onMoveLater}>
+          {t('form.moveLater')}
         </Button>
       )}
       {!stop.isUntimed && (goesBack || stop.dayOffset > 0) && (

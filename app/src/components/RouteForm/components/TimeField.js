@@ -1,8 +1,7 @@
-import { parseTime, readTypedTime } from '@local-bus-timetable/rules';
+import { hasTime, parseTime, readTypedTime } from '@local-bus-timetable/rules';
 import { useState } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
-import { hasTime } from '@/components/RouteForm/formValues';
 import Row from '@/components/common/Row';
 import Text from '@/components/common/Text';
 import useFieldStyles from '@/components/form/useFieldStyles';
@@ -10,6 +9,7 @@ import { clockTime } from '@/data/timeWords';
 import { t } from '@/data/translate';
 
 import ClockButton from './ClockButton';
+import timeKeyboard from './timeKeyboard';
 
 const WIDTH = 136;
 
@@ -17,8 +17,8 @@ const own = StyleSheet.create({ input: { maxWidth: '100%' } });
 
 const read = (text) => readTypedTime(text) ?? text;
 
-/** `value` is {t('form.timePattern')}, or text that could not be read. Beside it is what it was taken to mean. */
-const TimeField = ({ label, heading = label, value, startAt, isWrong, autoFocus, onChange }) => {
+/** `value` is "HH:MM", or text that could not be read. Beside it is what it was taken to mean. */
+const TimeField = ({ label, value, startAt, isWrong, onChange }) => {
   const styles = useFieldStyles();
   const width = WIDTH * useWindowDimensions().fontScale;
   const [typed, setTyped] = useState(null);
@@ -26,7 +26,7 @@ const TimeField = ({ label, heading = label, value, startAt, isWrong, autoFocus,
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="small" tone="muted">
-        {heading}
+        {t('form.time')}
       </Text>
       <Row>
         <TextInput
@@ -34,10 +34,9 @@ const TimeField = ({ label, heading = label, value, startAt, isWrong, autoFocus,
           aria-invalid={isWrong}
           placeholder={t('form.timePattern')}
           placeholderTextColor={styles.hint.color}
-          keyboardType="numbers-and-punctuation"
+          keyboardType={timeKeyboard}
           autoComplete="off"
           autoCorrect={false}
-          autoFocus={autoFocus}
           value={typed !== null && read(typed) === value ? typed : value}
           onChangeText={(text) => {
             setTyped(text);

@@ -1,17 +1,26 @@
-import { weekdayBit } from '@local-bus-timetable/rules';
+import { LIMITS, weekdayBit } from '@local-bus-timetable/rules';
 import { useController } from 'react-hook-form';
 
 import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
 import Row from '@/components/common/Row';
 import Text from '@/components/common/Text';
 import FieldError from '@/components/form/FieldError';
+import TextField from '@/components/form/TextField';
 import { daysLabel, weekdayName } from '@/data/timeWords';
 import { t } from '@/data/translate';
 
-const DaysField = ({ control }) => {
+const NameAndDays = ({ control }) => {
   const { field, fieldState } = useController({ control, name: 'daysOfService' });
   return (
-    <>
+    <Card padded>
+      <TextField
+        control={control}
+        name="operatorName"
+        label={t('form.operator')}
+        limit={LIMITS.operatorName}
+        autoCapitalize="words"
+      />
       <Text variant="small" tone="muted">
         {t('form.days', { days: daysLabel(field.value) || t('form.noDays') })}
       </Text>
@@ -33,8 +42,8 @@ const DaysField = ({ control }) => {
         })}
       </Row>
       <FieldError message={fieldState.error?.message} />
-    </>
+    </Card>
   );
 };
 
-export default DaysField;
+export default NameAndDays;
