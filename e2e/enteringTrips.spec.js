@@ -11,19 +11,16 @@ const RURAL_BUS = bus('Bus Stand, Dumka 07:00 > Jama ? > Deoghar 09:30');
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
-test("a stand's board is entered by typing one time for each bus", async ({ page, server }) => {
+test("a stand's board is typed into one field", async ({ page, server }) => {
   const { ids } = await server.seed({ routes: [RURAL_BUS] });
   await page.goto(`/bus/${ids[0]}`);
-  for (const time of ['8.15', '2:30 pm']) {
-    await tap(page, 'Add another trip');
-    await expect(field(page, 'Leaves Bus Stand, Dumka at')).toBeFocused();
-    await page.keyboard.type(time);
-    await tap(page, 'Save route');
-    await shown(page, 'score').waitFor();
-  }
+  await tap(page, 'Add more trips');
+  await expect(field(page, 'Leaves Bus Stand, Dumka at')).toBeFocused();
+  await page.keyboard.type('8.15, 2.30');
+  await tap(page, 'Save 2 trips');
+  await page.getByText('2 trips added').waitFor();
   await page.goto('/results?from=Dumka&to=Deoghar');
   await expect(shown(page, 'departure-row')).toHaveText([
-    /^7:00\sAM.*9:30\sAM/,
     /^8:15\sAM.*10:45\sAM/,
     /^2:30\sPM.*5:00\sPM/,
   ]);
@@ -51,14 +48,15 @@ test("the form's offers and questions fit a small screen with large text", async
   const { ids } = await server.seed({ routes: [RURAL_BUS] });
   await page.setViewportSize({ width: 320, height: 640 });
   await page.goto(`/add?like=${ids[0]}`);
-  await page.getByRole('textbox').fill('7');
+  await page.getByLabel(/^Leaves/).fill('7');
   await expectUsable();
-  await tap(page, 'Save route');
+  await tap(page, 'Save 1 trip');
   await shown(page, 'double').waitFor();
   await expectUsable();
 
-  await tap(page, 'Keep editing');
-  await tap(page, 'Change the stops, name or days');
+  await tap(page, 'Yes, vote for it');
+  await shown(page, 'score').waitFor();
+  await page.goto(`/add?copy=${ids[0]}`);
   await field(page, 'Time at stop 3').fill('5');
   await page.getByRole('switch', { name: 'After midnight, at stop 3' }).click();
   await expectUsable();
