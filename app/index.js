@@ -1,8 +1,7 @@
 import { registerRootComponent } from 'expo';
 
+import './src/configureBrowser';
 import './src/configureZod';
 import App from './App';
-import keepAppOffline from './src/keepAppOffline';
 
 registerRootComponent(App);
-keepAppOffline();

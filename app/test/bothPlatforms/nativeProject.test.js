@@ -60,6 +60,17 @@ if (Platform.OS === 'android') {
     ]);
   });
 
+  test("text is broken into lines as React Native measures it, and not by its glyphs' bounds", () => {
+    const style = (name) =>
+      read(`${MAIN}/res/values/styles.xml`)
+        .split('<style ')
+        .find((each) => each.startsWith(`name="${name}"`));
+    expect(style('AppTheme')).toContain('"android:textViewStyle">@style/AppText<');
+    expect(style('AppText')).toMatch(
+      /parent="Widget.AppCompat.TextView"[^]*"android:useBoundsForWidth".*>false</
+    );
+  });
+
   test('the rules that keep storage out of transfers are in the project', () => {
     expect(read(`${MAIN}/res/xml/data_extraction_rules.xml`)).toContain('<device-transfer>');
   });

@@ -5,29 +5,26 @@ import Button from '@/components/common/Button';
 import FieldError from '@/components/form/FieldError';
 import { t } from '@/data/translate';
 
-import { failureText, fetchUpdate } from './store';
+import fetchUpdate from './fetchUpdate';
 
 const styles = StyleSheet.create({
   failure: { width: '100%', paddingHorizontal: 10, paddingBottom: 12 },
 });
 
 const UpdateButton = ({ filled }) => {
-  const [status, setStatus] = useState('ready');
-  const update = () => {
-    setStatus('fetching');
-    fetchUpdate().then(
-      () => setStatus('ready'),
-      () => setStatus('failed')
-    );
+  const [{ isFetching, problem }, setStatus] = useState({});
+  const update = async () => {
+    setStatus({ isFetching: true });
+    setStatus({ problem: await fetchUpdate() });
   };
   return (
     <>
-      <Button filled={filled} disabled={status === 'fetching'} onPress={update}>
-        {status === 'fetching' ? t('update.fetching') : t('update.now')}
+      <Button filled={filled} disabled={isFetching} onPress={update}>
+        {isFetching ? t('update.fetching') : t('update.now')}
       </Button>
-      {status === 'failed' && (
+      {problem && (
         <View style={styles.failure}>
-          <FieldError message={failureText()} />
+          <FieldError message={problem} />
         </View>
       )}
     </>

@@ -1,4 +1,5 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { t } from '@/data/translate';
@@ -37,6 +38,8 @@ const Dialog = ({
 }) => {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  // While a field has the focus, any list around the dialog would spend its first tap on that.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <FullScreenModal transparent label={title} onBack={onDismiss}>
       <Modal
@@ -45,7 +48,10 @@ const Dialog = ({
         style={styles.atFoot}
         contentContainerStyle={styles.panel}
         onDismiss={useGuardedPress(onDismiss)}>
-        <ScrollView style={{ maxHeight: 0.8 * height }} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: 0.8 * height }}
+          contentContainerStyle={styles.content}>
           <View style={styles.words}>
             <Text role="heading" aria-level={2} variant="time">
               {title}

@@ -10,10 +10,14 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
 });
 
+// Before Android 9, Paper's own borderless ripple takes the place of the view's background.
+const RIPPLE = { borderless: false, foreground: true };
+
 /** A tap target with a layout of its own. `label` is what a screen reader says of it. */
 const Touchable = ({ label, style, children, ...props }) => (
   <TouchableRipple
     borderless
+    background={RIPPLE}
     role="button"
     aria-label={label}
     style={[styles.target, style, props.disabled && styles.disabled]}

@@ -1,0 +1,1 @@
+// A phone needs none of what configureBrowser.web.js does.

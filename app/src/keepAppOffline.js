@@ -1,4 +1,0 @@
-// A phone has the app on its disk already.
-const keepAppOffline = () => {};
-
-export default keepAppOffline;
