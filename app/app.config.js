@@ -63,6 +63,7 @@ module.exports = {
       './plugins/withNoDeviceTransfer',
       './plugins/withPatchyNetwork',
       './plugins/withPushOnRequest',
+      './plugins/withWholeLabels',
     ],
     extra: {
       storeUrls: { android: settings.ANDROID_STORE_URL, ios: settings.IOS_STORE_URL },

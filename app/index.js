@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
-import './src/configureBrowser';
 import './src/configureZod';
+import './src/configureBrowser';
 import App from './App';
 
 registerRootComponent(App);

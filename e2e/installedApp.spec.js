@@ -5,7 +5,7 @@ import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { join } from 'node:path';
 
 import { indiaTime, launchOptions, phoneOptions } from './support/chromium.js';
-import { shown, tap } from './support/test.js';
+import { search, shown, tap } from './support/test.js';
 import { bus } from '../rules/test/support/bus.js';
 import { buildServiceWorker } from '../scripts/buildServiceWorker.js';
 import { setAppVersions } from '../server/community/appVersions.js';
@@ -113,7 +113,7 @@ test('the app can be installed, and then opens with no network on any of its lin
   page = await reopen(DUMKA_TO_DEOGHAR, { offline: true });
   await expect(shown(page, 'next-bus')).toContainText('7:00');
   await expect(page.getByText(/Offline – cached data/).filter({ visible: true })).toBeVisible();
-  await shown(page, 'departure-row').first().click();
+  await shown(page, 'next-bus').click();
   await page.waitForURL(/\/bus\//);
   await page.reload();
   await expect(page.getByText('Get off here')).toBeVisible();
@@ -154,7 +154,8 @@ test('"Update now" gets the new app in one tap, and says so when it can\'t', asy
   await setAppVersions(server.db, { minVersion: '1.0.0', latestVersion: '99.0.0' });
   const page = await visitOnce(reopen);
   await page.goto('/notices');
-  await expect(page.getByRole('button', { name: 'Update now' })).toBeVisible();
+  await tap(page, 'Update now');
+  await expect(page.getByText(/^The new version isn't ready/)).toBeVisible();
   await server.stop();
   await tap(page, 'Update now');
   await expect(page.getByText(/^The update didn't arrive/)).toBeVisible();
@@ -162,4 +163,53 @@ test('"Update now" gets the new app in one tap, and says so when it can\'t', asy
   await server.upgrade();
   await Promise.all([page.waitForEvent('load'), tap(page, 'Update now')]);
   expect(await isNextRelease(page)).toBe(true);
+});
+
+test('an app that stays open looks for a new version when she returns to it', async ({
+  server,
+  reopen,
+}) => {
+  await visitOnce(reopen);
+  const page = await reopen('/');
+  await expect(shown(page, 'recent-search')).toBeVisible();
+  // Past the browser's own look, which follows each opening.
+  await page.waitForTimeout(5000);
+  await server.upgrade();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect.poll(() => keptScripts(page)).toEqual([expect.stringMatching(/index-0{32}/)]);
+});
+
+test("no search is written to the browser's cache", async ({ reopen }, { outputDir }) => {
+  const page = await reopen('/');
+  await search(page, 'Dumka', 'Deoghar');
+  await expect(shown(page, 'next-bus')).toContainText('7:00');
+  await page.context().close();
+
+  const cached = readdirSync(join(outputDir, 'profile/Default/Cache'), {
+    recursive: true,
+    withFileTypes: true,
+  })
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => readFileSync(join(parentPath, name), 'latin1'));
+  const countWith = (text) => cached.filter((file) => file.includes(text)).length;
+  expect(countWith('/_expo/static/js/')).toBeGreaterThan(0);
+  expect(countWith('from=Dumka')).toBe(0);
+});
+
+test('the app works over plain HTTP, as on a local network', async ({ server, reopen }) => {
+  // Only by another name is this machine an insecure origin.
+  const page = await reopen(server.url.replace('127.0.0.1', 'buses.test') + DUMKA_TO_DEOGHAR, {
+    args: ['--host-resolver-rules=MAP buses.test 127.0.0.1', '--no-proxy-server'],
+  });
+  expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
+  await expect(shown(page, 'next-bus')).toContainText('7:00');
+  const { installId } = await page.evaluate(() => JSON.parse(localStorage.install).data);
+  expect(installId).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
+});
+
+test('the page says which language it is in', async ({ reopen }) => {
+  const page = await reopen('/', { locale: 'hi-IN' });
+  await expect(page.locator('html')).toHaveAttribute('lang', 'hi-IN');
+  await tap(page, /English/);
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en-IN');
 });

@@ -1,5 +1,10 @@
 import axios from 'axios';
 
+import { followLanguage } from './data/translate';
+
+// A screen reader chooses its voice by this.
+followLanguage((language) => document.documentElement.setAttribute('lang', `${language}-IN`));
+
 // A browser would write each search to its disk, whatever the request's headers say.
 Object.assign(axios.defaults, { adapter: 'fetch', fetchOptions: { cache: 'no-store' } });
 
@@ -17,9 +22,9 @@ const ignore = () => {};
 const keepAppOffline = async () => {
   const registration = await navigator.serviceWorker.register('/serviceWorker.js');
   // The browser looks for a new version only on opening, and an installed app stays open for days.
-  document.addEventListener('visibilitychange', () => {
-    if (!document.hidden) registration.update().catch(ignore);
-  });
+  const look = () => document.hidden || registration.update().catch(ignore);
+  document.addEventListener('visibilitychange', look);
+  for (const event of ['focus', 'online']) window.addEventListener(event, look);
 };
 
 // Expo's dev server builds no service worker.

@@ -33,6 +33,8 @@ export const serveWebApp = async (app, folder) => {
   app.addHook('onSend', (request, reply, payload, done) => {
     const isFile = reply.hasHeader('last-modified');
     if (isFile) reply.header('vary', 'accept-encoding');
+    // An ETag is a file's size and date, and two builds of this one can share both.
+    if (request.url === '/serviceWorker.js') reply.header('cache-control', 'no-store');
     if (!reply.hasHeader('cache-control')) {
       const isImmutable = isFile && HASHED_FILE.test(request.url);
       reply.header('cache-control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache');

@@ -21,13 +21,13 @@ export const LANGUAGES = {
   hi: { name: 'हिंदी', translation: hindi, dateLocale: hi, townName: townInHindi },
 };
 
-export const phoneLanguage =
+export const phoneLanguage = () =>
   getLocales().find(({ languageCode }) => languageCode in LANGUAGES)?.languageCode ?? 'en';
 
 const i18next = createInstance();
 
 i18next.init({
-  lng: phoneLanguage,
+  lng: phoneLanguage(),
   fallbackLng: 'en',
   resources: LANGUAGES,
   initAsync: false,
@@ -48,6 +48,12 @@ export const t = i18next.t;
 
 export const setLanguage = (language) => {
   if (language !== i18next.language) i18next.changeLanguage(language);
+};
+
+/** Calls `listener(language)` now, and on each change. */
+export const followLanguage = (listener) => {
+  listener(i18next.language);
+  i18next.on('languageChanged', listener);
 };
 
 export const dateLocale = () => LANGUAGES[i18next.language].dateLocale;
