@@ -9,7 +9,8 @@ const TRIP = 'Dumka 08:00 > Basukinath 08:50 > Deoghar 10:00';
 const RESULTS = '/results?from=Dumka&to=Deoghar';
 
 const anotherPhone = async (browser, server) => {
-  const page = await browser.newPage({ ...phoneOptions, baseURL: server.url });
+  const context = await browser.newContext({ ...phoneOptions, baseURL: server.url });
+  const page = await context.newPage();
   await page.clock.install({ time: indiaTime('2027-01-06 06:50') });
   return page;
 };
@@ -44,7 +45,7 @@ test("a rider's right time takes a moderator one tap, and another's pinned trip 
   await typeRightTime(reporter, 'Dumka', '8.30');
   await tap(reporter, 'Send report');
   await expect(reporter.getByText('Report sent')).toBeVisible();
-  await reporter.close();
+  await reporter.context().close();
 
   const moderator = await anotherPhone(browser, server);
   await server.moderator({ installId: await installIdOf(moderator) });
@@ -53,7 +54,7 @@ test("a rider's right time takes a moderator one tap, and another's pinned trip 
   expect(await seriousAxeFindings(moderator)).toEqual([]);
   await tap(moderator, /^Change to 8:30\sAM/);
   await expect(moderator.getByText('Nothing needs a moderator')).toBeVisible();
-  await moderator.close();
+  await moderator.context().close();
 
   await page.clock.runFor('06:00');
   await expect(shown(page, 'pinned-search').first()).toContainText(/8:00\sAM is now 8:30\sAM/);

@@ -76,7 +76,7 @@ const followingAdd = (add, write) => {
     return add.refusal ? [write] : [add, write];
   }
   // The server ignores a repeated add, so one that may have landed needs an edit behind it.
-  const payload = { ...write.payload, replaces: add.payload.replaces };
+  const payload = { ...add.payload, ...write.payload };
   const corrected = { ...add, payload, subject: write.subject };
   return add.wasSent ? [corrected, { ...write, action: 'edit' }] : [corrected];
 };

@@ -14,7 +14,8 @@ import { GUTTER } from '@/styles/theme';
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', columnGap: 0, padding: GUTTER, paddingTop: 4 },
   main: { flexGrow: 1, paddingHorizontal: 10 },
-  others: { columnGap: 0, marginRight: -8 },
+  others: { columnGap: 0 },
+  menu: { marginRight: -8 },
 });
 
 const runAction = (store, action, ...args) => action(store, ...args);
@@ -66,6 +67,7 @@ const DecisionRow = ({ main, second, more = [], subject, isQuiet, onChange }) =>
         {more.length > 0 && (
           <IconButton
             icon="dotsVertical"
+            style={styles.menu}
             label={t('moderation.more', { subject })}
             disabled={isBusy}
             onPress={() => setDialog(menu())}
