@@ -3,7 +3,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { bus, manyBuses } from './support/buses';
-import { phone, spoken, tap, withPhoneAndServer } from './support/phone';
+import { comeBackAt, everyBus, phone, spoken, tap, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 
 withPhoneAndServer();
@@ -13,7 +13,7 @@ const BOARD = '/city/Dumka';
 
 const listRequests = async () =>
   (await server.log()).filter(({ url }) => /^\/(routes\?|cities\/)/.test(url));
-const times = () => spoken('departure-row').map((row) => row.match(/\d+:\d\d [AP]M/)[0]);
+const times = () => everyBus().map((row) => row.match(/\d+:\d\d [AP]M/)[0]);
 const recentRow = () => spoken('recent-search')[0];
 
 const open = async (link, text = /7:30/) => {
@@ -39,11 +39,6 @@ afterAll(() => {
 const letTimePassTo = (time) => {
   phone.setClock(`2027-01-06 ${time}`);
   return act(async () => ticks.forEach((tick) => tick()));
-};
-
-const comeBackAt = (time) => {
-  phone.setClock(`2027-01-06 ${time}`);
-  return phone.returnToApp();
 };
 
 let early;
@@ -141,5 +136,5 @@ test('while a new list is cut short, Home gives the age of the old one that it s
   phone.setClock('2027-03-17 06:50');
   await phone.restart();
   await screen.findByText(/^Offline – cached data.*saved 2 months ago/);
-  expect(recentRow()).toMatch(/7:30 AM.*2 buses/);
+  expect(recentRow()).toMatch(/7:30 AM.*to Deoghar/);
 });

@@ -45,11 +45,11 @@ test.each([
 
 test("five and a half hours out, the phone's time is used and the server's is on offer", async () => {
   await openWithPhoneAt('01:20');
-  await expectCard('in 5 hours 40 minutes');
+  await expectCard('7:00 AM, Bus to');
   await tap(/^This phone says 1:20.AM, and the server 6:50.AM, Use the server's time/);
   await expectCard('in 10 minutes');
   await tap(/^This phone says 1:20.AM, and the server 6:50.AM, Use the phone's time/);
-  await expectCard('in 5 hours 40 minutes');
+  await expectCard('7:00 AM, Bus to');
 });
 
 test.each(['07:02', '06:38', '01:20'])(

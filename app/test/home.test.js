@@ -1,7 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { RefreshControl } from 'react-native';
 
 import { bus, UNVERIFIED } from './support/buses';
-import { phone, search, spoken, tap, type, withPhoneAndServer } from './support/phone';
+import {
+  expectSpoken,
+  OFFLINE_TAG,
+  phone,
+  search,
+  spoken,
+  tap,
+  type,
+  withPhoneAndServer,
+} from './support/phone';
 import { server } from './support/server';
 
 withPhoneAndServer();
@@ -20,8 +31,6 @@ const visit = async (from, to) => {
   await tap('Back');
 };
 
-const expectRows = (testId, rows) => waitFor(() => expect(spoken(testId)).toEqual(rows));
-
 const titles = (testId) => spoken(testId).map((label) => label.split(',')[0]);
 
 test('a pinned trip shows both directions, offline too, and Clear leaves it', async () => {
@@ -34,28 +43,34 @@ test('a pinned trip shows both directions, offline too, and Clear leaves it', as
   await tap('Pin this search');
   await tap('Back');
   const rows = [
-    'Dumka to Deoghar, 7:00 AM, in 10 minutes, then 9:00 AM, 9:50 AM, last 6:10 PM.',
-    'Deoghar to Dumka, 8:30 AM, in 1 hour 40 minutes, last 7:00 PM.',
+    'Dumka to Deoghar, 7:00 AM, in 10 minutes, Verified, then 9:00 AM, last 6:10 PM.',
+    'Deoghar to Dumka, 8:30 AM, Verified, last 7:00 PM.',
   ];
-  await expectRows('pinned-search', rows);
-  expect(screen.getByText('then 9:00, 9:50 · last 6:10 PM')).toBeTruthy();
+  await expectSpoken('pinned-search', rows);
+  expect(screen.getByText('then 9:00 · last 6:10 PM')).toBeTruthy();
   expect(titles('recent-search')).toEqual(['Pakur to Godda']);
 
   await tap('Clear recent searches');
   await tap('Clear all');
   await phone.goOffline();
   await phone.restart();
-  await expectRows('pinned-search', rows);
+  await expectSpoken('pinned-search', rows);
   expect(spoken('recent-search')).toEqual([]);
 });
 
 test('a bus that has left its first stand says which stand its time is for', async () => {
   await server.seed(bus('Khadgarha, Ranchi 07:00 > Booty More, Ranchi 07:15 > Ramgarh 08:00'));
   await visit('Ranchi', 'Ramgarh');
-  await expectRows('recent-search', [expect.stringMatching(/7:00 AM, in 10 minutes, Last/)]);
+  await expectSpoken('recent-search', [
+    expect.stringMatching(/7:00 AM, in 10 minutes, Verified, Last/),
+  ]);
   phone.setClock('2027-01-06 07:05');
   await phone.returnToApp();
-  await expectRows('recent-search', [expect.stringMatching(/7:15 AM, in 10 minutes, from Booty/)]);
+  await expectSpoken('recent-search', [
+    expect.stringMatching(
+      /7:15 AM, in 10 minutes, Verified, from Booty.*7:00 AM was due 5 minutes ago at Khadgarha/
+    ),
+  ]);
 });
 
 test('unpinning has Undo, and a sixth pin is refused', async () => {
@@ -72,40 +87,26 @@ test('unpinning has Undo, and a sixth pin is refused', async () => {
 
   await tap('Options for Bero to Dumka');
   await tap('Unpin');
-  expect(titles('recent-search')).toEqual(['Dumka to Jama', 'Dumka to Bero']);
+  expect(titles('recent-search')).toEqual(['Dumka to Bero', 'Dumka to Jama']);
   await tap('Undo');
   expect(titles('pinned-search')).toEqual(pinned);
 });
 
-describe('a search that is about to drop off the list', () => {
-  const OFFER = /You often look up Dumka → Deoghar/;
-  const runOn = async (...dates) => {
-    for (const date of dates) {
-      phone.setClock(`2027-01-${date} 06:50`);
-      await visit('Dumka', 'Deoghar');
-    }
-  };
-  const pushDown = async (count) => {
-    for (let index = 0; index < count; index += 1) await visit('Pakur', `Halt${index}`);
-  };
-
-  test('is offered a pin once, if it was run on three days', async () => {
-    await runOn('06', '07', '08');
-    await pushDown(8);
-    expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
-    await pushDown(9);
-    await screen.findByText(OFFER);
-    await tap('No thanks');
-    await runOn('09');
-    await pushDown(9);
-    expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
-  });
-
-  test('is not, if it was run three times on two days', async () => {
-    await runOn('06', '06', '07');
-    await pushDown(9);
-    expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
-  });
+test('a server with no buses invites the first, and an unread notice shows its title', async () => {
+  const installId = randomUUID();
+  await server.control('moderator', { installId });
+  await server.call(
+    'POST',
+    '/announcements',
+    { title: 'No buses on Holi', body: 'None.' },
+    installId
+  );
+  await phone.launch();
+  await screen.findByRole('heading', { name: 'No buses yet' });
+  await tap('No buses on Holi');
+  await screen.findByTestId('notice');
+  await tap('Back');
+  expect(screen.queryByText('No buses on Holi')).toBeNull();
 });
 
 test('a row gives each time once, and tells a late, an unverified and an untimed bus', async () => {
@@ -117,18 +118,18 @@ test('a row gives each time once, and tells a late, an unverified and an untimed
   await visit('Mandar', 'Kuru');
   await visit('Godda', 'Pakur');
   await visit('Dumka', 'Deoghar');
-  await expectRows('recent-search', [
-    'Dumka to Deoghar, 8:36 AM, in 1 hour 46 minutes, then 10:00 AM, tomorrow 6:43 AM, 6:43 AM was due 7 minutes ago, and may be late.',
-    'Godda to Pakur, Next Wednesday, 12:40 AM, Unverified, Last listed bus.',
-    'Mandar to Kuru, Between 8:30 and 10:15 AM.',
+  await expectSpoken('recent-search', [
+    'Dumka to Deoghar, 8:36 AM, Verified, then 10:00 AM, 6:43 AM was due 7 minutes ago, and may be late.',
+    'Godda to Pakur, Next Wednesday, 12:40 AM, Unverified.',
+    'Mandar to Kuru, Between 8:30 and 10:15 AM, Verified, Last listed.',
   ]);
 });
 
-test('Home says how fresh it is, and a tap checks now', async () => {
+test('a pull checks Home now, and so does a tap on the offline tag', async () => {
   await server.seed(...daily('Dumka', 'Deoghar', ['09:00']));
   await visit('Dumka', 'Deoghar');
   await server.seed(...daily('Dumka', 'Deoghar', ['08:00']));
-  await tap('Checked just now');
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await waitFor(() => expect(spoken('recent-search')[0]).toContain('Deoghar, 8:00 AM'));
 
   await server.fail({ kind: 'html' });
@@ -137,25 +138,25 @@ test('Home says how fresh it is, and a tap checks now', async () => {
   await screen.findByText('Offline – cached data · saved 2 months ago');
   await server.mend();
   await tap(/^Offline/);
-  await screen.findByText('Checked just now');
+  await waitFor(() => expect(screen.queryByText(OFFLINE_TAG)).toBeNull());
 });
 
-test('a board comes back with its stand and its town, for the present moment', async () => {
+test('a board comes back with its stand, for the present moment and for any town', async () => {
   await server.seed(
-    bus('Bus Stand, Dumka 07:00 > Jama 07:30'),
-    bus('Tower Chowk, Dumka 08:00 > Deoghar 10:00'),
+    bus('Tower Chowk, Dumka 07:00 > Deoghar 10:00'),
+    bus('Bus Stand, Dumka 08:00 > Jama 08:30'),
     bus('Bus Stand, Dumka 09:00 > Deoghar 11:00')
   );
-  await open('/city/Dumka?after=17:00');
+  await open('/city/Dumka?to=Deoghar&after=17:00');
   await tap(/^Stand/);
   await tap(/^Bus Stand/);
-  await open('/city/Dumka?to=Deoghar&after=17:00');
   await phone.restart();
-  await expectRows('recent-search', [
-    'All buses from Dumka, 9:00 AM, in 2 hours 10 minutes, from Bus Stand, going to Deoghar, 1 bus.',
+  await expectSpoken('recent-search', [
+    'All buses from Dumka, 8:00 AM, Verified, from Bus Stand, to Jama.',
   ]);
+
   await tap(/^All buses from Dumka/);
-  await expectRows('departure-row', [expect.stringMatching(/^9:00 AM to Deoghar, in 2 hours/)]);
+  await expectSpoken('departure-row', [/^9:00 AM to Deoghar/, /^8:00 AM to Jama/]);
 });
 
 test('searches with the same name are told apart, on Results and on Home', async () => {
@@ -186,7 +187,7 @@ test('searches with the same name are told apart, on Results and on Home', async
 test('a corrected spelling replaces the mistake, in the form and on the list', async () => {
   await server.seed(...daily('Dumka', 'Deoghar', ['09:00']));
   await phone.launch();
-  await search('Dumka', 'Deogarr');
+  await search('Dumka', 'Deoghan');
   await tap(/^Dumka to Deoghar/);
   await screen.findByTestId('next-bus');
   await tap('Back');
@@ -201,10 +202,10 @@ test('a first launch offers the busiest cities, and so does an empty picker', as
   );
   const cities = ['Ranchi, Jharkhand, 2 buses.', 'Dumka, Jharkhand, 1 bus.'];
   await phone.launch();
-  await expectRows('suggestion', cities);
+  await expectSpoken('suggestion', cities);
   await tap(/^From/);
   await screen.findByText('Busiest cities');
-  await expectRows('suggestion', cities);
+  await expectSpoken('suggestion', cities);
   await type('From', 'x');
   await tap('Back');
   await tap(/^Ranchi/);

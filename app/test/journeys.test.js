@@ -8,7 +8,8 @@ import { journeysQuery, readConnections } from '@/state/timetable/journeys';
 import { listsFor } from '@/state/timetable/lists';
 
 import { bus, UNVERIFIED, WEEKDAYS_ONLY } from './support/buses';
-import { phone, spoken, tap, withPhoneAndServer } from './support/phone';
+import { disk } from './support/disk';
+import { expectSpoken, phone, spoken, tap, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { launchStore, typed } from './support/store';
 import { everyJourney, journeyText, randomMeetingBus } from '../../rules/test/support/everyJourney';
@@ -48,10 +49,10 @@ test('with no direct bus, journeys come under the empty state, and each bus open
   expect(screen.getByText('No buses found')).toBeTruthy();
   expect(screen.getByText(/Buses don't wait for each other/)).toBeTruthy();
   expect(journeyRows()).toEqual([
-    '8:30 AM to Rampurhat, Verified, in 1 hour 40 minutes, Change at Bus Stand, Dumka, ' +
+    '8:30 AM to Rampurhat, Verified, Change at Bus Stand, Dumka, ' +
       'wait 40 minutes, 11:15 AM to Pakur, Unverified, arrives 1:05 PM.',
-    '12:10 PM to Godda, Verified, in 5 hours 20 minutes, Get off at Godda, and go to Kargil Chowk, ' +
-      '35 minutes between buses, 3:05 PM to Sahibganj, Verified, arrival not known.',
+    '12:10 PM to Godda, Verified, Get off at Godda, and go to Kargil Chowk, ' +
+      '35 minutes between buses, 3:05 PM to Sahibganj, Verified.',
   ]);
 
   fireEvent.press(screen.getAllByTestId('journey-row')[1]);
@@ -68,9 +69,11 @@ test('journeys follow the day and the hour, and then go on to the next day', asy
   phone.setClock('2027-01-08 15:00');
   await openJourneys();
   expect(leavingTimes()).toEqual(['Tomorrow, 8:30 AM']);
-  expect(screen.getByText(/No more journeys with one change/)).toBeTruthy();
-  await tap('Tomorrow');
-  expect(leavingTimes()).toEqual(['8:30 AM']);
+
+  await tap('Other time');
+  await tap('Monday');
+  await tap('All day');
+  expect(leavingTimes()).toEqual(['Monday, 8:30 AM', 'Monday, 12:10 PM']);
 });
 
 test('saved journeys work offline, and lose a bus that has been hidden once online', async () => {
@@ -100,7 +103,7 @@ test('offline, buses saved from other searches make a journey, and there may be 
   expect(screen.getByText(/There may be better journeys/)).toBeTruthy();
 });
 
-test("a journey is offered only after the day's last direct bus", async () => {
+test('a journey is offered only where it beats a direct bus that is long in coming', async () => {
   await seedTwoJourneys();
   await server.seed(bus('Deoghar 07:00 > Pakur 11:00'));
   await phone.launch(DEOGHAR_TO_PAKUR);
@@ -123,16 +126,14 @@ test('a recent or pinned search with no direct bus shows its next journey on Hom
   await openJourneys();
   await phone.goOffline();
   await phone.restart();
-  const row =
-    'Deoghar to Pakur, 8:30 AM, in 1 hour 40 minutes, Unverified, With one change, at Dumka, ' +
-    'arrives 1:05 PM.';
-  await waitFor(() => expect(spoken('recent-search')).toEqual([row]));
+  const row = 'Deoghar to Pakur, 8:30 AM, Unverified, change at Dumka.';
+  expect(spoken('recent-search')).toEqual([row]);
 
   await phone.goOnline();
   await server.seed(bus('Pakur 09:00 > Godda 11:00'), bus('Godda 11:30 > Deoghar 14:00'));
   await tap('Options for Deoghar to Pakur');
   await tap('Pin');
-  const back = expect.stringMatching(/^Pakur to Deoghar, 9:00 AM.*With one change, at Godda/);
+  const back = expect.stringMatching(/^Pakur to Deoghar, 9:00 AM.*change at Godda/);
   await waitFor(() => expect(spoken('pinned-search')).toEqual([row, back]));
 });
 
@@ -141,14 +142,14 @@ test("after the day's last direct bus, Home names a journey under tomorrow's", a
   await server.seed(bus('Deoghar 06:00 > Pakur 10:00'));
   await openJourneys();
   await phone.restart();
-  const row = /^Deoghar to Pakur, Tomorrow, 6:00 AM.*8:30 AM with one change, at Dumka, Unverified/;
+  const row = /^Deoghar to Pakur, Tomorrow, 6:00 AM.*8:30 AM, changing at Dumka/;
   await waitFor(() => expect(spoken('recent-search')).toEqual([expect.stringMatching(row)]));
 });
 
 test('a town that no bus of a board reaches leads to its journeys', async () => {
   await seedTwoJourneys();
   await phone.launch('/city/Deoghar?to=Pakur&toState=Jharkhand');
-  await tap(/^Search Deoghar/);
+  await tap('Look for a way with one change');
   await screen.findAllByTestId('journey-row');
 });
 
@@ -159,8 +160,36 @@ test('the empty state does not wait for the journeys', async () => {
   await screen.findByRole('button', { name: 'Add this route' });
   await waitFor(async () => expect(await journeyCalls()).toHaveLength(1));
   expect(journeyRows()).toEqual([]);
+  expect(screen.getByText('Looking for a way with one change…')).toBeTruthy();
   await act(server.release);
   await screen.findAllByTestId('journey-row');
+});
+
+test('journeys that cannot be fetched say so, and can be tried again', async () => {
+  await seedTwoJourneys();
+  await server.fail({ kind: 'status', status: 500, path: '^/journeys' });
+  await phone.launch(DEOGHAR_TO_PAKUR);
+  await screen.findByText("Couldn't look for a way with one change");
+  await server.mend();
+  await tap('Retry');
+  expect(await screen.findAllByTestId('journey-row')).toHaveLength(2);
+});
+
+test("a pinned trip's journeys are saved before they are needed", async () => {
+  await seedTwoJourneys();
+  await server.seed(bus('Deoghar 07:00 > Pakur 11:00'));
+  await phone.launch(DEOGHAR_TO_PAKUR);
+  await screen.findByTestId('next-bus');
+  await tap(/^Pin/);
+  await waitFor(async () => expect(await disk.entries('timetable/list/whole/+')).toHaveLength(2));
+
+  await phone.goOffline();
+  phone.setClock('2027-01-06 11:40');
+  await phone.restart();
+  await expectSpoken('pinned-search', [
+    /Tomorrow, 7:00 AM.*12:10 PM, changing at Godda/,
+    /No buses/,
+  ]);
 });
 
 test('a long list of journeys starts with five', async () => {

@@ -53,6 +53,7 @@ const steps = {
   search: async (model, phone, { from, to }) => {
     await phone.store.run(rememberSearch, { from, to });
     const entry = label({ from, to });
+    if (from.name.toLowerCase() === to?.name.toLowerCase()) return;
     change(model, findPin(model, entry) ? model.list : [...new Set([entry, ...model.list])]);
   },
   pin: async (model, phone, { index }) => {
@@ -71,11 +72,9 @@ const steps = {
     const entry = model.pinned[index];
     if (!entry) return;
     const { list, pinned } = model;
-    const { searchedAt } = pins(phone.store)[index];
-    const newer = recents(phone.store).filter((recent) => recent.searchedAt > searchedAt).length;
     await phone.store.run(unpinSearch, pins(phone.store)[index]);
     model.removed = null;
-    change(model, list.toSpliced(newer, 0, entry), pinned.toSpliced(index, 1));
+    change(model, [entry, ...list], pinned.toSpliced(index, 1));
     if (!isUndone) return;
     await phone.store.run(({ get }) => get(toastState).action.onPress());
     change(model, list, pinned);

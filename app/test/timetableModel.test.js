@@ -10,7 +10,7 @@ import { refreshRoute } from '@/state/actions/routes';
 import { recentSearchesState } from '@/state/atoms';
 import { storeAgain } from '@/state/utilities/storage/ownData';
 
-import { bus as sampleBus, manyBuses } from './support/buses';
+import { bus as sampleBus, manyBuses, stopIn, town } from './support/buses';
 import { disk } from './support/disk';
 import { withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
@@ -47,9 +47,20 @@ const randomBus = fc
     'Bus Stand, Dumka 08:00 > Namkum, Ranchi 13:00 > Jama 19:00',
     'Khadgarha, Ranchi 06:00 > Jama 11:00 > Deoghar 12:00',
     'Khadgarha, Ranchi 06:20 > Jama 11:20',
-    'Namkum, Ranchi 22:00 > Dumka 04:00+1'
+    'Namkum, Ranchi 22:00 > Dumka 04:00+1',
+    'Dumka 09:00 > Devghar 11:00'
   )
   .map((stops) => sampleBus(stops));
+
+const NAME_CHANGES = [
+  [town('Deoghar'), town('Baidyanath')],
+  [town('Devghar'), town('Deoghar')],
+  [town('Ranchi'), town('Hatia')],
+  [town('Jama'), stopIn('Dumka', 'Jama')],
+  [stopIn('Dumka', 'Jama'), town('Jama')],
+  [stopIn('Ranchi', 'Khadgarha'), town('Khadgarha')],
+  [town('Khadgarha'), stopIn('Ranchi', 'Khadgarha')],
+];
 
 const anySearch = fc.constantFrom(...SEARCHES);
 const anyBus = fc.constantFrom(0, 1, 2, 3, 4);
@@ -66,6 +77,8 @@ const anyStep = fc.oneof(
   step(2, 'vote', { bus: anyBus }),
   step(1, 'hide', { bus: anyBus }),
   step(1, 'delete', { bus: anyBus }),
+  step(4, 'changeName', { change: fc.constantFrom(...NAME_CHANGES) }),
+  step(1, 'part'),
   step(1, 'restoreBackup'),
   step(3, 'restart'),
   step(1, 'fillDisk', { room: fc.constantFrom(0, 600, 5000) }),
@@ -96,8 +109,8 @@ const onPhone = ({ legs, placesById }) =>
   );
 
 const onServer = async ({ from, to }) => {
-  const url = to ? `/routes?from=${from.name}&to=${to.name}` : `/cities/${from.name}/departures`;
-  const { routes, places } = await server.call('GET', url);
+  const url = to ? `/routes?from=${from.name}&to=${to.name}` : `/cities/${from.name}/departures?`;
+  const { routes, places } = await server.call('GET', `${url}&spellings=true`);
   return describeRoutes(routes, new Map(places.map((place) => [place.id, place])));
 };
 
@@ -136,6 +149,9 @@ const liveThrough = async (firstBuses, steps, seen) => {
     vote: ({ bus }) => attempt(server.call('PUT', `/routes/${idOf(bus)}/vote`, { value: 1 })),
     hide: ({ bus }) => attempt(server.hide(idOf(bus))),
     delete: ({ bus }) => asAuthor('DELETE', bus),
+    changeName: ({ change: [from, to] }) =>
+      attempt(server.changeName({ from, to, isMerge: true }).then(() => (seen.moves += 1))),
+    part: () => attempt(server.partTowns(town('Deoghar'), town('Devghar'))),
     restoreBackup: startServer,
   };
   const calls = {
@@ -202,7 +218,7 @@ const liveThrough = async (firstBuses, steps, seen) => {
 };
 
 test("a whole answer is the server's at the time that it claims, and within five minutes the server's now", async () => {
-  const seen = { whole: 0, arriving: 0, withLaterWords: 0, current: 0 };
+  const seen = { whole: 0, arriving: 0, withLaterWords: 0, current: 0, moves: 0 };
   await fc.assert(
     fc.asyncProperty(
       fc.array(randomBus, { minLength: 3, maxLength: 3 }),
@@ -218,5 +234,6 @@ test("a whole answer is the server's at the time that it claims, and within five
   expect(seen.whole).toBeGreaterThan(500);
   expect(seen.arriving).toBeGreaterThan(0);
   expect(seen.withLaterWords).toBeGreaterThan(100);
+  expect(seen.moves).toBeGreaterThan(10);
   expect(seen.current).toBeGreaterThan(30);
 }, 600_000);

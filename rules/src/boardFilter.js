@@ -30,6 +30,7 @@ const onlyOne = (places) => (places.length === 1 ? places[0] : undefined);
  * `sections` has the others whose names begin so, in either script. With none, some may be `near`.
  */
 export const filterBoard = (board, text) => {
+  if (!text) return { sections: { ...board, stops: [] }, near: [] };
   const index = boardIndex(board);
   const matches = index.filter(text);
   const named = reachedBy(matches.filter((each) => isNameOf(text, each)));

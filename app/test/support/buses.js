@@ -1,4 +1,4 @@
-import { toTime } from '@local-bus-timetable/rules';
+import { cityTarget, toTime } from '@local-bus-timetable/rules';
 
 import { bus } from '../../../rules/test/support/bus';
 
@@ -14,3 +14,7 @@ export const manyBuses = (length, from, to, stops = 2) =>
     );
     return bus([from, ...between, to].map((name) => `${name} ${time}`).join(' > '));
   });
+
+export const town = (city) => cityTarget({ city, state: 'Jharkhand' });
+
+export const stopIn = (city, name) => ({ ...town(city), kind: 'stop', name });

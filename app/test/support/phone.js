@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, BackHandler, Linking } from 'react-native';
 
 import { diskIsIdle } from './disk';
@@ -125,3 +125,16 @@ export const firstWords = (testId) => spoken(testId).map((label) => label.split(
 
 export const times = (testId = 'departure-row') =>
   spoken(testId).map((label) => label.match(/^\S+ .M/)[0]);
+
+export const expectSpoken = (testId, labels) =>
+  waitFor(() =>
+    expect(spoken(testId)).toEqual(
+      labels.map((label) => (label.test ? expect.stringMatching(label) : label))
+    )
+  );
+
+/** She comes back to the app at that time on Wednesday. */
+export const comeBackAt = (time) => {
+  phone.setClock(`2027-01-06 ${time}`);
+  return phone.returnToApp();
+};

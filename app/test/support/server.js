@@ -42,6 +42,7 @@ export const server = {
     request({ method, url, data, headers: { 'X-Install-Id': installId } }),
   hide: (id) => decide(`routes/${id}/hide`),
   changeName: (change) => decide('names', change),
+  partTowns: (town, spelling) => decide('spellings/part', { town, spelling }),
   blockSender: async (report) => (await decide(`reports/${report.id}/block`)).block,
   liftBlock: ({ id }) => decide(`blocks/${id}/lift`),
 };

@@ -11,6 +11,7 @@ import { t } from '@/data/translate';
 
 import KnownPlacePicker from './components/KnownPlacePicker';
 import NameForm from './components/NameForm';
+import Pairs from './components/Pairs';
 import fullName from './components/fullName';
 
 /** Where a moderator renames a place or a city, or merges it into another. */
@@ -30,7 +31,7 @@ const Names = () => {
             onPress={() => setIsPicking(true)}
           />
         </Card>
-        {place && (
+        {place ? (
           <NameForm
             key={targetKey(place)}
             place={place}
@@ -38,6 +39,8 @@ const Names = () => {
             onBusy={setIsBusy}
             onDone={() => setPlace(null)}
           />
+        ) : (
+          <Pairs />
         )}
       </FormScroller>
       {isPicking && (

@@ -27,6 +27,7 @@ export const Choice = ({ isChosen, children, ...props }) => {
   const styles = useStyles();
   return (
     <Touchable
+      label={children}
       aria-current={isChosen}
       style={[styles.choice, isChosen && styles.chosen]}
       {...props}>

@@ -2,6 +2,8 @@
 
 import { t } from '@/data/translate';
 import { Refusal } from '@/state/utilities/network/errors';
+import fetchPairs from '@/state/utilities/request/fetchPairs';
+import postDecision from '@/state/utilities/request/postDecision';
 import postNameChange from '@/state/utilities/request/postNameChange';
 
 import { showToast } from './toast';
@@ -23,3 +25,11 @@ export const changeName = async (store, plan) => {
   showToast(store, plan.isMerge ? t('names.merged') : t('names.renamed'));
   return { plan };
 };
+
+export const loadPairs = async () => (await fetchPairs()).reply.pairs;
+
+export const partTowns = (store, { town, spelling }) =>
+  postDecision('spellings/part', { town, spelling }).then(
+    () => ({}),
+    (error) => ({ problem: error.message })
+  );

@@ -56,10 +56,7 @@ const Departures = ({ buses, time, isByTime, onlyStand }) => {
   const [typed, setTyped] = useGoingTo(placesById);
   const text = tidyName(useDeferredValue(typed));
   const board = useMemo(() => boardOf(legs, placesById, city), [legs, placesById, city]);
-  const found = useMemo(
-    () => (text ? filterBoard(board, text) : { sections: board, near: [] }),
-    [board, text]
-  );
+  const found = useMemo(() => filterBoard(board, text), [board, text]);
   const isUnreached =
     !found.exact && Object.values(found.sections).every(({ length }) => length === 0);
 
