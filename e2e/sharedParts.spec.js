@@ -80,7 +80,7 @@ test.describe('a long list keeps the row that is being read in its place', () =>
 
   for (const [title, minutes] of [
     ['when rows above the screen go', 28],
-    ['when the top row in view goes too', 63],
+    ['when the top row in view goes too', 58],
   ]) {
     test(title, async ({ page, server }) => {
       await server.seed({ routes: everyFiveMinutes });
@@ -95,10 +95,10 @@ test.describe('a long list keeps the row that is being read in its place', () =>
       await page.mouse.wheel(0, 20);
       await page.waitForTimeout(500);
       const before = await row(/7:55\sAM/).boundingBox();
-      const words = await row(/7:55\sAM/).textContent();
+      const words = await shown(page, 'next-bus').textContent();
 
       await page.clock.fastForward(minutes * 60_000);
-      await expect(row(/7:55\sAM/)).not.toHaveText(words);
+      await expect(shown(page, 'next-bus')).not.toHaveText(words);
       await page.waitForTimeout(500);
       expect(Math.abs((await row(/7:55\sAM/).boundingBox()).y - before.y)).toBeLessThan(3);
     });

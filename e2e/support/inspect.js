@@ -60,3 +60,19 @@ export const smallTargets = (page) =>
         .filter((button) => Math.min(button.offsetWidth, button.offsetHeight) < 48)
         .map((button) => button.ariaLabel ?? button.textContent)
     );
+
+/** The words that can be seen without scrolling. A number is not one, nor is its AM or PM. */
+export const wordsInView = (page) =>
+  page.evaluate(() => {
+    const isInView = (node) => {
+      const range = document.createRange();
+      range.selectNodeContents(node);
+      const { top, width } = range.getBoundingClientRect();
+      return width > 0 && top < window.innerHeight;
+    };
+    return [...document.querySelectorAll('#root *')]
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node.nodeType === Node.TEXT_NODE && isInView(node))
+      .flatMap((node) => node.data.split(/\s/))
+      .filter((word) => /\p{L}/u.test(word) && !/^[AP]M,?$/.test(word));
+  });

@@ -54,3 +54,19 @@ export const cutOffApi = (server) =>
       { kind: 'dropRequest', path: '^/(routes|cities|places|config|reports|me|announcements)' },
     ],
   });
+
+/** Opens a search by its link, and waits until it is among the recent ones. */
+export const lookUp = async (page, from, to) => {
+  await page.goto(`/results?from=${from}&to=${to}`);
+  await expect(
+    shown(page, 'next-bus').or(page.getByRole('heading', { name: 'No buses found' }))
+  ).toBeVisible();
+  // A search is noted only after its buses are drawn.
+  await page.waitForFunction(
+    (names) =>
+      JSON.parse(localStorage.recentSearches ?? '{}').data?.some(
+        (search) => `${search.from.name} ${search.to.name}` === names
+      ),
+    `${from} ${to}`
+  );
+};

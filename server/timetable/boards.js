@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { choicesOf, findMeanings, findTownOf, giveWayAt } from './meanings.js';
 import { BYTES, routeBytes } from './pages.js';
+import { findMovedPlaces } from './publicPlaces.js';
 import { reusable } from '../database/reusable.js';
 import { findOtherSpellings } from '../names/otherSpellings.js';
 
@@ -56,6 +57,7 @@ export const findBoard = async (db, text, query) => {
       end: from,
     }));
   const fields = { from: from?.target ?? null, ...others };
+  if (query.spellings) fields.movedPlaces = await findMovedPlaces(db, [from]);
   const tooLarge = from && !query.stand && (await findTooLarge(db, from, query.maxBytes));
   return tooLarge ? { fields: { ...fields, tooLarge } } : { from, fields };
 };

@@ -54,3 +54,18 @@ export const findPublicPlaces = async (db, ids) => {
   }
   return rows;
 };
+
+const selectMovedOut = reusable(
+  (itemsOf) => sql`
+    select distinct later."id" from "places" former cross join "places" later
+    where former."cityNumber" in (${itemsOf('cities', 'integer')}) and former."movedTo" is not null
+      and later."number" = former."movedTo" and later."cityNumber" <> former."cityNumber"
+    order by later."id"`
+);
+
+/** What became of the stops that have left these ends' towns, since none of their buses is there to say. */
+export const findMovedPlaces = async (db, ends) => {
+  const cities = ends.flatMap((end) => end?.cities.map(({ cityNumber }) => cityNumber) ?? []);
+  const ids = (await selectMovedOut(db, { cities: JSON.stringify(cities) })).map(({ id }) => id);
+  return ifAny(ids) && (await findPublicPlaces(db, ids)).map(({ place }) => place);
+};

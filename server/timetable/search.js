@@ -2,6 +2,7 @@ import { cityKey } from '@local-bus-timetable/rules';
 
 import { findEntriesBetween } from './entries.js';
 import { choicesOf, findMeanings, findTownOf, giveWayAt } from './meanings.js';
+import { findMovedPlaces } from './publicPlaces.js';
 import { findOtherSpellings } from '../names/otherSpellings.js';
 
 /** What a query's names mean, as `from` and `to` if each has one meaning, and as a reply's `fields`. */
@@ -44,6 +45,7 @@ export const findSearch = async (db, query) => {
     Object.assign(fields, await findOtherSpellings(db, ...sides));
   }
   if (!from || !to) return { fields };
+  if (query.spellings) fields.movedPlaces = await findMovedPlaces(db, [from, to]);
   // Within one town, "other stops" would take in buses that go the other way.
   const hasOtherStops =
     (from.placeNumbers || to.placeNumbers) && cityKey(from.target) !== cityKey(to.target);

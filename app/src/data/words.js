@@ -44,8 +44,6 @@ export const searchTitle = ({ from, to }, isSpoken) => {
   return isSpoken ? t('bus.spokenTrip', names) : `${names.from} → ${names.to}`;
 };
 
-export const operatorLabel = ({ operatorName }) => operatorName;
-
 export const scoreLabel = (score) => (score > 0 ? `+${score}` : String(score).replace('-', '−'));
 
 const statusOf = (route) => {

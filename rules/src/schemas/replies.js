@@ -88,6 +88,8 @@ const downloadSchema = listSchema.extend({
     )
     .optional(),
   goneIds: z.array(z.string()).optional(),
+  /** With `spellings`: what became of the stops that were moved out of its towns. */
+  movedPlaces: z.array(placeSchema).optional(),
   /** For a caller that asked for the exact names: the searches with buses under other spellings. */
   twins: z.array(z.object({ from: targetSchema, to: targetSchema.nullable() })).optional(),
 });

@@ -46,7 +46,7 @@ const statements = (key) => [
 
   `drop index "placesByCity"`,
   `alter table "places" drop column "sound"`,
-  `create index "placesByCity" on "places" ("cityNumber")`,
+  `create index "placesByCity" on "places" ("cityNumber", "movedTo")`,
 ];
 
 export default async (db, isPostgres) => {

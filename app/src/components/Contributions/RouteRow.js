@@ -9,13 +9,13 @@ import Text from '@/components/common/Text';
 import { routeTitle } from '@/data/contributionWords';
 import { daysLabel } from '@/data/timeWords';
 import { t } from '@/data/translate';
-import { dotted, operatorLabel, scoreLabel, sentence, statusLabel } from '@/data/words';
+import { dotted, scoreLabel, sentence, statusLabel } from '@/data/words';
 
 /** A whole route in one row, which opens it. */
 const RouteRow = ({ route, places, remark }) => {
   const navigation = useNavigation();
   const facts = [
-    operatorLabel(route),
+    route.operatorName,
     daysLabel(route.daysOfService),
     t('contributions.stops', { count: places.length }),
   ];

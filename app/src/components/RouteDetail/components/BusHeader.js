@@ -9,7 +9,7 @@ import Text from '@/components/common/Text';
 import { whenLabel } from '@/data/departureWords';
 import { clockTime, countdown, daysLabel } from '@/data/timeWords';
 import { t } from '@/data/translate';
-import { dotted, operatorLabel, placeLabel } from '@/data/words';
+import { dotted, placeLabel } from '@/data/words';
 
 const styles = StyleSheet.create({
   card: { flexShrink: 0 },
@@ -45,7 +45,7 @@ const BusHeader = ({ departure, underWay, placesById, now, hasStatus }) => {
         <Row spread>
           <Text variant="small" tone="onAmber" maxFontSizeMultiplier={1.4}>
             {dotted(
-              operatorLabel(route),
+              route.operatorName,
               areDaysShifted ? t('detail.daysAt', { days, place }) : days
             )}
           </Text>
