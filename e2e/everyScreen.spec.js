@@ -55,7 +55,7 @@ const JOURNEYS = {
     await check(say('results.nextVerified'));
     await tap(page, say('departure.time.other'));
     await check(say('departure.time.question'));
-    await page.goto('/results?from=Dumka&to=Deogharr Town');
+    await page.goto('/results?from=Dumka&to=Deohar');
     await check(say('names.didYouMean'));
     await page.goto('/results?from=Bus Stand&to=Ranchi');
     await check(say('results.empty.which'));
@@ -77,7 +77,7 @@ const JOURNEYS = {
     await page.goto(`/results?from=Gumla&to=${LONG_TOWN}`);
     await check(say('journeys.warning'));
     await shown(page, 'journey-row').last().click();
-    await check(/12:40.AM next.day|अगले.दिन.+12:40/);
+    await check(/12:40.AM next.day|देर.रात.12:40/);
     await page.goto('/');
     await check(say('journeys.withChangeAt'));
   },

@@ -35,7 +35,7 @@ test('Home has a pinned trip and three recent searches in view, in at most 80 wo
   await tap(page, 'Pin this search');
   await tap(page, 'Back');
 
-  await expect(shown(page, 'pinned-search')).toHaveText([/last \d/, /last \d/]);
+  await expect(shown(page, 'pinned-search')).toHaveText([/last\s\d/, /last\s\d/]);
   await expect(shown(page, 'recent-search').nth(2)).toBeInViewport({ ratio: 1 });
   const title = await page.getByRole('heading', { name: 'Local Bus Timetable' }).boundingBox();
   expect(title.height).toBeLessThan(30);

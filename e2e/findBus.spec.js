@@ -66,10 +66,10 @@ test("a rider's text stays text, and links with parts missing lead somewhere use
   page,
   server,
 }) => {
-  await server.seed({ routes: [bus('<b>50% A/B?</b> 07:00 > देवघर 09:30')] });
+  await server.seed({ routes: [bus('<b>50% A/B?</b> 07:00 > कुरुवा 09:30')] });
   await page.goto('/');
   await search(page, '<b>50% A/B?</b>');
-  await expect(shown(page, 'destination-group')).toContainText('देवघर');
+  await expect(shown(page, 'destination-group')).toContainText('कुरुवा');
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Buses from <b>50% A/B?</b>' })).toBeVisible();
 

@@ -56,7 +56,7 @@ test("a rider's right time takes a moderator one tap, and another's pinned trip 
   await expect(moderator.getByText('Nothing needs a moderator')).toBeVisible();
   await moderator.context().close();
 
-  await page.clock.runFor('06:00');
+  await page.clock.fastForward('06:00');
   await expect(shown(page, 'pinned-search').first()).toContainText(/8:00\sAM is now 8:30\sAM/);
   await page.goto(RESULTS);
   await expect(shown(page, 'next-bus')).toContainText(/8:30\sAM.*10:30\sAM/);

@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { refreshList } from '@/state/actions/checks';
 import { clearRecents, rememberSearch } from '@/state/actions/recents';
 import { isStorageFullState } from '@/state/selectors';
+import { RESERVE } from '@/state/timetable/layout';
 import { storeAgain, storeOwn } from '@/state/utilities/storage/ownData';
 
 import { bus, manyBuses } from './support/buses';
@@ -41,15 +42,30 @@ const wholeAfterRestart = async (...searches) => {
   return searches.map((each) => store.answer(each).isWhole);
 };
 
-test("the oldest list gives way to the rider's own data", async () => {
+const fillWithNoReserve = async (room) => {
+  await AsyncStorage.removeItem(RESERVE.key);
+  disk.fill(room);
+  store = await store.restart();
+};
+
+test('a new search on a full disk costs no list', async () => {
   disk.fill();
   await store.run(rememberSearch, typed('Gumla', 'Simdega'));
+  expect(await phone.stored('recentSearches')).toHaveLength(4);
+  expect(await wholeAfterRestart(DAILY, OLDER, OLDEST)).toEqual([true, true, true]);
+});
+
+test("after the reserve and the single routes, the oldest list gives way to the rider's own data", async () => {
+  await AsyncStorage.removeItem('timetable/routes');
+  await fillWithNoReserve();
+  await store.run(rememberSearch, typed('Gumla', 'Simdega'));
+
   expect(await phone.stored('recentSearches')).toHaveLength(4);
   expect(await wholeAfterRestart(DAILY, OLDER, OLDEST)).toEqual([true, true, false]);
 });
 
 test('the oldest list gives way to a new one', async () => {
-  disk.fill(300);
+  await fillWithNoReserve(300);
   await store.run(search, typed('Chas'));
   expect(await wholeAfterRestart(typed('Chas'), DAILY, OLDER, OLDEST)).toEqual([
     true,
@@ -60,7 +76,7 @@ test('the oldest list gives way to a new one', async () => {
 });
 
 test('none gives way to a list that would not fit anyway, which is stored once there is room', async () => {
-  disk.fill(300);
+  await fillWithNoReserve(300);
   const before = await disk.entries('timetable/');
   await store.run(search, typed('Jama'));
   expect(await disk.entries('timetable/')).toEqual(before);

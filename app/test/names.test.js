@@ -139,6 +139,7 @@ describe("the moderator's screen for names", () => {
     await phone.launch();
     await server.control('moderator', { installId: (await phone.stored('install')).installId });
     await phone.restart('/moderator');
+    await tap("Moderator's tools");
     await tap('Rename or merge a place');
   });
 

@@ -279,7 +279,7 @@ test('discarding a delete that is stuck behind its add keeps the route', async (
   await server.fail({ kind: 'status', status: 500 });
   await saveRoute(app, 'add', id, routeBody('Mine'));
   await removeRoute(app, { routeId: id });
-  await discardWrite(app, contributionItems(app.get(contributionsState)).at(-1).write);
+  await discardWrite(app, contributionItems(app.get(contributionsState), []).at(-1).write);
   expect(app.outbox().map(({ action }) => action)).toEqual(['add']);
 });
 

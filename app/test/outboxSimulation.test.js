@@ -121,7 +121,8 @@ const idsShownAsStuck = () =>
       ownReports: [],
       outbox: app.outbox(),
       timetable: emptyTimetable,
-    })
+    }),
+    []
   )
     .filter(({ write }) => write && isStuck(write))
     .map(({ write }) => write.routeId ?? write.id);

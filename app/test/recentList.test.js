@@ -53,8 +53,8 @@ const steps = {
   search: async (model, phone, { from, to }) => {
     await phone.store.run(rememberSearch, { from, to });
     const entry = label({ from, to });
-    if (from.name.toLowerCase() === to?.name.toLowerCase()) return;
-    change(model, findPin(model, entry) ? model.list : [...new Set([entry, ...model.list])]);
+    if (from.name.toLowerCase() === to?.name.toLowerCase()) return change(model, model.list);
+    return change(model, findPin(model, entry) ? model.list : [...new Set([entry, ...model.list])]);
   },
   pin: async (model, phone, { index }) => {
     const entry = model.list[index];
@@ -114,7 +114,7 @@ const WEIGHTS = {
   search: 24,
   remove: 4,
   undo: 4,
-  pin: 5,
+  pin: 6,
   unpin: 3,
   restart: 3,
   flipDisk: 2,

@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { refreshList } from '@/state/actions/checks';
 import * as atoms from '@/state/atoms';
 import { homeSearchesState } from '@/state/selectors';
+import { journeysQuery, readConnections } from '@/state/timetable/journeys';
 import { readRoute } from '@/state/timetable/routes';
 import { UPGRADES } from '@/state/utilities/storage/formats';
 import { currentInstallId } from '@/state/utilities/storage/install';
@@ -20,20 +21,26 @@ import storedByThirdRelease from './support/stored-1.1.0.json';
 
 withPhoneAndServer();
 
+const launchAndSettle = async () => {
+  const store = await launchStore();
+  await store.run(() => {});
+  return store;
+};
+
 test('what version 1.0.0 stored opens whole, with no network', async () => {
   await AsyncStorage.multiSet(Object.entries(storedByFirstRelease));
   await phone.goOffline();
   await phone.launch();
   await screen.findByText(/^to Deoghar/);
   expect(spoken('recent-search')).toEqual([
-    'Pakur to Godda, 8:00 AM, in 1 hour 10 minutes, Last listed bus, then tomorrow 8:00 AM.',
-    'All buses from Dumka, 7:00 AM, in 10 minutes, to Deoghar, 2 buses.',
+    'Pakur to Godda, 8:00 AM, Verified, Last listed.',
+    'All buses from Dumka, 7:00 AM, in 10 minutes, Verified, to Deoghar.',
   ]);
 
   await tap(/^All buses from Dumka/);
-  await screen.findByText(/^2 buses · \d towns$/);
+  await screen.findByText('2 buses');
   expect(spoken('departure-row')).toEqual([
-    expect.stringMatching(/^7:00 AM to Deoghar.*माँ Travels, via Jama.*score 4/),
+    expect.stringMatching(/^7:00 AM to Deoghar.*माँ Travels.*score 4/),
     expect.stringMatching(/^11:30 PM to Ranchi.*5:00 AM next day/),
   ]);
 
@@ -97,12 +104,6 @@ describe('what version 1.0.1 stored', () => {
     );
   };
 
-  const launchAndSettle = async () => {
-    const store = await launchStore();
-    await store.run(() => {});
-    return store;
-  };
-
   test('opens whole, and again once it is stored in the new way', async () => {
     const store = await launchAndSettle();
     expectAllOfIt(store);
@@ -164,35 +165,35 @@ describe('what version 1.0.1 stored', () => {
   });
 });
 
-test('what version 1.1.0 stored opens whole, and stays as it is', async () => {
-  await AsyncStorage.multiSet(Object.entries(storedByThirdRelease));
-  const store = await launchStore();
-  const [pinned, , , , , pakur] = store.get(homeSearchesState);
-  const searches = [
-    ...store.get(homeSearchesState),
-    store.answer(pinned).twins[0],
-    { ...pakur, kind: 'journeys' },
-    typed('Latehar', 'Balumath'),
-  ];
-  const answers = searches.map(store.answer);
-  expect(answers.map(({ from, isWhole, legs }) => [from?.name, isWhole, legs.length])).toEqual([
-    ['Dumka', true, 2],
-    ['Deoghar', true, 0],
-    ['Gumla', false, 229],
-    [undefined, true, 0],
-    ['Chatra', true, 0],
-    ['Pakur', true, 0],
-    // Two of the board's buses were found gone later, and one is waiting to be sent.
-    ['Dumka', true, 214],
-    ['Dumka', true, 1],
-    ['Pakur', true, 2],
-    ['Latehar', false, 1],
-  ]);
-  expect(answers.at(-1).legs[0].route).toMatchObject({
-    operatorName: 'माँ Travels',
-    stops: [{ time: '09:00' }, { isUntimed: true }, { time: '12:00' }],
-  });
+test('what version 1.1.0 stored opens whole, and again after a restart', async () => {
+  const expectAllOfIt = (store) => {
+    const onHome = store.get(homeSearchesState);
+    const answers = [...onHome, typed('Latehar', 'Balumath')].map(store.answer);
+    expect(answers.map(({ from, isWhole, legs }) => [from?.name, isWhole, legs.length])).toEqual([
+      // A third bus was stored under another spelling. Until a check, there may be more.
+      ['Dumka', true, 2],
+      ['Deoghar', true, 0],
+      ['Gumla', false, 229],
+      [undefined, true, 0],
+      ['Chatra', true, 0],
+      ['Pakur', true, 0],
+      // Two of the board's buses were found gone later, and one is waiting to be sent.
+      ['Dumka', true, 214],
+      ['Latehar', false, 1],
+    ]);
+    expect(answers.at(-1).legs[0].route).toMatchObject({
+      operatorName: 'माँ Travels',
+      stops: [{ time: '09:00' }, { isUntimed: true }, { time: '12:00' }],
+    });
+    const journeys = readConnections(
+      store.get(atoms.savedTimetableState),
+      journeysQuery(onHome[5])
+    );
+    expect(journeys).toMatchObject({ isWhole: true, connections: { length: 1 } });
+  };
 
-  await store.run(() => {});
-  expect(Object.fromEntries(await disk.entries())).toEqual(storedByThirdRelease);
+  await AsyncStorage.multiSet(Object.entries(storedByThirdRelease));
+  const store = await launchAndSettle();
+  expectAllOfIt(store);
+  expectAllOfIt(await store.restart());
 });

@@ -229,6 +229,7 @@ test("a whole answer is the server's at the time that it claims, and within five
       seed: Number(process.env.MODEL_SEED ?? 13),
       numRuns: Number(process.env.MODEL_RUNS ?? 12),
       endOnFailure: true,
+      includeErrorInReport: true,
     }
   );
   expect(seen.whole).toBeGreaterThan(500);

@@ -68,7 +68,9 @@ export const wordsInView = (page) =>
       const range = document.createRange();
       range.selectNodeContents(node);
       const { top, width } = range.getBoundingClientRect();
-      return width > 0 && top < window.innerHeight;
+      return (
+        width > 0 && top < window.innerHeight && !node.parentElement.closest('[aria-hidden=true]')
+      );
     };
     return [...document.querySelectorAll('#root *')]
       .flatMap((element) => [...element.childNodes])

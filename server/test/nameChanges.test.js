@@ -219,8 +219,8 @@ test('a town that was made a stop is not brought back by a new stop in it, but c
 });
 
 test("a stop's old name is still offered, and its own name is no new one", async (t) => {
-  const { change, suggested } = await start(t, bus('Tower, Dumka 07:00', 'Godda 09:00'));
+  const { change, preview, suggested } = await start(t, bus('Tower, Dumka 07:00', 'Godda 09:00'));
   await change(stop('Tower', 'Dumka'), stop('Kashmere Gate', 'Dumka'));
   assert.deepEqual(await suggested('tower'), ['Kashmere Gate 1']);
-  assert.equal((await change(city('Godda'), city('Godda'))).error.problem, 'names.unchanged');
+  assert.equal((await preview(city('Godda'), city('Godda'))).error.problem, 'names.unchanged');
 });

@@ -57,7 +57,7 @@ export const findBoard = async (db, text, query) => {
       end: from,
     }));
   const fields = { from: from?.target ?? null, ...others };
-  if (query.spellings) fields.movedPlaces = await findMovedPlaces(db, [from]);
+  if (query.spellings) fields.movedPlaces = await findMovedPlaces(db, from?.target.city ?? text);
   const tooLarge = from && !query.stand && (await findTooLarge(db, from, query.maxBytes));
   return tooLarge ? { fields: { ...fields, tooLarge } } : { from, fields };
 };

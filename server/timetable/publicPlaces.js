@@ -1,6 +1,6 @@
 // Places as replies give them: with their town's spellings, and what they were moved from.
 
-import { groupBy, STATES } from '@local-bus-timetable/rules';
+import { groupBy, normalizeName, STATES } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
 import { reusable } from '../database/reusable.js';
@@ -55,17 +55,24 @@ export const findPublicPlaces = async (db, ids) => {
   return rows;
 };
 
-const selectMovedOut = reusable(
-  (itemsOf) => sql`
-    select distinct later."id" from "places" former cross join "places" later
-    where former."cityNumber" in (${itemsOf('cities', 'integer')}) and former."movedTo" is not null
-      and later."number" = former."movedTo" and later."cityNumber" <> former."cityNumber"
-    order by later."id"`
-);
+const selectMovedOut = reusable(sql`
+  select distinct later."id"
+  from "cities" named cross join "cities" own cross join "cities" cross join "places" former
+    cross join "places" later
+  where named."normalizedName" in (${'from'}, ${'to'})
+    and own."number" = coalesce(named."movedTo", named."number") and cities."townNumber" = own."townNumber"
+    and former."cityNumber" = cities."number" and former."movedTo" is not null
+    and later."number" = former."movedTo" and later."cityNumber" <> cities."number"
+  order by later."id" limit 200`);
 
-/** What became of the stops that have left these ends' towns, since none of their buses is there to say. */
-export const findMovedPlaces = async (db, ends) => {
-  const cities = ends.flatMap((end) => end?.cities.map(({ cityNumber }) => cityNumber) ?? []);
-  const ids = (await selectMovedOut(db, { cities: JSON.stringify(cities) })).map(({ id }) => id);
-  return ifAny(ids) && (await findPublicPlaces(db, ids)).map(({ place }) => place);
+/** What became of the stops that have left towns of these names, since none of their buses is there to say. */
+export const findMovedPlaces = async (db, from, to = from) => {
+  const rows = await selectMovedOut(db, { from: normalizeName(from), to: normalizeName(to) });
+  if (rows.length === 0) return undefined;
+  return (
+    await findPublicPlaces(
+      db,
+      rows.map(({ id }) => id)
+    )
+  ).map(({ place }) => place);
 };

@@ -37,7 +37,10 @@ const countFromOtherStops = async (db, from, to, query) => {
 export const findSearch = async (db, query) => {
   const { from, to, fields } = await findEnds(db, query);
   if (fields.choices) return { fields };
-  if (!query.spellings) {
+  if (query.spellings) {
+    const names = [from?.target.city ?? query.from, to?.target.city ?? query.to];
+    fields.movedPlaces = await findMovedPlaces(db, ...names);
+  } else {
     const sides = [
       { text: query.from, state: query.fromState, end: from },
       { text: query.to, state: query.toState, end: to },
@@ -45,7 +48,6 @@ export const findSearch = async (db, query) => {
     Object.assign(fields, await findOtherSpellings(db, ...sides));
   }
   if (!from || !to) return { fields };
-  if (query.spellings) fields.movedPlaces = await findMovedPlaces(db, [from, to]);
   // Within one town, "other stops" would take in buses that go the other way.
   const hasOtherStops =
     (from.placeNumbers || to.placeNumbers) && cityKey(from.target) !== cityKey(to.target);

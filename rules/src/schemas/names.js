@@ -17,22 +17,23 @@ const storedName = z.string({ error: 'Give the name as it is stored.' }).max(LIM
 
 export const newNameSchema = newPlaceSchema.extend({ kind: kindField }).transform(asMeant);
 
-/** The body of POST /moderation/names and of its preview. */
-export const nameChangeBodySchema = z
-  .object(
-    {
-      from: newPlaceSchema
-        .extend({ kind: kindField, name: storedName, city: storedName })
-        .transform(asMeant),
-      to: newNameSchema,
-      isMerge: z.boolean({ error: 'Give true or false.' }).default(false),
-    },
-    { error: 'Send `from` and `to` as a JSON object.' }
-  )
-  .refine(
-    ({ from, to }) => ['name', 'city', 'state'].some((field) => from[field] !== to[field]),
-    PROBLEMS.names.unchanged
-  );
+/** The body of POST /moderation/names. */
+export const nameChangeBodySchema = z.object(
+  {
+    from: newPlaceSchema
+      .extend({ kind: kindField, name: storedName, city: storedName })
+      .transform(asMeant),
+    to: newNameSchema,
+    isMerge: z.boolean({ error: 'Give true or false.' }).default(false),
+  },
+  { error: 'Send `from` and `to` as a JSON object.' }
+);
+
+/** Only the preview refuses this: after a lost reply, the change itself may be a repeat. */
+export const namePreviewBodySchema = nameChangeBodySchema.refine(
+  ({ from, to }) => ['name', 'city', 'state'].some((field) => from[field] !== to[field]),
+  PROBLEMS.names.unchanged
+);
 
 /** `repeatedOn` has the ids of some routes that would call at one stop twice, which forbids it. */
 export const nameChangeReplySchema = z.object({

@@ -2,6 +2,7 @@ import {
   decisionReplySchema,
   nameChangeBodySchema,
   nameChangeReplySchema,
+  namePreviewBodySchema,
   pairsReplySchema,
   partingBodySchema,
 } from '@local-bus-timetable/rules';
@@ -21,25 +22,31 @@ export default async (app, context) => {
       await write(context, settleSpellings).catch(context.health.noteError);
   });
 
-  const serve = (path, summary, act) =>
+  const serve = (path, summary, body, act) =>
     app.post(
       path,
       forModerators(context.db, {
         summary,
-        body: nameChangeBodySchema,
+        body,
         response: replies(nameChangeReplySchema),
       }),
-      async ({ body }) => {
-        const { isMerge, from, to, buses, repeatedOn } = await act(body);
+      async (request) => {
+        const { isMerge, from, to, buses, repeatedOn } = await act(request.body);
         return { isMerge, from, to, buses, repeatedOn };
       }
     );
 
-  serve('/moderation/names/preview', 'What a rename or a merge would do', (body) =>
-    planChange(context.db, body)
+  serve(
+    '/moderation/names/preview',
+    'What a rename or a merge would do',
+    namePreviewBodySchema,
+    (body) => planChange(context.db, body)
   );
-  serve('/moderation/names', 'Rename a place or a city, or merge it into another', (body) =>
-    writeRoutes(context, (change) => changeName(change, body))
+  serve(
+    '/moderation/names',
+    'Rename a place or a city, or merge it into another',
+    nameChangeBodySchema,
+    (body) => writeRoutes(context, (change) => changeName(change, body))
   );
 
   app.get(

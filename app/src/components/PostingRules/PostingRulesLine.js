@@ -27,7 +27,7 @@ const PostingRulesLine = () => {
         </Text>
       </Touchable>
       {isOpen && (
-        <Dialog title={title} dismissLabel={t('about.close')} onDismiss={() => setIsOpen(false)}>
+        <Dialog title={title} dismissLabel={t('common.close')} onDismiss={() => setIsOpen(false)}>
           <View style={styles.rules}>
             {rules.map((rule) => (
               <Text key={rule}>{rule}</Text>

@@ -65,30 +65,34 @@ const LongList = ({
   }, [resetKey]);
 
   const anchor = useFallbackAnchor(list);
-  const keySought = useRef();
-  const indexSought = () =>
-    list.current.props.data.findIndex(({ key }) => key === keySought.current);
-  const scrollToKey = async (key) => {
-    keySought.current = key;
-    if (indexSought() > 0) await list.current.scrollToIndex({ index: indexSought() });
-    keySought.current = undefined;
+  const sought = useRef();
+  const indexOf = ({ key }) => list.current.props.data.findIndex((item) => item.key === key);
+
+  const scrollTo = async (place) => {
+    sought.current = place;
+    if (indexOf(place) > 0)
+      await list.current.scrollToIndex({ index: indexOf(place), viewOffset: place.past });
+    sought.current = undefined;
   };
-  useImperativeHandle(ref, () => ({ scrollToKey }));
+  useImperativeHandle(ref, () => ({ scrollToKey: (key) => scrollTo({ key, past: 0 }) }));
 
   const returnToBookmark = () => {
     const marked = bookmarkRef?.current;
-    if (marked && marked.resetKey === resetKey && list.current) scrollToKey(marked.key);
+    if (marked && marked.resetKey === resetKey && list.current) scrollTo(marked);
   };
-  const onScroll = () => {
+
+  const onScroll = ({ nativeEvent }) => {
     anchor.onScroll();
-    if (bookmarkRef && list.current)
-      bookmarkRef.current = { resetKey, key: items[list.current.getFirstVisibleIndex()]?.key };
+    const index = bookmarkRef && list.current?.getFirstVisibleIndex();
+    if (!items[index]) return;
+    const past = nativeEvent.contentOffset.y - list.current.getLayout(index).y;
+    bookmarkRef.current = { resetKey, key: items[index].key, past };
   };
 
   // FlashList aims once, from guessed heights, and the rows above change as they are measured.
   const onLaidOut = () => {
-    const row = keySought.current && list.current?.getLayout(indexSought());
-    if (row) list.current.scrollToOffset({ offset: row.y, animated: false });
+    const row = sought.current && list.current?.getLayout(indexOf(sought.current));
+    if (row) list.current.scrollToOffset({ offset: row.y + sought.current.past, animated: false });
     anchor.onCommitLayoutEffect();
   };
 

@@ -1,4 +1,4 @@
-import { toTime } from '@local-bus-timetable/rules';
+import { stopsOf, toTime } from '@local-bus-timetable/rules';
 
 import { followMoves } from '@/state/actions/moves';
 import { nowState, savedTimetableState } from '@/state/atoms';
@@ -21,10 +21,19 @@ const withoutMissing = (timetable, query, list) => {
   // A bus drops out of the journeys when a better one is added, and is not gone for that.
   if (!list.isWhole || list.fields.choices || list.fields.tooLarge || query.kind === 'journeys')
     return timetable;
-  const meaning = asMeant(query, list.fields);
   const listed = new Set(list.packs.flatMap(routesOf).map(({ id }) => id));
-  const shown = readBuses(timetable, meaning).legs.map(({ route }) => route);
-  const missing = shown.filter(({ id }) => !listed.has(id));
+  const { legs, placesById } = readBuses(timetable, asMeant(query, list.fields));
+  // The list says nothing of a spelling that the server no longer counts as its town's.
+  const isCovered = (leg) => {
+    const { boardAt, alightAt } = stopsOf({ ...leg, ...leg.boardings[0] }, placesById);
+    return Object.entries({ from: boardAt, to: alightAt }).every(
+      ([side, { spellings }]) =>
+        !query[side] || `${spellings}` === `${list.fields[side]?.spellings}`
+    );
+  };
+  const missing = legs
+    .filter((leg) => !listed.has(leg.route.id) && isCovered(leg))
+    .map(({ route }) => route);
   return withGoneRoutes(timetable, missing, list);
 };
 

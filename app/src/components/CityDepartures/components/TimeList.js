@@ -31,6 +31,16 @@ const useSteadyTime = (time) => {
   return next;
 };
 
+/** A row stands for the bus's next run, so midnight, which only changes its section, leaves her there. */
+const keyedByRun = (item) => {
+  if (!item.row) return item;
+  const { departure, isUnderEarlier } = item.row;
+  return {
+    ...item,
+    key: `${departure.route.id} ${departure.serviceDay + (isUnderEarlier ? 1 : 0)}`,
+  };
+};
+
 /** Each bus once, in clock order: all the board's, or those that reach what "Going to" has `found`. */
 const TimeList = ({ buses, found, rowProps, header, resetKey, ...listProps }) => {
   const { placesById, time } = rowProps;
@@ -41,13 +51,14 @@ const TimeList = ({ buses, found, rowProps, header, resetKey, ...listProps }) =>
   );
   const answer = useMemo(() => answerFor(legs, steady), [legs, steady]);
   const items = useMemo(
-    () => [
-      ...sectionItems('upcoming', chosenDay(steady), answer.upcoming, {
-        countsDown: buses.isWhole,
-      }),
-      ...sectionItems('earlier', earlierTitle(steady), answer.earlier, { isUnderEarlier: true }),
-      ...sectionItems('otherDays', t('results.otherDays'), answer.otherDays),
-    ],
+    () =>
+      [
+        ...sectionItems('upcoming', chosenDay(steady), answer.upcoming, {
+          countsDown: buses.isWhole,
+        }),
+        ...sectionItems('earlier', earlierTitle(steady), answer.earlier, { isUnderEarlier: true }),
+        ...sectionItems('otherDays', t('results.otherDays'), answer.otherDays),
+      ].map(keyedByRun),
     [answer, steady, buses.isWhole]
   );
 

@@ -66,7 +66,7 @@ const HomeBar = () => {
       {isMenuOpen && (
         <MenuDialog
           title={t('home.menu')}
-          dismissLabel={t('home.close')}
+          dismissLabel={t('common.close')}
           onDismiss={() => setIsMenuOpen(false)}
           options={[
             link(t('home.addRoute'), 'plus', 'RouteForm'),

@@ -22,7 +22,7 @@ const AlertsCard = () => {
     await enable();
     setIsAsking(false);
   };
-  const action = status === 'waiting' ? t('notices.tryAgain') : t('notices.enable');
+  const action = status === 'waiting' ? t('common.tryAgain') : t('notices.enable');
 
   return (
     <Card padded style={styles.card}>

@@ -18,6 +18,7 @@ export const UPGRADES = {
       ...(twins.length > 0 && { isWhole: false, version: undefined }),
     }),
   ],
+  'timetable/routes': [({ page, ...routes }) => ({ ...routes, pack: page })],
 };
 
 const upgradesOf = (key) => UPGRADES[key.split('/', 2).join('/')] ?? [];
