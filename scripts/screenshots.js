@@ -25,7 +25,7 @@ await page.route('**/*', async (route) => {
 const open = async (link) => {
   await page.goto(link);
   await page
-    .getByTestId(/^(departure-row|main-town)$/)
+    .getByTestId(/^(departure-row|destination-group)$/)
     .first()
     .waitFor();
 };
@@ -47,7 +47,11 @@ await shoot('route-detail');
 await page.goBack();
 await page.getByRole('button', { name: 'Pin this search' }).click();
 await page.goto('/');
-await page.getByText('Checked just now').waitFor();
+await page
+  .getByTestId('pinned-search')
+  .getByText(/last\s/)
+  .nth(1)
+  .waitFor();
 await shoot('home');
 await page.getByRole('button', { name: /^Change the language/ }).click();
 await page.mouse.move(0, 0);

@@ -114,7 +114,7 @@ const WEIGHTS = {
   search: 24,
   remove: 4,
   undo: 4,
-  pin: 6,
+  pin: 9,
   unpin: 3,
   restart: 3,
   flipDisk: 2,
