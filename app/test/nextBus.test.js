@@ -46,7 +46,7 @@ test('a late bus that has a second stand is plainly the same bus, and each late 
   await comeBackAt('08:46');
   expect(
     screen.getByText(
-      '8:40 AM was due 6 min ago at Bus Stand, and may be late. It reaches Tin Bazar 8:50 AM'
+      '8:40 AM was due 6 min ago at Bus Stand, and may be late. Then Tin Bazar, 8:50 AM'
     )
   ).toBeTruthy();
   await comeBackAt('08:52');

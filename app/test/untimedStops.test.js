@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { refreshList } from '@/state/actions/checks';
 import { saveRoute } from '@/state/actions/contributions';
 
-import { phone, withPhoneAndServer } from './support/phone';
+import { phone, spoken, withPhoneAndServer } from './support/phone';
 import { server } from './support/server';
 import { launchStore, typed } from './support/store';
 import { bus } from '../../rules/test/support/bus';
@@ -91,4 +91,19 @@ test('no screen gives a stand-in time as the time at an untimed stop', async () 
     await phone.restart(link);
     await expectOnlyAsBound();
   }
+});
+
+test('buses that may have passed are not listed as later, nor above the next in a town', async () => {
+  await server.seed(
+    ...['05:00', '06:00', '07:00', '08:00'].map((time) =>
+      bus(`Bolpur ${time} > Labpur ? > Kandi ?`)
+    )
+  );
+  const rowTimes = () => spoken('departure-row').map((row) => row.match(/\d+:00/)[0]);
+  await phone.launch('/results?from=Labpur&to=Kandi');
+  await screen.findByText('Set out earlier, and may still come');
+  expect(rowTimes()).toEqual(['8:00', '5:00', '6:00']);
+  await phone.restart('/city/Labpur');
+  await screen.findByText('2 earlier today');
+  expect(rowTimes()).toEqual(['7:00', '8:00']);
 });

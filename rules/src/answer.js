@@ -16,6 +16,7 @@ export const LATE_MINUTES = 15;
 /** A bus this near is counted down to, and is preferred to one whose time is not known. */
 export const SOON_MINUTES = 60;
 
+const IMMINENT_MINUTES = 10;
 const CHANGE_AFTER_MINUTES = 120;
 const FOLLOWING = 2;
 
@@ -66,6 +67,7 @@ export const justDueOf = (leg, now) => {
  * - `justDue`: those that may only be late. `mayStillCome`: the last untimed one to have set out.
  * - `last`: the last listed on that day.
  * - `upcoming`, `earlier` and `otherDays`: each leg in just one of them.
+ * - `later` and `setOut`: the upcoming but for `next`, parted by whether they may have passed.
  * - `needsChange`: whether the wait is long enough to look for a journey with one change.
  */
 export const answerFor = (legs, { now, start = now }) => {
@@ -83,10 +85,10 @@ export const answerFor = (legs, { now, start = now }) => {
   const upcoming = departures.filter((departure) => isUpcoming(departure, start));
 
   const next = chooseNext(departures, start);
-  const setOut = upcoming.findLast(({ sortsAt }) => sortsAt < start);
+  const setOut = upcoming.filter(({ sortsAt }) => sortsAt < start);
   const justDue =
     start === now ? legs.flatMap((leg) => justDueOf(leg, now) ?? []).sort(byTime) : [];
-  const isNamed = [next, ...justDue].some((each) => each?.route === setOut?.route);
+  const isNamed = [next, ...justDue].some((each) => each?.route === setOut.at(-1)?.route);
   const firstSure = departures.find(({ sortsAt }) => sortsAt >= start);
   return {
     count: legs.length,
@@ -95,14 +97,19 @@ export const answerFor = (legs, { now, start = now }) => {
     nextVerified:
       next && !isVerified(next) ? chooseNext(departures.filter(isVerified), start) : undefined,
     justDue,
-    mayStillCome: isNamed ? undefined : setOut,
+    mayStillCome: isNamed ? undefined : setOut.at(-1),
     last: findLast(upcoming, start),
     upcoming,
+    later: upcoming.slice(setOut.length).filter((each) => each !== next),
+    setOut: setOut.filter((each) => each !== next),
     earlier,
     otherDays,
     needsChange: !firstSure || firstSure.sortsAt - start > CHANGE_AFTER_MINUTES,
   };
 };
+
+/** So near that a late bus before it hardly matters. */
+export const isImminent = ({ leavesAt }, now) => leavesAt - now <= IMMINENT_MINUTES;
 
 /** One of an answer's groups as Results lists it: [verified, unverified]. */
 export const byTrust = (departures) => [

@@ -1,5 +1,5 @@
 // What compares and sorts departures stays inside, so that no screen can work out an answer of its own.
-export { answerFor, byTrust, LATE_MINUTES } from './answer.js';
+export { answerFor, byTrust, isImminent, LATE_MINUTES } from './answer.js';
 export { isTimed, isVerified } from './departures.js';
 
 export * from './board.js';

@@ -124,7 +124,12 @@ export const spellingLabel = (departure, placesById) => {
 const DUE_NAMED = 3;
 
 /** "8:15 AM was due 7 min ago, and may be late". On a board, each bus is named `byDestination`. */
-export const justDueLabel = (justDue, placesById, now, { byDestination, ...options } = {}) => {
+export const justDueLabel = (
+  justDue,
+  placesById,
+  now,
+  { byDestination, isBrief, ...options } = {}
+) => {
   const nameOf = (departure) => {
     const time = clockTime(departure.leavesAt);
     return byDestination
@@ -141,7 +146,7 @@ export const justDueLabel = (justDue, placesById, now, { byDestination, ...optio
   const [stand, nextStand] = [due, due.onward].map((each) =>
     placeName(stopsOf(each, placesById).boardAt)
   );
-  return t('departure.due.onward', {
+  return t(isBrief ? 'departure.due.atStand' : 'departure.due.onward', {
     ...values,
     stand,
     nextStand,

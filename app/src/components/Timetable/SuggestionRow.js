@@ -9,7 +9,7 @@ const describeBuses = (count) => (count === 0 ? t('picker.noBusesYet') : t('bus.
 const SuggestionRow = ({ suggestion, note, onPress }) => {
   const { kind, buses, isUncounted, otherName } = suggestion;
   const [name, state] = [placeName(suggestion), stateName(suggestion.state)];
-  // The spelling that was entered tells a town from its twin in Hindi.
+  // The spelling that was entered tells a town from its namesake in Hindi.
   const aside = otherName ?? (name !== suggestion.name && suggestion.name);
   return (
     <ListRow

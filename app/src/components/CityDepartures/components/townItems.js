@@ -7,7 +7,7 @@ const LONG_TOWN = 6;
 
 /** An open place's rows as Results has them, and its links. With none to come, all are shown. */
 const busItems = (place, extent, time) => {
-  const { next, last, upcoming, earlier, otherDays } = answerFor(legsTo(place), time);
+  const { next, last, upcoming, setOut, earlier, otherDays } = answerFor(legsTo(place), time);
   const rowsOf = (name, departures) =>
     sectionItems(`${place.key} ${name}`, null, byTrust(departures).flat(), {
       to: place.target,
@@ -20,13 +20,17 @@ const busItems = (place, extent, time) => {
       isLastListed: item.row.departure === last,
     }));
   const showsAll = extent === 'all' || upcoming.length === 0;
-  const rows = rowsOf('upcoming', upcoming);
-  const others = showsAll ? [...rowsOf('earlier', earlier), ...rowsOf('otherDays', otherDays)] : [];
+  const rows = rowsOf(
+    'upcoming',
+    upcoming.filter((each) => !setOut.includes(each))
+  );
+  const before = [...earlier, ...setOut];
+  const others = showsAll ? [...rowsOf('earlier', before), ...rowsOf('otherDays', otherDays)] : [];
   const links = {
     type: 'links',
     key: `${place.key} links`,
     place,
-    hidden: showsAll ? 0 : earlier.length + otherDays.length,
+    hidden: showsAll ? 0 : before.length + otherDays.length,
     areEarlierToday: time.isNow && otherDays.length === 0,
   };
   const items = rows.length > LONG_TOWN ? [links, ...others, ...rows] : [...rows, ...others, links];

@@ -69,7 +69,7 @@ const describeSearch = ({ buses, answer, journeys, changes, routes, usualStand, 
   ].filter(Boolean);
   const footnote =
     search.to &&
-    (justDueLabel(answer.justDue, placesById, now, options) ||
+    (justDueLabel(answer.justDue, placesById, now, { ...options, isBrief: !options.spoken }) ||
       justDueLabel(journeys.justDue, journeys.placesById, now, {
         ...options,
         byDestination: true,

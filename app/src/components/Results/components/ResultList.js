@@ -58,9 +58,10 @@ const ResultList = ({ buses, answer, time }) => {
   const [usualStand, otherStand] = useMemo(() => standsOf(legs, placesById), [legs, placesById]);
   // Rows leave out the usual stand, so it is named once: on the card, or else over them.
   const sharedStand = standLabel(answer.next, placesById, usualStand) && fromLabel(usualStand);
-  const later = answer.upcoming.filter((departure) => departure !== answer.next);
+
   const items = [
-    ...groupItems('later', dotted(t('results.later'), chosenDay(time), sharedStand), later),
+    ...groupItems('later', dotted(t('results.later'), chosenDay(time), sharedStand), answer.later),
+    ...groupItems('setOut', t('results.setOut'), answer.setOut),
     ...groupItems('earlier', earlierTitle(time), answer.earlier),
     ...groupItems(
       'otherDays',
@@ -72,7 +73,7 @@ const ResultList = ({ buses, answer, time }) => {
 
   const sooner = (
     <SoonerUnverified
-      later={later}
+      later={answer.later}
       placesById={placesById}
       onPress={() => list.current.scrollToKey('later-unverified')}
     />
