@@ -18,6 +18,7 @@ import { launchStore, routeIds, typed } from './support/store';
 import storedByFirstRelease from './support/stored-1.0.0.json';
 import storedBySecondRelease from './support/stored-1.0.1.json';
 import storedByThirdRelease from './support/stored-1.1.0.json';
+import storedByFourthRelease from './support/stored-1.1.1.json';
 
 withPhoneAndServer();
 
@@ -196,4 +197,21 @@ test('what version 1.1.0 stored opens whole, and again after a restart', async (
   const store = await launchAndSettle();
   expectAllOfIt(store);
   expectAllOfIt(await store.restart());
+});
+
+test('what version 1.1.1 stored opens whole: a pin, a board going to a town, a stand, a draft and a vote', async () => {
+  await AsyncStorage.multiSet(Object.entries(storedByFourthRelease));
+  await phone.goOffline();
+  await phone.launch();
+  await screen.findByText(/to Gumla/);
+  expect([...spoken('pinned-search'), ...spoken('recent-search')]).toEqual([
+    'Pakur to Godda, 9:10 AM, Unverified, Last listed.',
+    'Godda to Pakur, 2:00 PM, Unverified, Last listed.',
+    'Dumka to Godda, 10:00 AM, Unverified, Last listed.',
+    'All buses from Ranchi, 9:00 AM, Unverified, from Khadgarha, to Gumla.',
+  ]);
+
+  await phone.restart('/contributions');
+  await screen.findByText(/माँ Travels/);
+  expect(screen.getByText('Vote up')).toBeVisible();
 });
