@@ -22,7 +22,7 @@ test('Results has six buses in view, in at most 70 words', async ({ page }) => {
     await lookUp(page, ...trip);
     await expect(shown(page, 'departure-row').nth(4)).toBeInViewport({ ratio: 1 });
     const words = await wordsInView(page);
-    console.log(trip, words.length);
+
     expect(words).toContain('Next');
     expect(words.length, words.join(' ')).toBeLessThanOrEqual(70);
   }
@@ -34,13 +34,15 @@ test('Home has a pinned trip and three recent searches in view, in at most 80 wo
   for (const trip of TRIPS) await lookUp(page, ...trip);
   await tap(page, 'Pin this search');
   await tap(page, 'Back');
+  await page.clock.fastForward('00:10');
+  await expect(page.getByText('Pinned to Home')).toBeHidden();
 
   await expect(shown(page, 'pinned-search')).toHaveText([/last\s\d/, /last\s\d/]);
   await expect(shown(page, 'recent-search').nth(2)).toBeInViewport({ ratio: 1 });
   const title = await page.getByRole('heading', { name: 'Local Bus Timetable' }).boundingBox();
   expect(title.height).toBeLessThan(30);
   const words = await wordsInView(page);
-  console.log(words.length);
+
   expect(words).toContain('Pinned');
   expect(words.length, words.join(' ')).toBeLessThanOrEqual(80);
 });

@@ -14,12 +14,6 @@ export const screenFor = ({ from, to, filters }) =>
     ? ['Results', { ...searchParams({ from, to }), ...filters }]
     : ['CityDepartures', { name: from.name, ...boardParams(from), ...filters }];
 
-/** A board's filter for one town. Without a town, each is undefined, which clears it. */
-export const goingToParams = (from, town) => {
-  const { to, toState, toKind } = town ? searchParams({ from, to: town }) : {};
-  return { to, toState, toKind };
-};
-
 /** The route form, starting from a search's places. Text that was only typed has no city. */
 export const formLink = ({ from, to }) => {
   const fields = (side, place) =>

@@ -11,7 +11,7 @@ export const formerNames = ({ kind }, { movedFrom = [], cityMovedFrom = [] }) =>
   (kind === 'city' ? cityMovedFrom : movedFrom).flatMap(({ city }) => city ?? []);
 
 /** Every name that means a target or a suggestion, and does not merely suggest it. */
-export const namesOf = (target) => {
+const namesOf = (target) => {
   const { kind, name, spellings = [], otherNames = [] } = target;
   const ofTown = kind === 'city' ? [...spellings, townInHindi(target) ?? name] : [];
   return [name, ...ofTown, ...otherNames];

@@ -19,7 +19,8 @@ const COLUMNS = Object.keys(HEADINGS);
 const NOTHING = /^([-–—?]*|n\/?a|nil|none|null)$/i;
 
 /** Lines within a cell are a list, as of Via's stops. */
-const tidyCell = (cell) => tidyName(cell.trim().replace(/\r?\n/g, ', ')).replace(NOTHING, '');
+const tidyCell = (cell) =>
+  tidyName(cell.normalize().trim().replace(/\r?\n/g, ', ')).replace(NOTHING, '');
 
 const columnOf = (cell) => {
   const heading = normalizeName(cell);

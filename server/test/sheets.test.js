@@ -70,6 +70,12 @@ test('a sheet gives the same trips however it is laid out and saved', async (t) 
   }
 });
 
+test('a trip is the same however its accents are stored', async (t) => {
+  const rows = ['NFC', 'NFD'].map((form) => `Dumka,Godda,07:30,${'Café Rath'.normalize(form)}`);
+  const { routes } = await load(t, 'a.csv', ['From,To,Time,Operator', ...rows].join('\n'));
+  assert.equal(routes.length, 1);
+});
+
 test('a refused row gets its number, its column and the cause, and the rest load', async (t) => {
   const refused = [
     ['Dumka,Godda,25:00', /Time: "25:00" can't be read/],

@@ -39,7 +39,7 @@ i18next.init({
 });
 
 /** India's grouping, in Latin digits in every language: 1,00,000. */
-export const withCommas = (number) => String(number).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+const withCommas = (number) => String(number).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
 
 i18next.services.formatter.add('number', withCommas);
 
