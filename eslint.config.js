@@ -56,6 +56,8 @@ export default defineConfig([
   { ignores: ['app/**'], extends: [node] },
   {
     settings: {
+      // Reading the libraries' exports takes most of a minute.
+      'import/ignore': ['node_modules/(?!@local-bus-timetable/)'],
       'import/resolver': {
         alias: {
           map: [['@', `${import.meta.dirname}/app/src`]],

@@ -31,6 +31,7 @@ i18next.init({
   fallbackLng: 'en',
   resources: LANGUAGES,
   initAsync: false,
+  nsSeparator: false,
   interpolation: {
     // React shows text as text.
     escapeValue: false,

@@ -7,11 +7,12 @@ export const TOUCH_SIZE = 48;
 
 const font = (fontSize, fontWeight) => ({ ...MD3LightTheme.fonts.default, fontSize, fontWeight });
 
-const fonts = {
-  // Paper's fixed line heights would clip Devanagari's vowel marks.
-  ...Object.fromEntries(
-    Object.entries(MD3LightTheme.fonts).map(([name, { lineHeight, ...rest }]) => [name, rest])
-  ),
+// Paper's fixed line heights would clip Devanagari's vowel marks.
+const fonts = Object.fromEntries(
+  Object.entries(MD3LightTheme.fonts).map(([name, { lineHeight, ...rest }]) => [name, rest])
+);
+
+export const TYPE = {
   hero: font(30, '700'),
   time: font(18, '700'),
   title: font(16, '700'),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, BackHandler, Linking } from 'react-native';
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
 
 import { diskIsIdle } from './disk';
 import { server } from './server';
@@ -37,6 +38,8 @@ export const phone = {
     await screen.findAllByRole('button');
   },
   quit: async () => {
+    // React finishes what it has deferred, as it would before any thumb could close the app.
+    await new Promise((resolve) => unstable_scheduleCallback(unstable_IdlePriority, resolve));
     await act(diskIsIdle);
     app?.unmount();
     app = undefined;

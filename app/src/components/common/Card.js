@@ -1,4 +1,4 @@
-import { Surface } from 'react-native-paper';
+import { View } from 'react-native';
 
 import { GUTTER, RADIUS } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
@@ -15,9 +15,7 @@ const useStyles = themedStyles((colors) => ({
 const Card = ({ isFirst = true, isLast = true, padded, style, ...props }) => {
   const styles = useStyles();
   return (
-    <Surface
-      elevation={0}
-      container
+    <View
       style={[
         styles.card,
         isFirst ? styles.first : styles.ruled,

@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
+import { TYPE } from '@/styles/theme';
 import themedStyles from '@/styles/themedStyles';
 
-const { shrink } = StyleSheet.create({ shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+});
 
 const useTones = themedStyles((colors) => ({
   plain: { color: colors.onSurface },
@@ -17,7 +20,7 @@ const useTones = themedStyles((colors) => ({
 
 /** `variant` is one of the theme's sizes, and `tone` a colour. */
 const Text = ({ variant = 'body', tone = 'plain', style, ...props }) => (
-  <PaperText variant={variant} style={[shrink, useTones()[tone], style]} {...props} />
+  <NativeText style={[styles.shrink, styles[variant], useTones()[tone], style]} {...props} />
 );
 
 export default Text;

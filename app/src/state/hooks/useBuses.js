@@ -33,19 +33,21 @@ const noteOpening = (store, search) => {
 
 /** The same for a search that she has opened, which becomes a recent one and is checked first. */
 export const useBuses = (search) => {
-  // A check redraws the screen, so it waits until the saved buses are drawn.
+  // Both redraw the screens, so they wait until the saved buses are drawn.
   const isDrawn = useDeferredValue(true, false);
   const buses = useSavedBuses(search, { isUrgent: true, isPaused: !isDrawn });
   const note = useAction(noteOpening);
 
-  const open = useEffectEvent(() => note(search));
-  useEffect(() => open(), []);
-
-  const refresh = useEffectEvent(buses.refresh);
+  const open = useEffectEvent(() => {
+    note(search);
+    buses.refresh();
+  });
   const mayCheck = isDrawn || buses.legs.length === 0;
   useEffect(() => {
-    if (mayCheck) refresh();
+    if (mayCheck) open();
   }, [mayCheck]);
+  const leave = useEffectEvent(() => mayCheck || note(search));
+  useEffect(() => () => leave(), []);
 
   return buses;
 };

@@ -1,6 +1,6 @@
 import { boardIndex, boardOf, filterBoard, tidyName, typedPlace } from '@local-bus-timetable/rules';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import ClockNotes from '@/components/Timetable/ClockNotes';
 import SavedNote from '@/components/Timetable/SavedNote';
@@ -54,7 +54,7 @@ const NotReached = ({ text, buses, onSearch }) => {
 const Departures = ({ buses, time, isByTime, onlyStand }) => {
   const { from: city, stand, legs, placesById } = buses;
   const [typed, setTyped] = useGoingTo(placesById);
-  const text = tidyName(useDeferredValue(typed));
+  const text = tidyName(typed);
   const board = useMemo(() => boardOf(legs, placesById, city), [legs, placesById, city]);
   const found = useMemo(() => filterBoard(board, text), [board, text]);
   const isUnreached =
