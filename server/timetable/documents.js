@@ -2,7 +2,7 @@
 
 import { sql } from 'kysely';
 
-import { fitInto, PAGE_BYTES } from './pages.js';
+import { BYTES, fitInto, PAGE_BYTES } from './pages.js';
 import { publicTrust } from './routeStore.js';
 import { reusable } from '../database/reusable.js';
 import { giveWay } from '../giveWay.js';
@@ -40,13 +40,13 @@ export const withDocuments = async (db, entries) => {
     .map((entry) => ({ ...entry, document: documents.get(entry.number) }));
 };
 
-/** The same, a page's worth at a time. Other requests get a turn in between. */
-export async function* inPieces(db, entries) {
-  for (let rest = entries; rest.length > 0;) {
-    const piece = fitInto(rest, PAGE_BYTES.later);
+/** The same, so many gzipped `bytes` at a time. Other requests get a turn in between. */
+export async function* inPieces(db, entries, bytes = PAGE_BYTES.later) {
+  for (let at = 0; at < entries.length;) {
+    if (at > 0) await giveWay();
+    const piece = fitInto(entries.slice(at, at + Math.ceil(bytes / BYTES.route)), bytes);
     yield await withDocuments(db, piece);
-    rest = rest.slice(piece.length);
-    if (rest.length > 0) await giveWay();
+    at += piece.length;
   }
 }
 

@@ -19,8 +19,10 @@ import {
 } from './pages.js';
 import { joinDocuments } from './replyTexts.js';
 
-async function* documentsInPieces(db, entries) {
-  for await (const piece of inPieces(db, entries)) {
+const GZIP_RATIO = 10;
+
+async function* documentsInPieces(db, entries, textBytes) {
+  for await (const piece of inPieces(db, entries, textBytes / GZIP_RATIO)) {
     if (piece.length > 0) yield joinDocuments(piece);
   }
 }
@@ -73,7 +75,7 @@ export const findRoutes = async (db, list, { cursor, startAt, pieceBytes }) => {
     return { documents: joinDocuments(await withDocuments(db, inTimeOrder(entries))) };
   }
   if (startAt) return findPage(db, entries, startPosition(parseTime(startAt)), PAGE_BYTES.first);
-  return { pieces: documentsInPieces(db, inTimeOrder(entries)) };
+  return { pieces: documentsInPieces(db, inTimeOrder(entries), pieceBytes) };
 };
 
 /** What every reply has besides. */
