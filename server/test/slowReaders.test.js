@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { Readable, Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
@@ -43,4 +43,16 @@ test('a crowd that reads a board with no compression all get the whole of it', a
     return (await reply.json()).routes.length;
   };
   assert.deepEqual(new Set(await Promise.all(times(300, read))), new Set([20]));
+});
+
+test('with no compression, a search as well as a board is made in small pieces', async (t) => {
+  const { app, seed } = await startApi(t);
+  const stops = (n) => times(20, (at) => `Tola ${n + at} 08:00`);
+  await seed(...times(100, (n) => bus('Dumka 07:00', ...stops(n), 'Godda 09:00')));
+  for (const url of ['/cities/Dumka/departures', '/routes?from=Dumka&to=Godda']) {
+    const reply = await app.inject({ url, payloadAsStream: true });
+    const sizes = [];
+    await finished(reply.stream().on('data', ({ length }) => sizes.push(length)));
+    assert.ok(sizes.length > 5 && Math.max(...sizes) < 40_000, `${url}: ${sizes}`);
+  }
 });
