@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import { rememberSearch } from '@/state/actions/recents';
@@ -42,7 +42,8 @@ export const useBuses = (search) => {
     note(search);
     buses.refresh();
   });
-  const mayCheck = isDrawn || buses.legs.length === 0;
+  const [hadNone] = useState(buses.legs.length === 0);
+  const mayCheck = isDrawn || hadNone;
   useEffect(() => {
     if (mayCheck) open();
   }, [mayCheck]);
