@@ -3,7 +3,7 @@
 import { stopMinute } from '@local-bus-timetable/rules';
 
 import { renewEditVersion, renewVersions } from './versions.js';
-import { inChunks } from '../database/chunks.js';
+import { inChunks, insertRows } from '../database/chunks.js';
 
 const NOT_LISTED = {
   firstStop: null,
@@ -12,8 +12,6 @@ const NOT_LISTED = {
   firstMinute: null,
   lastMinute: null,
 };
-
-const REPLACED_COLUMNS = [...Object.keys(NOT_LISTED), 'changeNumber', 'editNumber'];
 
 /** By city number. A hidden route calls nowhere. */
 const callsOf = ({ status, stops }, placesById) => {
@@ -59,18 +57,7 @@ export const logEdits = async (change, edits, placesById) => {
       rows.push({ cityNumber, routeNumber: after.number, ...call, ...stamp });
     }
   }
-  await inChunks(rows, (chunk) =>
-    change.db
-      .insertInto('cityCalls')
-      .values(chunk)
-      .onConflict((row) =>
-        row
-          .columns(['cityNumber', 'routeNumber'])
-          .doUpdateSet(({ ref }) =>
-            Object.fromEntries(REPLACED_COLUMNS.map((name) => [name, ref(`excluded.${name}`)]))
-          )
-      )
-  );
+  await insertRows(change.db, 'cityCalls', rows, ['cityNumber', 'routeNumber']);
   await renewCities(change, callsOfRoutes, { editNumber: change.number });
   await renewEditVersion(change);
 };
