@@ -73,6 +73,15 @@ test('a bus that has left its first stand says which stand its time is for', asy
   ]);
 });
 
+test("a stand that has only its town's name is not named", async () => {
+  await server.seed(
+    ...daily('Ranchi', 'Ramgarh', ['07:00']),
+    ...daily('Khadgarha, Ranchi', 'Ramgarh', ['08:00', '09:00'])
+  );
+  await visit('Ranchi', 'Ramgarh');
+  await expectSpoken('recent-search', [/7:00 AM, in 10 minutes, Verified, then 8:00 AM/]);
+});
+
 test('unpinning has Undo, and a sixth pin is refused', async () => {
   const towns = ['Ara', 'Bero', 'Chas', 'Gola', 'Itki', 'Jama'];
   for (const town of towns) await visit('Dumka', town);
@@ -138,7 +147,7 @@ test('a pull checks Home now, and so does a tap on the offline tag', async () =>
   await screen.findByText('Offline – cached data · saved 2 months ago');
   await server.mend();
   await tap(/^Offline/);
-  await waitFor(() => expect(screen.queryByText(OFFLINE_TAG)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(OFFLINE_TAG)).not.toBeOnTheScreen());
 });
 
 test('a board comes back with its stand, for the present moment and for any town', async () => {

@@ -133,12 +133,17 @@ test('an untimed stop is given the times around it, and never one of its own', a
 
 test('on a busy untimed road, the next bus is the first that cannot have passed', async () => {
   await server.seed(
-    ...['11:05', '13:35', '14:10'].map((time) => bus(`Bolpur ${time} > Labpur ? > Kandi ?`))
+    ...['11:05', '13:35', '14:10', '15:00'].map((time) =>
+      bus(`Bolpur ${time} > Labpur ? > Kandi ?`)
+    )
   );
   phone.setClock('2027-01-06 14:00');
   await open('Labpur', 'Kandi');
   expect(spoken('next-bus')[0]).toMatch(/^Next bus, After 2:10 PM from Bolpur/);
   expect(screen.getByText('May still come: After 1:35 PM from Bolpur')).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^After 3:00\sPM from Bolpur/ })).toHaveTextContent(
+    /^After 3:00\sPM.*from Bolpur/
+  );
 });
 
 test('after midnight, an arrival that night is not put on the next day', async () => {

@@ -93,8 +93,15 @@ export const followingLabel = ({ next, following }, now, { spoken } = {}) => {
 
 export const fromLabel = (stand) => t('departure.from', { stand: placeName(stand) });
 
-/** "from Booty More", unless that is the `usual` stand. */
-export const standLabel = (departure, placesById, usual) => {
+const saysOnlyItsTown = ({ name, city }) => name.split(',')[0] === city;
+
+/** "from Booty More", unless that is the `usual` stand. A town's bare name says nothing. */
+export const standLabel = (departure, placesById, usual) =>
+  !saysOnlyItsTown(stopsOf(departure, placesById).boardAt) &&
+  otherStandLabel(departure, placesById, usual);
+
+/** The same under a heading that names the `usual` stand, where silence would mean that one. */
+export const otherStandLabel = (departure, placesById, usual) => {
   const { boardAt } = stopsOf(departure, placesById);
   return !(usual && placeKey(usual) === placeKey(boardAt)) && fromLabel(boardAt);
 };

@@ -12,6 +12,8 @@ import {
   goneLabel,
   onwardName,
   spellingLabel,
+  otherStandLabel,
+  setsOutLabel,
   standLabel,
   timeLeft,
   whenLabel,
@@ -44,17 +46,19 @@ const DepartureRow = (props) => {
   const { destination } = stopsOf(departure, placesById);
 
   const when = whenLabel(departure, placesById);
+  const setsOut = setsOutLabel(departure, placesById);
   const arrival = arrivalTime(departure, time.now);
   const gone = goneLabel(departure, time.now);
   const left = countsDown && timeLeft(departure, time.now);
   const onward = onwardName(departure, placesById, to);
   const timing = dotted(dayLabel(departure, time), !isUnderEarlier && gone);
   const details = dotted(
-    standLabel(departure, placesById, usualStand),
+    (usualStand ? otherStandLabel : standLabel)(departure, placesById, usualStand),
     spellingLabel(departure, placesById),
     remark
   );
   const facts = dotted(
+    setsOut,
     timing,
     route.operatorName,
     onward && t('departure.to', { place: onward }),
@@ -82,7 +86,7 @@ const DepartureRow = (props) => {
         <Edge city={!gone && destination.city} />
         <Row spread>
           <Text variant={isTimed(departure) ? 'time' : 'title'} tone={gone ? 'muted' : 'plain'}>
-            {when}
+            {setsOut ? whenLabel(departure, placesById, 'short') : when}
             {arrival && <Text variant="small" tone="muted">{` →\u00a0${arrival}`}</Text>}
           </Text>
           <StatusBadge withScore route={route} />

@@ -1,4 +1,4 @@
-import { answerFor, cityKey, isImminent, legsTo, stopsOf } from '@local-bus-timetable/rules';
+import { answerFor, cityKey, isImminent, legsTo } from '@local-bus-timetable/rules';
 import { memo } from 'react';
 
 import AnswerRow from '@/components/Timetable/AnswerRow';
@@ -21,8 +21,6 @@ const nameOnBoard = (place, city) => {
     : `${placeLabel(place)}, ${stateName(place.state)}`;
 };
 
-const saysOnlyItsTown = ({ name, city }) => name.split(',')[0] === city;
-
 /** A reached place with its next bus. It works that out itself, so only the rows in view do. */
 const TownRow = (props) => {
   const { place, city, placesById, isWhole, time, usualStand } = props;
@@ -38,8 +36,7 @@ const TownRow = (props) => {
   const describe = (options) => {
     // One of these at most, so that the row keeps its height as the minutes pass.
     const facts = [
-      !saysOnlyItsTown(stopsOf(next, placesById).boardAt) &&
-        standLabel(next, placesById, usualStand),
+      standLabel(next, placesById, usualStand),
       justDue.length > 0 &&
         !isImminent(next, time.now) &&
         t('departure.due.short', { time: bareTime(justDue.at(-1).leavesAt) }),

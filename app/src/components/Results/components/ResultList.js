@@ -12,7 +12,7 @@ import Icon from '@/components/common/Icon';
 import ListRow from '@/components/common/ListRow';
 import LongList from '@/components/common/LongList';
 import SectionTitle from '@/components/common/SectionTitle';
-import { fromLabel, standLabel, whenLabel } from '@/data/departureWords';
+import { fromLabel, otherStandLabel, whenLabel } from '@/data/departureWords';
 import { chosenDay, earlierTitle } from '@/data/timeWords';
 import { t } from '@/data/translate';
 import { dotted } from '@/data/words';
@@ -57,7 +57,7 @@ const ResultList = ({ buses, answer, time }) => {
 
   const [usualStand, otherStand] = useMemo(() => standsOf(legs, placesById), [legs, placesById]);
   // Rows leave out the usual stand, so it is named once: on the card, or else over them.
-  const sharedStand = standLabel(answer.next, placesById, usualStand) && fromLabel(usualStand);
+  const sharedStand = otherStandLabel(answer.next, placesById, usualStand) && fromLabel(usualStand);
 
   const items = [
     ...groupItems('later', dotted(t('results.later'), chosenDay(time), sharedStand), answer.later),

@@ -1,5 +1,6 @@
 import { LIMITS, weekdayBit } from '@local-bus-timetable/rules';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
@@ -9,6 +10,8 @@ import FieldError from '@/components/form/FieldError';
 import TextField from '@/components/form/TextField';
 import { daysLabel, weekdayName } from '@/data/timeWords';
 import { t } from '@/data/translate';
+
+const styles = StyleSheet.create({ days: { rowGap: 6 } });
 
 const NameAndDays = ({ control }) => {
   const { field, fieldState } = useController({ control, name: 'daysOfService' });
@@ -24,7 +27,7 @@ const NameAndDays = ({ control }) => {
       <Text variant="small" tone="muted">
         {t('form.days', { days: daysLabel(field.value) || t('form.noDays') })}
       </Text>
-      <Row role="group" aria-label={t('form.daysOfService')}>
+      <Row role="group" aria-label={t('form.daysOfService')} style={styles.days}>
         {Array.from({ length: 7 }, (_, weekday) => {
           const runs = Boolean(field.value & weekdayBit(weekday));
           return (
