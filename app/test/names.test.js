@@ -69,7 +69,7 @@ describe('the spellings of one town', () => {
     await screen.findByText('Deoghar (2 buses) · Devghar (1 bus)');
     await tap(verdict);
     await tap(confirmation);
-    await waitFor(() => expect(screen.queryByTestId('pair')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('pair')).not.toBeOnTheScreen());
     const { routes } = await server.call('GET', '/routes?from=Dumka&to=Deoghar&spellings=true');
     expect(routes).toHaveLength(buses);
   });
