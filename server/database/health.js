@@ -14,6 +14,8 @@ const PATIENCE_MS = 50;
 const COUNTS_AS_FULL_MS = 60_000;
 
 export const DAMAGE_CODES = /^(SQLITE_(CORRUPT|NOTADB)|XX00[12])/;
+/** Another write held the lock for too long, which shows that writing works. */
+const LOCKED_CODES = /^(SQLITE_BUSY|55P03)/;
 const FULL_CODES = /^(SQLITE_FULL|53100)/;
 
 /** Adds one and takes it off again, since SQLite would skip a write that changes nothing. */
@@ -34,7 +36,7 @@ export const watchHealth = (db, log) => {
   let loggedCause;
 
   const runTrial = async () => {
-    trialError = await tryWriting(db).catch((error) => error);
+    trialError = await tryWriting(db).catch((error) => !LOCKED_CODES.test(error.code) && error);
     nextWriteAt = trialError ? 0 : performance.now() + TRIAL_WRITE_EVERY_MS;
     trial = undefined;
   };

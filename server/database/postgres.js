@@ -14,6 +14,8 @@ export const createDialect = (connectionString) => {
     max: 10,
     connectionTimeoutMillis: 5000,
     query_timeout: 30_000,
+    // Sooner, since a query that only we give up on would go on occupying its connection.
+    lock_timeout: 25_000,
     // A process that freezes in a write must not keep the other processes from writing.
     idle_in_transaction_session_timeout: 30_000,
   });

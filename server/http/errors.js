@@ -8,7 +8,7 @@ import { describeError } from '../log.js';
 import { Refusal, refusalOfIssues, unavailable } from '../refusal.js';
 
 const OUTAGE_CODES =
-  /^(SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|25006|25P03|53|57)/;
+  /^(SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|25006|25P03|53|55P03|57)/;
 const OUTAGE_MESSAGES =
   /^(Connection terminated|Query read timeout|timeout exceeded)|not queryable/;
 

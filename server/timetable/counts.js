@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import { inChunks } from '../database/chunks.js';
 
-const tally = (steps, numbers, step) =>
+const addSteps = (steps, numbers, step) =>
   numbers.forEach((number) => steps.set(number, (steps.get(number) ?? 0) + step));
 
 const addToColumn = async (change, table, column, steps) => {
@@ -24,24 +24,34 @@ const addToColumn = async (change, table, column, steps) => {
   }
 };
 
-/** `removed` and `added` are routes as they were before this write, and as they are after it. */
-export const updateCounts = async (change, { removed = [], added }, placesById) => {
-  const placeRoutes = new Map();
-  const cityRoutes = new Map();
-  const cityDepartures = new Map();
-  const count = ({ status, stops }, step) => {
+/** Gathers what a write does to the counts, so that each row is updated once. */
+export const createTally = () => {
+  const [placeRoutes, cityRoutes, cityDepartures] = [new Map(), new Map(), new Map()];
+  const count = ({ status, stops }, placesById, step) => {
     if (status === 'hidden') return;
     const places = stops.map(({ placeId }) => placesById.get(placeId));
     const placeNumbers = places.map(({ number }) => number);
     const cityNumbers = places.map(({ cityNumber }) => cityNumber);
-    tally(placeRoutes, placeNumbers, step);
-    tally(cityRoutes, new Set(cityNumbers), step);
-    tally(cityDepartures, new Set(cityNumbers.slice(0, -1)), step);
+    addSteps(placeRoutes, placeNumbers, step);
+    addSteps(cityRoutes, new Set(cityNumbers), step);
+    addSteps(cityDepartures, new Set(cityNumbers.slice(0, -1)), step);
   };
-  removed.forEach((route) => count(route, -1));
-  added.forEach((route) => count(route, 1));
+  return {
+    /** `removed` and `added` are routes as they were before this write, and as they are after it. */
+    add: ({ removed = [], added }, placesById) => {
+      removed.forEach((route) => count(route, placesById, -1));
+      added.forEach((route) => count(route, placesById, 1));
+    },
+    store: async (change) => {
+      await addToColumn(change, 'places', 'routeCount', placeRoutes);
+      await addToColumn(change, 'cities', 'routeCount', cityRoutes);
+      await addToColumn(change, 'cities', 'departureCount', cityDepartures);
+    },
+  };
+};
 
-  await addToColumn(change, 'places', 'routeCount', placeRoutes);
-  await addToColumn(change, 'cities', 'routeCount', cityRoutes);
-  await addToColumn(change, 'cities', 'departureCount', cityDepartures);
+export const updateCounts = (change, routes, placesById) => {
+  const tally = createTally();
+  tally.add(routes, placesById);
+  return tally.store(change);
 };

@@ -2,7 +2,7 @@ import { LIMITS, withStandInTimes } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
 import { logEdits } from './cityCalls.js';
-import { updateCounts } from './counts.js';
+import { createTally } from './counts.js';
 import { findPlaces } from './places.js';
 import { completed, removeRoute, updateRoute, withStops } from './routeStore.js';
 import { chunksOf, inChunks } from '../database/chunks.js';
@@ -49,6 +49,7 @@ export const replacePlaces = async (change, moves) => {
     db,
     moves.map(({ from }) => from)
   );
+  const tally = createTally();
   for (const chunk of chunksOf(numbers, ROUTES_AT_ONCE)) {
     const edits = [];
     for (const row of await db
@@ -70,9 +71,10 @@ export const replacePlaces = async (change, moves) => {
       db,
       [...removed, ...added].flatMap(({ stops }) => stops)
     );
-    await updateCounts(change, { removed, added }, placesById);
+    tally.add({ removed, added }, placesById);
     await logEdits(change, edits, placesById);
   }
+  await tally.store(change);
   for (const { from, to } of moves) {
     await db
       .updateTable('routeStops')

@@ -53,6 +53,24 @@ test('reads go on while more writes than there are connections wait for a long o
   assert.deepEqual([found.status, statusCounts(await votes)], [200, { 200: 25 }]);
 });
 
+test('a write that outlasts the wait for its lock gets the others a 503, and fails no check', async (t) => {
+  const url = await postgresDatabase(t);
+  const other = await startApi(t, { url });
+  const [route] = await other.seed(dumkaToDeoghar());
+  const impatient = new URL(url);
+  impatient.searchParams.set('lock_timeout', 20);
+  const { rider, install } = await startServer(t, { DATABASE_URL: impatient.href });
+  const replies = await write(other, async () => [
+    await rider.get('/health'),
+    await install().vote(route, 1),
+    await rider.get('/health'),
+  ]);
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [200, 503, 200]
+  );
+});
+
 test('while the database is away calls get a 503, and afterwards they work', async (t) => {
   const cable = await startCable(t, await postgresDatabase(t));
   const { rider, install, output } = await startServer(t, { DATABASE_URL: cable.url });
