@@ -9,6 +9,11 @@ const inTurn = pLimit(1);
  */
 export const giveWay = () => inTurn(() => setImmediate());
 
+const fewAtOnce = pLimit(2);
+
+/** Runs a slow query in its turn. A crowd of them would take all of PostgreSQL's connections. */
+export const runInTurn = (query) => fewAtOnce(() => giveWay().then(query));
+
 /** Each item, giving way in between. */
 export async function* givingWay(items) {
   for (const [index, item] of items.entries()) {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@local-bus-timetable/rules';
 import { sql } from 'kysely';
 
-import { choicesOf, findMeanings, findTownOf, giveWayAt } from './meanings.js';
+import { choicesOf, findMeanings, findTownOf, inTurnAt } from './meanings.js';
 import { BYTES, routeBytes } from './pages.js';
 import { findMovedPlaces } from './publicPlaces.js';
 import { reusable } from '../database/reusable.js';
@@ -32,11 +32,12 @@ const selectSize = reusable(
 /** What stands in for a town's board if that would take more than `maxBytes` to download. */
 const findTooLarge = async (db, from, maxBytes) => {
   if (!(from.routeCount * routeBytes({ stopCount: LIMITS.stopsMax }) > maxBytes)) return undefined;
-  await giveWayAt(from);
-  const numbers = from.cities.map(({ cityNumber }) => cityNumber);
-  const [{ buses, stops }] = await selectSize(db, { numbers: JSON.stringify(numbers) });
-  const bytes = buses * BYTES.route + stops * BYTES.stop;
-  return bytes > maxBytes ? { buses, bytes, stands: await findStands(db, numbers) } : undefined;
+  return inTurnAt([from], async () => {
+    const numbers = from.cities.map(({ cityNumber }) => cityNumber);
+    const [{ buses, stops }] = await selectSize(db, { numbers: JSON.stringify(numbers) });
+    const bytes = buses * BYTES.route + stops * BYTES.stop;
+    return bytes > maxBytes ? { buses, bytes, stands: await findStands(db, numbers) } : undefined;
+  });
 };
 
 /** The ends of the list of every bus that leaves a city, or one `stand`. A stop means its whole city. */

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 
 import { boardInPieces } from './documents.js';
 import { findChangedRoutes, findEntriesAt, findEntriesBetween } from './entries.js';
-import { giveWayAt } from './meanings.js';
+import { inTurnAt } from './meanings.js';
 import { earlierVersion, findChangeNumber, laterVersion } from './versions.js';
 import { createCache } from '../cache.js';
 import { reusable } from '../database/reusable.js';
@@ -23,8 +23,7 @@ const findChanges = async (db, { from, to = from, meaning }, since) => {
   if (!since.endsWith(meaning)) return null;
   const after = await findChangeNumber(db, since.slice(0, -meaning.length));
   if (after === undefined) return null;
-  await giveWayAt(from);
-  const routes = await findChangedRoutes(db, from, to, after);
+  const routes = await inTurnAt([from], () => findChangedRoutes(db, from, to, after));
   return routes.map(({ number, editNumber }) => ({ number, isEdited: editNumber > after }));
 };
 
@@ -65,8 +64,7 @@ export const createListFinder = (db) => {
     const { from, to = from, editVersion, meaning } = ends;
     if (Math.min(from.routeCount, to.routeCount) <= FEW_BUSES) return findEntries(db, ends);
     const entries = await cachedEntries(editVersion + meaning, () => findEntries(db, ends));
-    await giveWayAt(from, to);
-    return entries;
+    return inTurnAt([from, to], () => entries);
   };
 
   const listOf = (ends) => {

@@ -18,7 +18,7 @@ import { sql } from 'kysely';
 
 import { placeIdOf } from './places.js';
 import { reusable } from '../database/reusable.js';
-import { giveWay } from '../giveWay.js';
+import { runInTurn } from '../giveWay.js';
 
 /** A name such as "Bus Stand" fits thousands of stops. The busiest of the first so many are offered. */
 const MAX_NAMESAKES = 5000;
@@ -139,10 +139,9 @@ export const findMeanings = async (db, text, { state, kind, spellings }) => {
   return alike.length === 1 && (kind !== 'city' || isNameOf(text, alike[0].target)) ? alike : [];
 };
 
-/** Awaited before going through an end's buses, so that a crowd at a whole city takes turns. */
-export const giveWayAt = async (...ends) => {
-  if (ends.every((end) => end?.routeCount > MANY_BUSES)) await giveWay();
-};
+/** Runs `work` that goes through the ends' buses. A crowd at a whole city takes turns. */
+export const inTurnAt = (ends, work) =>
+  ends.every((end) => end?.routeCount > MANY_BUSES) ? runInTurn(work) : work();
 
 /** The whole town of an end. */
 export const findTownOf = async (db, end, { spellings }) => {

@@ -1,7 +1,7 @@
 import { cityKey } from '@local-bus-timetable/rules';
 
 import { findEntriesBetween } from './entries.js';
-import { choicesOf, findMeanings, findTownOf, giveWayAt } from './meanings.js';
+import { choicesOf, findMeanings, findTownOf, inTurnAt } from './meanings.js';
 import { findMovedPlaces } from './publicPlaces.js';
 import { findOtherSpellings } from '../names/otherSpellings.js';
 
@@ -25,8 +25,9 @@ export const findEnds = async (db, query) => {
 
 const countFromOtherStops = async (db, from, to, query) => {
   const towns = [await findTownOf(db, from, query), await findTownOf(db, to, query)];
-  await giveWayAt(...towns);
-  const all = towns.every(Boolean) ? await findEntriesBetween(db, ...towns) : [];
+  const all = towns.every(Boolean)
+    ? await inTurnAt(towns, () => findEntriesBetween(db, ...towns))
+    : [];
   // A write can come between the two queries.
   return {
     moreFromOtherStops: Math.max(0, all.length - (await findEntriesBetween(db, from, to)).length),
