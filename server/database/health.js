@@ -7,7 +7,7 @@ import { describeError } from '../log.js';
 /** Anyone may ask for a check, and each trial write costs a flush of the disk. */
 const TRIAL_WRITE_EVERY_MS = 5000;
 
-/** A trial write that is queued behind a long one tells nothing yet, and the last one stands. */
+/** A trial write that is queued behind a long one tells nothing yet. If the last worked, it stands. */
 const PATIENCE_MS = 50;
 
 /** A trial write is small, and can fit where a rider's did not. */
@@ -45,7 +45,7 @@ export const watchHealth = (db, log) => {
     if (performance.now() < failure.until) throw failure.error;
     await lastChangeNumber(db);
     if (performance.now() < nextWriteAt) return;
-    trial ??= Promise.race([runTrial(), sleep(PATIENCE_MS)]);
+    trial ??= nextWriteAt > 0 ? Promise.race([runTrial(), sleep(PATIENCE_MS)]) : runTrial();
     await trial;
     if (trialError) throw trialError;
   };
