@@ -103,7 +103,8 @@ export const standLabel = (departure, placesById, usual) =>
 /** The same under a heading that names the `usual` stand, where silence would mean that one. */
 export const otherStandLabel = (departure, placesById, usual) => {
   const { boardAt } = stopsOf(departure, placesById);
-  return !(usual && placeKey(usual) === placeKey(boardAt)) && fromLabel(boardAt);
+  const isNews = usual ? placeKey(usual) !== placeKey(boardAt) : !saysOnlyItsTown(boardAt);
+  return isNews && fromLabel(boardAt);
 };
 
 export const destinationName = (departure, placesById) =>

@@ -11,10 +11,9 @@ import {
   dayLabel,
   goneLabel,
   onwardName,
-  spellingLabel,
   otherStandLabel,
   setsOutLabel,
-  standLabel,
+  spellingLabel,
   timeLeft,
   whenLabel,
 } from '@/data/departureWords';
@@ -53,7 +52,7 @@ const DepartureRow = (props) => {
   const onward = onwardName(departure, placesById, to);
   const timing = dotted(dayLabel(departure, time), !isUnderEarlier && gone);
   const details = dotted(
-    (usualStand ? otherStandLabel : standLabel)(departure, placesById, usualStand),
+    otherStandLabel(departure, placesById, usualStand),
     spellingLabel(departure, placesById),
     remark
   );
